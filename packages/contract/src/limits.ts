@@ -1,0 +1,52 @@
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+const KB = 1024;
+
+/** Longest texts, in Unicode code points. */
+export const TEXT_LIMITS = {
+  email: 254,
+  displayName: 60,
+  profileField: 200,
+  profileEssay: 2000,
+  search: 60,
+  requestMessage: 500,
+  messageBody: 4000,
+  reportReason: 2000,
+  moodNote: 280,
+  journalTitle: 120,
+  journalBody: 20_000,
+} as const;
+
+export const BYTE_LIMITS = {
+  requestBody: 256 * KB,
+  socketFrame: 64 * KB,
+  photo: 10 * KB * KB,
+} as const;
+
+export const SIGN_IN_LIMITS = {
+  codeDigits: 6,
+  codeLifetimeMs: 10 * MINUTE_MS,
+  guessesPerCode: 5,
+  unusedCodes: { max: 5, windowMs: HOUR_MS },
+  wrongGuesses: { max: 20, windowMs: DAY_MS },
+  tokenIdleMs: 30 * DAY_MS,
+} as const;
+
+export const RATE_LIMITS = {
+  messages: { max: 120, windowMs: MINUTE_MS },
+  connectionRequests: { max: 10, windowMs: DAY_MS },
+} as const;
+
+export const PAGE_LIMITS = {
+  therapists: 20,
+  connections: 100,
+  messages: 50,
+  messagesMax: 200,
+} as const;
+
+/** Real failures, not counting time offline, before a message shows as not sent. */
+export const SEND_ATTEMPTS = 3;
+
+/** How long news stays unseen before the server sends its one neutral email. */
+export const UNSEEN_EMAIL_DELAY_MS = 15 * MINUTE_MS;

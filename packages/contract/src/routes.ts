@@ -1,0 +1,194 @@
+import * as z from 'zod';
+
+import { codeRequestSchema, sessionSchema, signInSchema } from './auth';
+import { cursorQuerySchema, epochSchema, idParamsSchema, pageOf } from './common';
+import {
+  connectionRequestSchema,
+  connectionSchema,
+  reportSchema,
+  statusChangeSchema,
+} from './connections';
+import { directoryQuerySchema, therapistSchema } from './directory';
+import { historyQuerySchema, messageSchema } from './messages';
+import { profileEditsSchema, profileSchema } from './profiles';
+
+export interface Route {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  summary: string;
+  /** Needs no token. */
+  public?: true;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  /** The body is an image's bytes, not JSON. */
+  upload?: true;
+  /** Without one, success is a 204. */
+  reply?: z.ZodType;
+}
+
+/** The HTTP API. The server's routes, the app's client and the OpenAPI document all come from it. */
+export const routes = {
+  health: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Whether the database answers',
+    public: true,
+    reply: z.object({ status: z.literal('ok') }),
+  },
+  about: {
+    method: 'GET',
+    path: '/about',
+    summary: 'How to reach the operator',
+    public: true,
+    reply: z.object({ contact_email: z.string().nullable() }),
+  },
+
+  requestCode: {
+    method: 'POST',
+    path: '/auth/request-code',
+    summary: 'Email a sign-in code',
+    public: true,
+    body: codeRequestSchema,
+    reply: z.object({ sent: z.literal(true) }),
+  },
+  signIn: {
+    method: 'POST',
+    path: '/auth/verify',
+    summary: 'Trade a code for a token, creating the account if it is new',
+    public: true,
+    body: signInSchema,
+    reply: sessionSchema,
+  },
+  signOut: {
+    method: 'POST',
+    path: '/auth/sign-out',
+    summary: 'Revoke this token and close its sockets',
+  },
+
+  getMe: { method: 'GET', path: '/me', summary: 'The caller’s profile', reply: profileSchema },
+  updateMe: {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change the caller’s profile',
+    body: profileEditsSchema,
+    reply: profileSchema,
+  },
+  setPhoto: {
+    method: 'PUT',
+    path: '/me/photo',
+    summary: 'Set a therapist’s photo',
+    upload: true,
+    reply: profileSchema,
+  },
+  removePhoto: {
+    method: 'DELETE',
+    path: '/me/photo',
+    summary: 'Remove a therapist’s photo',
+    reply: profileSchema,
+  },
+  resubmit: {
+    method: 'POST',
+    path: '/me/resubmit',
+    summary: 'Ask for another review after a rejection',
+    reply: profileSchema,
+  },
+
+  listTherapists: {
+    method: 'GET',
+    path: '/therapists',
+    summary: 'Search the directory',
+    query: directoryQuerySchema,
+    reply: pageOf(therapistSchema),
+  },
+  getTherapist: {
+    method: 'GET',
+    path: '/therapists/:id',
+    summary: 'A listed therapist, or one the caller has a connection with',
+    params: idParamsSchema,
+    reply: therapistSchema,
+  },
+
+  listConnections: {
+    method: 'GET',
+    path: '/connections',
+    summary: 'The caller’s connections, newest first',
+    query: cursorQuerySchema,
+    reply: pageOf(connectionSchema).extend({ epoch: epochSchema }),
+  },
+  getConnection: {
+    method: 'GET',
+    path: '/connections/:id',
+    summary: 'One connection',
+    params: idParamsSchema,
+    reply: connectionSchema,
+  },
+  requestConnection: {
+    method: 'POST',
+    path: '/connections',
+    summary: 'Ask a therapist to connect',
+    body: connectionRequestSchema,
+    reply: connectionSchema,
+  },
+  changeConnection: {
+    method: 'PATCH',
+    path: '/connections/:id',
+    summary: 'Accept, decline, cancel or end',
+    params: idParamsSchema,
+    body: statusChangeSchema,
+    reply: connectionSchema,
+  },
+  markConnectionSeen: {
+    method: 'POST',
+    path: '/connections/:id/seen',
+    summary: 'The caller has seen the request, or the answer to it, so no email is due',
+    params: idParamsSchema,
+  },
+  reportPeer: {
+    method: 'POST',
+    path: '/connections/:id/report',
+    summary: 'Report the other member to the operator',
+    params: idParamsSchema,
+    body: reportSchema,
+  },
+  blockPeer: {
+    method: 'PUT',
+    path: '/connections/:id/block',
+    summary: 'End any open connection between the two and prevent new requests',
+    params: idParamsSchema,
+    reply: connectionSchema,
+  },
+  unblockPeer: {
+    method: 'DELETE',
+    path: '/connections/:id/block',
+    summary: 'Lift the caller’s block',
+    params: idParamsSchema,
+    reply: connectionSchema,
+  },
+  listMessages: {
+    method: 'GET',
+    path: '/messages',
+    summary: 'A page of a thread in ascending seq, the newest by default',
+    query: historyQuerySchema,
+    reply: pageOf(messageSchema),
+  },
+} as const satisfies Record<string, Route>;
+
+export type Routes = typeof routes;
+export type RouteName = keyof Routes;
+
+type Part = 'params' | 'query' | 'body';
+
+/** What a caller passes. */
+export type RouteInput<Name extends RouteName> = {
+  [P in Part & keyof Routes[Name]]: z.input<Routes[Name][P]>;
+} & (Routes[Name] extends { upload: true } ? { body: ArrayBuffer } : unknown);
+
+/** What a handler receives, once validated and tidied. */
+export type RouteRequest<Name extends RouteName> = {
+  [P in Part & keyof Routes[Name]]: z.output<Routes[Name][P]>;
+};
+
+export type RouteReply<Name extends RouteName> = Routes[Name] extends { reply: infer Reply }
+  ? z.output<Reply>
+  : void;

@@ -1,0 +1,22 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const project = (name: string, folder: string) => ({
+  extends: true as const,
+  test: { name, include: [`${folder}/**/*.test.ts`] },
+});
+
+// Files ending in .test.tsx need React Native, and run under Jest instead.
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) } },
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    projects: [
+      project('contract', 'packages/contract'),
+      project('server', 'apps/server'),
+      project('app', 'apps/mobile'),
+      project('content', 'content'),
+    ],
+  },
+});
