@@ -1,0 +1,81 @@
+import {
+  errorDetailSchema,
+  Refusal,
+  type ClientEvents,
+  type ErrorReply,
+  type ServerEvents,
+  type SocketAuth,
+} from '@therapist-finder/contract';
+import { io, type Socket } from 'socket.io-client';
+
+import { LinkLost, NoAnswer, type ChatTransport } from './transport';
+
+interface SocketOptions extends SocketAuth {
+  url: string;
+  /** How long to wait for the handshake, and for each acknowledgement. */
+  timeoutMs?: number;
+}
+
+export function createSocketTransport(options: SocketOptions): ChatTransport {
+  const { url, token, timeoutMs = 10_000 } = options;
+
+  return {
+    open({ events, opened, closed }) {
+      const socket: Socket<ServerEvents, ClientEvents> = io(url, {
+        auth: { token } satisfies SocketAuth,
+        transports: ['websocket'],
+        reconnection: false,
+        forceNew: true,
+      });
+
+      // Socket.IO's own timeout covers the WebSocket's opening, but not the answer to the token.
+      const handshake = setTimeout(lose, timeoutMs);
+
+      function close() {
+        clearTimeout(handshake);
+        socket.off().disconnect();
+      }
+
+      function lose(refusal?: Refusal) {
+        close();
+        closed(refusal);
+      }
+
+      async function ask<Result extends object>(emit: () => Promise<Result | ErrorReply>) {
+        // Socket.IO would buffer the call, and the engine would wait out the timeout for nothing.
+        if (!socket.connected) throw new LinkLost();
+        const reply = await emit().catch(() => {
+          throw socket.connected ? new NoAnswer() : new LinkLost();
+        });
+        if ('error' in reply) throw Refusal.from(reply.error);
+        return reply;
+      }
+
+      socket
+        .on('connect', () => {
+          clearTimeout(handshake);
+          opened();
+        })
+        .on('connect_error', (error: Error & { data?: unknown }) => {
+          const detail = errorDetailSchema.safeParse(error.data).data;
+          lose(detail && Refusal.from(detail));
+        })
+        .on('disconnect', () => lose())
+        .on('message:new', events['message:new'])
+        .on('message:read', events['message:read'])
+        .on('message:typing', events['message:typing'])
+        .on('connection:updated', events['connection:updated']);
+
+      return {
+        send: (message) =>
+          ask(() => socket.timeout(timeoutMs).emitWithAck('message:send', message)),
+        markRead: (position) =>
+          ask(() => socket.timeout(timeoutMs).emitWithAck('message:read', position)),
+        signalTyping(typing) {
+          if (socket.connected) socket.emit('message:typing', typing);
+        },
+        close,
+      };
+    },
+  };
+}
