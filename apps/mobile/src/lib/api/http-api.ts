@@ -1,0 +1,72 @@
+import {
+  errorReplySchema,
+  Refusal,
+  routes,
+  type Route,
+  type RouteName,
+} from '@therapist-finder/contract';
+import { create as createAxios, type AxiosError } from 'axios';
+
+import { Unreachable, type Api } from './api';
+
+const TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+export interface Credentials {
+  token: string;
+  /** Called on a 401. */
+  onRejected(refusal: Refusal): void;
+}
+
+interface CallInput {
+  params?: Record<string, string>;
+  query?: object;
+  body?: unknown;
+}
+
+function toFailure({ response }: AxiosError): Refusal | Unreachable {
+  if (!response) return new Unreachable();
+  const reply = errorReplySchema.safeParse(response.data);
+  // Any other body is a proxy's or a captive portal's, and its status says nothing of the account.
+  return reply.success
+    ? Refusal.from(reply.data.error)
+    : new Refusal('unavailable', 'The server isn’t answering right now. Try again in a moment.');
+}
+
+export function createHttpApi(baseURL: string, credentials?: Credentials): Api {
+  const http = createAxios({ baseURL, paramsSerializer: { indexes: null } });
+
+  http.interceptors.request.use((request) => {
+    if (credentials) request.headers.Authorization = `Bearer ${credentials.token}`;
+    return request;
+  });
+  http.interceptors.response.use(undefined, (error: AxiosError) => {
+    const failure = toFailure(error);
+    if (failure instanceof Refusal && failure.status === 401) credentials?.onRejected(failure);
+    throw failure;
+  });
+
+  async function call(route: Route, { params = {}, query, body }: CallInput = {}) {
+    const { data } = await http.request<unknown>({
+      method: route.method,
+      url: route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name]!)),
+      params: query,
+      data: body,
+      timeout: route.upload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+      headers: {
+        'Content-Type':
+          body !== undefined && (route.upload ? 'application/octet-stream' : 'application/json'),
+      },
+    });
+    if (!route.reply) return undefined;
+    // A captive portal answers 200 with its own page.
+    if (typeof data !== 'object') throw new Unreachable();
+    return data;
+  }
+
+  const api: Partial<Record<RouteName, unknown>> = {};
+  for (const name of Object.keys(routes) as RouteName[]) {
+    api[name] = (input?: CallInput) => call(routes[name], input);
+  }
+  return api as Api;
+}

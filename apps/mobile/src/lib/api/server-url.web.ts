@@ -1,0 +1,1 @@
+export const serverUrl: string = window.location.origin;

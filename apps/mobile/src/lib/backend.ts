@@ -1,0 +1,8 @@
+// The app's only ways to its server. Screen tests replace this module with the stand-ins.
+import type { Api } from './api/api';
+import { createHttpApi, type Credentials } from './api/http-api';
+import { serverUrl } from './api/server-url';
+
+export function connectApi(credentials?: Credentials): Api {
+  return createHttpApi(serverUrl, credentials);
+}

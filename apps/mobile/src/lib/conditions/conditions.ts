@@ -1,0 +1,17 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+export interface ConditionsState {
+  /** The device has a network. The server may still be out of reach. */
+  online: boolean;
+  /** The app is on screen: not in the background, locked, or in a hidden tab. */
+  foreground: boolean;
+}
+
+export type Conditions = StoreApi<ConditionsState>;
+
+/** Calls `listener` whenever the network or the person comes back. Returns how to stop. */
+export function onReturn(conditions: Conditions, listener: () => void): () => void {
+  return conditions.subscribe((now, before) => {
+    if ((now.online && !before.online) || (now.foreground && !before.foreground)) listener();
+  });
+}

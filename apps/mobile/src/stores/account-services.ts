@@ -1,0 +1,7 @@
+import type { AccountService } from '@/lib/account/account';
+
+import { profileService } from './profile';
+import { serverReadsService } from './server-reads';
+
+/** Started in this order at sign-in, for both roles. */
+export const accountServices: AccountService[] = [profileService, serverReadsService];

@@ -1,0 +1,151 @@
+import { Refusal, type Session } from '@therapist-finder/contract';
+import { Mutex } from 'async-mutex';
+
+import type { Account } from '@/lib/account/account';
+import { claimDevice } from '@/lib/account/sole-instance';
+import { tokenVault } from '@/lib/account/token-vault';
+import { connectApi } from '@/lib/backend';
+import { deviceConditions } from '@/lib/conditions/device-conditions';
+import { openDeviceStorage, type DeviceStorage } from '@/lib/database/device-database';
+import { openSqlDriver } from '@/lib/database/sql-driver';
+
+import { accountServices } from './account-services';
+import { deviceOwner } from './profile';
+import { currentAccount, setSession } from './session';
+
+const DELETED_NOTICE = 'Your account was deleted, and its data was removed from this device.';
+const EXPIRED_NOTICE = 'You were signed out. Sign in again to pick up where you left off.';
+
+// Signing in must wait for the erasing that a sign-out began.
+const transitions = new Mutex();
+let storage: DeviceStorage;
+let stopAccount: (() => void) | undefined;
+
+async function flushServices(): Promise<void> {
+  await Promise.allSettled(accountServices.map((service) => service.flush?.()));
+}
+
+async function eraseDevice(): Promise<void> {
+  await storage.erase();
+  await Promise.all(accountServices.map((service) => service.erase?.()));
+}
+
+function enter({ token, profile }: Session): void {
+  const life = new AbortController();
+  const credentials = {
+    token,
+    onRejected: (refusal: Refusal) => void leave(partingFor(refusal), life.signal),
+  };
+  const account: Account = {
+    id: profile.id,
+    role: profile.role,
+    credentials,
+    api: connectApi(credentials),
+    db: storage.connect(life.signal),
+    conditions: deviceConditions,
+    signal: life.signal,
+  };
+  const stops = accountServices.map((service) => service.start(account));
+  stopAccount = () => {
+    for (const stop of stops) stop();
+    life.abort();
+  };
+  setSession({ status: 'signed-in', account, profile });
+}
+
+interface Parting {
+  erase: boolean;
+  notice?: string;
+}
+
+/** A 401 keeps unsent work for the same account's next sign-in, unless the account is gone. */
+function partingFor({ detail }: Refusal): Parting {
+  const erase = detail.code === 'account_deleted';
+  return { erase, notice: erase ? DELETED_NOTICE : EXPIRED_NOTICE };
+}
+
+function leave({ erase, notice }: Parting, ended?: AbortSignal): Promise<void> {
+  return transitions.runExclusive(async () => {
+    if (ended?.aborted) return;
+    try {
+      await flushServices();
+      setSession({ status: 'starting' });
+      stopAccount?.();
+      stopAccount = undefined;
+      if (erase) await eraseDevice();
+      await tokenVault.remove();
+      setSession({ status: 'signed-out', notice });
+    } catch (error) {
+      setSession({ status: 'failed', error });
+    }
+  });
+}
+
+async function resume(): Promise<void> {
+  const [token, owner] = await Promise.all([
+    tokenVault.read(),
+    deviceOwner.read(storage.connect()),
+  ]);
+  if (token && owner) return transitions.runExclusive(() => enter({ token, profile: owner }));
+  // With no owner, the token is either left from a removed install or has lost its cache.
+  if (!token || tokenVault.outlivesTheApp) return leave({ erase: false });
+  try {
+    const profile = await connectApi({ token, onRejected() {} }).getMe();
+    await signIn({ token, profile });
+  } catch (error) {
+    if (!(error instanceof Refusal && error.status === 401)) throw error;
+    await leave(partingFor(error));
+  }
+}
+
+/** Opens the device's data and picks up the last session. It needs no network. */
+export async function startApp({ takeOver = false } = {}): Promise<void> {
+  setSession({ status: 'starting' });
+  try {
+    stopAccount?.();
+    stopAccount = undefined;
+    if (!(await claimDevice({ takeOver, beforeLettingGo: flushServices }))) {
+      return setSession({ status: 'open-elsewhere' });
+    }
+    storage = await openDeviceStorage(await openSqlDriver());
+    await resume();
+  } catch (error) {
+    setSession({ status: 'failed', error });
+  }
+}
+
+export async function hasUnsentWork(): Promise<boolean> {
+  await flushServices();
+  const db = storage.connect();
+  const answers = await Promise.all(accountServices.map((service) => service.hasUnsentWork?.(db)));
+  return answers.includes(true);
+}
+
+/** Whether signing this person in would erase writing that another account never got to send. */
+export async function wouldEraseOthersWork({ profile }: Session): Promise<boolean> {
+  const owner = await deviceOwner.read(storage.connect());
+  return owner !== undefined && owner.id !== profile.id && hasUnsentWork();
+}
+
+export function signIn(session: Session): Promise<void> {
+  return transitions.runExclusive(async () => {
+    const db = storage.connect();
+    const owner = await deviceOwner.read(db);
+    if (owner && owner.id !== session.profile.id) await eraseDevice();
+    await deviceOwner.write(db, session.profile);
+    await tokenVault.write(session.token);
+    enter(session);
+  });
+}
+
+/** Works offline too: the token then leaves the device, and expires on the server. */
+export async function signOut(): Promise<void> {
+  const { api } = currentAccount();
+  await leave({ erase: true });
+  await api.signOut().catch(() => undefined);
+}
+
+/** For when the server has deleted the account. */
+export function forgetDeletedAccount(): Promise<void> {
+  return leave({ erase: true, notice: DELETED_NOTICE });
+}
