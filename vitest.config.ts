@@ -17,6 +17,7 @@ export default defineConfig({
       project('server', 'apps/server'),
       project('app', 'apps/mobile'),
       project('content', 'content'),
+      project('scripts', 'scripts'),
     ],
   },
 });
