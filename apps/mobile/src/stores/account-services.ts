@@ -1,7 +1,8 @@
 import type { AccountService } from '@/lib/account/account';
 
+import { chatService } from './chat';
 import { profileService } from './profile';
 import { serverReadsService } from './server-reads';
 
 /** Started in this order at sign-in, for both roles. */
-export const accountServices: AccountService[] = [profileService, serverReadsService];
+export const accountServices: AccountService[] = [profileService, serverReadsService, chatService];

@@ -1,0 +1,106 @@
+import type { Connection } from '@therapist-finder/contract';
+import { and, count, desc, eq, gt, inArray, lt, max, sql } from 'drizzle-orm';
+
+import type { Queries } from '../database/device-database';
+import { storedValue } from '../database/stored-value';
+import type { ThreadMessage, Unsent } from './state';
+import { cachedConnections, cachedMessages, messageDrafts, outboxMessages } from './tables';
+
+export const storedEpoch = storedValue<string>('chat.epoch');
+export const storedUnseenAnswer = storedValue<{ id: string | null }>('chat.unseen-answer');
+
+/** Everything the engine starts with. Messages stay on disk until their thread is opened. */
+export async function readAtStart(db: Queries) {
+  const [epoch, answer, connections, outbox, drafts, heads] = await Promise.all([
+    storedEpoch.read(db),
+    storedUnseenAnswer.read(db),
+    db.select().from(cachedConnections),
+    db.select().from(outboxMessages).orderBy(outboxMessages.position),
+    db.select().from(messageDrafts),
+    db
+      .select({ id: cachedMessages.connection_id, seq: max(cachedMessages.seq) })
+      .from(cachedMessages)
+      .groupBy(cachedMessages.connection_id),
+  ]);
+  return {
+    heads: heads.map(({ id, seq }) => [id, seq ?? 0] as const),
+    state: {
+      epoch: epoch ?? null,
+      unseenAnswer: answer?.id ?? null,
+      connections: Object.fromEntries(connections.map((row) => [row.id, row.connection])),
+      outbox: outbox.map(({ position: _position, ...unsent }): Unsent => unsent),
+      drafts: Object.fromEntries(drafts.map((row) => [row.connection_id, row.body])),
+    },
+  };
+}
+
+export async function saveConnections(db: Queries, connections: Connection[]): Promise<void> {
+  if (connections.length === 0) return;
+  await db
+    .insert(cachedConnections)
+    .values(connections.map((connection) => ({ id: connection.id, connection })))
+    .onConflictDoUpdate({
+      target: cachedConnections.id,
+      set: { connection: sql`excluded.connection` },
+    });
+}
+
+/** Drops what mirrors the server, and keeps what the person wrote. */
+export async function forgetServerCopy(db: Queries): Promise<void> {
+  await db.delete(cachedConnections);
+  await db.delete(cachedMessages);
+}
+
+export async function saveMessages(db: Queries, messages: ThreadMessage[]): Promise<void> {
+  if (messages.length > 0) await db.insert(cachedMessages).values(messages).onConflictDoNothing();
+}
+
+export async function readMessagesBefore(db: Queries, id: string, seq: number, limit: number) {
+  const newestFirst = await db
+    .select()
+    .from(cachedMessages)
+    .where(and(eq(cachedMessages.connection_id, id), lt(cachedMessages.seq, seq)))
+    .orderBy(desc(cachedMessages.seq))
+    .limit(limit);
+  return newestFirst.reverse();
+}
+
+export async function countMessagesAfter(db: Queries, { id, peer }: Connection, seq: number) {
+  const [counts] = await db
+    .select({
+      all: count(),
+      fromPeer: sql<number>`count(*) filter (where ${eq(cachedMessages.sender_id, peer.id)})`,
+    })
+    .from(cachedMessages)
+    .where(and(eq(cachedMessages.connection_id, id), gt(cachedMessages.seq, seq)));
+  return counts!;
+}
+
+/** Puts a message at the back of the outbox. */
+export async function queueUnsent(db: Queries, unsent: Unsent): Promise<void> {
+  await db.insert(outboxMessages).values(unsent);
+}
+
+export async function saveOutcome(db: Queries, unsent: Unsent): Promise<void> {
+  await db
+    .update(outboxMessages)
+    .set({ failures: unsent.failures, refusal: unsent.refusal })
+    .where(eq(outboxMessages.client_temp_id, unsent.client_temp_id));
+}
+
+export async function removeUnsent(db: Queries, tempIds: string[]): Promise<void> {
+  await db.delete(outboxMessages).where(inArray(outboxMessages.client_temp_id, tempIds));
+}
+
+export async function saveDraft(db: Queries, id: string, body: string): Promise<void> {
+  await (body.trim()
+    ? db
+        .insert(messageDrafts)
+        .values({ connection_id: id, body })
+        .onConflictDoUpdate({ target: messageDrafts.connection_id, set: { body } })
+    : db.delete(messageDrafts).where(eq(messageDrafts.connection_id, id)));
+}
+
+export async function holdsUnsentWriting(db: Queries): Promise<boolean> {
+  return (await db.$count(outboxMessages)) + (await db.$count(messageDrafts)) > 0;
+}

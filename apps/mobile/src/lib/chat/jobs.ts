@@ -1,0 +1,68 @@
+import { Refusal } from '@therapist-finder/contract';
+
+import type { ChatContext } from './state';
+
+export interface Job {
+  /** Settles, never with an error, once a run that began after this call has ended. */
+  request(key?: string): Promise<void>;
+  /** Settles once nothing is running. */
+  idle(): Promise<unknown>;
+}
+
+/** Resolves after `ms`, or as soon as `signal` aborts. */
+export function pause(ms: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(end, ms);
+    signal.addEventListener('abort', end);
+    if (signal.aborted) end();
+    function end() {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', end);
+      resolve();
+    }
+  });
+}
+
+/**
+ * Work that brings something up to date. For each key it runs one at a time, and any number of
+ * requests during a run cause one more. A failure is retried with backoff while `worthRetrying`.
+ */
+export function createJob(
+  { signal, backoffMs }: ChatContext,
+  run: (key: string) => Promise<unknown>,
+  worthRetrying: () => boolean = () => true,
+): Job {
+  const running = new Map<string, Promise<void>>();
+  const requested = new Set<string>();
+  const failures = new Map<string, number>();
+
+  async function retryLater(key: string, error: unknown) {
+    const count = (failures.get(key) ?? 0) + 1;
+    failures.set(key, count);
+    const refusal = error instanceof Refusal ? error : undefined;
+    if (refusal && !refusal.isTemporary) return;
+    await pause(Math.max(backoffMs(count), (refusal?.detail.retry_after ?? 0) * 1000), signal);
+    // A later run has succeeded, or has failed and is waiting in its turn.
+    if (failures.get(key) === count && worthRetrying()) void request(key);
+  }
+
+  async function work(key: string) {
+    // Lets `request` record this run first, and gathers the requests of one tick.
+    await Promise.resolve();
+    while (requested.delete(key) && !signal.aborted) {
+      await run(key).then(
+        () => failures.delete(key),
+        (error: unknown) => void retryLater(key, error),
+      );
+    }
+    running.delete(key);
+  }
+
+  function request(key = ''): Promise<void> {
+    requested.add(key);
+    if (!running.has(key)) running.set(key, work(key));
+    return running.get(key)!;
+  }
+
+  return { request, idle: () => Promise.all(running.values()) };
+}

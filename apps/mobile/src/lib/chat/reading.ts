@@ -1,0 +1,65 @@
+import type { Connection } from '@therapist-finder/contract';
+
+import { ownReadSeq, withRead } from './connection-rules';
+import type { Connections } from './connections';
+import { createJob } from './jobs';
+import type { Link } from './link';
+import type { ChatContext } from './state';
+
+export type Reading = ReturnType<typeof trackReading>;
+
+/** What the person has really seen. It counts on the device at once, and reaches the server later. */
+export function trackReading(context: ChatContext, link: Link, connections: Connections) {
+  const { store, api, conditions } = context;
+  const seen = new Set<string>();
+  // Until the epoch has been checked, a position may belong to a history that was replaced.
+  const isLive = () => store.getState().link === 'live';
+
+  const report = createJob(
+    context,
+    async (id) => {
+      const connection = connections.get(id);
+      if (!connection || !isLive()) return;
+      await link.call((open) =>
+        open.markRead({ connection_id: id, up_to: ownReadSeq(connection) }),
+      );
+    },
+    isLive,
+  );
+
+  const reportSeen = createJob(context, (id) => api.markConnectionSeen({ params: { id } }));
+
+  return {
+    /** Says that a thread is on screen in the foreground. Returns how to say that it no longer is. */
+    watch(id: string): () => void {
+      const connection = connections.get(id);
+      const unreadAfter = connection?.unread_count ? ownReadSeq(connection) : null;
+      store.setState({ watched: { id, unreadAfter } });
+      return () => {
+        if (store.getState().watched?.id === id) store.setState({ watched: null });
+      };
+    },
+
+    markRead(id: string, upTo: number) {
+      const connection = connections.get(id);
+      const onScreen = store.getState().watched?.id === id && conditions.getState().foreground;
+      if (!connection || !onScreen || upTo <= ownReadSeq(connection)) return;
+      connections.update(id, (known) => withRead(known, context.id, upTo));
+      void report.request(id);
+    },
+
+    /** Says that a request, or the answer to one, is on screen, so no email about it is due. */
+    markSeen({ id, status }: Connection) {
+      if (store.getState().unseenAnswer === id) connections.setUnseenAnswer(null);
+      if (seen.has(`${id} ${status}`)) return;
+      seen.add(`${id} ${status}`);
+      void reportSeen.request(id);
+    },
+
+    /** Sends the position again if the server's copy shows that it never arrived. */
+    reconcile(serverCopy: Connection) {
+      const known = connections.get(serverCopy.id);
+      if (known && ownReadSeq(known) > ownReadSeq(serverCopy)) void report.request(known.id);
+    },
+  };
+}

@@ -1,0 +1,82 @@
+import { SEND_ATTEMPTS, type Connection, type Message } from '@therapist-finder/contract';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Account } from '../account/account';
+
+/** Ticks come from the connection's read positions, so a cached message never changes. */
+export type ThreadMessage = Omit<Message, 'id' | 'read_at'>;
+
+/** A message of this device's that has no place in its thread yet. */
+export interface Unsent {
+  client_temp_id: string;
+  connection_id: string;
+  body: string;
+  created_at: string;
+  /** Attempts that failed while the server was in reach. */
+  failures: number;
+  /** Why the server will never take it. */
+  refusal: string | null;
+  /** Set once acknowledged, while earlier messages are still being fetched. */
+  seq?: number;
+}
+
+/** The part of a thread that is in memory, which it is only while a screen has it open. */
+export interface Thread {
+  /** Ascending, with no hole, up to the newest message on the device. */
+  messages: ThreadMessage[];
+  older: 'idle' | 'loading' | 'failed';
+  catchUpFailed: boolean;
+}
+
+export interface ChatState {
+  /** The device's copy has been read. */
+  loaded: boolean;
+  /** Null until the server has listed this account's connections once. */
+  epoch: string | null;
+  /** Why the connections could not be read or refreshed. */
+  failure: unknown;
+  link: 'offline' | 'connecting' | 'catching-up' | 'live';
+  connections: Record<string, Connection>;
+  /** A client's request whose answer they have not looked at. */
+  unseenAnswer: string | null;
+  threads: Record<string, Thread>;
+  /** The thread on screen in the foreground, and where its unread messages began. */
+  watched: { id: string; unreadAfter: number | null } | null;
+  outbox: Unsent[];
+  drafts: Record<string, string>;
+  typing: Record<string, true>;
+}
+
+export const EMPTY_CHAT: ChatState = {
+  loaded: false,
+  epoch: null,
+  failure: null,
+  link: 'connecting',
+  connections: {},
+  unseenAnswer: null,
+  threads: {},
+  watched: null,
+  outbox: [],
+  drafts: {},
+  typing: {},
+};
+
+/** What every part of the engine shares. Its `signal` aborts when the engine stops. */
+export interface ChatContext extends Account {
+  store: StoreApi<ChatState>;
+  /** How long to wait after this many failures in a row. */
+  backoffMs(failures: number): number;
+}
+
+export function hasFailed({ failures, refusal }: Unsent): boolean {
+  return refusal !== null || failures >= SEND_ATTEMPTS;
+}
+
+export function isLinked({ link }: ChatState): boolean {
+  return link === 'catching-up' || link === 'live';
+}
+
+export function without<Value>(record: Record<string, Value>, key: string): Record<string, Value> {
+  const { [key]: _removed, ...rest } = record;
+  return rest;
+}

@@ -1,0 +1,34 @@
+import { PAGE_LIMITS, type Connection } from '@therapist-finder/contract';
+
+import { ownReadSeq } from './connection-rules';
+import type { ChatState, Thread, ThreadMessage } from './state';
+
+const CONTEXT_BEFORE_UNREAD = 10;
+
+/** How many messages a thread opens with: a page, or enough to reach the first unread one. */
+export function windowSize(connection: Connection | undefined, newestSeq: number): number {
+  if (!connection?.unread_count) return PAGE_LIMITS.messages;
+  const toUnread = newestSeq - ownReadSeq(connection) + CONTEXT_BEFORE_UNREAD;
+  return toUnread > PAGE_LIMITS.messagesMax
+    ? PAGE_LIMITS.messages
+    : Math.max(toUnread, PAGE_LIMITS.messages);
+}
+
+export function unreadIn(messages: ThreadMessage[], connection: Connection): number {
+  const readSeq = ownReadSeq(connection);
+  return messages.filter((it) => it.seq > readSeq && it.sender_id === connection.peer.id).length;
+}
+
+export function hasOlder({ messages }: Thread): boolean {
+  return (messages[0]?.seq ?? 1) > 1;
+}
+
+/** The change of state that alters a thread, if it is open. */
+export function changeThread(
+  { threads }: ChatState,
+  id: string,
+  change: (thread: Thread) => Partial<Thread>,
+): Partial<ChatState> {
+  const thread = threads[id];
+  return thread ? { threads: { ...threads, [id]: { ...thread, ...change(thread) } } } : {};
+}

@@ -1,0 +1,51 @@
+import type { Connection, RouteInput } from '@therapist-finder/contract';
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+
+import type { AccountService } from '@/lib/account/account';
+import { connectChat } from '@/lib/backend';
+import { holdsUnsentWriting } from '@/lib/chat/cache';
+import { startChatEngine, type ChatEngine } from '@/lib/chat/engine';
+import { EMPTY_CHAT } from '@/lib/chat/state';
+
+import { announce, tendAlerts } from './chat-alerts';
+
+/** The state of the signed-in account's engine, and empty while nobody is signed in. */
+export const useChat = create(() => EMPTY_CHAT);
+
+let engine: ChatEngine | undefined;
+
+/** For actions that only a signed-in screen offers. */
+export function chat(): ChatEngine {
+  if (!engine) throw new Error('Sign in first.');
+  return engine;
+}
+
+export function requestConnection(
+  request: RouteInput<'requestConnection'>['body'],
+): Promise<Connection> {
+  return chat().request(request);
+}
+
+export const chatService: AccountService = {
+  start(account) {
+    const started = startChatEngine({
+      account,
+      transport: connectChat(account.credentials),
+      newId: randomUUID,
+      onNews: announce,
+    });
+    engine = started;
+    const stopMirroring = started.store.subscribe((state) => useChat.setState(state, true));
+    const stopAlerts = tendAlerts(account, started);
+    return () => {
+      stopAlerts();
+      stopMirroring();
+      started.stop();
+      useChat.setState(EMPTY_CHAT, true);
+      engine = undefined;
+    };
+  },
+  flush: async () => void (await engine?.flush()),
+  hasUnsentWork: holdsUnsentWriting,
+};
