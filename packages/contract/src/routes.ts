@@ -8,6 +8,7 @@ import {
   reportSchema,
   statusChangeSchema,
 } from './connections';
+import { contentItemSchema } from './content';
 import { directoryQuerySchema, therapistSchema } from './directory';
 import { historyQuerySchema, messageSchema } from './messages';
 import { profileEditsSchema, profileSchema } from './profiles';
@@ -171,6 +172,13 @@ export const routes = {
     summary: 'A page of a thread in ascending seq, the newest by default',
     query: historyQuerySchema,
     reply: pageOf(messageSchema),
+  },
+
+  listContent: {
+    method: 'GET',
+    path: '/content',
+    summary: 'The published catalog, whole and in shelf order, with an ETag',
+    reply: pageOf(contentItemSchema),
   },
 } as const satisfies Record<string, Route>;
 

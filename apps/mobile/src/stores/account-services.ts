@@ -3,6 +3,12 @@ import type { AccountService } from '@/lib/account/account';
 import { chatService } from './chat';
 import { profileService } from './profile';
 import { serverReadsService } from './server-reads';
+import { wellbeingService } from './wellbeing';
 
 /** Started in this order at sign-in, for both roles. */
-export const accountServices: AccountService[] = [profileService, serverReadsService, chatService];
+export const accountServices: AccountService[] = [
+  profileService,
+  serverReadsService,
+  chatService,
+  wellbeingService,
+];

@@ -1,0 +1,53 @@
+const SAMPLE_RATE = 44_100;
+const HEADER_BYTES = 44;
+// Some readers take a WAV file's sizes as signed 32-bit numbers.
+const MOST_BYTES = 2 ** 31 - 1 - HEADER_BYTES;
+
+export interface UnrolledLoop {
+  uri: string;
+  close(): void;
+}
+
+function waveHeader(channels: number, dataBytes: number): ArrayBuffer {
+  const view = new DataView(new ArrayBuffer(HEADER_BYTES));
+  new TextEncoder().encodeInto(
+    'RIFF....WAVEfmt ....................data',
+    new Uint8Array(view.buffer),
+  );
+  view.setUint32(4, HEADER_BYTES - 8 + dataBytes, true);
+  view.setUint32(16, 16, true); // Length of the format chunk
+  view.setUint16(20, 1, true); // Integer PCM
+  view.setUint16(22, channels, true);
+  view.setUint32(24, SAMPLE_RATE, true);
+  view.setUint32(28, SAMPLE_RATE * channels * 2, true);
+  view.setUint16(32, channels * 2, true);
+  view.setUint16(34, 16, true);
+  view.setUint32(40, dataBytes, true);
+  return view.buffer;
+}
+
+function interleave(audio: AudioBuffer): Int16Array<ArrayBuffer> {
+  const channels = audio.numberOfChannels;
+  const pcm = new Int16Array(audio.length * channels);
+  for (let channel = 0; channel < channels; channel++) {
+    const samples = audio.getChannelData(channel);
+    for (let frame = 0; frame < samples.length; frame++) {
+      pcm[frame * channels + channel] = Math.max(-1, Math.min(1, samples[frame]!)) * 0x7fff;
+    }
+  }
+  return pcm;
+}
+
+/**
+ * Lays a loop end to end into hours of WAV, in a browser. Every repeat is a reference to the same
+ * blob, so the whole takes the memory of one pass.
+ */
+export async function unrollLoop(uri: string): Promise<UnrolledLoop> {
+  const encoded = await (await fetch(uri)).arrayBuffer();
+  const audio = await new OfflineAudioContext(1, 1, SAMPLE_RATE).decodeAudioData(encoded);
+  const pass = new Blob([interleave(audio)]);
+  const passes = Array<Blob>(Math.floor(MOST_BYTES / pass.size)).fill(pass);
+  const header = waveHeader(audio.numberOfChannels, passes.length * pass.size);
+  const unrolled = URL.createObjectURL(new Blob([header, ...passes], { type: 'audio/wav' }));
+  return { uri: unrolled, close: () => URL.revokeObjectURL(unrolled) };
+}

@@ -1,0 +1,47 @@
+import type { ContentItem } from '@therapist-finder/contract';
+import { createStore } from 'zustand/vanilla';
+
+import type { Account } from '../account/account';
+import { storedValue } from '../database/stored-value';
+
+export interface CatalogState {
+  /** Null until the device or the server has given a list. */
+  items: ContentItem[] | null;
+  /** Why the last refresh failed. The cached items still stand. */
+  error: unknown;
+}
+
+export const NO_CATALOG: CatalogState = { items: null, error: null };
+
+export const createCatalogStore = () => createStore<CatalogState>(() => NO_CATALOG);
+export type CatalogStore = ReturnType<typeof createCatalogStore>;
+
+const cached = storedValue<{ version: 1; items: ContentItem[] }>('catalog');
+
+/** Shows the cached catalog at once, and returns how to refresh it from the server. */
+export function openCatalog(
+  store: CatalogStore,
+  { api, db, signal }: Pick<Account, 'api' | 'db' | 'signal'>,
+): () => Promise<void> {
+  const restored = cached.read(db).then(
+    (saved) => saved && !signal.aborted && store.setState({ items: saved.items }),
+    () => undefined,
+  );
+  let running: Promise<void> | null = null;
+
+  async function refresh() {
+    store.setState({ error: null });
+    try {
+      const [{ items }] = await Promise.all([api.listContent(), restored]);
+      if (signal.aborted || JSON.stringify(items) === JSON.stringify(store.getState().items))
+        return;
+      store.setState({ items });
+      await cached.write(db, { version: 1, items });
+    } catch (error) {
+      await restored;
+      if (!signal.aborted) store.setState({ error });
+    }
+  }
+
+  return () => (running ??= refresh().finally(() => (running = null)));
+}

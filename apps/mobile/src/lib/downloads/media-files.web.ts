@@ -1,0 +1,35 @@
+import type { MediaFiles } from './media-files.types';
+
+const shelf = () => caches.open('audio');
+const addressOf = (name: string) => `/kept-audio/${name}`;
+
+export const mediaFiles: MediaFiles = {
+  async save(name, url, { signal, onProgress }) {
+    const response = await fetch(url, { signal });
+    const type = response.headers.get('Content-Type') ?? '';
+    // A captive portal answers 200 with its own page.
+    if (response.status !== 200 || !response.body || !type.startsWith('audio/')) {
+      throw new Error('The server did not send a recording.');
+    }
+    const announced = Number(response.headers.get('Content-Length'));
+    const chunks: Uint8Array<ArrayBuffer>[] = [];
+    let size = 0;
+    const reader = response.body.getReader();
+    for (let next = await reader.read(); !next.done; next = await reader.read()) {
+      chunks.push(next.value);
+      size += next.value.length;
+      if (announced) onProgress(size / announced);
+    }
+    if (!size || size < announced) throw new Error('The download was cut short.');
+    await (await shelf()).put(addressOf(name), new Response(new Blob(chunks, { type })));
+    return size;
+  },
+  async open(name) {
+    const response = await (await shelf()).match(addressOf(name));
+    if (!response) return null;
+    const uri = URL.createObjectURL(await response.blob());
+    return { uri, close: () => URL.revokeObjectURL(uri) };
+  },
+  names: async () => (await (await shelf()).keys()).map(({ url }) => url.split('/').pop()!),
+  remove: async (name) => void (await (await shelf()).delete(addressOf(name))),
+};
