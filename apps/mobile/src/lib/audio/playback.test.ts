@@ -1,0 +1,224 @@
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
+import { describe, expect, test, vi } from 'vitest';
+
+import { bedside, playerOf, settled } from '../../../test/support/bedside';
+import { phone } from '../../../test/support/fake-expo-audio';
+import { sampleContent } from '../../../test/support/sample-content';
+
+vi.mock('expo-audio', () => import('../../../test/support/fake-expo-audio'));
+
+const { story, rain, surf, meditation } = sampleContent;
+
+describe.each(['android', 'ios'] as const)('on %s', (os) => {
+  async function storyOverRain() {
+    const night = bedside(os);
+    night.listening.setState({ backgroundId: rain.id });
+    night.playback.play(story);
+    await night.pass(5);
+    expect(phone.audible()).toHaveLength(2);
+    return night;
+  }
+
+  test('a story resumes where it was left, and nothing starts after its end', async () => {
+    const { playback, pass, now, listening } = bedside(os);
+    playback.play(story);
+    await pass(100);
+    expect(phone.lockScreenOwner()?.lockScreen).toMatchObject({
+      title: story.title,
+      isLiveStream: false,
+    });
+    playback.play(rain);
+    await pass(5);
+    playback.play(story);
+    await settled();
+    expect(playerOf(story)).toMatchObject({ position: 100, playing: true });
+
+    await pass(620);
+    expect(phone.players).toEqual([]);
+    expect(now()).toMatchObject({ playing: false, outcome: 'ended' });
+    expect(listening.getState().recent.map(({ id }) => id)).toEqual([rain.id]);
+    playback.resume();
+    await settled();
+    expect(playerOf(story)).toMatchObject({ position: 0, playing: true });
+  });
+
+  test('skips stay within the recording, and leave a pause paused', async () => {
+    const { playback, pass } = bedside(os);
+    playback.play(story);
+    await pass(5);
+    phone.pressOnLockScreen('pause');
+    await settled();
+    playback.skip(-15);
+    playback.skip(15);
+    playback.skip(15);
+    await settled();
+    expect(playerOf(story)).toMatchObject({ position: 30, playing: false });
+    playback.seek(9999);
+    await settled();
+    expect(playerOf(story).position).toBe(719);
+  });
+
+  test('the background sound owns the lock screen from the start, and outlasts the story', async () => {
+    const { playback, pass, now } = await storyOverRain();
+    expect(playerOf(rain).lockScreen).toMatchObject({ title: story.title, isLiveStream: true });
+    await pass(800);
+    expect(phone.audible()).toEqual([playerOf(rain)]);
+    expect(phone.lockScreenClaims).toBe(1);
+    expect(now()).toMatchObject({ playing: true, outcome: 'ended' });
+
+    playback.pause();
+    playback.resume();
+    await settled();
+    expect(phone.audible()).toEqual([playerOf(rain)]);
+  });
+
+  test('the lock screen pauses and resumes both layers', async () => {
+    const { now } = await storyOverRain();
+    phone.pressOnLockScreen('pause');
+    await settled();
+    expect([phone.audible().length, now().playing]).toEqual([0, false]);
+    phone.pressOnLockScreen('play');
+    await settled();
+    expect([phone.audible().length, now().playing]).toEqual([2, true]);
+  });
+
+  test('unplugging headphones pauses every layer, even one that is buffering', async () => {
+    const { pass, now } = await storyOverRain();
+    playerOf(story).starved = true;
+    phone.unplugHeadphones();
+    await settled();
+    playerOf(story).starved = false;
+    await pass(5);
+    expect([phone.audible().length, now().playing]).toEqual([0, false]);
+  });
+
+  test('a quick pause and play ends up playing', async () => {
+    const { playback } = await storyOverRain();
+    playback.pause();
+    playback.resume();
+    await settled();
+    expect(phone.audible()).toHaveLength(2);
+  });
+
+  test('the background sound can be changed and removed, and stays out of a meditation', async () => {
+    const { playback } = await storyOverRain();
+    playback.setBackground(surf);
+    await settled();
+    expect(phone.players).toEqual([playerOf(story), playerOf(surf)]);
+    playback.setBackground(null);
+    expect(phone.lockScreenOwner()).toBe(playerOf(story));
+    playback.setBackground(surf);
+    playback.play(meditation);
+    await settled();
+    expect(phone.players).toEqual([playerOf(meditation)]);
+  });
+
+  test('a background sound that can’t be had leaves the story playing', async () => {
+    const { playback, listening, files, now } = bedside(os);
+    files.broken = true;
+    phone.unplayable = (uri) => uri === rain.audio_url;
+    listening.setState({ backgroundId: rain.id });
+    playback.play(story);
+    await settled();
+    expect(phone.audible()).toEqual([playerOf(story)]);
+    expect(phone.lockScreenOwner()).toBe(playerOf(story));
+    expect(now().backgroundFailed).toBe(true);
+  });
+
+  test('a loop is fetched once, and plays from the device', async () => {
+    const { playback, files, pass } = bedside(os);
+    playback.play(rain);
+    await pass(300);
+    playback.stop();
+    playback.play(rain);
+    await settled();
+    expect(files.fetched).toEqual([rain.audio_url]);
+    expect(playerOf(rain)).toMatchObject({ uri: `file://${rain.audio_url}`, playing: true });
+  });
+
+  test('on a slow line a loop streams until its copy arrives', async () => {
+    const { playback, files, pass } = bedside(os);
+    const arrive = files.hold();
+    playback.play(rain);
+    await vi.advanceTimersByTimeAsync(2000);
+    await pass(10);
+    expect(playerOf(rain)).toMatchObject({ uri: rain.audio_url, playing: true });
+    arrive();
+    await settled();
+    expect(playerOf(rain)).toMatchObject({
+      uri: `file://${rain.audio_url}`,
+      position: 10,
+      playing: true,
+    });
+  });
+
+  test('a streamed story carries on from its copy when the network goes', async () => {
+    const { playback, pass } = bedside(os);
+    playback.play(story);
+    await pass(200);
+    playerOf(story).emit({ error: 'Source error' });
+    await settled();
+    expect(playerOf(story)).toMatchObject({
+      uri: `file://${story.audio_url}`,
+      position: 200,
+      playing: true,
+    });
+    expect(phone.lockScreenClaims).toBe(1);
+  });
+
+  test('a failure waits for a retry, which keeps the place and replaces a damaged copy', async () => {
+    const { playback, downloads, files, pass, now } = bedside(os);
+    downloads.download(story.audio_url);
+    await settled();
+    playback.play(story);
+    await pass(42);
+    playerOf(story).emit({ error: 'Source error' });
+    await pass(60);
+    expect(now()).toMatchObject({ outcome: 'failed', playing: false });
+
+    playback.resume();
+    await settled();
+    expect(playerOf(story)).toMatchObject({ uri: story.audio_url, position: 42, playing: true });
+    expect([files.fetched.length, files.files.size]).toEqual([2, 1]);
+    expect(downloads.state.getState().kept[story.audio_url]?.pinned).toBe(true);
+  });
+
+  test('progress ticks leave the playback state alone', async () => {
+    const { playback, pass } = await storyOverRain();
+    const [onState, onProgress] = [vi.fn(), vi.fn()];
+    playback.state.subscribe(onState);
+    playback.progress.subscribe(onProgress);
+    await pass(60);
+    expect(onState).not.toHaveBeenCalled();
+    expect(onProgress).toHaveBeenCalledTimes(60);
+  });
+});
+
+test('a play that Android declines during a call is shown as paused', async () => {
+  const { playback, pass, now } = bedside('android');
+  playback.play(rain);
+  await pass(1);
+  playback.pause();
+  await settled();
+  phone.startCall();
+  playback.resume();
+  await settled();
+  expect(now().playing).toBe(false);
+});
+
+test('memory stays flat over eight hours', async () => {
+  setFlagsFromString('--expose-gc');
+  const collect = runInNewContext('gc');
+  const heap = () => (collect(), process.memoryUsage().heapUsed);
+  const { playback, listening, pass } = bedside('android');
+  listening.setState({ backgroundId: rain.id });
+  playback.play(story);
+  await pass(3600);
+  const afterAnHour = heap();
+  await pass(7 * 3600);
+
+  expect(phone.audible()).toEqual([playerOf(rain)]);
+  // 50,400 ticks, so keeping even 20 bytes from each would show.
+  expect(heap() - afterAnHour).toBeLessThan(1_000_000);
+});
