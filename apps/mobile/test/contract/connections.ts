@@ -1,0 +1,101 @@
+import { expect, it } from 'vitest';
+
+import { eventually, expectRefusal } from './people';
+
+export function connections(backend, people) {
+  it('tells both members of a request and of each change, from their own side', async () => {
+    const [client, therapist] = [await people.client(), await people.therapist()];
+    const sockets = [await client.connect(), await therapist.connect()];
+    const updates = (socket) =>
+      socket.heard['connection:updated'].map(({ status, peer }) => [status, peer.id]);
+
+    const body = { therapist_id: therapist.id, request_message: ' Hello ' };
+    const { id } = await client.api.requestConnection({ body });
+    await eventually(() =>
+      expect(sockets.map(updates)).toEqual([[['pending', therapist.id]], [['pending', client.id]]]),
+    );
+    expect(await therapist.api.listConnections({ query: {} })).toEqual({
+      items: [expect.objectContaining({ id, request_message: 'Hello', accepted_at: null })],
+      next: null,
+      epoch: expect.any(String),
+    });
+
+    const active = await therapist.api.changeConnection({
+      params: { id },
+      body: { status: 'active' },
+    });
+    expect(active).toMatchObject({
+      accepted_at: expect.any(String),
+      last_seq: 0,
+      last_message: null,
+    });
+    await eventually(() => expect(sockets[1].heard['connection:updated'].at(-1)).toEqual(active));
+    await eventually(() => expect(updates(sockets[0]).at(-1)).toEqual(['active', therapist.id]));
+  });
+
+  it('allows a client one open connection, and another once it has ended', async () => {
+    const { client, therapist, change, id } = await people.pendingPair();
+    const body = { therapist_id: (await people.therapist()).id };
+
+    await expectRefusal(client.api.requestConnection({ body }), 'request_pending');
+    await change(therapist, 'active');
+    await expectRefusal(client.api.requestConnection({ body }), 'already_connected');
+    expect(await change(client, 'ended')).toMatchObject({ status: 'ended', ended_by: 'client' });
+
+    const second = await client.api.requestConnection({ body });
+    const { items } = await client.api.listConnections({ query: {} });
+    expect(items.map((connection) => connection.id)).toEqual([second.id, id]);
+  });
+
+  it('refuses a change that is not the caller’s to make', async () => {
+    const { client, therapist, change } = await people.pendingPair();
+    await expectRefusal(change(client, 'active'), 'wrong_state');
+    await expectRefusal(change(therapist, 'ended'), 'wrong_state');
+    await expectRefusal(change(await people.therapist(), 'active'), 'not_found');
+    await change(therapist, 'declined');
+    await expectRefusal(change(therapist, 'active'), 'wrong_state');
+  });
+
+  it('refuses a request to a therapist who is full or unlisted, or from a therapist', async () => {
+    const client = await people.client();
+    const full = await people.therapist({ accepting: false });
+    const ask = (from, { id }) => from.api.requestConnection({ body: { therapist_id: id } });
+    await expectRefusal(ask(client, full), 'not_accepting');
+    await expectRefusal(ask(client, await people.applicant()), 'not_found');
+    await expectRefusal(ask(full, await people.therapist()), 'wrong_role');
+  });
+
+  it('lets only a verified therapist accept, and keeps them visible to their client', async () => {
+    const { client, therapist, change } = await people.pendingPair();
+    await backend.reject(therapist, 'The licence has lapsed.');
+    await expectRefusal(change(therapist, 'active'), 'not_verified');
+
+    const seen = await client.api.getTherapist({ params: { id: therapist.id } });
+    expect(seen.id).toBe(therapist.id);
+    expect(seen).not.toHaveProperty('rejection_reason');
+  });
+
+  it('ends a connection on a block, without telling the other, until it is lifted', async () => {
+    const { client, therapist, id, request } = await people.activePair();
+    const params = { id };
+    await therapist.api.reportPeer({ params, body: { reason: 'Threats' } });
+    expect(await therapist.api.blockPeer({ params })).toMatchObject({
+      status: 'ended',
+      blocked: true,
+    });
+    expect((await client.api.getConnection({ params })).blocked).toBe(false);
+    await expectRefusal(request(), 'not_accepting');
+
+    expect((await therapist.api.unblockPeer({ params })).blocked).toBe(false);
+    expect((await request()).status).toBe('pending');
+  });
+
+  it('shows the client a change to the therapist’s away note at once', async () => {
+    const { client, therapist } = await people.activePair();
+    const { heard } = await client.connect();
+    await therapist.api.updateMe({ body: { therapist: { away_note: 'Back on Monday' } } });
+    await eventually(() =>
+      expect(heard['connection:updated'].at(-1).peer.away_note).toBe('Back on Monday'),
+    );
+  });
+}

@@ -1,0 +1,21 @@
+import { afterAll, beforeAll, describe } from 'vitest';
+
+import { createStandIns } from '../stand-ins/stand-ins';
+import { accounts } from './accounts';
+import { connections } from './connections';
+import { directory } from './directory';
+import { messages } from './messages';
+import { peopleOf } from './people';
+import { profiles } from './profiles';
+
+const AREAS = { accounts, profiles, directory, connections, messages };
+const BACKENDS = { 'the stand-ins': createStandIns };
+
+// Whatever the app may rely on holds for the stand-ins and for the real server alike.
+describe.each(Object.keys(BACKENDS))('%s', (name) => {
+  const backend = {};
+  beforeAll(async () => void Object.assign(backend, await BACKENDS[name]()));
+  afterAll(() => backend.stop?.());
+
+  describe.each(Object.keys(AREAS))('%s', (area) => AREAS[area](backend, peopleOf(backend)));
+});

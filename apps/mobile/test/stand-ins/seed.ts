@@ -1,0 +1,86 @@
+import { createAccount, issueToken } from './areas/accounts';
+import { addConnection, endConnectionsOf, setStatus } from './areas/connections';
+import { addMessage, moveReadPosition } from './areas/messages';
+import { cutRevokedSockets } from './state';
+
+const LISTED_THERAPIST = {
+  title: 'Clinical psychologist',
+  bio: 'A sample biography.',
+  credentials: 'Sample licence 1234',
+  licence_region: 'Ontario',
+  specialties: ['Anxiety', 'Sleep'],
+  languages: ['English'],
+  format: ['online'],
+  approach: 'A sample approach.',
+  verification: 'verified',
+};
+
+/** Shortcuts that set a scene. They skip validation and limits, but open sockets do hear of them. */
+export function createSeeds(state, deviceFor) {
+  let people = 0;
+  const stored = ({ id }) => state.connections.find((connection) => connection.id === id);
+
+  function addPerson(role, display_name, email = `${role}${++people}@example.org`) {
+    const profile = createAccount(state, { email, role, display_name });
+    return { id: profile.id, email, profile, ...anotherDevice(profile) };
+  }
+
+  function anotherDevice({ id }) {
+    const token = issueToken(state, id);
+    return { token, session: { token, profile: state.profiles.get(id) }, ...deviceFor(token) };
+  }
+
+  return {
+    /** A person is `{id, email, profile, token, session}` with a device: `{api, transport, network}`. */
+    addClient: ({ display_name = 'Sample Client', email } = {}) =>
+      addPerson('client', display_name, email),
+
+    /** Verified and listed, unless `details` say otherwise. */
+    addTherapist({ display_name = 'Sample Therapist', email, ...details } = {}) {
+      const person = addPerson('therapist', display_name, email);
+      Object.assign(person.profile.therapist, LISTED_THERAPIST, details);
+      return person;
+    },
+
+    anotherDevice,
+
+    addConnection(client, therapist, { status = 'active', request_message } = {}) {
+      const ids = { client_id: client.id, therapist_id: therapist.id };
+      const connection = addConnection(state, { ...ids, request_message });
+      if (status === 'ended') setStatus(state, connection, 'active');
+      if (status !== 'pending') setStatus(state, connection, status, 'client');
+      return connection;
+    },
+
+    addMessage: (connection, sender, body: string, fields?) =>
+      addMessage(state, stored(connection), { sender_id: sender.id, body, ...fields }),
+
+    markRead: (connection, reader, seq = Infinity) =>
+      moveReadPosition(state, stored(connection), reader.id, seq),
+
+    /** The newest sign-in code mailed to an address, or to anyone. */
+    lastCode: (email?: string): string | undefined =>
+      state.codes.findLast((sent) => !email || sent.email === email)?.code,
+
+    // What the operator can do.
+    verify({ id }) {
+      const decision = { verification: 'verified', rejection_reason: null };
+      Object.assign(state.profiles.get(id).therapist, decision);
+    },
+    reject({ id }, reason: string) {
+      const decision = { verification: 'rejected', rejection_reason: reason };
+      Object.assign(state.profiles.get(id).therapist, decision);
+    },
+    suspend({ id }) {
+      state.suspended.add(id);
+      endConnectionsOf(state, id);
+      this.expireTokens({ id });
+    },
+
+    /** Every device of this person meets a 401. */
+    expireTokens({ id }) {
+      for (const [token, owner] of state.tokens) if (owner === id) state.tokens.delete(token);
+      cutRevokedSockets(state);
+    },
+  };
+}
