@@ -1,2 +1,16 @@
+import { musicCovers } from './music';
+import { noiseCovers } from './noises';
+import { placeCovers } from './places';
+import { practiceCovers } from './practices';
+import { storyCovers } from './stories';
+import { weatherCovers } from './weather';
+
 /** Each item's cover as SVG text, by slug. */
-export const covers: Record<string, () => string> = {};
+export const covers: Record<string, () => string> = {
+  ...storyCovers,
+  ...weatherCovers,
+  ...placeCovers,
+  ...noiseCovers,
+  ...musicCovers,
+  ...practiceCovers,
+};
