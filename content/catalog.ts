@@ -1,12 +1,14 @@
 import { fileURLToPath } from 'node:url';
 
+import { breathingGuides } from './breathing';
 import { covers } from './covers';
+import { exercises } from './exercises';
 import type { Catalog } from './pipeline/render-catalog';
 
 export const RENDERED_FOLDER = fileURLToPath(new URL('rendered', import.meta.url));
 
 /** Sources are in shelf order. */
 export const starterCatalog: Catalog = {
-  sources: [],
+  sources: [...breathingGuides, ...exercises],
   covers,
 };

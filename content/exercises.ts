@@ -1,0 +1,71 @@
+import type { ItemSource } from './pipeline/item';
+
+export const exercises: ItemSource[] = [
+  {
+    slug: 'back-in-the-room',
+    kind: 'exercise',
+    title: 'Back in the Room',
+    description:
+      'Use what is around you to come back to the present. Nobody will notice you doing it.',
+    category: 'Grounding',
+    duration_sec: 180,
+    steps: [
+      'Press your feet into the floor, and notice the floor pressing back.',
+      'Pick a colour. Turn your head slowly and find four things of that colour.',
+      'Listen for the nearest sound, then for the one that is farthest away.',
+      'Touch something within reach. Is it warm or cool, rough or smooth? Describe it to yourself as if you had never felt it before.',
+      'Tell yourself where you are, what day it is, and one ordinary thing that you will do next.',
+      'Let out one slow breath. Go round again with another colour if you would like longer.',
+    ],
+  },
+  {
+    slug: 'squeeze-and-soften',
+    kind: 'exercise',
+    title: 'Squeeze and Soften',
+    description: 'Tighten one group of muscles at a time, then feel it let go.',
+    category: 'Muscles',
+    duration_sec: 300,
+    steps: [
+      'Sit or lie comfortably. Use about half your strength, keep breathing, and skip any part that is sore or injured.',
+      'Make two fists and count to five. Let them fall open, and rest for three breaths.',
+      'Lift your shoulders toward your ears for five. Let them drop, and rest for three breaths.',
+      'Scrunch up your face for five. Let it go smooth, with your teeth a little apart.',
+      'Draw in your belly for five. Let it go round and soft.',
+      'Press your knees together for five. Let your legs roll apart.',
+      'Pull your toes toward you for five. Let your feet go heavy.',
+      'Stay still for a minute, and notice which part feels most different from when you began.',
+    ],
+  },
+  {
+    slug: 'shoulders-down',
+    kind: 'exercise',
+    title: 'Shoulders Down',
+    description: 'Easy seated stretches for a neck and back that have been holding on all day.',
+    category: 'Stretching',
+    duration_sec: 240,
+    steps: [
+      'Sit on a chair or on the floor. Move only as far as feels easy, and stop if anything hurts or you feel dizzy.',
+      'Roll your shoulders up, back and down, five times, each one slower than the last.',
+      'Tip your right ear toward your right shoulder and stay for three breaths. Then do the left side.',
+      'Reach one arm overhead and lean gently away from it. Breathe into those ribs three times, then change arms.',
+      'Wrap your arms around yourself and let your chin sink. Feel your back widen as you breathe in.',
+      'Rest your hands in your lap, palms up, and leave your shoulders where they land.',
+    ],
+  },
+  {
+    slug: 'shelve-the-day',
+    kind: 'exercise',
+    title: 'Shelve the Day',
+    description: 'Write down what is unfinished, so that you need not keep remembering it in bed.',
+    category: 'Bedtime',
+    duration_sec: 360,
+    steps: [
+      'Find paper and a pen, and sit somewhere other than your bed if you can.',
+      'List whatever is still on your mind, a few words for each. Stop after two minutes.',
+      'Beside anything you can act on, write the smallest next step and when you will take it.',
+      'Circle anything you would rather not carry alone. You could bring it to your therapist or to someone you trust.',
+      'At the bottom, write one thing that you got through today, however small.',
+      'Fold the page and put it on a shelf. If a thought comes back tonight, remind yourself where it is kept.',
+    ],
+  },
+];
