@@ -29,6 +29,7 @@ export const SIGN_IN_LIMITS = {
   codeLifetimeMs: 10 * MINUTE_MS,
   guessesPerCode: 5,
   unusedCodes: { max: 5, windowMs: HOUR_MS },
+  unusedCodesPerNetwork: { max: 200, windowMs: HOUR_MS },
   wrongGuesses: { max: 20, windowMs: DAY_MS },
   tokenIdleMs: 30 * DAY_MS,
 } as const;
@@ -36,6 +37,11 @@ export const SIGN_IN_LIMITS = {
 export const RATE_LIMITS = {
   messages: { max: 120, windowMs: MINUTE_MS },
   connectionRequests: { max: 10, windowMs: DAY_MS },
+  reports: { max: 10, windowMs: DAY_MS },
+  photos: { max: 30, windowMs: HOUR_MS },
+  /** Read positions and typing, each. */
+  chatSignals: { max: 600, windowMs: MINUTE_MS },
+  requestsPerNetwork: { max: 6000, windowMs: MINUTE_MS },
 } as const;
 
 export const PAGE_LIMITS = {

@@ -1,0 +1,160 @@
+CREATE TYPE "public"."connection_status" AS ENUM('pending', 'active', 'declined', 'ended');--> statement-breakpoint
+CREATE TYPE "public"."reply_time" AS ENUM('hours', 'day', 'few_days', 'week');--> statement-breakpoint
+CREATE TYPE "public"."user_role" AS ENUM('client', 'therapist');--> statement-breakpoint
+CREATE TYPE "public"."session_format" AS ENUM('online', 'in_person');--> statement-breakpoint
+CREATE TYPE "public"."verification" AS ENUM('pending', 'verified', 'rejected');--> statement-breakpoint
+CREATE SEQUENCE "public"."directory_revisions" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"last_used_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"address_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"wrong_guesses" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid NOT NULL,
+	"connection_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"body" text NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"read_at" timestamp(3) with time zone,
+	"client_temp_id" text NOT NULL,
+	CONSTRAINT "messages_in_order" PRIMARY KEY("connection_id","seq"),
+	CONSTRAINT "messages_sent_once" UNIQUE("connection_id","sender_id","client_temp_id")
+);
+--> statement-breakpoint
+ALTER TABLE "messages" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "connections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"client_id" uuid NOT NULL,
+	"therapist_id" uuid NOT NULL,
+	"request_message" text,
+	"status" "connection_status" DEFAULT 'pending' NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"accepted_at" timestamp(3) with time zone,
+	"ended_by" "user_role",
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"client_read_seq" integer DEFAULT 0 NOT NULL,
+	"client_unread" integer DEFAULT 0 NOT NULL,
+	"client_unseen_since" timestamp(3) with time zone,
+	"client_emailed" boolean DEFAULT false NOT NULL,
+	"therapist_read_seq" integer DEFAULT 0 NOT NULL,
+	"therapist_unread" integer DEFAULT 0 NOT NULL,
+	"therapist_unseen_since" timestamp(3) with time zone,
+	"therapist_emailed" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "connections" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"run_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"jpeg" "bytea" NOT NULL,
+	CONSTRAINT "photos_name_unique" UNIQUE("name")
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"role" "user_role" NOT NULL,
+	"display_name" text NOT NULL,
+	"email" text NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"reminder_time" time(0),
+	"email_alerts" boolean DEFAULT true NOT NULL,
+	"suspended_at" timestamp(3) with time zone,
+	CONSTRAINT "profiles_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "therapist_profiles" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"title" text DEFAULT '' NOT NULL,
+	"bio" text DEFAULT '' NOT NULL,
+	"credentials" text DEFAULT '' NOT NULL,
+	"licence_region" text DEFAULT '' NOT NULL,
+	"specialties" text[] DEFAULT '{}' NOT NULL,
+	"languages" text[] DEFAULT '{}' NOT NULL,
+	"format" "session_format"[] DEFAULT '{}' NOT NULL,
+	"approach" text DEFAULT '' NOT NULL,
+	"photo_url" text,
+	"accepting" boolean DEFAULT true NOT NULL,
+	"verification" "verification" DEFAULT 'pending' NOT NULL,
+	"rejection_reason" text,
+	"reply_time" "reply_time",
+	"away_note" text DEFAULT '' NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "photo_is_on_this_server" CHECK ("therapist_profiles"."photo_url" like '/photos/%')
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+ALTER TABLE "blocks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid,
+	"reported_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"resolved_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "limit_hits" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"key" text NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "server_state" (
+	"only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"key_id" text NOT NULL,
+	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	CONSTRAINT "server_state_one_row" CHECK ("server_state"."only_row")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_connection_id_connections_id_fk" FOREIGN KEY ("connection_id") REFERENCES "public"."connections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "therapist_profiles" ADD CONSTRAINT "therapist_profiles_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_profiles_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_profiles_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_profiles_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_id_profiles_id_fk" FOREIGN KEY ("reported_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_open_connection_per_client" ON "connections" USING btree ("client_id") WHERE "connections"."status" in ('pending', 'active');--> statement-breakpoint
+CREATE INDEX "connections_by_client" ON "connections" USING btree ("client_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "connections_by_therapist" ON "connections" USING btree ("therapist_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "connections_unseen_by_client" ON "connections" USING btree ("client_unseen_since") WHERE "connections"."client_unseen_since" is not null and not "connections"."client_emailed";--> statement-breakpoint
+CREATE INDEX "connections_unseen_by_therapist" ON "connections" USING btree ("therapist_unseen_since") WHERE "connections"."therapist_unseen_since" is not null and not "connections"."therapist_emailed";--> statement-breakpoint
+CREATE INDEX "jobs_by_time" ON "jobs" USING btree ("run_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "jobs_wait_once" ON "jobs" USING btree ("kind","subject_id") WHERE "jobs"."attempts" = 0;--> statement-breakpoint
+CREATE INDEX "therapist_profiles_by_revision" ON "therapist_profiles" USING btree ("revision");--> statement-breakpoint
+CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_by_reported" ON "reports" USING btree ("reported_id");--> statement-breakpoint
+CREATE INDEX "limit_hits_by_key" ON "limit_hits" USING btree ("key","expires_at");--> statement-breakpoint
+CREATE POLICY "members_read" ON "messages" AS PERMISSIVE FOR SELECT TO public USING (exists (select from "connections" where "connections"."id" = "messages"."connection_id"));--> statement-breakpoint
+CREATE POLICY "members_send" ON "messages" AS PERMISSIVE FOR INSERT TO public WITH CHECK ("messages"."sender_id" = nullif(current_setting('app.user_id', true), '')::uuid and exists (select from "connections" where "connections"."id" = "messages"."connection_id" and "connections"."status" = 'active'));--> statement-breakpoint
+CREATE POLICY "recipients_mark_read" ON "messages" AS PERMISSIVE FOR UPDATE TO public USING ("messages"."sender_id" <> nullif(current_setting('app.user_id', true), '')::uuid and exists (select from "connections" where "connections"."id" = "messages"."connection_id"));--> statement-breakpoint
+CREATE POLICY "members_read" ON "connections" AS PERMISSIVE FOR SELECT TO public USING (nullif(current_setting('app.user_id', true), '')::uuid in ("connections"."client_id", "connections"."therapist_id"));--> statement-breakpoint
+CREATE POLICY "members_change" ON "connections" AS PERMISSIVE FOR UPDATE TO public USING (nullif(current_setting('app.user_id', true), '')::uuid in ("connections"."client_id", "connections"."therapist_id"));--> statement-breakpoint
+CREATE POLICY "clients_ask" ON "connections" AS PERMISSIVE FOR INSERT TO public WITH CHECK ("connections"."client_id" = nullif(current_setting('app.user_id', true), '')::uuid and "connections"."status" = 'pending');--> statement-breakpoint
+CREATE POLICY "blockers_decide" ON "blocks" AS PERMISSIVE FOR ALL TO public USING ("blocks"."blocker_id" = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK ("blocks"."blocker_id" = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "blocks_bind_both" ON "blocks" AS PERMISSIVE FOR SELECT TO public USING ("blocks"."blocked_id" = nullif(current_setting('app.user_id', true), '')::uuid);

@@ -1,0 +1,53 @@
+-- What follows from a change to a profile, whether the app made it or the operator's plain SQL.
+
+create or replace function stamp_therapist() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  -- Held until commit, so revisions become visible in the order they were given out.
+  perform pg_advisory_xact_lock(hashtextextended('directory revisions', 0));
+  new.revision := nextval('directory_revisions');
+  if new.verification <> 'rejected' then
+    new.rejection_reason := null;
+  end if;
+  return new;
+end $$;
+
+create or replace trigger stamp before insert or update on therapist_profiles
+for each row execute function stamp_therapist();
+
+create or replace function awaits_review(therapist therapist_profiles) returns boolean
+language sql immutable as $$
+  select therapist.verification = 'pending'
+    and '' not in (therapist.title, therapist.credentials, therapist.licence_region)
+$$;
+
+create or replace function follow_therapist_change() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  if awaits_review(new) and not awaits_review(old) then
+    perform enqueue_job('mail_application', new.user_id);
+  end if;
+  if new.verification <> old.verification and new.verification <> 'pending' then
+    perform enqueue_job('mail_decision', new.user_id);
+  end if;
+  if (new.photo_url, new.reply_time, new.away_note)
+    is distinct from (old.photo_url, old.reply_time, old.away_note) then
+    perform enqueue_job('announce_person', new.user_id);
+  end if;
+  return null;
+end $$;
+
+create or replace trigger follow after update on therapist_profiles
+for each row execute function follow_therapist_change();
+
+create or replace function follow_profile_change() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  update therapist_profiles set revision = revision where user_id = new.id;
+  perform enqueue_job('announce_person', new.id);
+  return null;
+end $$;
+
+create or replace trigger follow after update on profiles for each row
+when ((new.display_name, new.suspended_at) is distinct from (old.display_name, old.suspended_at))
+execute function follow_profile_change();

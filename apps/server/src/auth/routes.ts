@@ -1,0 +1,19 @@
+import { normalizeIP } from '@fastify/rate-limit';
+
+import type { Api } from '../http/api';
+import type { Services } from '../services';
+import { endSession } from './sessions';
+import { sendCode, signIn } from './sign-in';
+
+export function authRoutes(api: Api, services: Services): void {
+  api.handle('requestCode', async ({ body, request }) => {
+    await sendCode(services, body.email, normalizeIP(request.ip));
+    return { sent: true as const };
+  });
+
+  api.handle('signIn', ({ body, request }) => signIn(services, body, normalizeIP(request.ip)));
+
+  api.handle('signOut', async ({ caller }) => {
+    await endSession(services.db.owner, caller);
+  });
+}

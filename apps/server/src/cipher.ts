@@ -1,0 +1,54 @@
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHmac,
+  createSecretKey,
+  hkdfSync,
+  randomBytes,
+} from 'node:crypto';
+
+const FORMAT = 'v1';
+const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+
+/**
+ * Encrypts private text with AES-256-GCM, as `v1.<key id>.<nonce, ciphertext and tag>`.
+ * `context` names the row and column, so a value copied anywhere else does not decrypt.
+ */
+export function createCipher(secret: string) {
+  const derive = (purpose: string) => Buffer.from(hkdfSync('sha256', secret, '', purpose, 32));
+  const textKey = createSecretKey(derive('private text'));
+  const hashKey = createSecretKey(derive('keyed hash'));
+  const keyId = derive('key id').toString('hex', 0, 4);
+  const prefix = `${FORMAT}.${keyId}.`;
+
+  return {
+    keyId,
+
+    encrypt(text: string, context: string): string {
+      const nonce = randomBytes(NONCE_BYTES);
+      const aes = createCipheriv('aes-256-gcm', textKey, nonce).setAAD(Buffer.from(context));
+      const parts = [nonce, aes.update(text, 'utf8'), aes.final(), aes.getAuthTag()];
+      return prefix + Buffer.concat(parts).toString('base64url');
+    },
+
+    decrypt(stored: string, context: string): string {
+      if (!stored.startsWith(prefix)) throw new Error('This text was not encrypted with this key.');
+      const bytes = Buffer.from(stored.slice(prefix.length), 'base64url');
+      const aes = createDecipheriv('aes-256-gcm', textKey, bytes.subarray(0, NONCE_BYTES), {
+        authTagLength: TAG_BYTES,
+      });
+      aes.setAAD(Buffer.from(context)).setAuthTag(bytes.subarray(-TAG_BYTES));
+      const text = aes.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES));
+      aes.final();
+      return text.toString();
+    },
+
+    /** For values that must be matched but never read back, and are too guessable for a plain hash. */
+    keyedHash(...parts: string[]): string {
+      return createHmac('sha256', hashKey).update(JSON.stringify(parts)).digest('base64url');
+    },
+  };
+}
+
+export type Cipher = ReturnType<typeof createCipher>;

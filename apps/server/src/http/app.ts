@@ -1,0 +1,72 @@
+import rateLimit from '@fastify/rate-limit';
+import { BYTE_LIMITS, Refusal } from '@therapist-finder/contract';
+import Fastify, {
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
+
+import type { Log } from '../log';
+import type { Settings } from '../settings';
+import { tooMany } from '../system/limits';
+import { notFound, refusalFor } from './refusals';
+
+const REQUEST_TIMEOUT_MS = 120_000;
+
+function inUnits(bytes: number): string {
+  return bytes < 2 ** 20 ? `${bytes / 2 ** 10} KB` : `${bytes / 2 ** 20} MB`;
+}
+
+/** Puts Fastify's own objections to a request into the API's words. */
+function objectionTo(request: FastifyRequest, { statusCode = 500 }: FastifyError) {
+  if (statusCode === 413) {
+    const limit = inUnits(request.routeOptions.bodyLimit);
+    return new Refusal('too_large', `This is too large. The limit is ${limit}.`);
+  }
+  if (statusCode === 415) return new Refusal('unsupported_type', 'Send application/json.');
+  if (statusCode === 404) return notFound('address');
+  if (statusCode < 500) return new Refusal('malformed', 'The request could not be read.');
+  return undefined;
+}
+
+function sendRefusal(reply: FastifyReply, { status, detail }: Refusal): void {
+  if (detail.retry_after) reply.header('retry-after', detail.retry_after);
+  reply.code(status).header('cache-control', 'no-store').send({ error: detail });
+}
+
+/** Some clients name a content type even when they send nothing, so an empty body is no body. */
+function addBodyParsers(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => (text ? parseJson(request, text, done) : done(null)),
+  );
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
+    done(null, bytes.length > 0 ? bytes : undefined),
+  );
+}
+
+export async function createApp(settings: Settings, log: Log): Promise<FastifyInstance> {
+  const handleError = (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
+    const event = `${request.method} ${request.routeOptions.url}`;
+    sendRefusal(reply, refusalFor(objectionTo(request, error) ?? error, event, log));
+  };
+  const app = Fastify({
+    bodyLimit: BYTE_LIMITS.requestBody,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    return503OnClosing: false,
+    frameworkErrors: handleError,
+  });
+  addBodyParsers(app);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((_request, reply) => sendRefusal(reply, notFound('address')));
+  await app.register(rateLimit, {
+    global: false,
+    errorResponseBuilder: (_request, { ttl }) => tooMany('requests', ttl),
+  });
+  return app;
+}

@@ -1,0 +1,38 @@
+import { isOutage } from './db/database';
+import { createLog } from './log';
+import { OperatorError } from './operator-error';
+import { forTerminal } from './operator/terminal';
+import { readSettings, type Settings } from './settings';
+
+const USAGE = `Usage:
+  therapist-finder               Start the server
+  therapist-finder operator ...  Run an operator command; "operator help" lists them`;
+
+async function serve(settings: Settings): Promise<void> {
+  const { startServer } = await import('./server');
+  const server = await startServer(settings);
+  // A terminal and a parent process may both pass on one Ctrl-C, so repeats are ignored.
+  const stopped = new Promise((stop) => process.on('SIGTERM', stop).on('SIGINT', stop));
+  console.log(`Therapist Finder is running at ${server.url}`);
+  if (!settings.smtpUrl) console.log('SMTP_URL is not set, so emails and codes are printed here.');
+  await stopped;
+  await server.close();
+}
+
+async function main([mode, ...args]: string[]): Promise<void> {
+  if (mode === undefined) return serve(readSettings(process.env));
+  if (['help', '--help', '-h'].includes(mode)) return console.log(USAGE);
+  if (mode !== 'operator') throw new OperatorError(USAGE);
+  const { runOperator } = await import('./operator/run');
+  await runOperator(readSettings(process.env), args);
+}
+
+function crash(error: unknown): never {
+  if (error instanceof OperatorError) console.error(forTerminal(error.message));
+  else createLog().failure(isOutage(error) ? 'a connection or file failed' : 'fatal', error);
+  process.exit(1);
+}
+
+// Node's own report would print the error's message, which can quote private text.
+process.on('uncaughtException', crash);
+await main(process.argv.slice(2)).catch(crash);

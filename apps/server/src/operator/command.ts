@@ -1,0 +1,18 @@
+import type { Settings } from '../settings';
+import type { Store } from '../system/store';
+
+export interface CommandContext extends Store {
+  settings: Settings;
+  /** Writes to the terminal, with control codes made harmless. */
+  print(text: string): void;
+}
+
+export interface Command {
+  /** Its arguments, as in `EMAIL REASON`. */
+  usage: string;
+  summary: string;
+  /** The fewest and most arguments it takes. */
+  takes: [min: number, max: number];
+  /** Throws an `OperatorError` to fail with a plain message. */
+  run(context: CommandContext, ...args: string[]): Promise<void>;
+}

@@ -1,0 +1,24 @@
+/** Shows control codes and direction overrides as escapes, so that text cannot steer a terminal. */
+export function forTerminal(text: string): string {
+  return text.replace(
+    /(?!\n)[\p{Cc}\u2028-\u202e\u2066-\u2069]/gu,
+    (code) => `\\u${code.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
+/**
+ * Lays rows out as blocks of `name  value`. Further lines of a value are marked, so that nobody's
+ * text can pass for a field or a row of its own.
+ */
+export function formatRecords(records: Record<string, unknown>[]): string {
+  const format = (record: Record<string, unknown>) => {
+    const width = Math.max(0, ...Object.keys(record).map((name) => name.length));
+    return Object.entries(record).map(([name, value]) => {
+      const text = typeof value === 'string' ? value : JSON.stringify(value);
+      return `${name.padEnd(width)}  ${text.replaceAll('\n', `\n${' '.repeat(width)}| `)}`;
+    });
+  };
+  return records.map((record) => format(record).join('\n')).join('\n\n');
+}
+
+export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,0 +1,11 @@
+import type { Log } from './log';
+import type { SendMail } from './mail';
+import type { Settings } from './settings';
+import type { Store } from './system/store';
+
+/** What every area of a running server works with. */
+export interface Services extends Store {
+  settings: Settings;
+  log: Log;
+  sendMail: SendMail;
+}

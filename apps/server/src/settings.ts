@@ -1,0 +1,89 @@
+import { resolve } from 'node:path';
+
+import { emailSchema } from '@therapist-finder/contract';
+import * as z from 'zod';
+
+import { OperatorError } from './operator-error';
+import { paths } from './paths';
+
+const PORT_HINT = 'Use a port number from 0 to 65535.';
+const SCALE_HINT = 'Use a number above 0.';
+const PROXY_HINT = 'Use "off", or the proxy’s addresses or ranges, as in 127.0.0.1,10.0.0.0/8.';
+
+const proxySchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
+  PROXY_HINT,
+);
+
+const environmentSchema = z.object({
+  PORT: z.coerce
+    .number(PORT_HINT)
+    .int(PORT_HINT)
+    .min(0, PORT_HINT)
+    .max(65535, PORT_HINT)
+    .default(4000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default(paths.defaultData),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Use an address such as postgres://user:password@host/database.')
+    .optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'Use an address such as smtps://user:password@host:465.' })
+    .optional(),
+  MAIL_FROM: z.string().includes('@', 'Use an email address, with or without a name.').optional(),
+  DATA_KEY: z
+    .string()
+    .min(32, 'Use at least 32 random characters, as from: openssl rand -base64 32')
+    .optional(),
+  PUBLIC_URL: z.url({ protocol: /^https$/, error: 'Use an https:// address.' }).optional(),
+  TRUST_PROXY: z
+    .string()
+    .toLowerCase()
+    .transform((text) => (['off', 'false'].includes(text) ? [] : text.split(/\s*,\s*/)))
+    .pipe(z.array(proxySchema))
+    .optional(),
+  CONTACT_EMAIL: emailSchema.optional(),
+  RATE_LIMIT_SCALE: z.coerce.number(SCALE_HINT).positive(SCALE_HINT).default(1),
+});
+
+type Name = keyof z.infer<typeof environmentSchema>;
+
+const COMPANIONS: [given: Name, needs: Name[]][] = [
+  ['DATABASE_URL', ['DATA_KEY']],
+  ['PUBLIC_URL', ['SMTP_URL', 'CONTACT_EMAIL', 'TRUST_PROXY']],
+];
+
+export type Environment = Record<string, string | undefined>;
+
+/** Reads the settings, or throws with every problem at once. A blank one counts as unset. */
+export function readSettings(environment: Environment) {
+  const given = Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
+  const { data, error } = environmentSchema.safeParse(given);
+  const problems = [
+    ...(error?.issues ?? []).map(({ path, message }) => `${String(path[0])}: ${message}`),
+    ...COMPANIONS.filter(([name]) => given[name]).flatMap(([name, needs]) =>
+      needs.filter((need) => !given[need]).map((need) => `${need}: Required with ${name}.`),
+    ),
+  ];
+  if (!data || problems.length > 0) {
+    throw new OperatorError(['These settings need attention:', ...problems].join('\n  '));
+  }
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    dataDir: resolve(data.DATA_DIR),
+    databaseUrl: data.DATABASE_URL,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM ?? `Therapist Finder <${data.CONTACT_EMAIL ?? 'no-reply@localhost'}>`,
+    dataKey: data.DATA_KEY,
+    publicUrl: data.PUBLIC_URL,
+    trustedProxies: data.TRUST_PROXY ?? [],
+    contactEmail: data.CONTACT_EMAIL,
+    rateLimitScale: data.RATE_LIMIT_SCALE,
+  };
+}
+
+export type Settings = ReturnType<typeof readSettings>;

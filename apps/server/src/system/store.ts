@@ -1,0 +1,65 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { chmod, mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { createCipher, type Cipher } from '../cipher';
+import { openDatabase, type Database, type Queryable } from '../db/database';
+import type { Holder } from '../db/embedded/folder-lock';
+import type { Log } from '../log';
+import { OperatorError } from '../operator-error';
+import type { Settings } from '../settings';
+import { serverState } from './schema';
+
+/** The data, and the key to its private text. */
+export interface Store {
+  db: Database;
+  cipher: Cipher;
+}
+
+export const keyFileIn = (dataDir: string) => join(dataDir, 'data.key');
+
+export async function readEpoch(tx: Queryable): Promise<string> {
+  const [state] = await tx.select({ epoch: serverState.epoch }).from(serverState);
+  return state!.epoch;
+}
+
+async function readOrMakeKey(file: string, isFirstUse: boolean): Promise<string> {
+  if (existsSync(file)) return (await readFile(file, 'utf8')).trim();
+  if (!isFirstUse) {
+    throw new OperatorError(`The key to this data is missing. Put ${file} back, or set DATA_KEY.`);
+  }
+  const key = randomBytes(32).toString('base64url');
+  await writeFile(`${file}.new`, `${key}\n`, { mode: 0o600, flush: true });
+  await rename(`${file}.new`, file);
+  return key;
+}
+
+async function unlock({ owner }: Database, settings: Settings): Promise<Cipher> {
+  const storedKeyId = async () => (await owner.select().from(serverState))[0]?.key_id;
+  const isFirstUse = !(await storedKeyId());
+  const file = keyFileIn(settings.dataDir);
+  const cipher = createCipher(settings.dataKey ?? (await readOrMakeKey(file, isFirstUse)));
+  await owner.insert(serverState).values({ key_id: cipher.keyId }).onConflictDoNothing();
+  if ((await storedKeyId()) !== cipher.keyId) {
+    const source = settings.dataKey ? 'DATA_KEY' : file;
+    throw new OperatorError(`${source} is not the key that this data was encrypted with.`);
+  }
+  return cipher;
+}
+
+export async function openStore(settings: Settings, holder: Holder, log: Log): Promise<Store> {
+  try {
+    await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+    await chmod(settings.dataDir, 0o700);
+  } catch (cause) {
+    throw new OperatorError(`DATA_DIR is not usable: ${(cause as Error).message}`, { cause });
+  }
+  const db = await openDatabase(settings, holder, log);
+  try {
+    return { db, cipher: await unlock(db, settings) };
+  } catch (error) {
+    await db.close();
+    throw error;
+  }
+}

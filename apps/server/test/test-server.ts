@@ -1,0 +1,123 @@
+import { randomBytes } from 'node:crypto';
+
+import type { Role, TherapistEdits } from '@therapist-finder/contract';
+
+import { createLog } from '../src/log';
+import type { Mail } from '../src/mail';
+import { runOperator } from '../src/operator/run';
+import { startServer } from '../src/server';
+import { readSettings, type Environment } from '../src/settings';
+import { apiClient } from './client';
+import { createTestData, type TestData } from './databases';
+
+export const COMPLETE_PROFILE: Partial<TherapistEdits> = {
+  title: 'Counsellor',
+  credentials: 'Sample licence 1',
+  licence_region: 'Sample region',
+  specialties: ['Anxiety'],
+  languages: ['English'],
+  format: ['online'],
+};
+
+export const newEmail = () => `sample-${randomBytes(6).toString('hex')}@example.org`;
+
+/**
+ * A real server in this process, with its mail and log captured. It has a database of its own,
+ * unless it is given `shared`, and rate limits out of the way, unless `env` sets their scale.
+ */
+export async function startTestServer(env: Environment = {}, shared?: TestData) {
+  const data = shared ?? (await createTestData());
+  const settings = readSettings({ PORT: '0', RATE_LIMIT_SCALE: '10000', ...data.env, ...env });
+  const mail: Mail[] = [];
+  const logLines: string[] = [];
+  const start = (port: number) =>
+    startServer(
+      { ...settings, port },
+      {
+        log: createLog((line) => logLines.push(line)),
+        sendMail: settings.smtpUrl ? undefined : async (sent) => void mail.push(sent),
+      },
+    );
+  let running = await start(settings.port);
+  const { url } = running;
+  const stranger = apiClient(() => url);
+
+  const mailTo = (email: string) => mail.filter(({ to }) => to === email);
+
+  async function requestCode(email: string): Promise<string> {
+    await stranger.call('requestCode', { body: { email } });
+    return mailTo(email)
+      .findLast(({ subject }) => subject.includes('code'))!
+      .text.match(/\d{6}/)![0];
+  }
+
+  /** Signs up, or signs in again as another device would if `email` has an account. */
+  async function signUp(role: Role, { name = `Sample ${role}`, email = newEmail() } = {}) {
+    const body = { email, code: await requestCode(email), role, display_name: name };
+    const { token, profile } = await stranger.call('signIn', { body });
+    return {
+      id: profile.id as string,
+      token: token as string,
+      email,
+      role,
+      ...apiClient(() => url, token),
+    };
+  }
+
+  /** Runs a statement as the tables' owner. */
+  async function query(statement: string, ...values: unknown[]) {
+    return (await running.services.db.owner.$client.query(statement, values)).rows;
+  }
+
+  return {
+    url,
+    data,
+    settings,
+    mail,
+    mailTo,
+    logLines,
+    stranger,
+    requestCode,
+    signUp,
+    query,
+    get services() {
+      return running.services;
+    },
+
+    /** A verified therapist who appears in Find. */
+    async listedTherapist({ name, ...edits }: Partial<TherapistEdits> & { name?: string } = {}) {
+      const therapist = await signUp('therapist', { name });
+      await therapist.call('updateMe', { body: { therapist: { ...COMPLETE_PROFILE, ...edits } } });
+      await query(
+        `update therapist_profiles set verification = 'verified' where user_id = $1`,
+        therapist.id,
+      );
+      return therapist;
+    },
+
+    /** Runs an operator command and returns what it printed. A failure is thrown. */
+    async operator(...args: string[]): Promise<string> {
+      const lines: string[] = [];
+      await runOperator(settings, args, (line) => lines.push(line));
+      return lines.join('\n');
+    },
+
+    /** Stops, does `meanwhile`, and starts again on the same port and data. */
+    async restart(meanwhile?: () => Promise<unknown>) {
+      await running.close();
+      try {
+        await meanwhile?.();
+      } finally {
+        running = await start(Number(new URL(url).port));
+      }
+    },
+
+    async close() {
+      await running.close();
+      if (!shared) await data.remove();
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type TestUser = Awaited<ReturnType<TestServer['signUp']>>;
