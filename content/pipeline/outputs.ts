@@ -7,9 +7,11 @@ import sharp from 'sharp';
 import { encode, FFMPEG } from './encode';
 import { fingerprint } from './fingerprint';
 import type { AudioSource, ItemSource, Tool } from './item';
-import { master, TARGET_LUFS } from './master';
+import { master } from './master';
 
 const COVER = { width: 768, quality: 86 };
+/** The steps that all audio goes through, and that it depends on as it does on its own inputs. */
+const FINISHING = ['master.ts', 'encode.ts'].map((file) => new URL(file, import.meta.url));
 
 /** One rendered file, and how to make it. */
 export interface Output {
@@ -23,12 +25,13 @@ export interface Output {
 export const audioFile = (slug: string) => `audio/${slug}.m4a`;
 export const coverFile = (slug: string) => `covers/${slug}.webp`;
 
-async function audioOutput(slug: string, audio: AudioSource): Promise<Output> {
+async function audioOutput(slug: string, audio: AudioSource, loop = false): Promise<Output> {
+  const encoding = { bitRate: audio.bitRate, loop };
   return {
     file: audioFile(slug),
-    fingerprint: await fingerprint(audio.inputs, [audio.bitRate, TARGET_LUFS]),
+    fingerprint: await fingerprint([...audio.inputs, ...FINISHING], encoding),
     tools: [FFMPEG, ...(audio.tools ?? [])],
-    write: async (destination) => encode(master(await audio.render()), audio.bitRate, destination),
+    write: async (destination) => encode(master(await audio.render()), encoding, destination),
   };
 }
 
@@ -50,7 +53,7 @@ export function outputsOf(source: ItemSource, covers: Record<string, () => strin
   if (!drawCover) throw new Error(`${source.slug} has no cover: add one in content/covers.`);
   return Promise.all([
     coverOutput(source.slug, drawCover()),
-    ...('audio' in source ? [audioOutput(source.slug, source.audio)] : []),
+    ...('audio' in source ? [audioOutput(source.slug, source.audio, source.loop)] : []),
   ]);
 }
 
