@@ -1,11 +1,17 @@
 import { authRoutes } from './auth/routes';
 import type { Api } from './http/api';
+import { openApiRoutes } from './openapi/routes';
 import { profileRoutes } from './profiles/routes';
 import type { Services } from './services';
 import { systemRoutes } from './system/routes';
+import { browserApp } from './web/browser-app';
+import { securityHeaders } from './web/security-headers';
 
 /** Each area adds its routes, in this order, before the server starts to listen. */
 export const AREAS: ((api: Api, services: Services) => void | Promise<void>)[] = [
+  securityHeaders,
+  browserApp,
+  openApiRoutes,
   systemRoutes,
   authRoutes,
   profileRoutes,
