@@ -1,6 +1,7 @@
 import type { AccountService } from '@/lib/account/account';
 
 import { chatService } from './chat';
+import { formDraftsService } from './form-drafts';
 import { profileService } from './profile';
 import { serverReadsService } from './server-reads';
 import { wellbeingService } from './wellbeing';
@@ -9,6 +10,7 @@ import { wellbeingService } from './wellbeing';
 export const accountServices: AccountService[] = [
   profileService,
   serverReadsService,
+  formDraftsService,
   chatService,
   wellbeingService,
 ];

@@ -45,9 +45,9 @@ function enter({ token, profile }: Session): void {
     conditions: deviceConditions,
     signal: life.signal,
   };
-  const stops = accountServices.map((service) => service.start(account));
+  const stops = accountServices.map((service) => service.start?.(account));
   stopAccount = () => {
-    for (const stop of stops) stop();
+    for (const stop of stops) stop?.();
     life.abort();
   };
   setSession({ status: 'signed-in', account, profile });

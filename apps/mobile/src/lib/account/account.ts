@@ -20,7 +20,7 @@ export interface Account {
 /** An area's part in signing in and out. */
 export interface AccountService {
   /** Returns how to stop, which also clears what the area holds in memory. */
-  start(account: Account): () => void;
+  start?(account: Account): () => void;
   /** Saves to the device whatever is only in memory. */
   flush?(): Promise<void>;
   /** Whether erasing the device now would lose writing. Also asked while stopped. */

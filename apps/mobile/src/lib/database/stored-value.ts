@@ -27,3 +27,5 @@ export function storedValue<Value>(key: string) {
     },
   };
 }
+
+export type StoredValue<Value> = ReturnType<typeof storedValue<Value>>;

@@ -1,0 +1,31 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+/** A clinic that publishes the app sets its own. */
+const appId = process.env.APP_ID ?? 'org.example.therapistfinder';
+
+export default {
+  name: 'Therapist Finder',
+  slug: 'therapist-finder',
+  scheme: 'therapist-finder',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: appId, supportsTablet: true },
+  android: { package: appId },
+  web: { bundler: 'metro', output: 'single' },
+  experiments: { reactCompiler: true },
+  plugins: [
+    './plugins/with-no-cloud-backup',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose a photo for your therapist profile.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+  ],
+} satisfies ExpoConfig;

@@ -1,0 +1,36 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { useColorScheme, View } from 'react-native';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ThemeScope } from '@/components/ui/ThemeScope';
+import { Root } from '@/navigation/Root';
+import { CrashBoundary } from '@/screens/start/CrashBoundary';
+import { serverReads } from '@/stores/server-reads';
+import { startApp } from '@/stores/session-lifecycle';
+
+export function App() {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  useEffect(() => void startApp(), []);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardProvider>
+        <QueryClientProvider client={serverReads}>
+          <ThemeScope scheme={scheme}>
+            <StatusBar style="auto" />
+            <View className="flex-1 items-center bg-page">
+              <View role="main" className="w-full max-w-column flex-1 border-hairline sm:border-x">
+                <CrashBoundary>
+                  <Root />
+                </CrashBoundary>
+              </View>
+            </View>
+          </ThemeScope>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Therapist } from '@therapist-finder/contract';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { TagList } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { NOT_ACCEPTING } from '@/constants/wording';
+
+import { Fact, formatFact } from './Fact';
+
+const TOP_SPECIALTIES = 3;
+
+interface Props {
+  therapist: Therapist;
+  /** The specialties being searched for, which come first. */
+  wanted?: readonly string[];
+}
+
+export function TherapistCard({ therapist, wanted = [] }: Props) {
+  const navigation = useNavigation();
+  const specialties = [...therapist.specialties].sort(
+    (a, b) => Number(wanted.includes(b)) - Number(wanted.includes(a)),
+  );
+  const others = specialties.length - TOP_SPECIALTIES;
+
+  return (
+    <Card
+      className="gap-2.5"
+      onPress={() => navigation.navigate('TherapistProfile', { therapistId: therapist.id })}
+    >
+      <View className="flex-row items-center gap-3">
+        <Avatar name={therapist.display_name} photoUrl={therapist.photo_url} size={56} />
+        <View className="flex-1">
+          <View className="flex-row items-center gap-1">
+            <Text variant="heading" className="shrink">
+              {therapist.display_name}
+            </Text>
+            <Icon name="checkmark-circle" size={16} color="action" label="Verified" />
+          </View>
+          <Text variant="caption" tone="second" numberOfLines={2}>
+            {therapist.title}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" color="quiet" />
+      </View>
+      <TagList
+        labels={[...specialties.slice(0, TOP_SPECIALTIES), ...(others > 0 ? [`+${others}`] : [])]}
+      />
+      <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+        <Fact small icon="language-outline" text={therapist.languages.join(', ')} />
+        <Fact small {...formatFact(therapist.format)} />
+      </View>
+      {!therapist.accepting && (
+        <Text variant="caption" tone="quiet">
+          {NOT_ACCEPTING}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import type { Therapist } from '@therapist-finder/contract';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { Tag, TagList } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { describeReplyTime } from '@/constants/wording';
+
+import { Fact, formatFact } from './Fact';
+
+function Essay({ title, text }: { title: string; text: string }) {
+  if (!text) return null;
+  return (
+    <Section title={title}>
+      <Text selectable tone="second">
+        {text}
+      </Text>
+    </Section>
+  );
+}
+
+export function TherapistDetails({ therapist }: { therapist: Therapist }) {
+  const { credentials, licence_region, reply_time, specialties, away_note } = therapist;
+  const licence = [credentials, licence_region && `Licensed in ${licence_region}`];
+  return (
+    <>
+      <View className="items-center gap-1">
+        <Avatar name={therapist.display_name} photoUrl={therapist.photo_url} size={96} />
+        <Text role="heading" variant="title" className="mt-2 max-w-full text-center">
+          {therapist.display_name}
+        </Text>
+        <Text variant="caption" tone="second" className="mb-1 max-w-full text-center">
+          {therapist.title}
+        </Text>
+        {therapist.verification === 'verified' && (
+          <Tag icon="checkmark-circle" label="Credentials verified" />
+        )}
+      </View>
+      {therapist.verification !== 'verified' && (
+        <Notice
+          variant="caution"
+          icon="time-outline"
+          text="These credentials are not verified at the moment."
+        />
+      )}
+      {away_note ? <Notice icon="moon-outline" title="Away" text={away_note} /> : null}
+      <Card className="gap-3">
+        <Fact icon="ribbon-outline" text={licence.filter(Boolean).join(' · ')} />
+        <Fact icon="language-outline" text={therapist.languages.join(', ')} />
+        <Fact {...formatFact(therapist.format)} />
+        {reply_time && <Fact icon="time-outline" text={describeReplyTime(reply_time)} />}
+      </Card>
+      {specialties.length > 0 && (
+        <Section title="Specialties">
+          <TagList labels={specialties} />
+        </Section>
+      )}
+      <Essay title="About" text={therapist.bio} />
+      <Essay title="Approach" text={therapist.approach} />
+    </>
+  );
+}

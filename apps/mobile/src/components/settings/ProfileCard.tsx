@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { newAccountSchema, TEXT_LIMITS } from '@therapist-finder/contract';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FormField } from '@/components/ui/FormField';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useProfile } from '@/hooks/useAccount';
+import { useSubmit } from '@/hooks/useSubmit';
+import { updateProfile } from '@/stores/profile';
+
+const nameSchema = newAccountSchema.pick({ display_name: true });
+
+export function ProfileCard() {
+  const { display_name, email, therapist } = useProfile();
+  const navigation = useNavigation();
+  const [renaming, setRenaming] = useState(false);
+  const form = useForm({ resolver: zodResolver(nameSchema), values: { display_name } });
+  const { submit, busy, error } = useSubmit(form, async (edits) => {
+    await updateProfile(edits);
+    setRenaming(false);
+  });
+
+  // A therapist's name is part of what is verified, so it is changed in their editor.
+  const edit = () =>
+    therapist
+      ? navigation.navigate('Tabs', { screen: 'Profile' }, { pop: true })
+      : setRenaming(true);
+
+  return (
+    <>
+      <Card
+        className="flex-row items-center gap-3"
+        aria-label={`Edit profile: ${display_name}, ${email}`}
+        onPress={edit}
+      >
+        <Avatar name={display_name} photoUrl={therapist?.photo_url} size={56} />
+        <View className="flex-1">
+          <Text variant="heading">{display_name}</Text>
+          <Text variant="caption" tone="quiet">
+            {email}
+          </Text>
+        </View>
+        <Text variant="captionStrong" tone="sage">
+          Edit
+        </Text>
+      </Card>
+      {renaming && (
+        <Sheet
+          title="Your profile"
+          onClose={() => setRenaming(false)}
+          footer={<Button label="Save" busy={busy} onPress={submit} />}
+        >
+          <FormField
+            control={form.control}
+            name="display_name"
+            label="Your name"
+            hint="Nobody else sees your email address."
+            limit={TEXT_LIMITS.displayName}
+            autoCapitalize="words"
+            onSubmitEditing={submit}
+          />
+          <ErrorNotice error={error} onRetry={submit} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { ErrorNotice } from '@/components/ui/Notice';
+import { RowGroup, SwitchRow } from '@/components/ui/Rows';
+import { NOT_ACCEPTING } from '@/constants/wording';
+import { updateProfile } from '@/stores/profile';
+
+export function AcceptingSwitch({ accepting: saved }: { accepting: boolean }) {
+  const { mutate, isPending, variables, error } = useMutation({
+    mutationFn: (accepting: boolean) => updateProfile({ therapist: { accepting } }),
+    // Quick toggles reach the server in order.
+    scope: { id: 'accepting' },
+  });
+  const accepting = isPending ? variables : saved;
+  return (
+    <>
+      <RowGroup>
+        <SwitchRow
+          icon="person-add-outline"
+          label="Accepting new clients"
+          detail={accepting ? undefined : `Your profile says “${NOT_ACCEPTING}”.`}
+          value={accepting}
+          onChange={mutate}
+        />
+      </RowGroup>
+      <ErrorNotice error={error} onRetry={() => mutate(variables ?? saved)} />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+
+import { Chip } from './Chip';
+
+interface Props<Option> {
+  label: string;
+  options: readonly Option[];
+  chosen: readonly Option[];
+  onChange(chosen: Option[]): void;
+  labelOf?(option: Option): string;
+  /** At most one. Pressing the chosen one again clears it. */
+  single?: boolean;
+}
+
+export function ChipGroup<Option extends string>({
+  label,
+  options,
+  chosen,
+  onChange,
+  labelOf = String,
+  single,
+}: Props<Option>) {
+  function toggle(option: Option) {
+    if (chosen.includes(option)) onChange(chosen.filter((other) => other !== option));
+    else onChange(single ? [option] : [...chosen, option]);
+  }
+
+  return (
+    <View
+      role={single ? 'radiogroup' : 'group'}
+      aria-label={label}
+      className="flex-row flex-wrap gap-x-2"
+    >
+      {options.map((option) => (
+        <Chip
+          key={option}
+          role={single ? 'radio' : 'checkbox'}
+          label={labelOf(option)}
+          selected={chosen.includes(option)}
+          onPress={() => toggle(option)}
+        />
+      ))}
+    </View>
+  );
+}

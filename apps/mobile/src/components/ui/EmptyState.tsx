@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Unreachable } from '@/lib/api/api';
+import { describeError } from '@/lib/api/describe-error';
+
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  text?: string;
+  action?: { label: string; onPress(): void };
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, text, action, children }: Props) {
+  return (
+    <View className="items-center gap-2 py-12">
+      <View className="mb-2 h-16 w-16 items-center justify-center rounded-xl bg-sage-wash">
+        <Icon name={icon} size={30} color="sage" />
+      </View>
+      <Text variant="heading" className="text-center">
+        {title}
+      </Text>
+      {text ? (
+        <Text tone="second" className="text-center">
+          {text}
+        </Text>
+      ) : null}
+      {action && <Button {...action} compact className="mt-3 max-w-full" />}
+      {children}
+    </View>
+  );
+}
+
+/** In place of content that could not be loaded. */
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }) {
+  const offline = error instanceof Unreachable;
+  return (
+    <View role="alert">
+      <EmptyState
+        icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+        title={offline ? 'No connection' : 'That didn’t load'}
+        text={describeError(error)}
+        action={{ label: 'Try again', onPress: onRetry }}
+      />
+    </View>
+  );
+}

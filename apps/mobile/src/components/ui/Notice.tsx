@@ -1,0 +1,90 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { useOnline } from '@/hooks/useConditions';
+import { describeError, isWorthRetrying } from '@/lib/api/describe-error';
+
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const LOOKS = {
+  info: {
+    surface: 'border border-hairline bg-card',
+    tone: 'second',
+    icon: 'information-circle-outline',
+  },
+  sage: { surface: 'bg-sage-wash', tone: 'sage', icon: 'checkmark-circle' },
+  caution: { surface: 'bg-caution-wash', tone: 'caution', icon: 'heart' },
+  error: { surface: 'bg-error-wash', tone: 'error', icon: 'alert-circle' },
+} as const;
+
+interface Props extends ViewProps {
+  text: string;
+  title?: string;
+  variant?: keyof typeof LOOKS;
+  icon?: IconName;
+  children?: ReactNode;
+}
+
+export function Notice({
+  text,
+  title,
+  variant = 'info',
+  icon,
+  className,
+  children,
+  ...props
+}: Props) {
+  const look = LOOKS[variant];
+  return (
+    <View
+      className={clsx('flex-row gap-3 rounded-md px-4 py-3', look.surface, className)}
+      {...props}
+    >
+      <Icon name={icon ?? look.icon} color={variant === 'info' ? 'action' : look.tone} />
+      <View className="flex-1 gap-1">
+        {title ? (
+          <Text variant="captionStrong" tone={look.tone}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="caption" tone={look.tone}>
+          {text}
+        </Text>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+interface ErrorNoticeProps {
+  error: unknown;
+  onRetry(): void;
+  className?: string;
+}
+
+/** A failure beside what failed. Shows nothing while there is no error. */
+export function ErrorNotice({ error, onRetry, className }: ErrorNoticeProps) {
+  if (!error) return null;
+  return (
+    <Notice role="alert" variant="error" text={describeError(error)} className={className}>
+      {isWorthRetrying(error) && (
+        <Button
+          label="Try again"
+          variant="secondary"
+          compact
+          className="mt-1 self-start"
+          onPress={onRetry}
+        />
+      )}
+    </Notice>
+  );
+}
+
+/** Says what still works. Shows nothing while online. */
+export function OfflineNotice({ text, className }: { text: string; className?: string }) {
+  if (useOnline()) return null;
+  return <Notice role="status" icon="cloud-offline-outline" text={text} className={className} />;
+}

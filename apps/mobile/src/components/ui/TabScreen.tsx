@@ -1,0 +1,147 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import { PAGE_MARGIN } from '@/constants/theme';
+
+import { IconButton } from './IconButton';
+import { Page, PageFooter, PageScroll } from './Page';
+import { Text } from './Text';
+
+/** The scroll distance over which the compact title takes over from the large one. */
+const HANDOVER = [8, 40];
+
+export function SettingsButton() {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="settings-outline"
+      label="Settings"
+      variant="tinted"
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+}
+
+interface Heading {
+  title: string;
+  subtitle?: string;
+  /** Beside the Settings button. */
+  action?: ReactNode;
+}
+
+function LargeTitle({ title, subtitle, action }: Heading) {
+  return (
+    <View className={action ? 'pr-24 pt-3' : 'pr-12 pt-3'}>
+      <Text role="heading" variant="display">
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" tone="second" aria-live="polite">
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+function Frame({
+  title,
+  action,
+  scrolled,
+  children,
+}: Heading & { scrolled: SharedValue<number>; children: ReactNode }) {
+  const fadeIn = useAnimatedStyle(() => ({
+    opacity: interpolate(scrolled.get(), HANDOVER, [0, 1], 'clamp'),
+  }));
+  return (
+    <Page>
+      <View className="flex-1">
+        <View className="absolute right-6 top-2.5 z-20 flex-row gap-2">
+          {action}
+          <SettingsButton />
+        </View>
+        {children}
+        <Animated.View
+          aria-hidden
+          style={[
+            { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+            fadeIn,
+          ]}
+        >
+          <View className="h-16 justify-center border-b border-hairline bg-page px-6">
+            <Text variant="heading" numberOfLines={1}>
+              {title}
+            </Text>
+          </View>
+        </Animated.View>
+      </View>
+    </Page>
+  );
+}
+
+function useScrolled() {
+  const scrolled = useSharedValue(0);
+  const onScroll = (event: NativeSyntheticEvent<NativeScrollEvent>) =>
+    scrolled.set(event.nativeEvent.contentOffset.y);
+  return { scrolled, onScroll };
+}
+
+/** A tab whose large title collapses as its content scrolls. */
+export function TabScreen({
+  children,
+  footer,
+  ...heading
+}: Heading & { children: ReactNode; footer?: ReactNode }) {
+  const { scrolled, onScroll } = useScrolled();
+  return (
+    <Frame {...heading} scrolled={scrolled}>
+      <PageScroll onScroll={onScroll}>
+        <LargeTitle {...heading} />
+        {children}
+      </PageScroll>
+      {footer && <PageFooter>{footer}</PageFooter>}
+    </Frame>
+  );
+}
+
+const Gap = () => <View className="h-3" />;
+
+type ListProps<Item> = Heading &
+  Omit<FlashListProps<Item>, 'ListHeaderComponent'> & {
+    /** Between the title and the items. */
+    header?: ReactNode;
+  };
+
+/** The same, around a long list. */
+export function TabList<Item>({ title, subtitle, action, header, ...list }: ListProps<Item>) {
+  const { scrolled, onScroll } = useScrolled();
+  const heading = { title, subtitle, action };
+  return (
+    <Frame {...heading} scrolled={scrolled}>
+      <FlashList
+        onScroll={onScroll}
+        scrollEventThrottle={16}
+        keyboardShouldPersistTaps="handled"
+        // These lists reorder and refilter, and should then show their top, not follow an item.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: PAGE_MARGIN }}
+        ItemSeparatorComponent={Gap}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            <LargeTitle {...heading} />
+            {header}
+          </View>
+        }
+        {...list}
+      />
+    </Frame>
+  );
+}

@@ -1,0 +1,29 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+/** Both roles' tabs. Each role is shown its own. */
+export type TabParams = {
+  Find: undefined;
+  Profile: undefined;
+};
+
+export type StackParams = {
+  Welcome: undefined;
+  Code: undefined;
+  NewAccount: undefined;
+
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Settings: undefined;
+  TherapistProfile: { therapistId: string };
+};
+
+/** The props of a stack screen that takes parameters. */
+export interface ScreenProps<Name extends keyof StackParams> {
+  route: { params: StackParams[Name] };
+}
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation()
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,25 @@
+import type { ReplyTime, SessionFormat } from '@therapist-finder/contract';
+
+export const APP_NAME = 'Therapist Finder';
+
+export const MEDICAL_NOTICE =
+  'A supportive companion between sessions. It does not replace professional medical advice.';
+
+export const CRISIS_NOTICE =
+  'Chat is not for emergencies. In a crisis, contact your local emergency services.';
+
+export const NOT_ACCEPTING = 'Not taking new clients';
+
+export const FORMAT_LABELS: Record<SessionFormat, string> = {
+  online: 'Online',
+  in_person: 'In person',
+};
+
+export const REPLY_TIME_LABELS: Record<ReplyTime, string> = {
+  hours: 'within a few hours',
+  day: 'within a day',
+  few_days: 'within a few days',
+  week: 'within a week',
+};
+
+export const describeReplyTime = (time: ReplyTime) => `Usually replies ${REPLY_TIME_LABELS[time]}`;

@@ -1,0 +1,39 @@
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { use, type ReactNode } from 'react';
+
+import type { StackParams } from '@/constants/routes';
+import { APP_NAME } from '@/constants/wording';
+import { SchemeContext, usePalette } from '@/hooks/usePalette';
+
+export const Stack = createNativeStackNavigator<StackParams>();
+
+// The browser's history records the title, so it never says which screen was open.
+const DOCUMENT_TITLE = { formatter: () => APP_NAME };
+
+export function Container({
+  links,
+  children,
+}: {
+  links: LinkingOptions<StackParams>;
+  children: ReactNode;
+}) {
+  const palette = usePalette();
+  const theme = {
+    ...DefaultTheme,
+    dark: use(SchemeContext) === 'dark',
+    colors: {
+      primary: palette.action,
+      background: palette.page,
+      card: palette.card,
+      text: palette.main,
+      border: palette.hairline,
+      notification: palette.action,
+    },
+  };
+  return (
+    <NavigationContainer theme={theme} linking={links} documentTitle={DOCUMENT_TITLE}>
+      {children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,25 @@
+import { useAccount } from '@/hooks/useAccount';
+import { TherapistProfileScreen } from '@/screens/directory/TherapistProfileScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+
+import { ClientTabs } from './ClientTabs';
+import { Container, Stack } from './Container';
+import { SIGNED_IN_LINKS } from './links';
+import { TherapistTabs } from './TherapistTabs';
+
+export function SignedInStack() {
+  const isClient = useAccount().role === 'client';
+  return (
+    <Container links={SIGNED_IN_LINKS}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={isClient ? ClientTabs : TherapistTabs} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        {isClient && (
+          <Stack.Group>
+            <Stack.Screen name="TherapistProfile" component={TherapistProfileScreen} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </Container>
+  );
+}

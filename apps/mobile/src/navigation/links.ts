@@ -1,0 +1,30 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { StackParams } from '@/constants/routes';
+
+const prefixes = ['therapist-finder://'];
+
+// Everything sits under /app/, clear of the API's paths. An address holds ids, never text.
+export const SIGNED_IN_LINKS: LinkingOptions<StackParams> = {
+  prefixes,
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Find: 'app/find',
+          Profile: 'app/profile',
+        },
+      },
+      Settings: 'app/settings',
+      TherapistProfile: 'app/therapists/:therapistId',
+    },
+  },
+};
+
+export const SIGN_IN_LINKS: LinkingOptions<StackParams> = {
+  prefixes,
+  config: { screens: { Welcome: '', Code: 'app/code', NewAccount: 'app/join' } },
+  // The later steps need the earlier ones, so every address leads to the first.
+  getStateFromPath: () => undefined,
+};

@@ -1,0 +1,21 @@
+import { ContactRow } from '@/components/settings/ContactRow';
+import { ProfileCard } from '@/components/settings/ProfileCard';
+import { SignOutRow } from '@/components/settings/SignOutRow';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/Rows';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { CRISIS_NOTICE, MEDICAL_NOTICE } from '@/constants/wording';
+
+export function SettingsScreen() {
+  return (
+    <StackScreen title="Settings">
+      <ProfileCard />
+      <Notice variant="caution" text={CRISIS_NOTICE} />
+      <RowGroup title="Account">
+        <ContactRow />
+        <SignOutRow />
+      </RowGroup>
+      <Notice text={MEDICAL_NOTICE} />
+    </StackScreen>
+  );
+}
