@@ -61,6 +61,37 @@ CREATE TABLE "jobs" (
 	"attempts" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "journal_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"title" text,
+	"body" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"epoch" text NOT NULL,
+	"recovered" boolean NOT NULL,
+	"deleted" boolean NOT NULL,
+	"writes" uuid[] NOT NULL,
+	"change_number" bigint NOT NULL,
+	CONSTRAINT "journal_changes" UNIQUE("user_id","change_number")
+);
+--> statement-breakpoint
+ALTER TABLE "journal_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "mood_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"score" smallint,
+	"tags" text[] NOT NULL,
+	"note" text,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"change_number" bigint NOT NULL,
+	CONSTRAINT "one_mood_a_day" UNIQUE("user_id","day"),
+	CONSTRAINT "mood_changes" UNIQUE("user_id","change_number"),
+	CONSTRAINT "mood_score_range" CHECK ("mood_entries"."score" between 1 and 5)
+);
+--> statement-breakpoint
+ALTER TABLE "mood_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "photos" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -131,6 +162,8 @@ CREATE TABLE "server_state" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_connection_id_connections_id_fk" FOREIGN KEY ("connection_id") REFERENCES "public"."connections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "journal_entries" ADD CONSTRAINT "journal_entries_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mood_entries" ADD CONSTRAINT "mood_entries_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "therapist_profiles" ADD CONSTRAINT "therapist_profiles_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_profiles_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -156,5 +189,7 @@ CREATE POLICY "recipients_mark_read" ON "messages" AS PERMISSIVE FOR UPDATE TO p
 CREATE POLICY "members_read" ON "connections" AS PERMISSIVE FOR SELECT TO public USING (nullif(current_setting('app.user_id', true), '')::uuid in ("connections"."client_id", "connections"."therapist_id"));--> statement-breakpoint
 CREATE POLICY "members_change" ON "connections" AS PERMISSIVE FOR UPDATE TO public USING (nullif(current_setting('app.user_id', true), '')::uuid in ("connections"."client_id", "connections"."therapist_id"));--> statement-breakpoint
 CREATE POLICY "clients_ask" ON "connections" AS PERMISSIVE FOR INSERT TO public WITH CHECK ("connections"."client_id" = nullif(current_setting('app.user_id', true), '')::uuid and "connections"."status" = 'pending');--> statement-breakpoint
+CREATE POLICY "only_the_owner" ON "journal_entries" AS PERMISSIVE FOR ALL TO public USING ("journal_entries"."user_id" = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK ("journal_entries"."user_id" = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "only_the_owner" ON "mood_entries" AS PERMISSIVE FOR ALL TO public USING ("mood_entries"."user_id" = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK ("mood_entries"."user_id" = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "blockers_decide" ON "blocks" AS PERMISSIVE FOR ALL TO public USING ("blocks"."blocker_id" = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK ("blocks"."blocker_id" = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "blocks_bind_both" ON "blocks" AS PERMISSIVE FOR SELECT TO public USING ("blocks"."blocked_id" = nullif(current_setting('app.user_id', true), '')::uuid);

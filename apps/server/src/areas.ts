@@ -1,5 +1,7 @@
 import { authRoutes } from './auth/routes';
 import type { Api } from './http/api';
+import { journalRoutes } from './journal/routes';
+import { moodRoutes } from './mood/routes';
 import { openApiRoutes } from './openapi/routes';
 import { profileRoutes } from './profiles/routes';
 import type { Services } from './services';
@@ -15,4 +17,6 @@ export const AREAS: ((api: Api, services: Services) => void | Promise<void>)[] =
   systemRoutes,
   authRoutes,
   profileRoutes,
+  moodRoutes,
+  journalRoutes,
 ];

@@ -2,9 +2,13 @@ import * as z from 'zod';
 
 import { idSchema, timestampSchema } from './common';
 import { TEXT_LIMITS } from './limits';
+import { stampAfter, stampSchema } from './sync';
 import { lineOfText, optionalText, trimmedText } from './text';
 
-export const daySchema = z.iso.date('Use a date such as 2030-01-31.');
+const DAY_HINT = 'Use a date such as 2030-01-31.';
+
+/** A date on the person's own calendar. It names no instant, so no time zone can move it. */
+export const daySchema = z.iso.date(DAY_HINT).refine((day) => !day.startsWith('0'), DAY_HINT);
 
 const SCORE_HINT = 'Choose a score from 1 to 5.';
 const scoreSchema = z.int(SCORE_HINT).min(1, SCORE_HINT).max(5, SCORE_HINT);
@@ -19,13 +23,39 @@ export const moodEntrySchema = z.object({
   updated_at: timestampSchema,
 });
 
-export const moodWriteSchema = z.object({
-  score: scoreSchema,
-  tags: z.array(lineOfText(40).min(1)).max(20).default([]),
-  note: optionalText(trimmedText(TEXT_LIMITS.moodNote)),
-  updated_at: timestampSchema.optional(),
+export const moodChangeSchema = z.union([
+  moodEntrySchema,
+  z.object({ day: daySchema, deleted: z.literal(true), updated_at: timestampSchema }),
+]);
+
+export const moodStampSchema = z.object({
+  updated_at: stampSchema.optional().describe('Now, by default. The newest wins.'),
 });
 
-export const moodRangeSchema = z.object({ from: daySchema.optional(), to: daySchema.optional() });
+export const moodWriteSchema = moodStampSchema.extend({
+  score: scoreSchema,
+  tags: z
+    .array(lineOfText(40).min(1, 'A tag cannot be blank.'))
+    .max(20, 'Use 20 tags or fewer.')
+    .overwrite((tags) => [...new Set(tags)])
+    .default([]),
+  note: optionalText(trimmedText(TEXT_LIMITS.moodNote)),
+});
+
+export const dayParamsSchema = z.object({ day: daySchema });
+
+export const moodRangeSchema = z
+  .object({ from: daySchema.optional(), to: daySchema.optional() })
+  .refine(({ from, to }) => !from || !to || from <= to, {
+    path: ['to'],
+    error: 'The range ends before it starts.',
+  });
 
 export type MoodEntry = z.infer<typeof moodEntrySchema>;
+export type MoodChange = z.infer<typeof moodChangeSchema>;
+
+/** The stamp under which a mood's write or deletion stands, or null if a newer one already does. */
+export function winningMoodStamp(standing: string | undefined, given: string | undefined) {
+  if (!given) return stampAfter(standing, new Date().toISOString());
+  return !standing || given > standing ? given : null;
+}

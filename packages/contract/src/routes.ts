@@ -10,8 +10,18 @@ import {
 } from './connections';
 import { contentItemSchema } from './content';
 import { directoryQuerySchema, therapistSchema } from './directory';
+import { journalChangeSchema, journalRemovalSchema, journalWriteSchema } from './journal';
 import { historyQuerySchema, messageSchema } from './messages';
+import {
+  dayParamsSchema,
+  moodChangeSchema,
+  moodEntrySchema,
+  moodRangeSchema,
+  moodStampSchema,
+  moodWriteSchema,
+} from './mood';
 import { profileEditsSchema, profileSchema } from './profiles';
+import { changesOf, changesQuerySchema } from './sync';
 
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -179,6 +189,58 @@ export const routes = {
     path: '/content',
     summary: 'The published catalog, whole and in shelf order, with an ETag',
     reply: pageOf(contentItemSchema),
+  },
+
+  listMoods: {
+    method: 'GET',
+    path: '/mood',
+    summary: 'The caller’s moods between two days, both included, oldest first',
+    query: moodRangeSchema,
+    reply: pageOf(moodEntrySchema),
+  },
+  listMoodChanges: {
+    method: 'GET',
+    path: '/mood/changes',
+    summary: 'The moods logged, edited or deleted since the cursor',
+    query: changesQuerySchema,
+    reply: changesOf(moodChangeSchema),
+  },
+  putMood: {
+    method: 'PUT',
+    path: '/mood/:day',
+    summary: 'Log or edit a day’s one mood, and get what then stands',
+    params: dayParamsSchema,
+    body: moodWriteSchema,
+    reply: moodChangeSchema,
+  },
+  deleteMood: {
+    method: 'DELETE',
+    path: '/mood/:day',
+    summary: 'Delete a day’s mood, unless it is newer than the deletion',
+    params: dayParamsSchema,
+    query: moodStampSchema,
+  },
+
+  listJournalChanges: {
+    method: 'GET',
+    path: '/journal',
+    summary: 'The entries written or deleted since the cursor',
+    query: changesQuerySchema,
+    reply: changesOf(journalChangeSchema),
+  },
+  putJournalEntry: {
+    method: 'PUT',
+    path: '/journal',
+    summary: 'Write one entry, and get what then stands. A repeat changes nothing.',
+    body: journalWriteSchema,
+    reply: journalChangeSchema,
+  },
+  deleteJournalEntry: {
+    method: 'DELETE',
+    path: '/journal/:id',
+    summary: 'Delete an entry for good',
+    params: idParamsSchema,
+    query: journalRemovalSchema,
   },
 } as const satisfies Record<string, Route>;
 

@@ -1,6 +1,7 @@
 import type { AccountService } from '@/lib/account/account';
 
 import { chatService } from './chat';
+import { journalDiary, moodDiary } from './diaries';
 import { formDraftsService } from './form-drafts';
 import { profileService } from './profile';
 import { serverReadsService } from './server-reads';
@@ -13,4 +14,6 @@ export const accountServices: AccountService[] = [
   formDraftsService,
   chatService,
   wellbeingService,
+  moodDiary.service,
+  journalDiary.service,
 ];

@@ -4,11 +4,13 @@ import { createStandIns } from '../stand-ins/stand-ins';
 import { accounts } from './accounts';
 import { connections } from './connections';
 import { directory } from './directory';
+import { journal } from './journal';
 import { messages } from './messages';
+import { mood } from './mood';
 import { peopleOf } from './people';
 import { profiles } from './profiles';
 
-const AREAS = { accounts, profiles, directory, connections, messages };
+const AREAS = { accounts, profiles, directory, connections, messages, mood, journal };
 const BACKENDS = { 'the stand-ins': createStandIns };
 
 // Whatever the app may rely on holds for the stand-ins and for the real server alike.

@@ -11,6 +11,7 @@ const APP_GRANTS = [
    ) on connections`,
   'update (read_at) on messages',
   'select, insert, delete on blocks',
+  'select, insert, update on mood_entries, journal_entries',
 ];
 
 /** What the operator's `sql` command may touch. */

@@ -1,0 +1,93 @@
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+
+import { moodsOf } from '../../../test/stand-ins/areas/mood';
+import { backUpDiaries } from '../../../test/stand-ins/changes';
+import { createStandIns } from '../../../test/stand-ins/stand-ins';
+import { twoDevices } from '../../../test/support/diary-device';
+import { listMoods, logMood } from './mood-log';
+
+const DAY = '2030-01-15';
+
+let standIns, person, phone, tablet;
+beforeEach(async () => {
+  standIns = createStandIns();
+  ({ person, phone, tablet } = await twoDevices(standIns));
+  vi.useFakeTimers({ toFake: ['Date'] });
+  return () => vi.useRealTimers();
+});
+
+function log(device, score: number | null, { day = DAY, note = '' } = {}) {
+  vi.advanceTimersByTime(1000);
+  return logMood(device.db, day, score ? { score, tags: [], note } : null);
+}
+
+const scoresIn = (moods) => moods.map(({ score }) => score).sort();
+const onServer = () => scoresIn(moodsOf(standIns.state, person.id));
+
+async function expectEverywhere(scores: number[]) {
+  for (const device of [phone, tablet, phone]) await device.syncMoods();
+  expect(onServer()).toEqual(scores);
+  for (const { db } of [phone, tablet]) expect(scoresIn(await listMoods(db))).toEqual(scores);
+}
+
+describe('the mood log', () => {
+  it('keeps an entry made offline, and sends it later', async () => {
+    phone.network.setOnline(false);
+    await log(phone, 4);
+    await expect(phone.syncMoods()).rejects.toThrow('couldn’t reach');
+    phone.network.setOnline(true);
+    await expectEverywhere([4]);
+  });
+
+  it.each([
+    [4, 2, [2]],
+    [4, null, []],
+    [null, 2, [2]],
+  ])('settles %s and then %s from two devices on the later', async (earlier, later, scores) => {
+    await log(phone, 1);
+    await expectEverywhere([1]);
+    await log(tablet, earlier);
+    await log(phone, later);
+    await expectEverywhere(scores);
+  });
+
+  it('keeps a change made while the last is in flight', async () => {
+    await log(phone, 4);
+    const release = phone.network.hold('putMood', { reply: true });
+    const syncing = phone.syncMoods();
+    await vi.waitFor(() => expect(onServer()).toEqual([4]));
+    await log(phone, 2);
+    release();
+    await syncing;
+    await expectEverywhere([2]);
+  });
+
+  it('lets a slow clock change what a fast one wrote', async () => {
+    await log(phone, 4);
+    await expectEverywhere([4]);
+    vi.setSystemTime(Date.now() - 86_400_000);
+    await log(tablet, 2);
+    await expectEverywhere([2]);
+  });
+
+  it('holds a note past the limit on the device', async () => {
+    const note = 'x'.repeat(281);
+    await log(phone, 3, { note });
+    await phone.syncMoods();
+    expect(await listMoods(phone.db)).toMatchObject([{ note, syncState: 'held' }]);
+    expect(onServer()).toEqual([]);
+  });
+
+  it('gives a restored server the entries, edits and deletions that it lacks', async () => {
+    await log(phone, 1);
+    await log(phone, 2, { day: '2030-01-16' });
+    await expectEverywhere([1, 2]);
+    const restore = backUpDiaries(standIns.state);
+    await log(phone, 4);
+    await log(phone, null, { day: '2030-01-16' });
+    await log(tablet, 5, { day: '2030-01-17' });
+    await expectEverywhere([4, 5]);
+    restore();
+    await expectEverywhere([4, 5]);
+  });
+});

@@ -1,0 +1,46 @@
+import { CHANGES_PER_PAGE, type ChangePage } from '@therapist-finder/contract';
+import { and, eq, gt, max } from 'drizzle-orm';
+import { bigint, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
+
+import { lockNames, type Queryable } from '../db/database';
+import { readEpoch } from '../system/store';
+
+/** A row's place among its owner's changes. Rows are only ever emptied, so the count never falls. */
+export const changeNumber = () => bigint({ mode: 'number' }).notNull();
+
+type SyncedTable = PgTable & { user_id: PgColumn; change_number: PgColumn };
+
+/** Held until commit, so change numbers become visible in order and no cursor skips one. */
+export function lockDiaries(tx: Queryable, userId: string): Promise<void> {
+  return lockNames(tx, `diaries of ${userId}`);
+}
+
+/** Call it under `lockDiaries`. */
+export async function nextChangeNumber(tx: Queryable, table: SyncedTable, userId: string) {
+  const [latest] = await tx
+    .select({ number: max(table.change_number) })
+    .from(table)
+    .where(eq(table.user_id, userId));
+  return Number(latest?.number ?? 0) + 1;
+}
+
+export async function readChanges<Table extends SyncedTable, Change>(
+  tx: Queryable,
+  table: Table,
+  { userId, cursor = '0' }: { userId: string; cursor?: string },
+  toChange: (row: Table['$inferSelect']) => Change,
+): Promise<ChangePage<Change>> {
+  const rows = await tx
+    .select()
+    .from(table as PgTable)
+    .where(and(eq(table.user_id, userId), gt(table.change_number, Number(cursor))))
+    .orderBy(table.change_number)
+    .limit(CHANGES_PER_PAGE + 1);
+  const page = rows.slice(0, CHANGES_PER_PAGE);
+  return {
+    items: page.map(toChange),
+    next: String(page.at(-1)?.change_number ?? cursor),
+    more: rows.length > page.length,
+    epoch: await readEpoch(tx),
+  };
+}

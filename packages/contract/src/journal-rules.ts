@@ -1,0 +1,131 @@
+import { Refusal } from './errors';
+import {
+  isSameText,
+  type JournalChange,
+  type JournalEntry,
+  type JournalRemoval,
+  type JournalWrite,
+} from './journal';
+import { stampAfter } from './sync';
+
+/** A repeat older than this many writes counts as a conflict: a spare copy, never a loss. */
+const REMEMBERED_WRITES = 50;
+
+/** An entry as a server holds it. A deleted one has no text, and the version that its deleter saw. */
+export interface JournalRecord extends Omit<JournalEntry, 'user_id'> {
+  deleted: boolean;
+  /** Fingerprints of the latest writes, whether they won or lost. */
+  writes: string[];
+}
+
+export interface JournalContext {
+  epoch: string;
+  /** A UUID that depends only on the given text, and reveals nothing of it. */
+  fingerprint(text: string): string;
+}
+
+export interface JournalOutcome {
+  /** The very record passed in, if nothing changes. */
+  standing: JournalRecord;
+  /** Text that would otherwise be lost. Store it unless its id is taken, so that it is kept once. */
+  recovered?: JournalRecord;
+}
+
+type Wording = Pick<JournalRecord, 'id' | 'title' | 'body' | 'created_at' | 'updated_at'>;
+
+function fingerprintOf({ id, updated_at, title, body }: Wording, context: JournalContext) {
+  return context.fingerprint(JSON.stringify([id, updated_at, title, body]));
+}
+
+function recoveredCopy(loser: Wording, context: JournalContext): JournalRecord {
+  const { title, body, created_at, updated_at } = loser;
+  const copy = { id: fingerprintOf(loser, context), title, body, created_at, updated_at };
+  const writes = [fingerprintOf(copy, context)];
+  return { ...copy, epoch: context.epoch, recovered: true, deleted: false, writes };
+}
+
+/**
+ * Whether whoever saw `base` has `version` behind them. Within one epoch an entry's versions form a
+ * single line with rising stamps, so a later base, which only a restore leaves, covers it too.
+ */
+function hasSeen(version: JournalRecord, base: string | null, baseEpoch: string | undefined) {
+  if (base === null) return false;
+  if (baseEpoch === undefined) return base === version.updated_at;
+  return baseEpoch === version.epoch && base >= version.updated_at;
+}
+
+/** Decides what a write does to an entry. */
+export function settleJournalWrite(
+  standing: JournalRecord | undefined,
+  write: JournalWrite,
+  context: JournalContext,
+): JournalOutcome {
+  const { base_updated_at: base, base_epoch: baseEpoch, ...version } = write;
+  const fingerprint = fingerprintOf(write, context);
+  if (standing?.writes.includes(fingerprint)) return { standing };
+
+  // After a restore, devices hand back the versions they hold, unedited.
+  const isHandedBack = baseEpoch !== undefined && base === write.updated_at;
+  const epoch = isHandedBack ? baseEpoch : context.epoch;
+  const writes = [...(standing?.writes ?? []), fingerprint].slice(-REMEMBERED_WRITES);
+  const written = { ...version, epoch, deleted: false, writes };
+  if (!standing) return { standing: written };
+  if (isHandedBack && hasSeen(written, standing.updated_at, standing.epoch)) return { standing };
+
+  const loses = () => ({
+    standing: { ...standing, writes },
+    recovered: recoveredCopy(write, context),
+  });
+  if (standing.deleted) return loses();
+
+  const successor = {
+    ...written,
+    created_at: standing.created_at,
+    updated_at: stampAfter(standing.updated_at, write.updated_at),
+  };
+  if (hasSeen(standing, base, baseEpoch)) return { standing: successor };
+
+  const isNewer = write.updated_at > standing.updated_at;
+  if (isSameText(write, standing)) {
+    return { standing: isNewer ? successor : { ...standing, writes } };
+  }
+  return isNewer ? { standing: successor, recovered: recoveredCopy(standing, context) } : loses();
+}
+
+/** Decides what a deletion does to an entry. Without a base, it takes whatever stands. */
+export function settleJournalRemoval(
+  standing: JournalRecord | undefined,
+  { id, base_updated_at: base, base_epoch: baseEpoch }: JournalRemoval & { id: string },
+  context: JournalContext,
+): JournalOutcome {
+  if (standing?.deleted) return { standing };
+
+  // With a base, an unknown entry is one that a restore dropped, and another device may hand it back.
+  const lastSeen = base ?? standing?.updated_at;
+  if (!lastSeen) throw journalEntryNotFound();
+
+  const hasUnseenText = standing && !hasSeen(standing, lastSeen, base ? baseEpoch : undefined);
+  return {
+    standing: {
+      id,
+      title: null,
+      body: '',
+      created_at: lastSeen,
+      updated_at: lastSeen,
+      epoch: baseEpoch ?? standing?.epoch ?? context.epoch,
+      recovered: false,
+      deleted: true,
+      writes: standing?.writes ?? [],
+    },
+    recovered: hasUnseenText ? recoveredCopy(standing, context) : undefined,
+  };
+}
+
+export function journalEntryNotFound(): Refusal {
+  return new Refusal('not_found', 'There is no such journal entry.');
+}
+
+export function toJournalChange(record: JournalRecord, user_id: string): JournalChange {
+  const { deleted, writes: _writes, ...entry } = record;
+  return deleted ? { id: entry.id, deleted } : { ...entry, user_id };
+}

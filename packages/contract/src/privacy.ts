@@ -1,0 +1,37 @@
+import { DELETED_USER_NAME } from './profiles';
+
+export const PRIVACY_TITLE = 'Privacy';
+
+/** The privacy page, as the app shows it and as the server serves it at `/privacy`. */
+export const PRIVACY_SECTIONS: readonly { heading: string; paragraphs: readonly string[] }[] = [
+  {
+    heading: 'What is kept',
+    paragraphs: [
+      'Your email address, your display name and your settings, and what you write: requests, messages, reports, moods and journal entries. For a therapist, also the profile and photo.',
+      'It is kept on the server that this app talks to. The app has no adverts and no analytics, and it contacts no other company.',
+    ],
+  },
+  {
+    heading: 'Who can see it',
+    paragraphs: [
+      'Your moods and your journal are shown only to you. No therapist can open them.',
+      'A therapist you ask to connect with sees your display name, your request and your messages. A verified therapist’s profile is shown to everyone who is signed in. No client or therapist sees another’s email address.',
+      'The operator, who runs the server, sees names, email addresses, therapist profiles and any report you send.',
+    ],
+  },
+  {
+    heading: 'How it is protected',
+    paragraphs: [
+      'Messages, requests, journal entries and mood notes are encrypted in the server’s database. Mood scores and tags, dates, and who is connected to whom are not. Emails and notifications never include what you wrote.',
+      'The server holds the key. The operator’s tools do not show your private writing, but someone who controls both the server and its key could read it.',
+      'A copy stays on your device so that the app works offline. Anyone who can unlock the device can open it, so sign out of one that you share. Signing out erases that copy.',
+    ],
+  },
+  {
+    heading: 'Your choices',
+    paragraphs: [
+      'In Settings you can export your data, or delete your account.',
+      `Deleting removes your profile, email address, moods and journal at once, and ends your connections. Messages you sent stay with the other person under “${DELETED_USER_NAME}”, until they delete their account too. Backups made earlier keep your data until the operator discards them.`,
+    ],
+  },
+];
