@@ -8,7 +8,8 @@ export const FFMPEG: Tool = {
 };
 
 export const AAC_FRAME = 1024;
-const RUN_UP_FRAMES = 200;
+/** About half a minute, which the encoder needs to settle its bit rate and level. */
+const RUN_UP_FRAMES = 1500;
 const RUN_OUT_FRAMES = 4;
 
 /** Interleaves `frames` frames, asking `indexAt` which sample belongs in each place. */
@@ -46,11 +47,7 @@ function looped(pcm: Pcm) {
       RUN_UP_FRAMES + frames + RUN_OUT_FRAMES,
       (place) => (place - runUp + length) % length,
     ),
-    options: [
-      ['-bsf:a', `${dropExtra},setts=ts=TS-${runUp}`],
-      // The default coder lets the level of noise creep up, and intensity stereo narrows it.
-      ['-aac_coder', 'fast', '-aac_is', 0, '-cutoff', 15_000],
-    ].flat(),
+    options: ['-bsf:a', `${dropExtra},setts=ts=TS-${runUp}`],
   };
 }
 
@@ -58,15 +55,18 @@ export interface Encoding {
   /** In kbit/s. */
   bitRate: number;
   loop: boolean;
+  tonal: boolean;
 }
 
 /** Writes AAC-LC in an .m4a that can play while it streams. The same audio gives the same bytes. */
-export function encode(pcm: Pcm, { bitRate, loop }: Encoding, file: string): void {
+export function encode(pcm: Pcm, { bitRate, loop, tonal }: Encoding, file: string): void {
   const { input, options } = loop ? looped(pcm) : playedOnce(pcm);
   const command = [
     ['-v', 'error', '-y'],
     ['-f', 'f32le', '-ar', pcm.sampleRate, '-ac', pcm.channels.length, '-i', 'pipe:0'],
     ['-c:a', 'aac', '-b:a', `${bitRate}k`, ...options],
+    // The default coder roughens pure tones, and the other leaves warbling holes in noise.
+    tonal ? ['-aac_coder', 'fast', '-aac_is', 0] : [],
     ['-bitexact', '-movflags', '+faststart', '-f', 'ipod', file],
   ];
   execFileSync(FFMPEG.command, command.flat().map(String), { input });

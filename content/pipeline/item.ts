@@ -21,6 +21,8 @@ export interface AudioSource {
   tools?: Tool[];
   /** AAC bit rate for all channels together, in kbit/s. */
   bitRate: number;
+  /** Whether it is made of held, pure tones, which are encoded differently from noise and speech. */
+  tonal?: boolean;
   /** At any level: mastering sets the loudness. */
   render: () => Pcm | Promise<Pcm>;
 }

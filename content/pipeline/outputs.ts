@@ -26,7 +26,7 @@ export const audioFile = (slug: string) => `audio/${slug}.m4a`;
 export const coverFile = (slug: string) => `covers/${slug}.webp`;
 
 async function audioOutput(slug: string, audio: AudioSource, loop = false): Promise<Output> {
-  const encoding = { bitRate: audio.bitRate, loop };
+  const encoding = { bitRate: audio.bitRate, loop, tonal: audio.tonal ?? false };
   return {
     file: audioFile(slug),
     fingerprint: await fingerprint([...audio.inputs, ...FINISHING], encoding),
