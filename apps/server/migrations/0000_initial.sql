@@ -1,4 +1,5 @@
 CREATE TYPE "public"."connection_status" AS ENUM('pending', 'active', 'declined', 'ended');--> statement-breakpoint
+CREATE TYPE "public"."content_kind" AS ENUM('meditation', 'breathing', 'exercise', 'sleep_sound', 'story');--> statement-breakpoint
 CREATE TYPE "public"."reply_time" AS ENUM('hours', 'day', 'few_days', 'week');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('client', 'therapist');--> statement-breakpoint
 CREATE TYPE "public"."session_format" AS ENUM('online', 'in_person');--> statement-breakpoint
@@ -53,6 +54,39 @@ CREATE TABLE "connections" (
 );
 --> statement-breakpoint
 ALTER TABLE "connections" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "content_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" "content_kind" NOT NULL,
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"category" text,
+	"duration_sec" integer NOT NULL,
+	"audio_url" text,
+	"cover_url" text,
+	"loop" boolean,
+	"transcript" text,
+	"synthetic_voice" boolean DEFAULT false NOT NULL,
+	"breathing_pattern" jsonb,
+	"steps" text[],
+	"published" boolean DEFAULT false NOT NULL,
+	"position" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "title_must_not_be_blank" CHECK (btrim("content_items"."title") <> ''),
+	CONSTRAINT "duration_sec_must_be_positive" CHECK ("content_items"."duration_sec" > 0),
+	CONSTRAINT "audio_url_must_be_a_path_on_this_server" CHECK ("content_items"."audio_url" ~ '^/[^/]'),
+	CONSTRAINT "cover_url_must_be_a_path_on_this_server" CHECK ("content_items"."cover_url" ~ '^/[^/]'),
+	CONSTRAINT "published_audio_needs_an_audio_url" CHECK (not "content_items"."published" or "content_items"."kind" in ('breathing', 'exercise') or "content_items"."audio_url" is not null),
+	CONSTRAINT "published_breathing_needs_a_breathing_pattern" CHECK (not "content_items"."published" or "content_items"."kind" <> 'breathing' or "content_items"."breathing_pattern" is not null),
+	CONSTRAINT "breathing_pattern_needs_whole_inhale_hold_exhale_and_cycles" CHECK ("content_items"."breathing_pattern" is null or concat_ws(' ',
+        "content_items"."breathing_pattern" -> 'inhale', "content_items"."breathing_pattern" -> 'hold',
+        "content_items"."breathing_pattern" -> 'exhale', "content_items"."breathing_pattern" -> 'cycles'
+      ) ~ '^[1-9][0-9]{0,2} [0-9]{1,3} [1-9][0-9]{0,2} [1-9][0-9]{0,2}$')
+);
+--> statement-breakpoint
+CREATE TABLE "starter_items_loaded" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "jobs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"kind" text NOT NULL,

@@ -1,4 +1,5 @@
 import { authRoutes } from './auth/routes';
+import { contentRoutes } from './content/routes';
 import type { Api } from './http/api';
 import { journalRoutes } from './journal/routes';
 import { moodRoutes } from './mood/routes';
@@ -17,6 +18,7 @@ export const AREAS: ((api: Api, services: Services) => void | Promise<void>)[] =
   systemRoutes,
   authRoutes,
   profileRoutes,
+  contentRoutes,
   moodRoutes,
   journalRoutes,
 ];

@@ -3,6 +3,7 @@ import { afterAll, beforeAll, describe } from 'vitest';
 import { createStandIns } from '../stand-ins/stand-ins';
 import { accounts } from './accounts';
 import { connections } from './connections';
+import { content } from './content';
 import { directory } from './directory';
 import { journal } from './journal';
 import { messages } from './messages';
@@ -10,7 +11,7 @@ import { mood } from './mood';
 import { peopleOf } from './people';
 import { profiles } from './profiles';
 
-const AREAS = { accounts, profiles, directory, connections, messages, mood, journal };
+const AREAS = { accounts, profiles, directory, connections, messages, content, mood, journal };
 const BACKENDS = { 'the stand-ins': createStandIns };
 
 // Whatever the app may rely on holds for the stand-ins and for the real server alike.

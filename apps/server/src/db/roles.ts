@@ -21,6 +21,7 @@ const OPERATOR_GRANTS = [
      approach, accepting, verification, rejection_reason, reply_time, away_note
    ) on therapist_profiles`,
   'select, update (resolved_at) on reports',
+  'select, insert, update, delete on content_items',
 ];
 
 /**
