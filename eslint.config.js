@@ -55,6 +55,12 @@ export default defineConfig([
     },
   },
   {
+    // Jest's mocks load lazily, through require.
+    files: ['apps/mobile/test/**', '**/*.test.tsx'],
+    languageOptions: { globals: globals.jest },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     // Test fixtures call a function named `use`, which is not React's.
     ignores: ['apps/mobile/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off' },

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { NavigationContainer, type LinkingOptions, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, type ReactNode } from 'react';
 
@@ -11,6 +11,11 @@ export const Stack = createNativeStackNavigator<StackParams>();
 // The browser's history records the title, so it never says which screen was open.
 const DOCUMENT_TITLE = { formatter: () => APP_NAME };
 
+const font = (fontWeight: Theme['fonts']['regular']['fontWeight']) => ({
+  fontFamily: 'System',
+  fontWeight,
+});
+
 export function Container({
   links,
   children,
@@ -20,7 +25,8 @@ export function Container({
 }) {
   const palette = usePalette();
   const theme = {
-    ...DefaultTheme,
+    // The navigator's own text would otherwise take another font than ours in a browser.
+    fonts: { regular: font('400'), medium: font('500'), bold: font('600'), heavy: font('700') },
     dark: use(SchemeContext) === 'dark',
     colors: {
       primary: palette.action,
