@@ -18,6 +18,10 @@ export default {
   experiments: { reactCompiler: true },
   plugins: [
     './plugins/with-no-cloud-backup',
+    [
+      'expo-audio',
+      { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',

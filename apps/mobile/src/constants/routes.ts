@@ -1,8 +1,11 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { ShelfName } from './shelves';
+
 /** Both roles' tabs. Each role is shown its own. */
 export type TabParams = {
   Find: undefined;
+  Wellbeing: undefined;
   Profile: undefined;
 };
 
@@ -14,6 +17,11 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
   TherapistProfile: { therapistId: string };
+  Shelf: { shelf: ShelfName };
+  Player: undefined;
+  Downloads: undefined;
+  Breathing: { itemId: string };
+  Exercise: { itemId: string };
 };
 
 /** The props of a stack screen that takes parameters. */

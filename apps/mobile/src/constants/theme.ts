@@ -24,6 +24,7 @@ const light = {
   'mood-5': '#A8D4C2',
   'on-mood': '#2F3B35',
   scrim: '#14181673',
+  night: '#1C2140',
 };
 
 export type Palette = typeof light;
@@ -54,6 +55,7 @@ const dark: Palette = {
   'mood-5': '#8AC4AE',
   'on-mood': '#1F2421',
   scrim: '#000000A6',
+  night: '#1C2140',
 };
 
 export const PALETTES = { light, dark };

@@ -8,6 +8,8 @@ export const MEDICAL_NOTICE =
 export const CRISIS_NOTICE =
   'Chat is not for emergencies. In a crisis, contact your local emergency services.';
 
+export const OFFLINE_AUDIO = 'Available when online';
+
 export const NOT_ACCEPTING = 'Not taking new clients';
 
 export const FORMAT_LABELS: Record<SessionFormat, string> = {

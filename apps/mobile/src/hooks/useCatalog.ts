@@ -1,8 +1,11 @@
 import type { ContentItem } from '@therapist-finder/contract';
 import { useStore } from 'zustand';
 
+import type { ShelfName } from '@/constants/shelves';
+import { hasAudio, type AudioItem } from '@/lib/audio/layer';
 import type { CatalogState } from '@/lib/catalog/catalog';
-import { catalog } from '@/stores/wellbeing';
+import { shelfOf } from '@/lib/catalog/shelves';
+import { catalog, listening } from '@/stores/wellbeing';
 
 export function useCatalog(): CatalogState {
   return useStore(catalog);
@@ -11,4 +14,20 @@ export function useCatalog(): CatalogState {
 /** Undefined while the catalog loads, and for an item that is no longer published. */
 export function useCatalogItem(id: string | null): ContentItem | undefined {
   return useStore(catalog, ({ items }) => items?.find((item) => item.id === id));
+}
+
+export function useShelf(shelf: ShelfName): ContentItem[] {
+  const items = useStore(catalog, (state) => state.items) ?? [];
+  const ids = useStore(listening, (state) => (shelf === 'favourites' ? state.favouriteIds : null));
+  if (ids) return ids.flatMap((id) => items.find((item) => item.id === id) ?? []);
+  return items.filter((item) => shelfOf(item) === shelf);
+}
+
+/** What was last heard and not finished, newest first. */
+export function useRecentAudio(): { item: AudioItem; position: number }[] {
+  const items = (useStore(catalog, (state) => state.items) ?? []).filter(hasAudio);
+  return useStore(listening, (state) => state.recent).flatMap(({ id, position }) => {
+    const item = items.find((other) => other.id === id);
+    return item ? { item, position } : [];
+  });
 }

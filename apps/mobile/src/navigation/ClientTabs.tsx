@@ -1,11 +1,27 @@
+import { BottomTabBar, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+
+import { MiniPlayer } from '@/components/sleep/MiniPlayer';
 import { FindScreen } from '@/screens/directory/FindScreen';
+import { WellbeingScreen } from '@/screens/wellbeing/WellbeingScreen';
 
 import { tabOptions, Tabs, useTabBarOptions } from './tabs';
 
+const tabBar = (props: BottomTabBarProps) => (
+  <>
+    <MiniPlayer />
+    <BottomTabBar {...props} />
+  </>
+);
+
 export function ClientTabs() {
   return (
-    <Tabs.Navigator screenOptions={useTabBarOptions()}>
+    <Tabs.Navigator tabBar={tabBar} screenOptions={useTabBarOptions()}>
       <Tabs.Screen name="Find" component={FindScreen} options={tabOptions('Find', 'search')} />
+      <Tabs.Screen
+        name="Wellbeing"
+        component={WellbeingScreen}
+        options={tabOptions('Wellbeing', 'leaf')}
+      />
     </Tabs.Navigator>
   );
 }

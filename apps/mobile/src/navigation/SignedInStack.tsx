@@ -1,6 +1,9 @@
 import { useAccount } from '@/hooks/useAccount';
 import { TherapistProfileScreen } from '@/screens/directory/TherapistProfileScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { DownloadsScreen } from '@/screens/wellbeing/DownloadsScreen';
+import { PlayerScreen } from '@/screens/wellbeing/PlayerScreen';
+import { ShelfScreen } from '@/screens/wellbeing/ShelfScreen';
 
 import { ClientTabs } from './ClientTabs';
 import { Container, Stack } from './Container';
@@ -17,6 +20,13 @@ export function SignedInStack() {
         {isClient && (
           <Stack.Group>
             <Stack.Screen name="TherapistProfile" component={TherapistProfileScreen} />
+            <Stack.Screen name="Shelf" component={ShelfScreen} />
+            <Stack.Screen
+              name="Player"
+              component={PlayerScreen}
+              options={{ animation: 'slide_from_bottom' }}
+            />
+            <Stack.Screen name="Downloads" component={DownloadsScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

@@ -1,6 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
 import type { StackParams } from '@/constants/routes';
+import { SHELF_TITLES } from '@/constants/shelves';
 
 const prefixes = ['therapist-finder://'];
 
@@ -13,10 +14,14 @@ export const SIGNED_IN_LINKS: LinkingOptions<StackParams> = {
       Tabs: {
         screens: {
           Find: 'app/find',
+          Wellbeing: 'app/wellbeing',
           Profile: 'app/profile',
         },
       },
       Settings: 'app/settings',
+      Shelf: `app/wellbeing/:shelf(${Object.keys(SHELF_TITLES).join('|')})`,
+      Player: 'app/player',
+      Downloads: 'app/downloads',
       TherapistProfile: 'app/therapists/:therapistId',
     },
   },

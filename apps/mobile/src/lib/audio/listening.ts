@@ -1,3 +1,4 @@
+import type { ContentItem } from '@therapist-finder/contract';
 import { createStore } from 'zustand/vanilla';
 
 import type { TimerMinutes } from './sleep-timer';
@@ -29,8 +30,10 @@ const MOST_RECENT = 100;
 export const createListeningStore = () => createStore<Listening>(() => NO_LISTENING);
 export type ListeningStore = ReturnType<typeof createListeningStore>;
 
-export function resumePosition({ recent }: Listening, id: string): number {
-  return recent.find((entry) => entry.id === id)?.position ?? 0;
+export function resumePosition({ recent }: Listening, item: ContentItem): number {
+  const position = recent.find(({ id }) => id === item.id)?.position ?? 0;
+  // The operator may have swapped in a shorter recording since.
+  return position < item.duration_sec ? position : 0;
 }
 
 export function rememberPosition(store: ListeningStore, id: string, position: number): void {

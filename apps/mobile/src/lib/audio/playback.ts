@@ -33,14 +33,18 @@ export class Playback {
 
   /** Starts an item where it was left, with the remembered background sound and timer. */
   play(item: AudioItem): void {
-    if (this.main?.item.audio_url === item.audio_url && this.main.item.id === item.id) {
-      return this.resume();
-    }
+    const open = this.main?.item;
+    if (open?.id !== item.id || open.audio_url !== item.audio_url) this.cue(item);
+    this.resume();
+  }
+
+  /** Makes an item the current one, ready for `resume`. */
+  cue(item: AudioItem): void {
     this.dropMain();
     const { backgroundId } = this.parts.listening.getState();
     const remembered = backgroundId && takesBackground(item) && this.parts.findAudio(backgroundId);
     this.update({ item, outcome: null, backgroundFailed: false, background: remembered || null });
-    this.resume();
+    this.showProgress(resumePosition(this.parts.listening.getState(), item), item.duration_sec);
   }
 
   resume(): void {
@@ -61,6 +65,11 @@ export class Playback {
     this.settle();
     for (const layer of this.layers) layer.pause();
     this.remember();
+  }
+
+  toggle(): void {
+    if (this.state.getState().playing) this.pause();
+    else this.resume();
   }
 
   /** Closes the player. The choice of timer and mix stays for next time. */
@@ -131,9 +140,7 @@ export class Playback {
   }
 
   private openMain(item: AudioItem): void {
-    const left = resumePosition(this.parts.listening.getState(), item.id);
-    // The operator may have swapped in a shorter recording since.
-    const startAt = item.loop || left >= item.duration_sec ? 0 : left;
+    const startAt = resumePosition(this.parts.listening.getState(), item);
     this.main = this.openLayer(item, startAt);
     this.update({ outcome: null });
     this.showProgress(startAt, item.duration_sec);
@@ -204,7 +211,7 @@ export class Playback {
 
     if (layer === this.main && !layer.item.loop) {
       this.showProgress(layer.position, layer.duration);
-      const saved = resumePosition(this.parts.listening.getState(), layer.item.id);
+      const saved = resumePosition(this.parts.listening.getState(), layer.item);
       if (state !== previous || Math.abs(layer.position - saved) >= REMEMBER_EVERY) this.remember();
     }
     this.settle();

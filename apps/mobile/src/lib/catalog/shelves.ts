@@ -1,16 +1,6 @@
 import { MUSIC_CATEGORY, type ContentItem } from '@therapist-finder/contract';
 
-export const SHELF_TITLES = {
-  favourites: 'Favourites',
-  stories: 'Bedtime stories',
-  sounds: 'Sleep sounds',
-  music: 'Calming music',
-  meditation: 'Meditation',
-  breathing: 'Breathing',
-  exercises: 'Exercises',
-} as const;
-
-export type ShelfName = keyof typeof SHELF_TITLES;
+import type { ShelfName } from '@/constants/shelves';
 
 export function shelfOf({ kind, category }: ContentItem): Exclude<ShelfName, 'favourites'> {
   if (kind === 'sleep_sound') return category === MUSIC_CATEGORY ? 'music' : 'sounds';
@@ -21,8 +11,4 @@ export function shelfOf({ kind, category }: ContentItem): Exclude<ShelfName, 'fa
 /** Whether a looping sound can play under it. */
 export function takesBackground(item: ContentItem): boolean {
   return shelfOf(item) === 'stories' || shelfOf(item) === 'music';
-}
-
-export function canBeBackground(item: ContentItem): boolean {
-  return shelfOf(item) === 'sounds' && item.loop;
 }

@@ -1,6 +1,7 @@
 import { ContactRow } from '@/components/settings/ContactRow';
 import { ProfileCard } from '@/components/settings/ProfileCard';
 import { SignOutRow } from '@/components/settings/SignOutRow';
+import { StorageSection } from '@/components/sleep/StorageSection';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/Rows';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -11,6 +12,7 @@ export function SettingsScreen() {
     <StackScreen title="Settings">
       <ProfileCard />
       <Notice variant="caution" text={CRISIS_NOTICE} />
+      <StorageSection />
       <RowGroup title="Account">
         <ContactRow />
         <SignOutRow />

@@ -1,0 +1,16 @@
+import { useListening } from '@/hooks/usePlayback';
+import { toggleFavourite } from '@/lib/audio/listening';
+import { listening } from '@/stores/wellbeing';
+
+import { IconButton } from '../ui/IconButton';
+
+export function FavouriteButton({ id }: { id: string }) {
+  const isFavourite = useListening(({ favouriteIds }) => favouriteIds.includes(id));
+  return (
+    <IconButton
+      icon={isFavourite ? 'heart' : 'heart-outline'}
+      label={isFavourite ? 'Remove from favourites' : 'Add to favourites'}
+      onPress={() => toggleFavourite(listening, id)}
+    />
+  );
+}

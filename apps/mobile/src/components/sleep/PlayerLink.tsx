@@ -1,0 +1,24 @@
+import { Card } from '../ui/Card';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  value?: string;
+  onPress(): void;
+}
+
+/** A row under the Player's controls that opens a sheet. */
+export function PlayerLink({ icon, label, value, onPress }: Props) {
+  return (
+    <Card className="flex-row items-center gap-2" onPress={onPress}>
+      <Icon name={icon} size={18} color="action" />
+      <Text className="shrink font-medium">{label}</Text>
+      <Text variant="caption" tone="quiet" numberOfLines={1} className="flex-1 text-right">
+        {value}
+      </Text>
+      <Icon name="chevron-forward" size={16} color="quiet" />
+    </Card>
+  );
+}

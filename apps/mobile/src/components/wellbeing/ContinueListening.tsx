@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+
+import { OFFLINE_AUDIO } from '@/constants/wording';
+import { useRecentAudio } from '@/hooks/useCatalog';
+import { useNeedsNetwork } from '@/hooks/useDownloads';
+import { useOpenItem } from '@/hooks/useOpenItem';
+import type { AudioItem } from '@/lib/audio/layer';
+import { itemSummary, lengthLabel } from '@/lib/catalog/labels';
+
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Cover } from './Cover';
+import { ShelfRow } from './Shelf';
+
+const MOST_SHOWN = 6;
+
+function RecentCard({ item, position }: { item: AudioItem; position: number }) {
+  const open = useOpenItem();
+  const needsNetwork = useNeedsNetwork(item.audio_url);
+  const summary = item.loop
+    ? itemSummary(item)
+    : `${lengthLabel(Math.max(1, item.duration_sec - position))} left · ${item.category}`;
+  return (
+    <Card
+      flush
+      className="w-64 flex-row items-center gap-3 p-2 pr-3"
+      onPress={needsNetwork ? undefined : () => open(item)}
+    >
+      <Cover item={item} className="h-14 w-14 rounded-sm" />
+      <View className="flex-1 gap-0.5">
+        <Text variant="captionStrong" numberOfLines={1}>
+          {item.title}
+        </Text>
+        <Text variant="small" tone="quiet">
+          {needsNetwork ? OFFLINE_AUDIO : summary}
+        </Text>
+        {!item.loop && (
+          <View className="mt-1 h-1 overflow-hidden rounded-full bg-outline">
+            <View
+              className="h-1 bg-action"
+              style={{ width: `${(100 * position) / item.duration_sec}%` }}
+            />
+          </View>
+        )}
+      </View>
+      <Icon name={needsNetwork ? 'cloud-offline-outline' : 'play'} color="action" />
+    </Card>
+  );
+}
+
+export function ContinueListening() {
+  const recent = useRecentAudio().slice(0, MOST_SHOWN);
+  if (recent.length === 0) return null;
+  return (
+    <ShelfRow title="Continue listening">
+      {recent.map((entry) => (
+        <RecentCard key={entry.item.id} {...entry} />
+      ))}
+    </ShelfRow>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ContentItem, ContentKind } from '@therapist-finder/contract';
+import { clsx } from 'clsx';
+import { Image } from 'expo-image';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { mediaUrl } from '@/lib/api/media-url';
+
+import { Icon, type IconName } from '../ui/Icon';
+
+const EMBLEMS: Record<ContentKind, IconName> = {
+  story: 'moon',
+  sleep_sound: 'musical-notes',
+  meditation: 'leaf',
+  breathing: 'radio-button-on',
+  exercise: 'body',
+};
+
+/** An item's picture, over an emblem that shows while it loads or if there is none. */
+export function Cover({ item, className, children, ...props }: ViewProps & { item: ContentItem }) {
+  return (
+    <View
+      className={clsx('items-center justify-center overflow-hidden bg-sage-wash', className)}
+      {...props}
+    >
+      <Icon name={EMBLEMS[item.kind]} size={28} color="decoration" />
+      {item.cover_url && (
+        <Image
+          source={mediaUrl(item.cover_url)}
+          recyclingKey={item.id}
+          accessibilityLabel=""
+          cachePolicy="memory-disk"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useShelf } from '@/hooks/useCatalog';
+import { SHELF_TITLES, type ShelfName } from '@/constants/shelves';
+
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { ItemCard } from './ItemCard';
+
+// The rest are behind "See all", so a shelf costs the same however large the catalog is.
+const MOST_ON_A_SHELF = 8;
+
+/** A titled row that scrolls sideways, out to the screen's edges. */
+export function ShelfRow(props: { title: string; action?: ReactNode; children: ReactNode }) {
+  return (
+    <View>
+      <View className="min-h-11 flex-row items-center gap-2">
+        <Text role="heading" aria-level={2} variant="heading" className="flex-1">
+          {props.title}
+        </Text>
+        {props.action}
+      </View>
+      <ScrollView
+        horizontal
+        role="group"
+        aria-label={props.title}
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        className="-mx-6"
+        contentContainerClassName="gap-3 px-6 pb-1"
+      >
+        {props.children}
+      </ScrollView>
+    </View>
+  );
+}
+
+export function Shelf({ shelf }: { shelf: ShelfName }) {
+  const navigation = useNavigation();
+  const items = useShelf(shelf);
+  const title = SHELF_TITLES[shelf];
+  if (items.length === 0) return null;
+  return (
+    <ShelfRow
+      title={title}
+      action={
+        <Touchable
+          aria-label={`See all: ${title}`}
+          className="min-h-11 flex-row items-center gap-0.5 pl-2"
+          onPress={() => navigation.navigate('Shelf', { shelf })}
+        >
+          <Text variant="caption" tone="sage">
+            See all
+          </Text>
+          <Icon name="chevron-forward" size={14} color="sage" />
+        </Touchable>
+      }
+    >
+      {items.slice(0, MOST_ON_A_SHELF).map((item) => (
+        <ItemCard key={item.id} item={item} className="w-[156px]" />
+      ))}
+    </ShelfRow>
+  );
+}

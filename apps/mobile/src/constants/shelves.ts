@@ -1,0 +1,11 @@
+export const SHELF_TITLES = {
+  favourites: 'Favourites',
+  stories: 'Bedtime stories',
+  sounds: 'Sleep sounds',
+  music: 'Calming music',
+  meditation: 'Meditation',
+  breathing: 'Breathing',
+  exercises: 'Exercises',
+} as const;
+
+export type ShelfName = keyof typeof SHELF_TITLES;

@@ -1,0 +1,72 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { OfflineNotice } from '@/components/ui/Notice';
+import { TabList } from '@/components/ui/TabScreen';
+import { CARD_GRID } from '@/components/wellbeing/card-grid';
+import { CatalogPlaceholder } from '@/components/wellbeing/CatalogPlaceholder';
+import { ContinueListening } from '@/components/wellbeing/ContinueListening';
+import { Shelf } from '@/components/wellbeing/Shelf';
+import { SHELF_TITLES } from '@/constants/shelves';
+import { useCatalog, useShelf } from '@/hooks/useCatalog';
+import { refreshCatalog } from '@/stores/wellbeing';
+
+const SECTIONS = ['sleep', 'meditation', 'breathing', 'exercises'] as const;
+
+function SleepShelves() {
+  const { items } = useCatalog();
+  if (!items?.some(({ kind }) => kind === 'story' || kind === 'sleep_sound')) {
+    return <CatalogPlaceholder />;
+  }
+  return (
+    <View className="-mt-3 gap-1">
+      <ContinueListening />
+      <Shelf shelf="favourites" />
+      <Shelf shelf="stories" />
+      <Shelf shelf="sounds" />
+      <Shelf shelf="music" />
+    </View>
+  );
+}
+
+const refreshOnFocus = () => void refreshCatalog();
+
+export function WellbeingScreen() {
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>('sleep');
+  const items = useShelf(section === 'sleep' ? 'stories' : section);
+  useFocusEffect(refreshOnFocus);
+
+  return (
+    <TabList
+      {...CARD_GRID}
+      title="Wellbeing"
+      data={section === 'sleep' ? [] : items}
+      ListEmptyComponent={section === 'sleep' ? SleepShelves : CatalogPlaceholder}
+      header={
+        <>
+          <ScrollView
+            horizontal
+            role="radiogroup"
+            aria-label="Section"
+            showsHorizontalScrollIndicator={false}
+            className="-mx-6"
+            contentContainerClassName="gap-2 px-6"
+          >
+            {SECTIONS.map((name) => (
+              <Chip
+                key={name}
+                role="radio"
+                label={name === 'sleep' ? 'Sleep' : SHELF_TITLES[name]}
+                selected={name === section}
+                onPress={() => setSection(name)}
+              />
+            ))}
+          </ScrollView>
+          <OfflineNotice text="You’re offline. What you have played or downloaded still works." />
+        </>
+      }
+    />
+  );
+}
