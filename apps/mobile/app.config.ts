@@ -12,8 +12,16 @@ export default {
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   ios: { bundleIdentifier: appId, supportsTablet: true },
-  android: { package: appId },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-foreground.png',
+      backgroundImage: './assets/adaptive-background.png',
+      monochromeImage: './assets/adaptive-monochrome.png',
+    },
+  },
   web: { bundler: 'metro', output: 'single' },
   experiments: { reactCompiler: true },
   plugins: [
@@ -21,6 +29,15 @@ export default {
     [
       'expo-audio',
       { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        imageWidth: 180,
+        image: './assets/splash-light.png',
+        backgroundColor: '#FAFAF8',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#141816' },
+      },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
