@@ -62,4 +62,5 @@ export const test = base.extend<Fixtures, { freshData: string }>({
 export { expect };
 export { expectAccessible, screenshot } from './looks';
 export { OPERATOR_EMAIL } from './server';
+export { signIn } from './sign-in';
 export type { Device, Person };

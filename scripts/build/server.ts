@@ -8,7 +8,7 @@ import { ROOT, SERVER_BUNDLE } from '../lib/paths';
 import type { BuildStep } from './step';
 
 /**
- * Keeps each file's `import.meta` naming the file's own place instead of the bundle's, so that the
+ * Keeps each file's `import.meta.url` naming the file's own place instead of the bundle's, so that the
  * migrations and the catalog are found the same way from source, from dist/ and when installed.
  */
 const keepSourceLocations: Plugin = {
@@ -16,13 +16,8 @@ const keepSourceLocations: Plugin = {
   setup(bundler) {
     bundler.onLoad({ filter: /\.ts$/ }, async ({ path: file }) => {
       const relative = path.relative(path.dirname(SERVER_BUNDLE), file).replaceAll(path.sep, '/');
-      const url = `new URL(${JSON.stringify(relative)}, import.meta.url)`;
-      const contents = (await readFile(file, 'utf8'))
-        .replaceAll('import.meta.url', `${url}.href`)
-        .replaceAll(
-          'import.meta.dirname',
-          `process.getBuiltinModule('path').join(import.meta.dirname, '${path.posix.dirname(relative)}')`,
-        );
+      const url = `new URL(${JSON.stringify(relative)}, import.meta.url).href`;
+      const contents = (await readFile(file, 'utf8')).replaceAll('import.meta.url', url);
       return { contents, loader: 'ts' };
     });
   },

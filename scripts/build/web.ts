@@ -13,7 +13,7 @@ const brotli = promisify(zlib.brotliCompress);
 const gzip = promisify(zlib.gzip);
 
 /** Caches the shell and nothing else. With no runtime routes, API calls always reach the network. */
-async function addServiceWorker(folder: string) {
+export async function addServiceWorker(folder: string) {
   const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
     swDest: path.join(folder, 'sw.js'),
