@@ -1,10 +1,14 @@
 import { authRoutes } from './auth/routes';
 import { contentRoutes } from './content/routes';
+import { chatRoutes } from './chat/routes';
+import { connectionRoutes } from './connections/routes';
+import { directoryRoutes } from './directory/routes';
 import type { Api } from './http/api';
 import { journalRoutes } from './journal/routes';
 import { moodRoutes } from './mood/routes';
 import { openApiRoutes } from './openapi/routes';
 import { profileRoutes } from './profiles/routes';
+import { safetyRoutes } from './safety/routes';
 import type { Services } from './services';
 import { systemRoutes } from './system/routes';
 import { browserApp } from './web/browser-app';
@@ -19,6 +23,10 @@ export const AREAS: ((api: Api, services: Services) => void | Promise<void>)[] =
   authRoutes,
   profileRoutes,
   contentRoutes,
+  directoryRoutes,
+  connectionRoutes,
+  chatRoutes,
+  safetyRoutes,
   moodRoutes,
   journalRoutes,
 ];

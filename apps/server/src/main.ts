@@ -17,6 +17,8 @@ async function serve(settings: Settings): Promise<void> {
   if (!settings.smtpUrl) console.log('SMTP_URL is not set, so emails and codes are printed here.');
   await stopped;
   await server.close();
+  // A phone that has lost its signal never finishes closing its socket.
+  process.exit(0);
 }
 
 async function main([mode, ...args]: string[]): Promise<void> {

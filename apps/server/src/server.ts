@@ -1,16 +1,23 @@
 import type { AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { FastifyInstance } from 'fastify';
 
 import { AREAS } from './areas';
 import { createApi } from './http/api';
 import { createApp } from './http/app';
+import { createBackground } from './jobs/background';
+import { createLive } from './live/live';
+import { NO_RELAY, openRelay } from './live/relay';
+import { createSockets } from './live/sockets';
 import { createLog } from './log';
 import { createMailer } from './mail';
 import { OperatorError } from './operator-error';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { openStore } from './system/store';
+
+const DRAIN_MS = 5000;
 
 export interface RunningServer {
   url: string;
@@ -29,21 +36,50 @@ async function listen(app: FastifyInstance, { host, port }: Settings): Promise<s
   return `http://${name}:${(app.server.address() as AddressInfo).port}`;
 }
 
+/** Stops listening and lets requests finish, though not for ever. */
+async function drain(app: FastifyInstance): Promise<void> {
+  // A kept-alive connection would otherwise stay open after its last reply.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  await Promise.race([app.close(), sleep(DRAIN_MS, null, { ref: false })]);
+  clearInterval(sweep);
+  app.server.closeAllConnections();
+}
+
 export async function startServer(
   settings: Settings,
   { log = createLog(), sendMail = createMailer(settings) } = {},
 ): Promise<RunningServer> {
   const app = await createApp(settings, log);
   const store = await openStore(settings, 'server', log);
-  const services: Services = { ...store, settings, log, sendMail };
+  const { db } = store;
+  const sockets = createSockets(app.server, db, log);
+  const relay = db.isEmbedded ? NO_RELAY : await openRelay(db, sockets, log);
+  const services: Services = {
+    ...store,
+    settings,
+    log,
+    sendMail,
+    sockets,
+    live: createLive(store, sockets, relay, log),
+    get background() {
+      return background;
+    },
+  };
+  const background = createBackground(services);
+  const routines = Object.values(background);
+
   const close = async () => {
-    await app.close();
-    await store.db.close();
+    await Promise.all([drain(app), sockets.close()]);
+    await Promise.all(routines.map((routine) => routine.stop()));
+    await relay.close();
+    await db.close();
   };
   try {
     const api = createApi(app, services);
     for (const addArea of AREAS) await addArea(api, services);
-    return { url: await listen(app, settings), services, close };
+    const url = await listen(app, settings);
+    for (const routine of routines) routine.start();
+    return { url, services, close };
   } catch (error) {
     await close();
     throw error;

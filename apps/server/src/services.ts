@@ -1,3 +1,6 @@
+import type { Background } from './jobs/background';
+import type { Live } from './live/live';
+import type { Sockets } from './live/sockets';
 import type { Log } from './log';
 import type { SendMail } from './mail';
 import type { Settings } from './settings';
@@ -8,4 +11,7 @@ export interface Services extends Store {
   settings: Settings;
   log: Log;
   sendMail: SendMail;
+  sockets: Sockets;
+  live: Live;
+  background: Background;
 }

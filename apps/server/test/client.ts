@@ -1,4 +1,14 @@
-import { Refusal, routes, type Route, type RouteName } from '@therapist-finder/contract';
+import { randomUUID } from 'node:crypto';
+
+import {
+  Refusal,
+  routes,
+  type ErrorDetail,
+  type Route,
+  type RouteName,
+  type ServerEvents,
+} from '@therapist-finder/contract';
+import { io } from 'socket.io-client';
 
 export interface Input {
   params?: Record<string, string>;
@@ -44,5 +54,33 @@ export function apiClient(baseUrl: () => string, token?: string) {
     return body;
   }
 
-  return { attempt, call };
+  /** Opens a socket, which records what it hears. A refusal is thrown. */
+  async function connect() {
+    const socket = io(baseUrl(), {
+      auth: { token },
+      transports: ['websocket'],
+      reconnection: false,
+      forceNew: true,
+    });
+    const events: [name: string, payload: unknown][] = [];
+    socket.onAny((name, payload) => events.push([name, payload]));
+    await new Promise<void>((resolve, reject) => {
+      socket.on('connect', resolve).on('connect_error', (error: Error & { data?: ErrorDetail }) => {
+        socket.close();
+        reject(error.data ? Refusal.from(error.data) : error);
+      });
+    });
+    return {
+      socket,
+      events,
+      heard: (event: keyof ServerEvents) =>
+        events.filter(([name]) => name === event).map(([, payload]) => payload),
+      send: (connection_id: string, body: string, client_temp_id: string = randomUUID()) =>
+        socket.emitWithAck('message:send', { connection_id, body, client_temp_id }),
+      read: (connection_id: string, up_to: number) =>
+        socket.emitWithAck('message:read', { connection_id, up_to }),
+    };
+  }
+
+  return { attempt, call, connect };
 }

@@ -69,6 +69,29 @@ export async function startTestServer(env: Environment = {}, shared?: TestData) 
     return (await running.services.db.owner.$client.query(statement, values)).rows;
   }
 
+  /** A verified therapist who appears in Find. */
+  async function listedTherapist({
+    name,
+    ...edits
+  }: Partial<TherapistEdits> & { name?: string } = {}) {
+    const therapist = await signUp('therapist', { name });
+    await therapist.call('updateMe', { body: { therapist: { ...COMPLETE_PROFILE, ...edits } } });
+    await query(
+      `update therapist_profiles set verification = 'verified' where user_id = $1`,
+      therapist.id,
+    );
+    return therapist;
+  }
+
+  async function pendingPair(request_message?: string) {
+    const [client, therapist] = [await signUp('client'), await listedTherapist()];
+    const body = { therapist_id: therapist.id, request_message };
+    const id: string = (await client.call('requestConnection', { body })).id;
+    const change = (member: typeof client, status: string) =>
+      member.attempt('changeConnection', { params: { id }, body: { status } });
+    return { client, therapist, id, params: { id }, change };
+  }
+
   return {
     url,
     data,
@@ -84,15 +107,20 @@ export async function startTestServer(env: Environment = {}, shared?: TestData) 
       return running.services;
     },
 
-    /** A verified therapist who appears in Find. */
-    async listedTherapist({ name, ...edits }: Partial<TherapistEdits> & { name?: string } = {}) {
-      const therapist = await signUp('therapist', { name });
-      await therapist.call('updateMe', { body: { therapist: { ...COMPLETE_PROFILE, ...edits } } });
-      await query(
-        `update therapist_profiles set verification = 'verified' where user_id = $1`,
-        therapist.id,
-      );
-      return therapist;
+    listedTherapist,
+    pendingPair,
+
+    /** A client and a therapist with an active connection. */
+    async activePair() {
+      const pair = await pendingPair();
+      await pair.change(pair.therapist, 'active');
+      return pair;
+    },
+
+    /** Does now whatever announcing and emailing is due. */
+    async settle() {
+      const { announcements, unseen, emails } = running.services.background;
+      for (const routine of [announcements, unseen, emails]) await routine.runNow();
     },
 
     /** Runs an operator command and returns what it printed. A failure is thrown. */

@@ -15,5 +15,6 @@ export function authRoutes(api: Api, services: Services): void {
 
   api.handle('signOut', async ({ caller }) => {
     await endSession(services.db.owner, caller);
+    services.live.signOut(caller.id, caller.tokenHash);
   });
 }

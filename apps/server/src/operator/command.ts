@@ -1,3 +1,6 @@
+import type * as z from 'zod';
+
+import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 import type { Store } from '../system/store';
 
@@ -15,4 +18,10 @@ export interface Command {
   takes: [min: number, max: number];
   /** Throws an `OperatorError` to fail with a plain message. */
   run(context: CommandContext, ...args: string[]): Promise<void>;
+}
+
+export function parseArgument<Value>(name: string, schema: z.ZodType<Value>, typed: string): Value {
+  const result = schema.safeParse(typed);
+  if (!result.success) throw new OperatorError(`${name}: ${result.error.issues[0]?.message}`);
+  return result.data;
 }

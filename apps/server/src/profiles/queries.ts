@@ -62,13 +62,19 @@ export async function updateTherapist(
 export async function editProfile(tx: Queryable, id: string, edits: ProfileEdits) {
   const current = await lockProfile(tx, id);
   const { therapist, ...own } = edits;
-  if (therapist && !current.therapist) {
-    throw Refusal.ofFields({ therapist: 'Only a therapist has these fields.' });
-  }
   if (Object.keys(own).length > 0) await tx.update(profiles).set(own).where(eq(profiles.id, id));
   const changes = changesCredentials(current, edits)
     ? { ...therapist, verification: 'pending' as const }
     : { ...therapist };
   if (Object.keys(changes).length > 0) await updateTherapist(tx, id, changes);
+  return readProfile(tx, id);
+}
+
+export async function resubmit(tx: Queryable, id: string): Promise<Profile> {
+  const { therapist } = await lockProfile(tx, id);
+  if (therapist?.verification !== 'rejected') {
+    throw new Refusal('wrong_state', `Your profile is already ${therapist?.verification}.`);
+  }
+  await updateTherapist(tx, id, { verification: 'pending' });
   return readProfile(tx, id);
 }

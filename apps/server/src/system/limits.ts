@@ -3,6 +3,7 @@ import { and, desc, eq, gt, sql } from 'drizzle-orm';
 
 import { fromNow, NOW } from '../db/columns';
 import { lockNames, type Queryable } from '../db/database';
+import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { limitHits } from './schema';
 
@@ -66,6 +67,12 @@ export function storedLimit(what: string, key: string, { max, windowMs }: Limit)
       await tx.delete(limitHits).where(eq(limitHits.id, latest));
     },
   };
+}
+
+/** A stored limit on what one person does. */
+export function personalLimit({ cipher, settings }: Services, what: string, limit: Limit) {
+  return (userId: string) =>
+    storedLimit(what, cipher.keyedHash(what, userId), scaled(limit, settings));
 }
 
 /** A limit that each process counts for itself, for what is too frequent to store. */

@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+
+import { Refusal, type Message, type OutgoingMessage } from '@therapist-finder/contract';
+
+import { notFound } from '../http/refusals';
+import type { Store } from '../system/store';
+import type { MessageRow } from './schema';
+import { decryptMessage, encryptMessage } from './stored-message';
+
+/** Small enough that a busy server works on one batch while the database commits the next. */
+const BATCH_SIZE = 50;
+const UNIQUE_VIOLATION = '23505';
+
+export interface Written {
+  message: Message;
+  peerId: string;
+}
+
+interface Waiting {
+  draft: OutgoingMessage & { id: string; sender_id: string };
+  resolve(written: Written): void;
+  reject(error: unknown): void;
+}
+
+/** A row of `append_messages`, in routines/chat.sql. */
+type Appended = { place: number; peer: string } & (
+  | { outcome: 'stored'; stored_seq: number; stored_at: Date }
+  | { outcome: 'duplicate'; earlier: MessageRow }
+  | { outcome: 'not_active' | 'not_found' }
+);
+
+const iso = (time: string | Date) => new Date(time).toISOString();
+
+/**
+ * Group commit. A lone message is written at once; those that arrive meanwhile go together in the
+ * next call. With one call in flight, messages are stored in the order they arrived.
+ */
+export function createMessageWriter({ db, cipher }: Store) {
+  const queue: Waiting[] = [];
+  let isWriting = false;
+
+  async function append(batch: Waiting[]): Promise<Appended[]> {
+    const drafts = batch.map(({ draft }, place) => ({
+      ...draft,
+      place,
+      body: encryptMessage(cipher, draft),
+    }));
+    const values = [db.roles.app, JSON.stringify(drafts)];
+    for (let clashes = 0; ; clashes++) {
+      try {
+        return (await db.owner.$client.query('select * from append_messages($1, $2)', values)).rows;
+      } catch (error) {
+        // Another process has just stored one of these. The next call sees it as a duplicate.
+        const isClash = (error as { code?: string }).code === UNIQUE_VIOLATION;
+        if (!isClash || clashes === batch.length) throw error;
+      }
+    }
+  }
+
+  function messageFrom({ draft }: Waiting, row: Appended): Message {
+    switch (row.outcome) {
+      case 'stored':
+        return { ...draft, seq: row.stored_seq, created_at: iso(row.stored_at), read_at: null };
+      case 'duplicate': {
+        const { created_at, read_at, ...earlier } = decryptMessage(cipher, row.earlier);
+        return { ...earlier, created_at: iso(created_at), read_at: read_at && iso(read_at) };
+      }
+      case 'not_active':
+        throw new Refusal('not_active', 'This connection is not active, so nothing can be sent.');
+      case 'not_found':
+        throw notFound('conversation');
+    }
+  }
+
+  function answer(waiting: Waiting, row: Appended): void {
+    try {
+      waiting.resolve({ message: messageFrom(waiting, row), peerId: row.peer });
+    } catch (error) {
+      waiting.reject(error);
+    }
+  }
+
+  async function drain(): Promise<void> {
+    isWriting = true;
+    while (queue.length > 0) {
+      const batch = queue.splice(0, BATCH_SIZE);
+      try {
+        for (const row of await append(batch)) answer(batch[row.place]!, row);
+      } catch (error) {
+        // Those behind fail too, so that none overtakes an earlier message from the same sender.
+        for (const { reject } of [...batch, ...queue.splice(0)]) reject(error);
+      }
+    }
+    isWriting = false;
+  }
+
+  /** Resolves once the message is on disk. */
+  return function write(senderId: string, outgoing: OutgoingMessage): Promise<Written> {
+    return new Promise((resolve, reject) => {
+      queue.push({
+        draft: { id: randomUUID(), sender_id: senderId, ...outgoing },
+        resolve,
+        reject,
+      });
+      if (!isWriting) void drain();
+    });
+  };
+}

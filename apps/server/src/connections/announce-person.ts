@@ -1,0 +1,15 @@
+import { eq } from 'drizzle-orm';
+
+import { profiles } from '../profiles/schema';
+import type { Services } from '../services';
+import { involving, peerOf } from './members';
+import { connections } from './schema';
+
+/** Tells a person's peers how they now appear, and cuts them off if they are deleted or suspended. */
+export async function announcePerson({ db, live }: Services, userId: string): Promise<void> {
+  const [person] = await db.owner.select().from(profiles).where(eq(profiles.id, userId));
+  if (!person || person.suspended_at) live.signOut(userId);
+
+  const theirs = await db.owner.select().from(connections).where(involving(userId));
+  await Promise.all(theirs.map((row) => live.connectionChanged(row.id, [peerOf(row, userId)])));
+}

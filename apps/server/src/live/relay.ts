@@ -1,0 +1,99 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { createAdapter } from '@socket.io/postgres-adapter';
+import pg from 'pg';
+
+import type { Database } from '../db/database';
+import type { Log } from '../log';
+import type { News } from './news';
+import type { Sockets } from './sockets';
+
+/** A NOTIFY holds 8,000 bytes. Past that the adapter goes through a table, and loses the order. */
+const BATCH_BYTES = 7500;
+/** News that follows other news waits this long for company. */
+const GATHER_MS = 10;
+
+export interface Relay {
+  publish(news: News): void;
+  close(): Promise<void>;
+}
+
+/** The embedded database has one process, and so nobody to tell. */
+export const NO_RELAY: Relay = { publish() {}, async close() {} };
+
+/**
+ * A pool as the adapter sees it. The adapter neither survives an error on its listening connection
+ * nor says when it is listening, so it gets a connection of its own that takes care of both.
+ */
+function poolForAdapter(db: Database, log: Log, onListening: () => void) {
+  let listener: pg.Client | undefined;
+  let isClosed = false;
+  const pool = {
+    query: (text: string, values?: unknown[]) => db.owner.$client.query(text, values),
+    async connect() {
+      // The adapter has no way to call off a reconnection, except for it never to finish.
+      if (isClosed) return new Promise(() => {});
+      const client = (listener = new pg.Client(db.connection));
+      await client.on('error', (error) => log.failure('relay connection lost', error)).connect();
+      return {
+        on: client.on.bind(client),
+        removeAllListeners: client.removeAllListeners.bind(client),
+        query: (listen: string) => client.query(listen).then(onListening),
+        release() {},
+      };
+    },
+  };
+  return {
+    pool: pool as unknown as pg.Pool,
+    close() {
+      isClosed = true;
+      void listener?.end();
+    },
+  };
+}
+
+/** Carries news between the processes that share a PostgreSQL database. */
+export async function openRelay(db: Database, sockets: Sockets, log: Log): Promise<Relay> {
+  const { io } = sockets;
+  const queue: News[] = [];
+  let sending: Promise<void> | undefined;
+
+  let onFirstListening: () => void;
+  const listening = new Promise<void>((resolve) => (onFirstListening = resolve));
+  const link = poolForAdapter(db, log, () => {
+    onFirstListening();
+    // Whatever was said while this process was not listening is gone, sign-outs included.
+    sockets.resync();
+  });
+  io.adapter(createAdapter(link.pool, { errorHandler: (error) => log.failure('relay', error) }));
+  await listening;
+
+  function takeBatch(): News[] {
+    let bytes = 0;
+    const overflow = queue.findIndex(
+      (news) => (bytes += JSON.stringify(news).length + 1) > BATCH_BYTES,
+    );
+    return queue.splice(0, overflow < 0 ? queue.length : overflow);
+  }
+
+  async function send(): Promise<void> {
+    while (queue.length > 0) {
+      // The adapter's own method, unlike the server's, can be awaited, which keeps batches in order.
+      while (queue.length > 0) await io.sockets.adapter.serverSideEmit(['news', takeBatch()]);
+      await sleep(GATHER_MS);
+    }
+    sending = undefined;
+  }
+
+  return {
+    publish(news) {
+      queue.push(news);
+      sending ??= send();
+    },
+    async close() {
+      await sending;
+      await io.sockets.adapter.close();
+      link.close();
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { idSchema } from '@therapist-finder/contract';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+
+import { NOW } from '../db/columns';
+import { OperatorError } from '../operator-error';
+import { profiles } from '../profiles/schema';
+import { reports } from '../safety/schema';
+import { parseArgument, type Command } from './command';
+import { counted, formatRecords } from './terminal';
+
+const reporter = alias(profiles, 'reporter');
+const reported = alias(profiles, 'reported');
+
+// The address comes first, where no name can pass for it.
+const described = ({ email, role, display_name }: typeof reporter | typeof reported) =>
+  sql`coalesce(${email} || ', ' || ${role} || ', ' || ${display_name}, 'a deleted account')`;
+
+export const reportsCommand: Command = {
+  usage: '',
+  summary: 'List the open reports',
+  takes: [0, 0],
+  async run({ db, print }) {
+    const open = await db.owner
+      .select({
+        id: reports.id,
+        made: reports.created_at,
+        by: described(reporter),
+        about: described(reported),
+        reason: reports.reason,
+      })
+      .from(reports)
+      .leftJoin(reporter, eq(reporter.id, reports.reporter_id))
+      .innerJoin(reported, eq(reported.id, reports.reported_id))
+      .where(isNull(reports.resolved_at))
+      .orderBy(reports.created_at);
+    if (open.length > 0) print(`${formatRecords(open)}\n`);
+    print(counted(open.length, 'open report'));
+  },
+};
+
+export const resolveCommand: Command = {
+  usage: 'ID',
+  summary: 'Close a report',
+  takes: [1, 1],
+  async run({ db, print }, typed) {
+    const id = parseArgument('ID', idSchema, typed.trim());
+    const { rowCount } = await db.owner
+      .update(reports)
+      .set({ resolved_at: NOW })
+      .where(and(eq(reports.id, id), isNull(reports.resolved_at)));
+    if (!rowCount) throw new OperatorError(`No open report has the id ${id}.`);
+    print(`Resolved ${id}.`);
+  },
+};
