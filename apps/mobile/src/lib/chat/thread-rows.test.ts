@@ -1,0 +1,97 @@
+import { describe, expect, it } from 'vitest';
+
+import { isRightToLeft, splitLinks } from './message-text';
+import { dayOf, timeSince } from './moments';
+import { threadRows } from './thread-rows';
+
+const at = (day: number, hour: number, minute = 0) =>
+  new Date(2030, 0, day, hour, minute).toISOString();
+
+function outline(lines, { therapistRead = 0, unreadAfter = null, unsent = [], firstSeq = 1 } = {}) {
+  const connection = {
+    client_id: 'me',
+    therapist_id: 'them',
+    peer: { id: 'them' },
+    therapist_read_seq: therapistRead,
+  };
+  const messages = lines.map(([sender_id, created_at], index) => {
+    const seq = firstSeq + index;
+    return { seq, sender_id, created_at, client_temp_id: `t${seq}`, body: '' };
+  });
+  return threadRows({ connection, messages, unsent, unreadAfter })
+    .reverse()
+    .map((row) => (row.kind === 'bubble' ? row.delivery + (row.endsGroup ? '.' : '') : row.kind))
+    .join(' ');
+}
+
+describe('a thread’s rows', () => {
+  it('groups by sender, tick and closeness in time, under local days', () => {
+    const lines = [
+      ['them', at(1, 23, 58)],
+      ['them', at(2, 0, 1)],
+      ['them', at(2, 0, 2)],
+      ['them', at(2, 0, 30)],
+      ['me', at(2, 0, 31)],
+      ['me', at(2, 0, 31)],
+      ['me', at(2, 0, 32)],
+    ];
+    expect(outline(lines, { therapistRead: 6 })).toBe(
+      'day received. day received received. received. read read. sent. end',
+    );
+  });
+
+  it('puts the divider before the other side’s first unread message, if that is loaded', () => {
+    const lines = ['them', 'me', 'them'].map((sender) => [sender, at(1, 9)]);
+    expect(outline(lines, { unreadAfter: 1 })).toBe('day received. sent. unread received. end');
+    expect(outline(lines, { unreadAfter: 1, firstSeq: 500 })).not.toContain('unread');
+  });
+
+  it('keeps unsent messages last, whenever they were written', () => {
+    const waiting = { created_at: at(1, 9), refusal: null };
+    const unsent = [3, 0, 0].map((failures) => ({ ...waiting, failures }));
+    expect(outline([['them', at(2, 9)]], { unsent })).toBe(
+      'day received. failed sending sending. end',
+    );
+  });
+});
+
+describe('a message’s text', () => {
+  it.each([
+    ['See https://example.org/a?b=1.', ['https://example.org/a?b=1']],
+    [
+      '(HTTP://example.org/a_(b)), https://example.com',
+      ['HTTP://example.org/a_(b)', 'https://example.com'],
+    ],
+    ['javascript://example.org ftp://example.org //example.org example.org a@example.org', []],
+    ['<b>bold</b> https://', []],
+  ])('links only http(s) addresses in %s, and loses nothing', (body, links) => {
+    const parts = splitLinks(body);
+    expect(parts.filter(({ isLink }) => isLink).map(({ text }) => text)).toEqual(links);
+    expect(parts.map(({ text }) => text).join('')).toBe(body);
+  });
+
+  it('runs the way of its first letter', () => {
+    expect(['🙂 1. שלום Sam', 'مرحبا', 'Sam שלום', '123'].map(isRightToLeft)).toEqual([
+      true,
+      true,
+      false,
+      false,
+    ]);
+  });
+});
+
+describe('moments', () => {
+  const now = Date.parse(at(10, 0, 30));
+
+  it('names days by the calendar, not by hours', () => {
+    expect([at(10, 0), at(9, 23, 59)].map((day) => dayOf(day, now))).toEqual([
+      'Today',
+      'Yesterday',
+    ]);
+  });
+
+  it('never puts a request in the future', () => {
+    expect(timeSince(at(10, 0, 35), now)).toBe('just now');
+    expect(timeSince(at(9, 22), now)).toBe('2 hours ago');
+  });
+});
