@@ -5,7 +5,10 @@ import type { ShelfName } from './shelves';
 /** Both roles' tabs. Each role is shown its own. */
 export type TabParams = {
   Find: undefined;
+  Chat: undefined;
   Wellbeing: undefined;
+  Requests: undefined;
+  Clients: undefined;
   Profile: undefined;
 };
 
@@ -17,6 +20,9 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
   TherapistProfile: { therapistId: string };
+  Conversation: { connectionId: string };
+  PastConversations: undefined;
+  Report: { connectionId: string };
   Shelf: { shelf: ShelfName };
   Player: undefined;
   Downloads: undefined;

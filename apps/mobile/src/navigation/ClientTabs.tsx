@@ -1,6 +1,8 @@
 import { BottomTabBar, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
 import { MiniPlayer } from '@/components/sleep/MiniPlayer';
+import { useAlertTaps, useUnreadBadge } from '@/hooks/useChatTabs';
+import { ChatScreen } from '@/screens/chat/ChatScreen';
 import { FindScreen } from '@/screens/directory/FindScreen';
 import { WellbeingScreen } from '@/screens/wellbeing/WellbeingScreen';
 
@@ -14,9 +16,16 @@ const tabBar = (props: BottomTabBarProps) => (
 );
 
 export function ClientTabs() {
+  const unread = useUnreadBadge();
+  useAlertTaps();
   return (
     <Tabs.Navigator tabBar={tabBar} screenOptions={useTabBarOptions()}>
       <Tabs.Screen name="Find" component={FindScreen} options={tabOptions('Find', 'search')} />
+      <Tabs.Screen
+        name="Chat"
+        component={ChatScreen}
+        options={tabOptions('Chat', 'chatbubble', unread)}
+      />
       <Tabs.Screen
         name="Wellbeing"
         component={WellbeingScreen}

@@ -1,4 +1,7 @@
 import { useAccount } from '@/hooks/useAccount';
+import { ConversationScreen } from '@/screens/chat/ConversationScreen';
+import { PastConversationsScreen } from '@/screens/chat/PastConversationsScreen';
+import { ReportScreen } from '@/screens/chat/ReportScreen';
 import { TherapistProfileScreen } from '@/screens/directory/TherapistProfileScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { DownloadsScreen } from '@/screens/wellbeing/DownloadsScreen';
@@ -17,6 +20,9 @@ export function SignedInStack() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={isClient ? ClientTabs : TherapistTabs} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Conversation" component={ConversationScreen} />
+        <Stack.Screen name="PastConversations" component={PastConversationsScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
         {isClient && (
           <Stack.Group>
             <Stack.Screen name="TherapistProfile" component={TherapistProfileScreen} />

@@ -14,7 +14,10 @@ export const SIGNED_IN_LINKS: LinkingOptions<StackParams> = {
       Tabs: {
         screens: {
           Find: 'app/find',
+          Chat: 'app/chat',
           Wellbeing: 'app/wellbeing',
+          Requests: 'app/requests',
+          Clients: 'app/clients',
           Profile: 'app/profile',
         },
       },
@@ -23,6 +26,9 @@ export const SIGNED_IN_LINKS: LinkingOptions<StackParams> = {
       Player: 'app/player',
       Downloads: 'app/downloads',
       TherapistProfile: 'app/therapists/:therapistId',
+      Conversation: 'app/conversations/:connectionId',
+      PastConversations: 'app/conversations',
+      Report: 'app/report/:connectionId',
     },
   },
 };

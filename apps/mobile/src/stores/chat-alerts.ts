@@ -14,6 +14,7 @@ import {
 } from '@/lib/notifications/permission';
 
 import { currentAccount } from './session';
+import { isAudioPlaying } from './wellbeing';
 
 // Anyone can read a lock screen, so an alert names nobody and quotes nothing.
 const WORDING: Record<NewsKind, { title: string; body: string }> = {
@@ -51,9 +52,9 @@ export async function chooseAlerts(choice: Choice): Promise<boolean> {
 // An alert that the system will not show or remove leaves the badges and the email to do the job.
 const ignore = () => undefined;
 
-export function announce({ kind, connectionId }: News): void {
+export function alertAbout({ kind, connectionId }: News): void {
   if (!alertsAreOn(useAlertSettings.getState())) return;
-  showChatAlert({ connectionId, ...WORDING[kind], silent: false }).catch(ignore);
+  showChatAlert({ connectionId, ...WORDING[kind], silent: isAudioPlaying() }).catch(ignore);
 }
 
 /** Follows the permission, and takes an alert away once it has been dealt with on any device. */

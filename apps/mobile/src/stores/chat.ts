@@ -8,7 +8,7 @@ import { holdsUnsentWriting } from '@/lib/chat/cache';
 import { startChatEngine, type ChatEngine } from '@/lib/chat/engine';
 import { EMPTY_CHAT } from '@/lib/chat/state';
 
-import { announce, tendAlerts } from './chat-alerts';
+import { alertAbout, tendAlerts } from './chat-alerts';
 
 /** The state of the signed-in account's engine, and empty while nobody is signed in. */
 export const useChat = create(() => EMPTY_CHAT);
@@ -33,7 +33,7 @@ export const chatService: AccountService = {
       account,
       transport: connectChat(account.credentials),
       newId: randomUUID,
-      onNews: announce,
+      onNews: alertAbout,
     });
     engine = started;
     const stopMirroring = started.store.subscribe((state) => useChat.setState(state, true));

@@ -50,3 +50,17 @@ export function unreadElsewhere({ connections, watched }: ChatState): number {
     0,
   );
 }
+
+export function badgeText(count: number): string {
+  return count > 99 ? '99+' : String(count);
+}
+
+/** Whether the account that holds this copy is the connection's client. */
+export function isClientIn({ peer, therapist_id }: Connection): boolean {
+  return peer.id === therapist_id;
+}
+
+/** Whether the other member is a therapist whose profile can be opened. */
+export function hasProfile(connection: Connection): boolean {
+  return isClientIn(connection) && !connection.peer.deleted;
+}

@@ -1,3 +1,4 @@
+import { AlertSettings, ConnectionSettings } from '@/components/connections/ChatSettings';
 import { ContactRow } from '@/components/settings/ContactRow';
 import { ProfileCard } from '@/components/settings/ProfileCard';
 import { SignOutRow } from '@/components/settings/SignOutRow';
@@ -6,12 +7,16 @@ import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/Rows';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { CRISIS_NOTICE, MEDICAL_NOTICE } from '@/constants/wording';
+import { useAccount } from '@/hooks/useAccount';
 
 export function SettingsScreen() {
+  const isClient = useAccount().role === 'client';
   return (
     <StackScreen title="Settings">
       <ProfileCard />
       <Notice variant="caution" text={CRISIS_NOTICE} />
+      {isClient && <ConnectionSettings />}
+      <AlertSettings />
       <StorageSection />
       <RowGroup title="Account">
         <ContactRow />

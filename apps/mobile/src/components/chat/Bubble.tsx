@@ -1,0 +1,50 @@
+import { clsx } from 'clsx';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { timeOf } from '@/lib/chat/moments';
+import type { BubbleRow } from '@/lib/chat/thread-rows';
+
+import { MessageText } from './MessageText';
+
+export const BUBBLE_SHAPE = 'max-w-[78%] rounded-[18px] px-3.5 py-2';
+
+type Props = Pick<BubbleRow, 'body' | 'createdAt' | 'delivery' | 'endsGroup'> & {
+  peerName: string;
+};
+
+export const Bubble = memo(function Bubble(props: Props) {
+  const { body, createdAt, delivery, endsGroup, peerName } = props;
+  const own = delivery !== 'received';
+  return (
+    <View
+      testID="message"
+      role="article"
+      aria-label={own ? 'You' : peerName}
+      className={clsx('px-4 pt-[3px]', own ? 'items-end' : 'items-start')}
+    >
+      <View
+        className={clsx(
+          BUBBLE_SHAPE,
+          own ? 'bg-action' : 'bg-raised',
+          endsGroup && (own ? 'rounded-br-xs' : 'rounded-bl-xs'),
+        )}
+      >
+        <MessageText body={body} tone={own ? 'on-action' : 'main'} />
+      </View>
+      {endsGroup && (
+        <View className="flex-row items-center gap-1 pb-1.5 pt-1">
+          <Text variant="small" tone="quiet">
+            {delivery === 'sending' ? 'Sending…' : timeOf(createdAt)}
+          </Text>
+          {delivery === 'sent' && <Icon name="checkmark" size={14} color="quiet" label="Sent" />}
+          {delivery === 'read' && (
+            <Icon name="checkmark-done" size={14} color="action" label="Read" />
+          )}
+        </View>
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,98 @@
+import { useMutation } from '@tanstack/react-query';
+import { messageBodySchema, TEXT_LIMITS } from '@therapist-finder/contract';
+import { clsx } from 'clsx';
+import { useRef, type ComponentRef } from 'react';
+import { Platform, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { CharacterCounter } from '@/components/ui/TextField';
+import { Touchable } from '@/components/ui/Touchable';
+import { SHADOWS } from '@/constants/theme';
+import { usePalette } from '@/hooks/usePalette';
+import { chat, useChat } from '@/stores/chat';
+
+import { KeptTextActions } from './KeptTextActions';
+
+const IN_BROWSER = Platform.OS === 'web';
+const NOT_SAVED = 'This device couldn’t save your message. Free some space, then send it again.';
+
+function isPlainEnter({ nativeEvent }: TextInputKeyPressEvent): boolean {
+  const { key, shiftKey, isComposing, keyCode } = nativeEvent as Partial<KeyboardEvent>;
+  // An Enter that confirms a word in an input method is not meant to send. Safari marks it 229.
+  return key === 'Enter' && !shiftKey && !isComposing && keyCode !== 229;
+}
+
+export function Composer({ connectionId, enabled }: { connectionId: string; enabled: boolean }) {
+  const palette = usePalette();
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  const draft = useChat((state) => state.drafts[connectionId] ?? '');
+  const saving = useMutation({ mutationFn: (saved: Promise<void>) => saved });
+
+  const text = draft.trim();
+  const invalid = text ? messageBodySchema.safeParse(text).error?.issues[0]?.message : undefined;
+  const problem = invalid ?? (saving.isError ? NOT_SAVED : undefined);
+  const canSend = enabled && text !== '' && !invalid;
+
+  function send() {
+    if (canSend) saving.mutate(chat().sendDraft(connectionId));
+    if (IN_BROWSER) input.current?.focus();
+  }
+
+  function sendOnEnter(event: TextInputKeyPressEvent) {
+    if (!isPlainEnter(event)) return;
+    event.preventDefault();
+    send();
+  }
+
+  return (
+    <View className="gap-1 px-4 pb-2">
+      {problem && (
+        <Text role="alert" variant="caption" tone="error">
+          {problem}
+        </Text>
+      )}
+      <CharacterCounter text={text} limit={TEXT_LIMITS.messageBody} />
+      <View
+        className={clsx(
+          'flex-row items-end rounded-xl border',
+          enabled ? 'bg-card web:focus-within:border-action' : 'bg-raised',
+          problem ? 'border-error' : 'border-outline',
+        )}
+        style={SHADOWS.card}
+      >
+        <TextInput
+          ref={input}
+          aria-label="Message"
+          aria-disabled={!enabled}
+          editable={enabled}
+          multiline
+          value={draft}
+          placeholder={enabled ? 'Message' : 'Messaging is closed'}
+          placeholderTextColor={palette.quiet}
+          className="max-h-36 flex-1 py-3 pl-4 text-body text-main web:outline-none web:[field-sizing:content]"
+          onChangeText={(typed) => chat().editDraft(connectionId, typed)}
+          {...(IN_BROWSER && { rows: 1, onKeyPress: sendOnEnter })}
+        />
+        <Touchable
+          aria-label="Send"
+          disabled={!canSend}
+          className="h-12 w-12 items-center justify-center rounded-full"
+          onPress={send}
+        >
+          <View
+            className={clsx(
+              'h-9 w-9 items-center justify-center rounded-full',
+              canSend ? 'bg-action' : 'bg-raised',
+            )}
+          >
+            <Icon name="arrow-up" size={22} color={canSend ? 'on-action' : 'quiet'} />
+          </View>
+        </Touchable>
+      </View>
+      {!enabled && text !== '' && (
+        <KeptTextActions text={draft} onDiscard={() => chat().editDraft(connectionId, '')} />
+      )}
+    </View>
+  );
+}

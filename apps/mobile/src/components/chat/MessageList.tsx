@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Connection } from '@therapist-finder/contract';
+import { useEffect } from 'react';
+import { Platform, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SHADOWS } from '@/constants/theme';
+import { useThreadScroll } from '@/hooks/useThreadScroll';
+import { correctInvertedScrolling } from '@/lib/chat/inverted-scrolling';
+import type { Thread } from '@/lib/chat/state';
+import type { ThreadRow } from '@/lib/chat/thread-rows';
+import { chat } from '@/stores/chat';
+
+import { Bubble } from './Bubble';
+import { FailedBubble } from './FailedBubble';
+import { ThreadEnd, ThreadStart } from './ThreadEdges';
+import { DayMarker, UnreadMarker } from './ThreadMarkers';
+
+const keyOf = (row: ThreadRow) => row.key;
+const kindOf = (row: ThreadRow) => row.kind;
+
+function renderRow(row: ThreadRow, connection: Connection) {
+  switch (row.kind) {
+    case 'bubble': {
+      const { body, createdAt, delivery, endsGroup } = row;
+      const peerName = connection.peer.display_name;
+      return <Bubble {...{ body, createdAt, delivery, endsGroup, peerName }} />;
+    }
+    case 'failed':
+      // A recycled row must not inherit another message's open question.
+      return <FailedBubble key={row.key} unsent={row.unsent} />;
+    case 'day':
+      return <DayMarker at={row.at} />;
+    case 'unread':
+      return <UnreadMarker />;
+    case 'end':
+      return <ThreadEnd connection={connection} />;
+  }
+}
+
+function JumpToLatest({ unread, onPress }: { unread: number; onPress(): void }) {
+  return (
+    <Touchable
+      aria-label={unread > 0 ? `${unread} new, jump to latest` : 'Jump to latest'}
+      className="absolute bottom-2 right-4 min-h-11 min-w-11 flex-row items-center justify-center gap-1 rounded-full border border-hairline bg-card px-3"
+      style={SHADOWS.floating}
+      onPress={onPress}
+    >
+      {unread > 0 && (
+        <Text variant="captionStrong" tone="sage">
+          {`${unread} new`}
+        </Text>
+      )}
+      <Icon name="arrow-down" size={18} color="sage" />
+    </Touchable>
+  );
+}
+
+interface Props {
+  connection: Connection;
+  thread: Thread;
+  rows: ThreadRow[];
+  watched: boolean;
+}
+
+/** Inverted, so that history is added at the far end and a shorter list keeps its latest message. */
+export function MessageList({ connection, thread, rows, watched }: Props) {
+  const { id, unread_count } = connection;
+  const { listRef, position, look, onLaidOut, showLatest } = useThreadScroll(id, rows, watched);
+  useEffect(() => correctInvertedScrolling(listRef.current?.getScrollableNode()), [listRef]);
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        ref={listRef}
+        testID="messages"
+        role="region"
+        aria-label="Messages"
+        inverted
+        data={rows}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        renderItem={({ item }) => renderRow(item, connection)}
+        ListFooterComponent={<ThreadStart connection={connection} thread={thread} />}
+        onEndReached={() => thread.older === 'idle' && chat().loadOlder(id)}
+        onEndReachedThreshold={1}
+        onCommitLayoutEffect={onLaidOut}
+        onScroll={look}
+        scrollEventThrottle={16}
+        keyboardShouldPersistTaps="handled"
+        // In a browser, any scroll would count as a drag and take the focus from the composer.
+        keyboardDismissMode={Platform.select({ ios: 'interactive', android: 'on-drag' } as const)}
+      />
+      {(position === 'far' || (position === 'near' && unread_count > 0)) && (
+        <JumpToLatest unread={unread_count} onPress={showLatest} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Connection } from '@therapist-finder/contract';
+import { View } from 'react-native';
+
+import { ConnectionMenuButton } from '@/components/connections/ConnectionMenu';
+import { Avatar } from '@/components/ui/Avatar';
+import { BackButton } from '@/components/ui/StackScreen';
+import { SettingsButton } from '@/components/ui/TabScreen';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { describeReplyTime } from '@/constants/wording';
+import { hasProfile } from '@/lib/chat/selectors';
+
+const WHO = 'min-h-11 flex-1 flex-row items-center gap-3';
+
+function subtitleOf({ status, blocked, peer }: Connection): string | null {
+  if (blocked) return 'Blocked';
+  if (status !== 'active') return 'Past conversation';
+  return peer.reply_time && describeReplyTime(peer.reply_time);
+}
+
+export function ThreadHeader({ connection, pushed }: { connection: Connection; pushed: boolean }) {
+  const navigation = useNavigation();
+  const { peer } = connection;
+  const subtitle = subtitleOf(connection);
+
+  const who = (
+    <>
+      <Avatar name={peer.display_name} photoUrl={peer.photo_url} size={40} />
+      <View className="flex-1">
+        <Text role="heading" variant="strong" numberOfLines={1}>
+          {peer.display_name}
+        </Text>
+        {subtitle && (
+          <Text variant="small" tone="quiet" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <View className={`flex-row items-center py-2.5 ${pushed ? 'px-2' : 'px-4'}`}>
+      {pushed && <BackButton />}
+      {hasProfile(connection) ? (
+        <Touchable
+          accessibilityHint="Opens their profile"
+          className={WHO}
+          onPress={() => navigation.navigate('TherapistProfile', { therapistId: peer.id })}
+        >
+          {who}
+        </Touchable>
+      ) : (
+        <View className={WHO}>{who}</View>
+      )}
+      <ConnectionMenuButton connection={connection} />
+      {!pushed && <SettingsButton />}
+    </View>
+  );
+}

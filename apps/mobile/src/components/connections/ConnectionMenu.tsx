@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Connection } from '@therapist-finder/contract';
+import { useState } from 'react';
+
+import { Confirmation } from '@/components/ui/Confirmation';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row, RowGroup } from '@/components/ui/Rows';
+import { Sheet } from '@/components/ui/Sheet';
+import { usePastConversations } from '@/hooks/useConnections';
+import { hasProfile, isClientIn } from '@/lib/chat/selectors';
+
+import { blockingQuestion, endingQuestion } from './questions';
+
+type Question = ReturnType<typeof endingQuestion | typeof blockingQuestion>;
+
+function ConnectionMenu({ connection, onClose }: { connection: Connection; onClose(): void }) {
+  const navigation = useNavigation();
+  const [question, setQuestion] = useState<Question>();
+  const hasPast = usePastConversations().length > 0;
+  const { id, peer, status, blocked } = connection;
+
+  const leaveFor = (go: () => void) => () => {
+    onClose();
+    go();
+  };
+
+  return (
+    <Sheet title={question?.title ?? peer.display_name} onClose={onClose}>
+      {question ? (
+        <Confirmation {...question} onClose={onClose} />
+      ) : (
+        <RowGroup>
+          {hasProfile(connection) && (
+            <Row
+              icon="person-outline"
+              label="View profile"
+              onPress={leaveFor(() =>
+                navigation.navigate('TherapistProfile', { therapistId: peer.id }),
+              )}
+            />
+          )}
+          {isClientIn(connection) && status === 'active' && hasPast && (
+            <Row
+              icon="time-outline"
+              label="Past conversations"
+              onPress={leaveFor(() => navigation.navigate('PastConversations'))}
+            />
+          )}
+          <Row
+            icon="flag-outline"
+            label="Report"
+            onPress={leaveFor(() => navigation.navigate('Report', { connectionId: id }))}
+          />
+          {!peer.deleted && (
+            <Row
+              icon="ban-outline"
+              label={blocked ? 'Unblock' : 'Block'}
+              danger={!blocked}
+              onPress={() => setQuestion(blockingQuestion(connection))}
+            />
+          )}
+          {status === 'active' && (
+            <Row
+              icon="exit-outline"
+              label="End connection"
+              danger
+              onPress={() => setQuestion(endingQuestion(connection))}
+            />
+          )}
+        </RowGroup>
+      )}
+    </Sheet>
+  );
+}
+
+export function ConnectionMenuButton({ connection }: { connection: Connection }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="More options"
+        variant="quiet"
+        onPress={() => setOpen(true)}
+      />
+      {open && <ConnectionMenu connection={connection} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

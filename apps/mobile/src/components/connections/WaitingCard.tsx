@@ -1,0 +1,50 @@
+import type { Connection } from '@therapist-finder/contract';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ConfirmSheet } from '@/components/ui/Confirmation';
+import { Notice } from '@/components/ui/Notice';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { describeReplyTime } from '@/constants/wording';
+import { useMinute } from '@/hooks/useMinute';
+import { timeSince } from '@/lib/chat/moments';
+
+import { ConnectionMenuButton } from './ConnectionMenu';
+import { PeerLine } from './PeerLine';
+import { endingQuestion } from './questions';
+import { RequestMessage } from './RequestMessage';
+
+/** A client's request that has no answer yet. */
+export function WaitingCard({ request }: { request: Connection }) {
+  const { peer, created_at } = request;
+  const [cancelling, setCancelling] = useState(false);
+  return (
+    <Card className="gap-3">
+      <View className="-mr-2 flex-row items-start">
+        <PeerLine peer={peer} detail={`Sent ${timeSince(created_at, useMinute())}`} />
+        <ConnectionMenuButton connection={request} />
+      </View>
+      <View className="flex-row">
+        <Tag icon="time-outline" label="Waiting for an answer" />
+      </View>
+      <Text variant="caption" tone="second">
+        {peer.reply_time && `${describeReplyTime(peer.reply_time)}. `}
+        Your chat opens here as soon as they accept.
+      </Text>
+      {peer.away_note ? <Notice icon="moon" text={`Away: ${peer.away_note}`} /> : null}
+      <RequestMessage connection={request} />
+      <Button
+        label="Cancel request"
+        variant="secondary"
+        compact
+        onPress={() => setCancelling(true)}
+      />
+      {cancelling && (
+        <ConfirmSheet {...endingQuestion(request)} onClose={() => setCancelling(false)} />
+      )}
+    </Card>
+  );
+}
