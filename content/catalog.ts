@@ -3,12 +3,13 @@ import { fileURLToPath } from 'node:url';
 import { breathingGuides } from './breathing';
 import { covers } from './covers';
 import { exercises } from './exercises';
+import { stories } from './narration';
 import type { Catalog } from './pipeline/render-catalog';
 
 export const RENDERED_FOLDER = fileURLToPath(new URL('rendered', import.meta.url));
 
 /** Sources are in shelf order. */
 export const starterCatalog: Catalog = {
-  sources: [...breathingGuides, ...exercises],
+  sources: [...stories, ...breathingGuides, ...exercises],
   covers,
 };

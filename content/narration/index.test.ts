@@ -1,0 +1,20 @@
+import { expect, it } from 'vitest';
+
+import { stories } from '.';
+
+const STOCK_PHRASE_WORDS = 7;
+
+const wordsOf = (transcript) => transcript.toLowerCase().match(/[a-z']+/g);
+
+it.each(stories)('$title has at least 1,200 words', ({ transcript }) => {
+  expect(wordsOf(transcript).length).toBeGreaterThanOrEqual(1200);
+});
+
+it('no two stories share a phrase', () => {
+  const phrases = stories.flatMap(({ transcript }) => {
+    const words = wordsOf(transcript);
+    const runs = words.map((_, start) => words.slice(start, start + STOCK_PHRASE_WORDS).join(' '));
+    return [...new Set(runs.slice(0, 1 - STOCK_PHRASE_WORDS))];
+  });
+  expect(phrases.sort().filter((phrase, index) => phrase === phrases[index - 1])).toEqual([]);
+});

@@ -1,0 +1,42 @@
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+import type { ItemSource } from '../pipeline/item';
+import { narrate, type NarratedKind } from './narrate';
+import { parseScript, transcriptOf } from './script';
+import { RHVOICE } from './voice';
+
+const FOLDERS: Record<NarratedKind, string> = { story: 'stories', meditation: 'meditations' };
+const SPEECH_BIT_RATE = 40;
+
+function readScript(file: URL) {
+  try {
+    return parseScript(readFileSync(file, 'utf8'));
+  } catch (cause) {
+    throw new Error(`Could not read ${fileURLToPath(file)}: ${(cause as Error).message}`, {
+      cause,
+    });
+  }
+}
+
+function narrated(kind: NarratedKind, slug: string): ItemSource {
+  const file = new URL(`../${FOLDERS[kind]}/${slug}.txt`, import.meta.url);
+  const script = readScript(file);
+  return {
+    slug,
+    kind,
+    title: script.title,
+    description: script.description,
+    category: script.category,
+    transcript: transcriptOf(script),
+    synthetic_voice: true,
+    audio: {
+      inputs: [file, new URL('narrate.ts', import.meta.url)],
+      tools: [RHVOICE],
+      bitRate: SPEECH_BIT_RATE,
+      render: () => narrate(script, kind),
+    },
+  };
+}
+
+export const stories = ['the-lighthouse-stairs'].map((slug) => narrated('story', slug));
