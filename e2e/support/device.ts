@@ -43,7 +43,8 @@ export async function openDevice(
 
   /** Resolves once the service worker holds the shell, which is when the app can start offline. */
   async function shellCached() {
-    await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+    const [tab = page] = context.pages();
+    await tab.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
   }
 
   return {
