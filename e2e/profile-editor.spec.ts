@@ -1,0 +1,117 @@
+import sharp from 'sharp';
+
+import { expect, expectAccessible, OPERATOR_EMAIL, test } from './support';
+
+test('an application says what is missing, reaches the operator, and can be resubmitted', async ({
+  open,
+  people,
+  server,
+}) => {
+  const therapist = await people.therapist({
+    verified: false,
+    title: '',
+    licence_region: '',
+    specialties: [],
+  });
+  const { page } = await open(therapist);
+  const button = (name: string | RegExp) => page.getByRole('button', { name });
+  await expect(
+    page.getByText(/add and save your title and licence region.*at least one specialty/),
+  ).toBeVisible();
+
+  await page.getByLabel('Title').fill('Counsellor');
+  await page.getByLabel('Licence region').fill('Ontario');
+  await button(/^Specialties/).click();
+  await page.getByRole('checkbox', { name: 'Grief' }).click();
+  await button('Done').click();
+  await page.getByRole('checkbox', { name: 'In person' }).click();
+  await page.getByRole('radio', { name: 'within a day' }).click();
+  await expectAccessible(page);
+  await button('Save').click();
+  await expect(page.getByText('Your credentials are waiting for review.')).toBeVisible();
+  await server.mailbox.next(OPERATOR_EMAIL);
+  expect((await therapist.api.getMe()).therapist).toMatchObject({
+    title: 'Counsellor',
+    specialties: ['Grief'],
+    format: ['online', 'in_person'],
+    reply_time: 'day',
+  });
+
+  await server.operator('reject', therapist.email, 'The licence number is missing.');
+  await server.mailbox.next(therapist.email);
+  await page.reload();
+  await expect(page.getByText('The licence number is missing.')).toBeVisible();
+  await expectAccessible(page);
+  await button('Ask for another review').click();
+  await expect(page.getByText('Verification pending')).toBeVisible();
+});
+
+test('changing a credential warns first, and other edits do not', async ({ open, people }) => {
+  const { page } = await open(await people.therapist(), { path: '/app/profile' });
+  await page.getByLabel('Bio').fill('A new bio.');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('All changes saved')).toBeVisible();
+  await expect(page.getByText('Clients can see you in Find.')).toBeVisible();
+
+  await page.getByLabel('Credentials').fill('PhD');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Save and send for review' }).click();
+  await expect(page.getByText('Verification pending')).toBeVisible();
+  await expect(page.getByText('All changes saved')).toBeVisible();
+});
+
+test('edits outlast the accepting switch, a restart and a save in flight, until discarded', async ({
+  open,
+  people,
+}) => {
+  const therapist = await people.therapist();
+  const { page } = await open(therapist, { path: '/app/profile' });
+  const bio = page.getByLabel('Bio');
+  await bio.fill('First');
+  await page.getByRole('switch', { name: 'Accepting new clients' }).click();
+  await expect.poll(async () => (await therapist.api.getMe()).therapist?.accepting).toBe(false);
+  await page.reload();
+  await expect(bio).toHaveValue('First');
+
+  await page.route('/me', async (route) => {
+    if (route.request().method() === 'PATCH') await bio.fill('First, then more');
+    await route.fallback();
+  });
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect.poll(async () => (await therapist.api.getMe()).therapist?.bio).toBe('First');
+  await expect(page.getByRole('button', { name: 'Save' })).not.toHaveAttribute('aria-busy', 'true');
+  await expect(bio).toHaveValue('First, then more');
+
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await page.getByRole('button', { name: 'Discard changes' }).click();
+  await expect(bio).toHaveValue('First');
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText('This removes your data from this device.')).toBeVisible();
+});
+
+test('a photo is uploaded, shown and removed, and a broken one is refused', async ({
+  open,
+  people,
+}) => {
+  const { page } = await open(await people.therapist(), { path: '/app/profile' });
+  async function choose(buffer: Buffer) {
+    const chooser = page.waitForEvent('filechooser');
+    await page.getByRole('button', { name: 'Add a photo' }).click();
+    await (await chooser).setFiles({ name: 'me.JPG', mimeType: 'image/jpeg', buffer });
+  }
+
+  await choose(Buffer.from('not a picture'));
+  await expect(page.getByRole('alert')).toContainText(/photo|image/i);
+
+  const create = { width: 900, height: 600, channels: 3, background: 'teal' } as const;
+  await choose(await sharp({ create }).jpeg().toBuffer());
+  await expect
+    .poll(() =>
+      page.locator('img[src*="photo"]').evaluate((image: HTMLImageElement) => image.naturalWidth),
+    )
+    .toBeGreaterThan(0);
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Remove photo' }).click();
+  await expect(page.locator('img[src*="photo"]')).toHaveCount(0);
+});
