@@ -102,7 +102,7 @@ test('a photo is uploaded, shown and removed, and a broken one is refused', asyn
   }
 
   await choose(Buffer.from('not a picture'));
-  await expect(page.getByRole('alert')).toContainText(/photo|image/i);
+  await expect(page.getByRole('alert')).toContainText('could not be read');
 
   const create = { width: 900, height: 600, channels: 3, background: 'teal' } as const;
   await choose(await sharp({ create }).jpeg().toBuffer());
