@@ -54,6 +54,11 @@ export class Refusal extends Error {
     return this.status === 429 || this.status >= 500;
   }
 
+  /** Whether the token that made the call is of no further use. */
+  get endsSession(): boolean {
+    return this.status === 401 || this.detail.code === 'account_suspended';
+  }
+
   static from({ code, message, ...extra }: ErrorDetail): Refusal {
     return new Refusal(code, message, extra);
   }

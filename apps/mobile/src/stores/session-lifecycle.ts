@@ -60,8 +60,9 @@ interface Parting {
 
 /** A 401 keeps unsent work for the same account's next sign-in, unless the account is gone. */
 function partingFor({ detail }: Refusal): Parting {
-  const erase = detail.code === 'account_deleted';
-  return { erase, notice: erase ? DELETED_NOTICE : EXPIRED_NOTICE };
+  if (detail.code === 'account_deleted') return { erase: true, notice: DELETED_NOTICE };
+  const suspended = detail.code === 'account_suspended';
+  return { erase: false, notice: suspended ? detail.message : EXPIRED_NOTICE };
 }
 
 function leave({ erase, notice }: Parting, ended?: AbortSignal): Promise<void> {
@@ -93,7 +94,7 @@ async function resume(): Promise<void> {
     const profile = await connectApi({ token, onRejected() {} }).getMe();
     await signIn({ token, profile });
   } catch (error) {
-    if (!(error instanceof Refusal && error.status === 401)) throw error;
+    if (!(error instanceof Refusal && error.endsSession)) throw error;
     await leave(partingFor(error));
   }
 }

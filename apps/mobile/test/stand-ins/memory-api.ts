@@ -24,7 +24,7 @@ export function createMemoryApi({ state, handlers, network }, credentials?: Cred
     const reply = await network
       .carry(name, input, (sent) => serve(name, sent))
       .catch((error) => {
-        if (error instanceof Refusal && error.status === 401) credentials?.onRejected(error);
+        if (error instanceof Refusal && error.endsSession) credentials?.onRejected(error);
         throw error;
       });
     if (reply === LOST) throw new Unreachable();

@@ -14,7 +14,7 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 
 export interface Credentials {
   token: string;
-  /** Called on a 401. */
+  /** Called on a 401, and when the account is suspended. */
   onRejected(refusal: Refusal): void;
 }
 
@@ -42,7 +42,7 @@ export function createHttpApi(baseURL: string, credentials?: Credentials): Api {
   });
   http.interceptors.response.use(undefined, (error: AxiosError) => {
     const failure = toFailure(error);
-    if (failure instanceof Refusal && failure.status === 401) credentials?.onRejected(failure);
+    if (failure instanceof Refusal && failure.endsSession) credentials?.onRejected(failure);
     throw failure;
   });
 
