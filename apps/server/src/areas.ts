@@ -1,3 +1,4 @@
+import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { contentRoutes } from './content/routes';
 import { chatRoutes } from './chat/routes';
@@ -7,6 +8,7 @@ import type { Api } from './http/api';
 import { journalRoutes } from './journal/routes';
 import { moodRoutes } from './mood/routes';
 import { openApiRoutes } from './openapi/routes';
+import { privacyRoutes } from './privacy/routes';
 import { profileRoutes } from './profiles/routes';
 import { safetyRoutes } from './safety/routes';
 import type { Services } from './services';
@@ -29,4 +31,6 @@ export const AREAS: ((api: Api, services: Services) => void | Promise<void>)[] =
   safetyRoutes,
   moodRoutes,
   journalRoutes,
+  accountRoutes,
+  privacyRoutes,
 ];

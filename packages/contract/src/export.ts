@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idSchema, timestampSchema } from './common';
+import { timestampSchema } from './common';
 import { connectionSchema } from './connections';
 import { journalEntrySchema } from './journal';
 import { messageSchema } from './messages';
@@ -11,10 +11,11 @@ export const dataExportSchema = z.object({
   format: z.literal(1),
   exported_at: timestampSchema,
   profile: profileSchema,
+  photo: z.string().nullable().describe('A therapist’s photo, as a data URL'),
   connections: z.array(connectionSchema),
   messages: z.array(messageSchema),
   reports: z
-    .array(z.object({ connection_id: idSchema, reason: z.string(), created_at: timestampSchema }))
+    .array(z.object({ reason: z.string(), created_at: timestampSchema }))
     .describe('Those that the caller made'),
   mood: z.array(moodEntrySchema),
   journal: z.array(journalEntrySchema),

@@ -38,6 +38,7 @@ export const RATE_LIMITS = {
   messages: { max: 120, windowMs: MINUTE_MS },
   connectionRequests: { max: 10, windowMs: DAY_MS },
   reports: { max: 10, windowMs: DAY_MS },
+  exports: { max: 10, windowMs: HOUR_MS },
   photos: { max: 30, windowMs: HOUR_MS },
   /** Read positions and typing, each. */
   chatSignals: { max: 600, windowMs: MINUTE_MS },

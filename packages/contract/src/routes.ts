@@ -10,6 +10,7 @@ import {
 } from './connections';
 import { contentItemSchema } from './content';
 import { directoryQuerySchema, therapistSchema } from './directory';
+import { dataExportSchema } from './export';
 import { journalChangeSchema, journalRemovalSchema, journalWriteSchema } from './journal';
 import { historyQuerySchema, messageSchema } from './messages';
 import {
@@ -84,6 +85,17 @@ export const routes = {
     summary: 'Change the caller’s profile',
     body: profileEditsSchema,
     reply: profileSchema,
+  },
+  deleteMe: {
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete the caller’s account, end their connections and revoke their tokens',
+  },
+  exportMe: {
+    method: 'GET',
+    path: '/me/export',
+    summary: 'All of the caller’s data',
+    reply: dataExportSchema,
   },
   setPhoto: {
     method: 'PUT',

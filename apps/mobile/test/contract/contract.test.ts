@@ -8,10 +8,21 @@ import { directory } from './directory';
 import { journal } from './journal';
 import { messages } from './messages';
 import { mood } from './mood';
+import { ownData } from './own-data';
 import { peopleOf } from './people';
 import { profiles } from './profiles';
 
-const AREAS = { accounts, profiles, directory, connections, messages, content, mood, journal };
+const AREAS = {
+  accounts,
+  profiles,
+  directory,
+  connections,
+  messages,
+  content,
+  mood,
+  journal,
+  ownData,
+};
 const BACKENDS = { 'the stand-ins': createStandIns };
 
 // Whatever the app may rely on holds for the stand-ins and for the real server alike.

@@ -12,7 +12,7 @@ import { v5 as uuidFromName } from 'uuid';
 
 import type { Cipher } from '../cipher';
 import type { Queryable } from '../db/database';
-import { lockDiaries, nextChangeNumber, readChanges } from '../sync/changes';
+import { lockDiariesToWrite, nextChangeNumber, readChanges } from '../sync/changes';
 import { readEpoch } from '../system/store';
 import { journalEntries } from './schema';
 
@@ -67,7 +67,7 @@ export function journalOf(tx: Queryable, cipher: Cipher, user_id: string) {
 
     /** Stores what one of the contract's rules decides for an entry, and returns what then stands. */
     async settle(id: string, rule: Rule): Promise<JournalChange> {
-      await lockDiaries(tx, user_id);
+      await lockDiariesToWrite(tx, user_id);
       const isThisEntry = and(isOwn, eq(journalEntries.id, id));
       const [row] = await tx.select().from(journalEntries).where(isThisEntry);
       const before = row && toRecord(row);

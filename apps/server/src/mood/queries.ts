@@ -3,7 +3,7 @@ import { and, eq, gte, isNotNull, lte } from 'drizzle-orm';
 
 import type { Cipher } from '../cipher';
 import type { Queryable } from '../db/database';
-import { lockDiaries, nextChangeNumber, readChanges } from '../sync/changes';
+import { lockDiariesToWrite, nextChangeNumber, readChanges } from '../sync/changes';
 import { moodEntries } from './schema';
 
 type MoodRow = typeof moodEntries.$inferSelect;
@@ -43,7 +43,7 @@ export function moodsOf(tx: Queryable, cipher: Cipher, user_id: string) {
 
     /** Writes a day unless something newer is there, and returns what then stands. */
     async set(day: string, { score, tags, note }: Wording, stamp?: string): Promise<MoodChange> {
-      await lockDiaries(tx, user_id);
+      await lockDiariesToWrite(tx, user_id);
       const [standing] = await tx
         .select()
         .from(moodEntries)

@@ -2,7 +2,9 @@ import { CHANGES_PER_PAGE, type ChangePage } from '@therapist-finder/contract';
 import { and, eq, gt, max } from 'drizzle-orm';
 import { bigint, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 
+import { deleted } from '../auth/sessions';
 import { lockNames, type Queryable } from '../db/database';
+import { profiles } from '../profiles/schema';
 import { readEpoch } from '../system/store';
 
 /** A row's place among its owner's changes. Rows are only ever emptied, so the count never falls. */
@@ -13,6 +15,16 @@ type SyncedTable = PgTable & { user_id: PgColumn; change_number: PgColumn };
 /** Held until commit, so change numbers become visible in order and no cursor skips one. */
 export function lockDiaries(tx: Queryable, userId: string): Promise<void> {
   return lockNames(tx, `diaries of ${userId}`);
+}
+
+/** The same for a write, which may have waited for the account's deletion. */
+export async function lockDiariesToWrite(tx: Queryable, userId: string): Promise<void> {
+  await lockDiaries(tx, userId);
+  const [owner] = await tx
+    .select({ id: profiles.id })
+    .from(profiles)
+    .where(eq(profiles.id, userId));
+  if (!owner) throw deleted();
 }
 
 /** Call it under `lockDiaries`. */

@@ -161,7 +161,12 @@ export function connections(state) {
       }),
 
       reportPeer: onConnection((connection, { caller, body: { reason } }) => {
-        state.reports.push({ connection_id: connection.id, reporter_id: caller.id, reason });
+        state.reports.push({
+          connection_id: connection.id,
+          reporter_id: caller.id,
+          reason,
+          created_at: now(),
+        });
       }),
 
       blockPeer: onConnection((connection, { caller }) => {

@@ -5,10 +5,21 @@ import { directory } from './directory';
 import { journal } from './journal';
 import { messages } from './messages';
 import { mood } from './mood';
+import { ownData } from './own-data';
 import { profiles } from './profiles';
 
 /**
  * An area takes the shared state, adds its tables to it, and returns `routes` (a handler for each
  * route name, given `{caller, token, params, query, body}`), and `events` and `seed` if it has any.
  */
-export const areas = [accounts, profiles, directory, connections, messages, content, mood, journal];
+export const areas = [
+  accounts,
+  profiles,
+  directory,
+  connections,
+  messages,
+  content,
+  mood,
+  journal,
+  ownData,
+];
