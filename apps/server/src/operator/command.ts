@@ -16,6 +16,7 @@ export interface Command {
   summary: string;
   /** The fewest and most arguments it takes. */
   takes: [min: number, max: number];
+  standalone?: false;
   /** Throws an `OperatorError` to fail with a plain message. */
   run(context: CommandContext, ...args: string[]): Promise<void>;
 }
@@ -24,4 +25,10 @@ export function parseArgument<Value>(name: string, schema: z.ZodType<Value>, typ
   const result = schema.safeParse(typed);
   if (!result.success) throw new OperatorError(`${name}: ${result.error.issues[0]?.message}`);
   return result.data;
+}
+
+/** A command that opens the data itself, since opening it creates whatever is missing. */
+export interface StandaloneCommand extends Omit<Command, 'run' | 'standalone'> {
+  standalone: true;
+  run(context: Omit<CommandContext, keyof Store>, ...args: string[]): Promise<void>;
 }

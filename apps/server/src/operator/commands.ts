@@ -1,5 +1,7 @@
 import { publishCommand } from '../content/publish';
-import type { Command } from './command';
+import { backupCommand } from '../backup/backup';
+import { restoreCommand } from '../backup/restore';
+import type { Command, StandaloneCommand } from './command';
 import {
   pendingCommand,
   reinstateCommand,
@@ -10,7 +12,7 @@ import {
 import { reportsCommand, resolveCommand } from './reports';
 import { sqlCommand } from './sql';
 
-export const COMMANDS: Record<string, Command> = {
+export const COMMANDS: Record<string, Command | StandaloneCommand> = {
   publish: publishCommand,
   pending: pendingCommand,
   verify: verifyCommand,
@@ -20,4 +22,6 @@ export const COMMANDS: Record<string, Command> = {
   reports: reportsCommand,
   resolve: resolveCommand,
   sql: sqlCommand,
+  backup: backupCommand,
+  restore: restoreCommand,
 };

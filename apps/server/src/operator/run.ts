@@ -29,9 +29,11 @@ export async function runOperator(
     throw new OperatorError(`Usage: operator ${name} ${command.usage}`);
   }
 
+  const context = { settings, print: (text: string) => write(forTerminal(text)) };
+  if (command.standalone) return command.run(context, ...args);
   const store = await openStore(settings, 'command', createLog());
   try {
-    await command.run({ ...store, settings, print: (text) => write(forTerminal(text)) }, ...args);
+    await command.run({ ...store, ...context }, ...args);
   } finally {
     await store.db.close();
   }

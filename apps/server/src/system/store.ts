@@ -48,13 +48,17 @@ async function unlock({ owner }: Database, settings: Settings): Promise<Cipher> 
   return cipher;
 }
 
-export async function openStore(settings: Settings, holder: Holder, log: Log): Promise<Store> {
+export async function prepareDataDir(dataDir: string): Promise<void> {
   try {
-    await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
-    await chmod(settings.dataDir, 0o700);
+    await mkdir(dataDir, { recursive: true, mode: 0o700 });
+    await chmod(dataDir, 0o700);
   } catch (cause) {
     throw new OperatorError(`DATA_DIR is not usable: ${(cause as Error).message}`, { cause });
   }
+}
+
+export async function openStore(settings: Settings, holder: Holder, log: Log): Promise<Store> {
+  await prepareDataDir(settings.dataDir);
   const db = await openDatabase(settings, holder, log);
   try {
     return { db, cipher: await unlock(db, settings) };

@@ -1,0 +1,58 @@
+import { createReadStream, existsSync } from 'node:fs';
+import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { dirname, join, sep } from 'node:path';
+
+import type { ArchiveRecord } from './archive';
+
+const PIECE_BYTES = 2 ** 20;
+
+/** Paths within the folder, with forward slashes on every system. */
+export async function listFiles(folder: string): Promise<string[]> {
+  if (!existsSync(folder)) return [];
+  const files = [];
+  for (const path of await readdir(folder, { recursive: true })) {
+    if ((await stat(join(folder, path))).isFile()) files.push(path.replaceAll(sep, '/'));
+  }
+  return files;
+}
+
+export async function* dumpMedia(folder: string): AsyncGenerator<ArchiveRecord> {
+  for (const path of await listFiles(folder)) {
+    let offset = 0;
+    const pieces = createReadStream(join(folder, path), { highWaterMark: PIECE_BYTES });
+    for await (const bytes of pieces as AsyncIterable<Buffer>) {
+      yield { label: { kind: 'file', path, offset }, bytes };
+      offset += bytes.length;
+    }
+  }
+}
+
+/** Collects restored files beside the media folder, which is not touched until `moveIn`. */
+export function stageMedia(folder: string) {
+  const stage = `${folder}.restoring`;
+  const restored = new Set<string>();
+
+  return {
+    discard: () => rm(stage, { recursive: true, force: true }),
+
+    async append(path: string, offset: number, bytes: Buffer) {
+      restored.add(path);
+      await mkdir(dirname(join(stage, path)), { recursive: true });
+      await writeFile(join(stage, path), bytes, { flag: offset === 0 ? 'w' : 'a', flush: true });
+    },
+
+    /** Adds the files to those already there. Until the database commits, either may be needed. */
+    async moveIn() {
+      for (const path of restored) {
+        await mkdir(dirname(join(folder, path)), { recursive: true });
+        await rename(join(stage, path), join(folder, path));
+      }
+    },
+
+    async removeOthers() {
+      for (const path of await listFiles(folder)) {
+        if (!restored.has(path)) await rm(join(folder, path));
+      }
+    },
+  };
+}

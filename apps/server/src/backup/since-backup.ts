@@ -1,0 +1,84 @@
+import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+
+import { deleteAccount } from '../account/deletion';
+import { sessions, signInCodes } from '../auth/schema';
+import { endConnectionsOf, IS_OPEN } from '../connections/lifecycle';
+import { connections } from '../connections/schema';
+import { NOW } from '../db/columns';
+import type { Queryable } from '../db/database';
+import { counted } from '../operator/terminal';
+import { profiles } from '../profiles/schema';
+import { blocks } from '../safety/schema';
+import { deletedAccounts } from './schema';
+
+/** What going back in time must not undo, read from the data that is about to be replaced. */
+export async function readDecisions(tx: Queryable) {
+  return {
+    deletions: await tx.select().from(deletedAccounts),
+    // These tell a deleted account's devices to wipe themselves.
+    deletedSessions: await tx.select().from(sessions).where(isNull(sessions.user_id)),
+    suspensions: await tx
+      .select({ id: profiles.id, suspended_at: profiles.suspended_at })
+      .from(profiles)
+      .where(isNotNull(profiles.suspended_at)),
+    blocks: await tx.select().from(blocks),
+  };
+}
+
+type Decisions = Awaited<ReturnType<typeof readDecisions>>;
+
+async function deleteAgain(tx: Queryable, { deletions, deletedSessions }: Decisions) {
+  let count = 0;
+  for (const { id } of deletions) {
+    await tx.insert(deletedAccounts).values({ id }).onConflictDoNothing();
+    if ((await tx.$count(profiles, eq(profiles.id, id))) === 0) continue;
+    await deleteAccount(tx, id);
+    count++;
+  }
+  for (const session of deletedSessions) {
+    await tx.insert(sessions).values(session).onConflictDoNothing();
+  }
+  return count;
+}
+
+async function suspendAgain(tx: Queryable, { suspensions }: Decisions) {
+  let count = 0;
+  for (const { id, suspended_at } of suspensions) {
+    const isAtLarge = and(eq(profiles.id, id), isNull(profiles.suspended_at));
+    if (!(await tx.update(profiles).set({ suspended_at }).where(isAtLarge)).rowCount) continue;
+    await endConnectionsOf(tx, id);
+    count++;
+  }
+  return count;
+}
+
+async function blockAgain(tx: Queryable, decisions: Decisions) {
+  let count = 0;
+  for (const block of decisions.blocks) {
+    const pair = [block.blocker_id, block.blocked_id];
+    if ((await tx.$count(profiles, inArray(profiles.id, pair))) < pair.length) continue;
+    if (!(await tx.insert(blocks).values(block).onConflictDoNothing()).rowCount) continue;
+    const { client_id, therapist_id } = connections;
+    await tx
+      .update(connections)
+      .set({ status: 'ended', updated_at: NOW, therapist_unseen_since: null })
+      .where(and(inArray(client_id, pair), inArray(therapist_id, pair), IS_OPEN));
+    count++;
+  }
+  return count;
+}
+
+/** Applies to the restored data those that it lacks, and says how many there were. */
+export async function reapplyDecisions(tx: Queryable, decisions: Decisions): Promise<string> {
+  return [
+    counted(await deleteAgain(tx, decisions), 'account deletion'),
+    counted(await suspendAgain(tx, decisions), 'suspension'),
+    counted(await blockAgain(tx, decisions), 'block'),
+  ].join(', ');
+}
+
+/** The backup cannot know which tokens were revoked, or which codes used, after it was made. */
+export async function signEveryoneOut(tx: Queryable): Promise<void> {
+  await tx.delete(sessions).where(isNotNull(sessions.user_id));
+  await tx.delete(signInCodes);
+}
