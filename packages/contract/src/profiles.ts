@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idSchema, timestampSchema } from './common';
+import { epochSchema, idSchema, timestampSchema } from './common';
 import { TEXT_LIMITS } from './limits';
 import { lineOfText, trimmedText } from './text';
 import {
@@ -62,6 +62,7 @@ export const profileSchema = z.object({
   created_at: timestampSchema,
   reminder_time: reminderTimeSchema.nullable(),
   email_alerts: z.boolean(),
+  epoch: epochSchema,
   therapist: therapistDetailsSchema.extend({ rejection_reason: z.string().nullable() }).nullable(),
 });
 

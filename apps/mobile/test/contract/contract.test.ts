@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, describe } from 'vitest';
 
 import { createStandIns } from '../stand-ins/stand-ins';
+import { startRealServer } from '../support/real-server';
 import { accounts } from './accounts';
 import { connections } from './connections';
 import { content } from './content';
@@ -23,7 +24,7 @@ const AREAS = {
   journal,
   ownData,
 };
-const BACKENDS = { 'the stand-ins': createStandIns };
+const BACKENDS = { 'the stand-ins': createStandIns, 'the real server': startRealServer };
 
 // Whatever the app may rely on holds for the stand-ins and for the real server alike.
 describe.each(Object.keys(BACKENDS))('%s', (name) => {

@@ -74,7 +74,7 @@ export function createSeeds(state, deviceFor) {
     suspend({ id }) {
       state.suspended.add(id);
       endConnectionsOf(state, id);
-      this.expireTokens({ id });
+      cutRevokedSockets(state);
     },
 
     /** Every device of this person meets a 401. */

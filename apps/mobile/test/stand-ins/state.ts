@@ -35,6 +35,8 @@ export const now = () => new Date().toISOString();
 
 export const notFound = () => new Refusal('not_found', 'We couldn’t find that.');
 
+export const suspended = () => new Refusal('account_suspended', 'This account is suspended.');
+
 export function requireRole(caller, role) {
   if (caller.role !== role) throw new Refusal('wrong_role', `Only a ${role} can do this.`);
 }
@@ -43,6 +45,7 @@ export function authenticate(state, token) {
   const id = state.tokens.get(token);
   if (!id) throw new Refusal('unauthorized', 'Sign in to continue.');
   if (!state.profiles.has(id)) throw new Refusal('account_deleted', 'This account was deleted.');
+  if (state.suspended.has(id)) throw suspended();
   return state.profiles.get(id);
 }
 
@@ -56,7 +59,8 @@ export function push(state, accountId: string, event: string, payload, origin?) 
 /** Closes the sockets whose token no longer signs anyone in. */
 export function cutRevokedSockets(state) {
   for (const socket of state.sockets) {
-    if (!state.profiles.has(state.tokens.get(socket.token))) socket.cut();
+    const id = state.tokens.get(socket.token);
+    if (!state.profiles.has(id) || state.suspended.has(id)) socket.cut();
   }
 }
 

@@ -9,6 +9,7 @@ import { eq, getTableColumns } from 'drizzle-orm';
 
 import { deleted } from '../auth/sessions';
 import type { Queryable } from '../db/database';
+import { serverState } from '../system/schema';
 import { profiles, therapistProfiles } from './schema';
 
 const { user_id, revision, rejection_reason, ...details } = getTableColumns(therapistProfiles);
@@ -32,8 +33,9 @@ export async function createAccount(tx: Queryable, email: string, chosen: NewAcc
 /** A person's own profile. It holds their email, which only the owner's role can read. */
 export async function readProfile(tx: Queryable, id: string): Promise<Profile> {
   const [profile] = await tx
-    .select({ ...account, therapist: { ...details, rejection_reason } })
+    .select({ ...account, epoch: serverState.epoch, therapist: { ...details, rejection_reason } })
     .from(profiles)
+    .crossJoin(serverState)
     .leftJoin(therapistProfiles, eq(user_id, profiles.id))
     .where(eq(profiles.id, id));
   if (!profile) throw deleted();

@@ -7,7 +7,7 @@ import {
   SIGN_IN_LIMITS,
 } from '@therapist-finder/contract';
 
-import { cutRevokedSockets, now } from '../state';
+import { cutRevokedSockets, now, suspended } from '../state';
 
 const EMPTY_APPLICATION = {
   title: '',
@@ -35,6 +35,9 @@ export function createAccount(state, { email, role, display_name }) {
     created_at: now(),
     reminder_time: null,
     email_alerts: true,
+    get epoch() {
+      return state.epoch;
+    },
     therapist: role === 'therapist' ? { ...EMPTY_APPLICATION } : null,
   };
   state.profiles.set(profile.id, profile);
@@ -89,9 +92,7 @@ export function accounts(state) {
         const profile =
           [...state.profiles.values()].find((known) => known.email === email) ??
           createAccount(state, { email, ...parseOrRefuse(newAccountSchema, body) });
-        if (state.suspended.has(profile.id)) {
-          throw new Refusal('account_suspended', 'This account is suspended.');
-        }
+        if (state.suspended.has(profile.id)) throw suspended();
         sent.used = true;
         return { token: issueToken(state, profile.id), profile };
       },
