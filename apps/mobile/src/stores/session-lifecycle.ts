@@ -2,6 +2,7 @@ import { Refusal, type Session } from '@therapist-finder/contract';
 import { Mutex } from 'async-mutex';
 
 import type { Account } from '@/lib/account/account';
+import { isSamePerson } from '@/lib/account/ownership';
 import { claimDevice } from '@/lib/account/sole-instance';
 import { tokenVault } from '@/lib/account/token-vault';
 import { connectApi } from '@/lib/backend';
@@ -125,14 +126,14 @@ export async function hasUnsentWork(): Promise<boolean> {
 /** Whether signing this person in would erase writing that another account never got to send. */
 export async function wouldEraseOthersWork({ profile }: Session): Promise<boolean> {
   const owner = await deviceOwner.read(storage.connect());
-  return owner !== undefined && owner.id !== profile.id && hasUnsentWork();
+  return owner !== undefined && !isSamePerson(owner, profile) && hasUnsentWork();
 }
 
 export function signIn(session: Session): Promise<void> {
   return transitions.runExclusive(async () => {
     const db = storage.connect();
     const owner = await deviceOwner.read(db);
-    if (owner && owner.id !== session.profile.id) await eraseDevice();
+    if (owner && !isSamePerson(owner, session.profile)) await eraseDevice();
     await deviceOwner.write(db, session.profile);
     await tokenVault.write(session.token);
     enter(session);

@@ -90,6 +90,27 @@ test('another account is asked before that writing is erased, and never sees it'
   expect(await screen.findByLabelText('Message (optional)')).toHaveDisplayValue('');
 });
 
+test('a new account at the same address takes over that writing, but only after a restore', async () => {
+  server.addTherapist();
+  const { email, ...first } = server.addClient();
+  await renderApp(first);
+  await leaveARequestUnsent();
+  server.expireTokens(first);
+  server.state.profiles.delete(first.id);
+  server.addClient({ email });
+
+  await renderApp();
+  await enterCodeFor(email);
+  await screen.findByText('Erase it and sign in');
+
+  server.state.epoch = 'restored';
+  await renderApp();
+  await enterCodeFor(email);
+  await press(/Sample Therapist/);
+  await press('Connect');
+  expect(await screen.findByDisplayValue('Only on this phone')).toBeOnTheScreen();
+});
+
 test('signing out warns of unsent writing, revokes the token and empties the device', async () => {
   server.addTherapist();
   const client = server.addClient();
