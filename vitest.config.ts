@@ -1,9 +1,13 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
+// Some of the server's behaviour exists only on PostgreSQL. `npm run postgres` provides one.
+const exclude = ['**/node_modules/**'];
+if (!process.env.TEST_DATABASE_URL) exclude.push('**/*.postgres.test.ts');
+
 const project = (name: string, folder: string) => ({
   extends: true as const,
-  test: { name, include: [`${folder}/**/*.test.ts`] },
+  test: { name, include: [`${folder}/**/*.test.ts`], exclude },
 });
 
 // Files ending in .test.tsx need React Native, and run under Jest instead.

@@ -6,7 +6,7 @@ returns table (
   outcome text,
   peer uuid,
   stored_seq integer,
-  stored_at timestamptz(3),
+  stored_at timestamptz,
   earlier json
 )
 language plpgsql
@@ -43,7 +43,7 @@ begin
       where connection_id = sent.connection_id and sender_id = sent.sender_id
         and client_temp_id = sent.client_temp_id
     )
-    returning last_seq, clock_timestamp(),
+    returning last_seq, clock_timestamp()::timestamptz(3),
       case when client_id = sent.sender_id then therapist_id else client_id end
     into stored_seq, stored_at, peer;
 

@@ -30,6 +30,10 @@ begin
   if new.verification <> old.verification and new.verification <> 'pending' then
     perform enqueue_job('mail_decision', new.user_id);
   end if;
+  -- A rejected therapist cannot accept, so their requests would wait for ever.
+  if new.verification <> old.verification and new.verification = 'rejected' then
+    perform enqueue_job('announce_connection', id) from end_connections(new.user_id, '{pending}') id;
+  end if;
   if (new.photo_url, new.reply_time, new.away_note)
     is distinct from (old.photo_url, old.reply_time, old.away_note) then
     perform enqueue_job('announce_person', new.user_id);

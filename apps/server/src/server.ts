@@ -6,6 +6,7 @@ import type { FastifyInstance } from 'fastify';
 import { AREAS } from './areas';
 import { createApi } from './http/api';
 import { createApp } from './http/app';
+import { createRefusalFor } from './http/refusals';
 import { createBackground } from './jobs/background';
 import { createLive } from './live/live';
 import { NO_RELAY, openRelay } from './live/relay';
@@ -49,10 +50,11 @@ export async function startServer(
   settings: Settings,
   { log = createLog(), sendMail = createMailer(settings) } = {},
 ): Promise<RunningServer> {
-  const app = await createApp(settings, log);
+  const refusalFor = createRefusalFor(settings, log);
+  const app = await createApp(settings, refusalFor);
   const store = await openStore(settings, 'server', log);
   const { db } = store;
-  const sockets = createSockets(app.server, db, log);
+  const sockets = createSockets(app.server, db, refusalFor);
   const relay = db.isEmbedded ? NO_RELAY : await openRelay(db, sockets, log);
   const services: Services = {
     ...store,

@@ -1,11 +1,11 @@
-import { afterAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 
+import { soon } from '../../test/soon';
 import { startTestServer } from '../../test/test-server';
 
 const server = await startTestServer();
 afterAll(server.close);
 
-const soon = (check) => vi.waitFor(check, { timeout: 20_000 });
 const countTo = (last: number) => Array.from({ length: last }, (_, index) => index + 1);
 
 async function thread() {

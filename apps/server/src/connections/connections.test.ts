@@ -1,13 +1,13 @@
 import { canTransition, CONNECTION_STATUSES, ROLES } from '@therapist-finder/contract';
-import { afterAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 
+import { soon } from '../../test/soon';
 import { startTestServer } from '../../test/test-server';
 import { leaveConnections } from './lifecycle';
 
 const server = await startTestServer();
 afterAll(server.close);
 
-const soon = (check) => vi.waitFor(check, { timeout: 20_000 });
 const ask = (client, { id }) => client.attempt('requestConnection', { body: { therapist_id: id } });
 const lastUpdate = (device) => device.heard('connection:updated').at(-1);
 

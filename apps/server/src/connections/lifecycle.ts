@@ -80,8 +80,7 @@ export async function requestConnection(
   return id;
 }
 
-// Devices take the version with the later updated_at, so it must rise with every change.
-const LATER = sql`greatest(clock_timestamp(), ${connections.updated_at} + interval '1 millisecond')`;
+const LATER = sql`later_than(${connections.updated_at})`;
 
 function refusalOf({ status }: ConnectionRow, to: ConnectionStatus): Refusal {
   const message =
@@ -98,13 +97,13 @@ export async function changeStatus(
   connection: ConnectionRow,
   status: ConnectionStatus,
 ): Promise<void> {
-  if (!canTransition(connection.status, status, caller.role)) throw refusalOf(connection, status);
-  if (status === 'active') {
+  if (status === 'active' && caller.role === 'therapist') {
     const { therapist } = (await readStanding(tx, caller.id)) ?? {};
     if (therapist?.verification !== 'verified') {
       throw new Refusal('not_verified', 'You can accept requests once your profile is verified.');
     }
   }
+  if (!canTransition(connection.status, status, caller.role)) throw refusalOf(connection, status);
 
   const wasRequest = connection.status === 'pending';
   await tx
@@ -125,21 +124,7 @@ export async function changeStatus(
 /** For a suspension or a deletion, as the owner. The peers are told once it commits. */
 export async function endConnectionsOf(tx: Queryable, userId: string): Promise<void> {
   await lockPeople(tx, userId);
-  await tx
-    .select({ id: connections.id })
-    .from(connections)
-    .where(involving(userId))
-    .orderBy(connections.id)
-    .for('update');
-  await tx
-    .update(connections)
-    .set({
-      status: 'ended',
-      updated_at: LATER,
-      therapist_unseen_since: sql`case when ${connections.status} = 'active'
-        then ${connections.therapist_unseen_since} end`,
-    })
-    .where(and(involving(userId), IS_OPEN));
+  await tx.execute(sql`select end_connections(${userId}, '{pending,active}')`);
   await enqueueJob(tx, 'announce_person', userId);
 }
 

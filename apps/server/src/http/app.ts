@@ -7,10 +7,9 @@ import Fastify, {
   type FastifyRequest,
 } from 'fastify';
 
-import type { Log } from '../log';
 import type { Settings } from '../settings';
 import { tooMany } from '../system/limits';
-import { notFound, refusalFor } from './refusals';
+import { notFound, type RefusalFor } from './refusals';
 
 const REQUEST_TIMEOUT_MS = 120_000;
 
@@ -49,10 +48,13 @@ function addBodyParsers(app: FastifyInstance): void {
   );
 }
 
-export async function createApp(settings: Settings, log: Log): Promise<FastifyInstance> {
+export async function createApp(
+  settings: Settings,
+  refusalFor: RefusalFor,
+): Promise<FastifyInstance> {
   const handleError = (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
     const event = `${request.method} ${request.routeOptions.url}`;
-    sendRefusal(reply, refusalFor(objectionTo(request, error) ?? error, event, log));
+    sendRefusal(reply, refusalFor(objectionTo(request, error) ?? error, event));
   };
   const app = Fastify({
     bodyLimit: BYTE_LIMITS.requestBody,

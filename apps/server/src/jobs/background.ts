@@ -6,7 +6,7 @@ import {
   type Compose,
 } from '../alerts/emails';
 import { queueUnseenEmails } from '../alerts/queries';
-import { announcePerson } from '../connections/announce-person';
+import { announceConnection, announcePerson } from '../connections/announcements';
 import { isRefusedAddress } from '../mail';
 import type { Services } from '../services';
 import { claimJob, finishJob, postponeJob } from './queries';
@@ -54,7 +54,10 @@ export function createBackground(services: Services): Background {
     repeat(name, POLL_MS, log, (stopped) => runJobs(services, handlers, stopped));
   return {
     // Apart from the emails, so that a slow mail server delays no suspension.
-    announcements: worker('announcements', { announce_person: announcePerson }),
+    announcements: worker('announcements', {
+      announce_person: announcePerson,
+      announce_connection: announceConnection,
+    }),
     unseen: repeat('unseen news', UNSEEN_SWEEP_MS, log, () => db.transaction(queueUnseenEmails)),
     emails: worker('emails', {
       mail_application: mailing(applicationEmail),

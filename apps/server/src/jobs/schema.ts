@@ -11,6 +11,7 @@ export type JobKind =
   // The subject is a report.
   | 'mail_report'
   // The subject is a connection.
+  | 'announce_connection'
   | 'mail_unseen_client'
   | 'mail_unseen_therapist';
 

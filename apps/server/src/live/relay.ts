@@ -5,6 +5,7 @@ import pg from 'pg';
 
 import type { Database } from '../db/database';
 import type { Log } from '../log';
+import { oneAtATime } from '../one-at-a-time';
 import type { News } from './news';
 import type { Sockets } from './sockets';
 
@@ -22,14 +23,15 @@ export interface Relay {
 export const NO_RELAY: Relay = { publish() {}, async close() {} };
 
 /**
- * A pool as the adapter sees it. The adapter neither survives an error on its listening connection
- * nor says when it is listening, so it gets a connection of its own that takes care of both.
+ * A pool as the adapter sees it. Given a real one, the adapter lets its notifications overtake each
+ * other, crashes on losing its listening connection, and never says when it is listening.
  */
 function poolForAdapter(db: Database, log: Log, onListening: () => void) {
   let listener: pg.Client | undefined;
   let isClosed = false;
+  const inTurn = oneAtATime();
   const pool = {
-    query: (text: string, values?: unknown[]) => db.owner.$client.query(text, values),
+    query: (text: string, values?: unknown[]) => inTurn(() => db.owner.$client.query(text, values)),
     async connect() {
       // The adapter has no way to call off a reconnection, except for it never to finish.
       if (isClosed) return new Promise(() => {});
@@ -45,6 +47,8 @@ function poolForAdapter(db: Database, log: Log, onListening: () => void) {
   };
   return {
     pool: pool as unknown as pg.Pool,
+    /** Resolves once everything published so far has gone out. */
+    sent: () => inTurn(async () => {}),
     close() {
       isClosed = true;
       void listener?.end();
@@ -78,9 +82,8 @@ export async function openRelay(db: Database, sockets: Sockets, log: Log): Promi
 
   async function send(): Promise<void> {
     while (queue.length > 0) {
-      // The adapter's own method, unlike the server's, can be awaited, which keeps batches in order.
-      while (queue.length > 0) await io.sockets.adapter.serverSideEmit(['news', takeBatch()]);
-      await sleep(GATHER_MS);
+      while (queue.length > 0) io.serverSideEmit('news', takeBatch());
+      await Promise.all([link.sent(), sleep(GATHER_MS)]);
     }
     sending = undefined;
   }
@@ -93,6 +96,7 @@ export async function openRelay(db: Database, sockets: Sockets, log: Log): Promi
     async close() {
       await sending;
       await io.sockets.adapter.close();
+      await link.sent();
       link.close();
     },
   };

@@ -10,8 +10,7 @@ import { Server, type Socket } from 'socket.io';
 
 import { authenticate, type Caller } from '../auth/sessions';
 import type { Database } from '../db/database';
-import { refusalFor } from '../http/refusals';
-import type { Log } from '../log';
+import type { RefusalFor } from '../http/refusals';
 import type { News } from './news';
 
 type UncheckedEvents = Record<keyof ClientEvents, (...args: unknown[]) => void>;
@@ -26,7 +25,7 @@ type Handler = (caller: Caller, input: unknown, origin: Device) => Promise<unkno
 const NONE: readonly Device[] = [];
 
 /** The devices that are connected to this process. */
-export function createSockets(http: HttpServer, db: Database, log: Log) {
+export function createSockets(http: HttpServer, db: Database, refusalFor: RefusalFor) {
   const io: Io = new Server(http, {
     serveClient: false,
     maxHttpBufferSize: BYTE_LIMITS.socketFrame,
@@ -48,7 +47,7 @@ export function createSockets(http: HttpServer, db: Database, log: Log) {
       }
       next();
     } catch (error) {
-      const { message, detail } = refusalFor(error, 'socket sign-in', log);
+      const { message, detail } = refusalFor(error, 'socket sign-in');
       next(Object.assign(new Error(message), { data: detail }));
     }
   });
@@ -59,7 +58,7 @@ export function createSockets(http: HttpServer, db: Database, log: Log) {
       if (isClosing) throw new Refusal('unavailable', 'The server is restarting. Try again.');
       reply = await handlers.get(event)!(device.data, args[0], device);
     } catch (error) {
-      reply = { error: refusalFor(error, event, log).detail };
+      reply = { error: refusalFor(error, event).detail };
     }
     const acknowledge = args.at(-1);
     if (typeof acknowledge === 'function') acknowledge(reply);

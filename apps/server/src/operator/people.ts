@@ -88,7 +88,7 @@ export const rejectCommand: Command = {
       await updateTherapist(tx, found.id, { verification: 'rejected', rejection_reason });
       return found.email;
     });
-    print(`Rejected ${email}. Their active chats go on.`);
+    print(`Rejected ${email}. Requests to them have ended, and their active chats go on.`);
   },
 };
 

@@ -13,3 +13,8 @@ export async function announcePerson({ db, live }: Services, userId: string): Pr
   const theirs = await db.owner.select().from(connections).where(involving(userId));
   await Promise.all(theirs.map((row) => live.connectionChanged(row.id, [peerOf(row, userId)])));
 }
+
+export async function announceConnection({ db, live }: Services, id: string): Promise<void> {
+  const [row] = await db.owner.select().from(connections).where(eq(connections.id, id));
+  if (row) await live.connectionChanged(id, [row.client_id, row.therapist_id]);
+}

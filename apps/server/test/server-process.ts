@@ -1,0 +1,38 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+
+import { paths } from '../src/paths';
+import type { Environment } from '../src/settings';
+import { apiClient } from './client';
+
+/** The server in a process of its own, so that it can be sent signals. */
+export async function spawnServer(env: Environment) {
+  const child = spawn(
+    process.execPath,
+    ['--import=tsx', join(paths.root, 'apps/server/src/main.ts')],
+    {
+      cwd: paths.root,
+      env: { PORT: '0', RATE_LIMIT_SCALE: '10000', ...env },
+    },
+  );
+  const exited = once(child, 'close');
+  let output = '';
+  const url = await new Promise<string>((resolve, reject) => {
+    const read = (text: Buffer) => {
+      const address = /running at (\S+)\n/.exec((output += text));
+      if (address) resolve(address[1]!);
+    };
+    child.stdout.on('data', read);
+    child.stderr.on('data', read);
+    void exited.then(() => reject(new Error(output)));
+  });
+  return {
+    as: ({ token }: { token: string }) => apiClient(() => url, token),
+    /** Resolves with the exit code. */
+    async stop(signal: NodeJS.Signals): Promise<number | null> {
+      child.kill(signal);
+      return (await exited)[0];
+    },
+  };
+}
