@@ -85,7 +85,7 @@ export function peopleOf(server: Server) {
     },
 
     /** A connected socket, which the caller closes. */
-    async socket({ token }: Person): Promise<Socket<ServerEvents, ClientEvents>> {
+    async socket({ token }: Pick<Person, 'token'>): Promise<Socket<ServerEvents, ClientEvents>> {
       const socket = io(server.url, {
         auth: { token },
         transports: ['websocket'],
