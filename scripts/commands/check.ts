@@ -41,6 +41,7 @@ export async function main() {
       { name: 'build, bundles, types, lint and formatting', run: () => checks },
       { name: 'npm test', run: () => run('npm', ['test']) },
       { name: 'server on PostgreSQL', run: testServerOnPostgres },
+      { name: 'installed package', run: () => run('npm', ['run', 'test:package']) },
     ],
   ]);
 }
