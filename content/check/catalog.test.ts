@@ -1,0 +1,85 @@
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { MUSIC_CATEGORY } from '@therapist-finder/contract';
+import { beforeAll, describe, expect, test } from 'vitest';
+
+import { RENDERED_FOLDER, starterCatalog } from '../catalog';
+import { listCatalog } from '../pipeline/listing';
+import { integratedLoudness, momentaryLoudness, truePeak } from '../pipeline/loudness';
+import { PEAK_CEILING_DBFS, TARGET_LUFS } from '../pipeline/master';
+import { staleOutputs } from '../pipeline/render-catalog';
+import { decodeRendered } from './decode';
+import { measureSeam, seamFaults } from './seam';
+
+const rendered = (...parts) => path.join(RENDERED_FOLDER, ...parts);
+const catalog = JSON.parse(readFileSync(rendered('catalog.json'), 'utf8'));
+const withAudio = catalog.items.filter((item) => item.audio_file);
+
+describe('the rendered folder', () => {
+  test('is up to date with its sources (if not, run `npm run content`)', async () => {
+    const stale = await staleOutputs(RENDERED_FOLDER, starterCatalog);
+    expect(stale.map(({ file }) => file)).toEqual([]);
+    expect(catalog).toEqual(await listCatalog(RENDERED_FOLDER, starterCatalog.sources));
+  });
+
+  test('holds no audio or cover that the catalog has dropped', () => {
+    const present = ['audio', 'covers'].flatMap((folder) =>
+      readdirSync(rendered(folder)).map((file) => `${folder}/${file}`),
+    );
+    const listed = catalog.items.flatMap((item) => [item.audio_file, item.cover_file]);
+    expect(present.filter((file) => !listed.includes(file))).toEqual([]);
+  });
+
+  test('keeps its audio within 65 MB', () => {
+    const sizes = withAudio.map((item) => statSync(rendered(item.audio_file)).size);
+    expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(65e6);
+  });
+
+  test('has 16 looping sounds and 4 pieces of music', () => {
+    const sounds = catalog.items.filter((item) => item.kind === 'sleep_sound');
+    expect(sounds.filter((item) => item.loop)).toHaveLength(16);
+    expect(sounds.filter((item) => item.category === MUSIC_CATEGORY)).toHaveLength(4);
+  });
+});
+
+describe.each(withAudio.map((item) => [item.title, item]))('%s, decoded', (_, item) => {
+  let pcm;
+  beforeAll(async () => {
+    pcm = await decodeRendered(item.audio_file);
+    return () => (pcm = undefined);
+  });
+
+  test('is as long as the catalog says', () => {
+    expect(Math.abs(pcm.channels[0].length / pcm.sampleRate - item.duration_sec)).toBeLessThan(1);
+  });
+
+  test('is at the common loudness, with room above its peaks', () => {
+    expect(Math.abs(integratedLoudness(pcm) - TARGET_LUFS)).toBeLessThan(2);
+    expect(truePeak(pcm)).toBeLessThan(PEAK_CEILING_DBFS);
+  });
+
+  if (item.loop) {
+    test('is 90 seconds or more of stereo, and repeats with no click, silence or jump in level', () => {
+      expect(item.duration_sec).toBeGreaterThanOrEqual(90);
+      expect(pcm.channels).toHaveLength(2);
+      expect(pcm.channels[0].subarray(0, 1000)).not.toEqual(pcm.channels[1].subarray(0, 1000));
+      expect(seamFaults(measureSeam(pcm))).toEqual([]);
+    });
+
+    test('has nothing sudden', () => {
+      const levels = momentaryLoudness(pcm);
+      const halfSecondRises = levels.slice(5).map((level, i) => level - levels[i]);
+      expect(Math.max(...halfSecondRises)).toBeLessThan(8);
+      expect(Math.max(...levels)).toBeLessThan(TARGET_LUFS + 6);
+    });
+  }
+
+  if (item.category === MUSIC_CATEGORY) {
+    test('lasts four minutes or more, and fades in and out', () => {
+      const levels = momentaryLoudness(pcm);
+      expect(item.duration_sec).toBeGreaterThanOrEqual(240);
+      expect(Math.max(...levels.slice(0, 10), ...levels.slice(-20))).toBeLessThan(TARGET_LUFS - 20);
+    });
+  }
+});
