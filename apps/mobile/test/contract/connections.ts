@@ -65,10 +65,12 @@ export function connections(backend, people) {
     await expectRefusal(ask(full, await people.therapist()), 'wrong_role');
   });
 
-  it('lets only a verified therapist accept, and keeps them visible to their client', async () => {
-    const { client, therapist, change } = await people.pendingPair();
+  it('closes the requests of a rejected therapist, whom their client can still see', async () => {
+    const { client, therapist, change, params } = await people.pendingPair();
     await backend.reject(therapist, 'The licence has lapsed.');
     await expectRefusal(change(therapist, 'active'), 'not_verified');
+    const closed = await client.api.getConnection({ params });
+    expect(closed).toMatchObject({ status: 'ended', ended_by: null });
 
     const seen = await client.api.getTherapist({ params: { id: therapist.id } });
     expect(seen.id).toBe(therapist.id);

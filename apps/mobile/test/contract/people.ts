@@ -88,7 +88,7 @@ export function peopleOf(backend) {
     const { id } = await request();
     const change = (member, status) =>
       member.api.changeConnection({ params: { id }, body: { status } });
-    return { ...pair, id, request, change };
+    return { ...pair, id, params: { id }, request, change };
   }
 
   async function activePair() {

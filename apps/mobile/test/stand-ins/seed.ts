@@ -70,6 +70,7 @@ export function createSeeds(state, deviceFor) {
     reject({ id }, reason: string) {
       const decision = { verification: 'rejected', rejection_reason: reason };
       Object.assign(state.profiles.get(id).therapist, decision);
+      endConnectionsOf(state, id, ({ status }) => status === 'pending');
     },
     suspend({ id }) {
       state.suspended.add(id);

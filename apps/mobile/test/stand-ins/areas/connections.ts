@@ -94,9 +94,9 @@ export function setStatus(state, connection, status, by = null) {
   announce(state, connection);
 }
 
-/** For a suspension or a deletion. */
-export function endConnectionsOf(state, accountId) {
-  for (const open of connectionsOf(state, accountId).filter(isOpen))
+/** For a suspension, a deletion or a rejection. */
+export function endConnectionsOf(state, accountId, which = isOpen) {
+  for (const open of connectionsOf(state, accountId).filter(which))
     setStatus(state, open, 'ended');
 }
 
@@ -151,11 +151,11 @@ export function connections(state) {
       },
 
       changeConnection: onConnection((connection, { caller, body: { status } }) => {
+        if (status === 'active' && caller.therapist && caller.therapist.verification !== 'verified') {
+          throw new Refusal('not_verified', 'You can accept requests once you are verified.');
+        }
         if (!canTransition(connection.status, status, caller.role)) {
           throw new Refusal('wrong_state', `This connection is ${connection.status}.`);
-        }
-        if (status === 'active' && caller.therapist.verification !== 'verified') {
-          throw new Refusal('not_verified', 'You can accept requests once you are verified.');
         }
         setStatus(state, connection, status, caller.role);
       }),
