@@ -1,6 +1,6 @@
 import { createAccount, issueToken } from './areas/accounts';
 import { addConnection, endConnectionsOf, setStatus } from './areas/connections';
-import { addMessage, moveReadPosition } from './areas/messages';
+import { appendToThread, moveReadPosition } from './areas/messages';
 import { cutRevokedSockets } from './state';
 
 const LISTED_THERAPIST = {
@@ -52,8 +52,8 @@ export function createSeeds(state, deviceFor) {
       return connection;
     },
 
-    addMessage: (connection, sender, body: string, fields?) =>
-      addMessage(state, stored(connection), { sender_id: sender.id, body, ...fields }),
+    seedMessage: (connection, sender, body: string, fields?) =>
+      appendToThread(state, stored(connection), { sender_id: sender.id, body, ...fields }),
 
     markRead: (connection, reader, seq = Infinity) =>
       moveReadPosition(state, stored(connection), reader.id, seq),

@@ -18,7 +18,7 @@ async function scene() {
     ...client,
     ...socket,
     send: (body) => socket.link.send({ connection_id: connection.id, body, client_temp_id: body }),
-    receive: (body) => server.addMessage(connection, therapist, body),
+    receive: (body) => server.seedMessage(connection, therapist, body),
     stored: () => connection.messages.map(({ body }) => body),
   };
 }

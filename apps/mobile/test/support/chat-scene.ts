@@ -25,7 +25,7 @@ export function chatScene({ status = 'active', ...settings } = {}) {
     id,
     stored: () => connection.messages.map(({ body }) => body),
     say(sender, ...bodies: string[]) {
-      for (const body of bodies) server.addMessage(connection, sender, body);
+      for (const body of bodies) server.seedMessage(connection, sender, body);
     },
 
     /** Starts one more device for this person, live, with the thread open but not yet looked at. */

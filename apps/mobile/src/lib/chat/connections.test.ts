@@ -65,7 +65,7 @@ describe('connections', () => {
     const { deviceOf, server, connection, client, therapist, id } = chatScene();
     for (let count = 0; count < 130; count++) server.addConnection(server.addClient(), therapist);
     const created_at = new Date(Date.now() + 1000).toISOString();
-    server.addMessage(connection, client, 'newest', { created_at });
+    server.seedMessage(connection, client, 'newest', { created_at });
     const desk = await deviceOf(therapist, { open: false });
     expect(activeConversations(desk.state)).toHaveLength(131);
     expect(activeConversations(desk.state)[0].id).toBe(id);

@@ -29,7 +29,7 @@ describe('history', () => {
     const { deviceOf, server, connection, client, therapist, id } = chatScene();
     const created_at = '2030-01-01T00:00:00.000Z';
     for (const body of numbered(5000))
-      server.addMessage(connection, therapist, body, { created_at });
+      server.seedMessage(connection, therapist, body, { created_at });
     const phone = await deviceOf(client);
     await eventually(() => phone.bodies(id)).toHaveLength(50);
 
@@ -108,7 +108,7 @@ describe('history', () => {
     const { deviceOf, server, client, therapist, say } = chatScene();
     say(client, ...numbered(1000));
     const former = server.addClient();
-    server.addMessage(server.addConnection(former, therapist, { status: 'ended' }), former, 'old');
+    server.seedMessage(server.addConnection(former, therapist, { status: 'ended' }), former, 'old');
     const desk = await deviceOf(therapist, { open: false });
     const cached = async () => (await desk.sqlite('select count(*) from chat_messages', []))[0][0];
     await eventually(cached).toBe(50);

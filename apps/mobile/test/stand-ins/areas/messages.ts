@@ -13,7 +13,7 @@ import {
 import { now, push } from '../state';
 import { membersOf, ownConnection, peerOf, readSeqKey } from './connections';
 
-export function addMessage(state, connection, fields, origin?) {
+export function appendToThread(state, connection, fields, origin?) {
   const message = {
     id: randomUUID(),
     connection_id: connection.id,
@@ -83,7 +83,7 @@ export function messages(state) {
           throw new Refusal('not_active', 'This connection isn’t active.');
         }
         state.spend(`messages of ${caller.id}`, RATE_LIMITS.messages);
-        return addMessage(state, connection, { ...input, sender_id: caller.id }, socket);
+        return appendToThread(state, connection, { ...input, sender_id: caller.id }, socket);
       }),
 
       'message:read': inConnection(readPositionSchema, (connection, { caller, input, socket }) =>
