@@ -45,7 +45,7 @@ test('a story takes a cover and its words, and can be given another recording', 
     await file('story.wav', wave(4)),
     ...['--kind', 'story', '--title', ' A  Title ', '--synthetic-voice'],
     ...['--cover', await file('cover.PNG', await picture.png().toBuffer())],
-    ...['--transcript', await file('words.txt', '\ufeffOne.\r\n\r\nTwo.\r\n')],
+    ...['--transcript', await file('words.txt', '\ufeffOne. \r\n\r\nTwo.\r\n')],
   );
   expect(story).toMatchObject({ title: 'A Title', transcript: 'One.\n\nTwo.', loop: false });
   const cover = await (await fetch(server.url + story.cover_url)).arrayBuffer();
@@ -69,6 +69,7 @@ test('music goes on its own shelf, and the same recording is not published twice
 test.each([
   ['cut.m4a', half(encoded('m4a')), 'cut short'],
   ['cut.mp3', half(encoded('mp3')), 'cut short'],
+  ['unfinished.mp3', Buffer.concat([half(encoded('mp3')), Buffer.alloc(20_000)]), 'cut short'],
   ['cut.wav', half(wave(8)), 'cut short'],
   ['vorbis.mp3', encoded('ogg'), 'It is Vorbis'],
   ['notes.mp3', 'These are only notes, and no sound at all.', 'not audio'],

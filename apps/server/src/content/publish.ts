@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { mkdir, readFile, rename, stat, writeFile } from 'node:fs/promises';
-import { join, parse } from 'node:path';
+import { join, parse, resolve } from 'node:path';
 
 import { trimmedText } from '@therapist-finder/contract';
 import { eq } from 'drizzle-orm';
@@ -38,7 +38,7 @@ async function take<Result>(path: string, read: (bytes: Buffer) => Promise<Resul
     return await read(await readFile(path));
   } catch (cause) {
     const { code, message } = cause as NodeJS.ErrnoException;
-    const reason = code === 'ENOENT' ? 'There is no such file.' : message;
+    const reason = code === 'ENOENT' ? `There is no such file as ${resolve(path)}` : message;
     throw new OperatorError(`Cannot publish ${path}: ${reason}`, { cause });
   }
 }
@@ -61,7 +61,13 @@ async function toCover(bytes: Buffer): Promise<NewFile> {
 function toTranscript(bytes: Buffer): string {
   const text = new TextDecoder().decode(bytes);
   if (/[\0\ufffd]/.test(text)) throw new Error('It is not UTF-8 text. Save it as UTF-8.');
-  return checked(transcriptSchema, text.replace(/\r\n?/g, '\n'));
+  return checked(
+    transcriptSchema,
+    text
+      .split(/\r\n?|\n/)
+      .map((line) => line.trim())
+      .join('\n'),
+  );
 }
 
 async function toRecording(bytes: Buffer, path: string, needsTitle: boolean) {

@@ -20,15 +20,18 @@ function isWholeWave(bytes: Buffer): boolean {
 
 /** Most encoders state the stream's length in a Xing or Info tag, in the frame after any ID3 tag. */
 function isWholeMp3(bytes: Buffer): boolean {
+  // A download that stopped in a file made at full size. Even silence has frame headers in it.
+  if (bytes.subarray(-16_384).every((byte) => byte === 0)) return false;
   const hasId3 = bytes.toString('latin1', 0, 3) === 'ID3';
   const start = hasId3 ? 10 + bytes.subarray(6, 10).reduce((size, part) => size * 128 + part) : 0;
   const found = bytes.toString('latin1', start, start + 64).search(/Xing|Info/);
   if (found < 0) return true;
   const flags = bytes.readUInt32BE(start + found + 4);
   const [countsFrames, countsBytes] = [flags & 1, flags & 2];
-  return (
-    !countsBytes || bytes.readUInt32BE(start + found + (countsFrames ? 12 : 8)) <= bytes.length
-  );
+  if (!countsBytes) return true;
+  const stated = bytes.readUInt32BE(start + found + (countsFrames ? 12 : 8));
+  // A few encoders count the ID3 tag too.
+  return start + stated <= bytes.length || stated === bytes.length;
 }
 
 /** What both phones and browsers can play. The parser itself notices an m4a that is cut short. */
@@ -63,7 +66,7 @@ export async function inspectRecording(bytes: Buffer) {
   if (!codec)
     throw new OperatorError('It holds no audio that can be read. Copy or export it again.');
   const format = PLAYABLE.find((one) => one.container.test(container) && one.codec.test(codec));
-  if (!format) throw new OperatorError(`It is ${codec}, which not every phone plays. ${CONVERT}`);
+  if (!format) throw new OperatorError(`It is ${codec}, which the app does not take. ${CONVERT}`);
   if (!format.isWhole(bytes)) throw new OperatorError(CUT_SHORT);
   if (!(duration >= 1)) throw new OperatorError('It lasts less than a second.');
   return { extension: format.extension, duration_sec: Math.round(duration) };
