@@ -31,8 +31,13 @@ function stateOf(player: AudioPlayer, status: AudioStatus): DeckState {
 }
 
 export function openExpoDeck(onStatus: (status: DeckStatus) => void, tickMs: number): Deck {
-  // External playback would hand AirPlay one pass of a loop and then fall silent.
-  const player = createAudioPlayer(null, { updateInterval: tickMs, allowsExternalPlayback: false });
+  const player = createAudioPlayer(null, {
+    updateInterval: tickMs,
+    // A change of source while locked must not give up the audio session: it may not be had back.
+    keepAudioSessionActive: true,
+    // Handed to AirPlay, a loop plays once and falls silent.
+    allowsExternalPlayback: false,
+  });
   let volume = 1;
   let wanted = false;
   let released = false;
@@ -67,9 +72,9 @@ export function openExpoDeck(onStatus: (status: DeckStatus) => void, tickMs: num
   return {
     load({ uri, loop, startAt }) {
       cue = startAt > 0 ? { position: startAt, seeking: false } : null;
-      wanted = false;
       // `replace` would otherwise carry on playing, from the start.
-      if (player.playing) player.pause();
+      if (wanted) player.pause();
+      wanted = false;
       player.replace({ uri });
       player.loop = loop;
       player.volume = volume;

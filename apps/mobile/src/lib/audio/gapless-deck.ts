@@ -19,7 +19,7 @@ export function withGaplessLoops(
     let volume = 1;
     let card: LockScreenCard | null = null;
     let job: { recording: Recording; started: boolean; copy?: UnrolledLoop } | null = null;
-    let relief: { deck: Deck; from: number } | null = null;
+    let relief: { deck: Deck; from: number; isHeard?: true } | null = null;
     let handedOver = false;
     let active = open();
 
@@ -30,9 +30,8 @@ export function withGaplessLoops(
 
     function applyVolume() {
       // Two decks at once share the power of one.
-      const share = relief ? Math.SQRT1_2 : 1;
-      active.setVolume(volume * share);
-      relief?.deck.setVolume(volume * share);
+      active.setVolume(relief?.isHeard ? volume * Math.SQRT1_2 : volume);
+      relief?.deck.setVolume(volume * Math.SQRT1_2);
     }
 
     function dismissRelief() {
@@ -62,7 +61,7 @@ export function withGaplessLoops(
         );
       } else if (current.copy && !relief) {
         relief = { deck: open(), from: position };
-        relief.deck.setVolume(volume * Math.SQRT1_2);
+        applyVolume();
         relief.deck.load({ uri: current.copy.uri, loop: true, startAt: position });
         relief.deck.play();
       }
@@ -71,6 +70,7 @@ export function withGaplessLoops(
     function onRelief({ state, position }: DeckStatus) {
       if (state === 'failed') return abandonJob();
       if (!relief || state !== 'playing') return;
+      relief.isHeard = true;
       if (position < relief.from + UNDER_WAY) return applyVolume();
       active.release();
       active = relief.deck;

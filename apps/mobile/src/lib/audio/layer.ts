@@ -99,8 +99,7 @@ export class Layer {
 
   private async keep(): Promise<void> {
     if (!(await this.sources.keep(this.item.audio_url))) this.stream();
-    // A streamed loop would be fetched again at every repeat. A story moves only if it has to.
-    else if (this.item.loop || this.isStalled) await this.moveToDevice();
+    else if (this.source === 'none' || this.isStalled) await this.moveToDevice();
   }
 
   private async moveToDevice(): Promise<void> {
@@ -125,6 +124,7 @@ export class Layer {
     if (this.source === 'none') return;
     const path = this.item.audio_url;
     let { state } = status;
+    const hasRepeated = this.item.loop && status.position < this.position;
 
     if (state !== 'failed') this.position = status.position;
     if (status.duration > 0) this.duration = status.duration;
@@ -133,8 +133,10 @@ export class Layer {
     if (this.source === 'device') {
       if (state === 'failed') this.sources.distrust(path);
     } else if (state === 'playing') {
-      // Only now, so that the fetch doesn't slow the start.
-      if (!this.heard) void this.keep();
+      // A streamed loop is fetched again at every repeat. Anything else moves only if it has to.
+      if (this.item.loop && this.sources.has(path)) void this.moveToDevice();
+      // Not before it is heard, so that the fetch doesn't slow the start.
+      else if (!this.heard || hasRepeated) void this.keep();
     } else if ((state === 'waiting' || state === 'failed') && this.sources.has(path)) {
       state = 'waiting';
       void this.moveToDevice();

@@ -145,12 +145,22 @@ describe.each(['android', 'ios'] as const)('on %s', (os) => {
     await pass(10);
     expect(playerOf(rain)).toMatchObject({ uri: rain.audio_url, playing: true });
     arrive();
-    await settled();
+    await pass(0.5);
     expect(playerOf(rain)).toMatchObject({
       uri: `file://${rain.audio_url}`,
-      position: 10,
+      position: 10.5,
       playing: true,
     });
+  });
+
+  test('a loop that could not be kept at first is kept at its next repeat', async () => {
+    const { playback, files, pass } = bedside(os);
+    files.broken = true;
+    playback.play(rain);
+    await pass(30);
+    files.broken = false;
+    await pass(120);
+    expect(playerOf(rain)).toMatchObject({ uri: `file://${rain.audio_url}`, playing: true });
   });
 
   test('a streamed story carries on from its copy when the network goes', async () => {

@@ -1,0 +1,57 @@
+import { expect, test, vi } from 'vitest';
+
+import { openExpoDeck } from './expo-deck';
+import { withGaplessLoops } from './gapless-deck';
+import { phone } from '../../../test/support/fake-expo-audio';
+
+vi.mock('expo-audio', () => import('../../../test/support/fake-expo-audio'));
+
+async function tick() {
+  for (const player of phone.players) player.advance(0.25);
+  await new Promise((resolve) => setTimeout(resolve));
+}
+
+/** Up to the moment when the unrolled copy has been started beside the original. */
+async function beginHandover(unplayable = (_uri: string) => false) {
+  phone.reset({ os: 'ios', durationOf: () => 90, unplayable });
+  const copy = { uri: 'blob:unrolled', close: vi.fn() };
+  const openDeck = withGaplessLoops(
+    (onStatus) => openExpoDeck(onStatus, 1),
+    async () => copy,
+  );
+  const deck = openDeck(() => undefined);
+  deck.setVolume(0.5);
+  deck.showOnLockScreen({ title: 'Rain', subtitle: '', seekable: false });
+  deck.load({ uri: 'blob:original', loop: true, startAt: 0 });
+  deck.play();
+  await tick();
+  await tick();
+  return { deck, copy };
+}
+
+const heard = () => phone.audible().map(({ uri, volume }) => `${uri} ${volume.toFixed(2)}`);
+
+test('the unrolled copy takes over at equal power, with the lock screen', async () => {
+  const { deck, copy } = await beginHandover();
+  expect(heard()).toEqual(['blob:original 0.35', 'blob:unrolled 0.35']);
+  await tick();
+  expect(heard()).toEqual(['blob:unrolled 0.50']);
+  expect(phone.lockScreenOwner()?.uri).toBe('blob:unrolled');
+  deck.release();
+  expect(phone.players).toEqual([]);
+  expect(copy.close).toHaveBeenCalledOnce();
+});
+
+test('a pause on the lock screen in mid-handover silences both', async () => {
+  await beginHandover();
+  phone.pressOnLockScreen('pause');
+  await tick();
+  expect(heard()).toEqual([]);
+});
+
+test('if the copy will not play, the original carries on', async () => {
+  await beginHandover((uri) => uri === 'blob:unrolled');
+  await tick();
+  expect(heard()).toEqual(['blob:original 0.50']);
+  expect(phone.players).toHaveLength(1);
+});
