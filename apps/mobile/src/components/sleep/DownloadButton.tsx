@@ -18,7 +18,7 @@ function Ring({ percent }: { percent: number }) {
   const palette = usePalette();
   return (
     <View className="items-center justify-center">
-      <View className="-rotate-90">
+      <View style={{ transform: [{ rotate: '-90deg' }] }}>
         <Svg width={26} height={26}>
           <Circle {...RING} stroke={palette.outline} />
           <Circle

@@ -25,6 +25,7 @@ function Trouble({ text, onRetry }: { text: string; onRetry(): void }) {
 export function PlayerTrouble({ item }: { item: AudioItem }) {
   const failed = usePlayback(({ outcome }) => outcome === 'failed');
   const failedBackground = usePlayback((state) => state.backgroundFailed && state.background);
+  const buffering = usePlayback((state) => state.buffering);
   const needsNetwork = useNeedsNetwork(item.audio_url);
   const download = useDownload(item.audio_url);
   const resume = () => playback.resume();
@@ -34,6 +35,9 @@ export function PlayerTrouble({ item }: { item: AudioItem }) {
       ? `${OFFLINE_AUDIO}. Your place is saved.`
       : 'This wouldn’t play. Check your connection and try again.';
     return <Trouble text={text} onRetry={resume} />;
+  }
+  if (buffering && needsNetwork) {
+    return <Notice role="status" icon="cloud-offline-outline" text="Waiting for a connection." />;
   }
   if (failedBackground) {
     return <Trouble text={`“${failedBackground.title}” wouldn’t play.`} onRetry={resume} />;

@@ -39,7 +39,8 @@ export function TimerCard() {
             role="radio"
             label={minutes ? `${minutes} min` : 'Off'}
             selected={minutes === chosen}
-            className="grow"
+            tight
+            className="grow basis-12"
             onPress={() => playback.setTimer(minutes)}
           />
         ))}

@@ -1,5 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/usePalette';
 import { usePlayback } from '@/hooks/usePlayback';
@@ -13,17 +14,28 @@ import { Touchable } from '../ui/Touchable';
 // Most waits are over before this, and a flash of spinner is no way to wind down.
 const AFTER_A_MOMENT = FadeIn.delay(400);
 
+const ROUND_ARROW = 'M38 22A16 16 0 1 1 22 6h5m-4-4.5L27.5 6 23 10.5';
+const LINE = {
+  fill: 'none',
+  strokeWidth: 2,
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+} as const;
+
 function Skip({ back }: { back?: boolean }) {
+  const palette = usePalette();
   return (
     <Touchable
       aria-label={`${back ? 'Back' : 'Forward'} ${SKIP_SECONDS} seconds`}
       className="h-14 w-14 items-center justify-center"
       onPress={() => playback.skip(back ? -SKIP_SECONDS : SKIP_SECONDS)}
     >
-      <View className={back ? '-scale-x-100' : undefined}>
-        <Icon name="refresh-outline" size={44} color="main" />
+      <View style={{ transform: [{ scaleX: back ? -1 : 1 }] }}>
+        <Svg width={44} height={44} viewBox="0 0 44 44">
+          <Path d={ROUND_ARROW} stroke={palette.main} {...LINE} />
+        </Svg>
       </View>
-      <Text aria-hidden allowFontScaling={false} variant="smallStrong" className="absolute pt-2">
+      <Text aria-hidden allowFontScaling={false} variant="smallStrong" className="absolute">
         {SKIP_SECONDS}
       </Text>
     </Touchable>

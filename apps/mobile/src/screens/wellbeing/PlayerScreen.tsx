@@ -34,11 +34,17 @@ function NowPlaying({ item }: { item: AudioItem }) {
   const { top, bottom } = useSafeAreaInsets();
   const room = height - top - bottom - CONTROLS_HEIGHT;
   const side = Math.max(136, Math.min(room, width - 96, 340));
-  const notes = [item.category, item.synthetic_voice && 'synthetic voice', item.loop && 'loops'];
+  const notes = [
+    item.category,
+    item.synthetic_voice && 'synthetic voice',
+    item.loop && 'loops until stopped',
+  ];
   return (
     <ScrollView
       contentContainerStyle={{
-        gap: 12,
+        flexGrow: 1,
+        justifyContent: 'center',
+        gap: item.loop ? 24 : 12,
         paddingHorizontal: PAGE_MARGIN,
         paddingBottom: bottom + 24,
       }}
@@ -54,19 +60,13 @@ function NowPlaying({ item }: { item: AudioItem }) {
       </View>
       <PlayerTrouble item={item} />
       <View className="mb-1 gap-2">
-        {item.loop ? (
-          <Text variant="caption" tone="second" className="mb-3 text-center">
-            {item.description}
-          </Text>
-        ) : (
-          <Scrubber />
-        )}
+        {!item.loop && <Scrubber />}
         <Transport seekable={!item.loop} />
       </View>
       <TimerCard />
       {takesBackground(item) && <BackgroundSound />}
       {item.transcript ? <Transcript title={item.title} text={item.transcript} /> : null}
-      {!item.loop && item.description ? (
+      {item.description ? (
         <Text variant="caption" tone="quiet" className="text-center">
           {item.description}
         </Text>

@@ -64,7 +64,10 @@ export function WellbeingScreen() {
               />
             ))}
           </ScrollView>
-          <OfflineNotice text="You’re offline. What you have played or downloaded still works." />
+          <OfflineNotice
+            className="mb-1"
+            text="You’re offline. What you have played or downloaded still works."
+          />
         </>
       }
     />

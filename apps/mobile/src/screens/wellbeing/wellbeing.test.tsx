@@ -1,0 +1,84 @@
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { Scrubber } from '@/components/sleep/Scrubber';
+import { signOut } from '@/stores/session-lifecycle';
+
+import { openTab, press, renderApp, server, setOnline } from '../../../test/jest/render-app';
+import { phone } from '../../../test/support/fake-expo-audio';
+import { mediaFiles } from '../../../test/support/memory-media-files';
+import { sampleContent } from '../../../test/support/sample-content';
+
+const { story, rain } = sampleContent;
+const card = ({ title }) => new RegExp(`^${title}`);
+
+beforeEach(() => phone.reset({ os: Platform.OS }));
+
+/** An element gets a new props object whenever its parent draws it again. */
+const drawnProps = () =>
+  new Map(screen.UNSAFE_root.findAll(() => true).map((node) => [node, node.props]));
+
+async function openWellbeing(client = server.addClient()) {
+  await renderApp(client);
+  await openTab('Wellbeing');
+}
+
+test('a card starts its audio in the background mode, and a tick redraws only the scrubber', async () => {
+  await openWellbeing();
+  expect(await screen.findByText('2 min loop · Rain')).toBeOnTheScreen();
+  await press(card(story));
+  await waitFor(() => expect(phone.audible()).toHaveLength(1));
+  expect(phone.mode).toEqual({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'doNotMixPersistent',
+  });
+  expect(screen.getByText('Story · synthetic voice')).toBeOnTheScreen();
+
+  await act(async () => phone.players[0].advance(1));
+  const before = drawnProps();
+  await act(async () => phone.players[0].advance(1));
+  const redrawn = [...drawnProps()].filter(([node, props]) => before.get(node) !== props);
+  expect(screen.getByLabelText('Position')).toHaveAccessibilityValue({ text: '0:02 of 1:00:00' });
+  const inScrubber = new Set(screen.UNSAFE_getByType(Scrubber).findAll(() => true));
+  expect(redrawn.length).toBeGreaterThan(0);
+  expect(redrawn.filter(([node]) => !inScrubber.has(node)).map(([node]) => node.type)).toEqual([]);
+});
+
+test('favourites and the catalog survive an offline restart, and uncached audio says so', async () => {
+  await openWellbeing();
+  await press(card(rain));
+  await press('Add to favourites');
+  await waitFor(() => expect(mediaFiles.files.size).toBe(1));
+  await setOnline(false);
+  await renderApp();
+  await openTab('Wellbeing');
+
+  const stories = within(await screen.findByLabelText('Bedtime stories'));
+  expect(stories.getByText('Available when online')).toBeOnTheScreen();
+  expect(phone.players).toEqual([]);
+  await press('See all: Favourites');
+  await press(card(rain));
+  await waitFor(() => expect(phone.audible()).toHaveLength(1));
+});
+
+test('a catalog that fails to load offers a retry', async () => {
+  server.network.setOnline(false);
+  await openWellbeing();
+  await screen.findByText('No connection');
+  server.network.setOnline(true);
+  await press('Try again');
+  expect(await screen.findByText(story.title)).toBeOnTheScreen();
+});
+
+test('signing out stops the audio and erases what was kept', async () => {
+  await openWellbeing();
+  await press(card(rain));
+  await waitFor(() => expect(phone.audible()).toHaveLength(1));
+  await act(signOut);
+  expect([phone.players.length, mediaFiles.files.size]).toEqual([0, 0]);
+
+  await openWellbeing();
+  await screen.findByText(rain.title);
+  expect(screen.queryByText('Continue listening')).toBeNull();
+});
