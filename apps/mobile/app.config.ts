@@ -47,6 +47,10 @@ export default {
         dark: { image: './assets/splash-dark.png', backgroundColor: '#141816' },
       },
     ],
+    [
+      'expo-notifications',
+      { icon: './assets/notification.png', color: '#4A7860', enableRemoteNotifications: false },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',
