@@ -1,4 +1,5 @@
 const SAMPLE_RATE = 44_100;
+const SLICE_FRAMES = 10 * SAMPLE_RATE;
 const HEADER_BYTES = 44;
 // Some readers take a WAV file's sizes as signed 32-bit numbers.
 const MOST_BYTES = 2 ** 31 - 1 - HEADER_BYTES;
@@ -26,16 +27,29 @@ function waveHeader(channels: number, dataBytes: number): ArrayBuffer {
   return view.buffer;
 }
 
-function interleave(audio: AudioBuffer): Int16Array<ArrayBuffer> {
-  const channels = audio.numberOfChannels;
-  const pcm = new Int16Array(audio.length * channels);
-  for (let channel = 0; channel < channels; channel++) {
-    const samples = audio.getChannelData(channel);
+function interleave(channels: Float32Array[]): Int16Array<ArrayBuffer> {
+  const pcm = new Int16Array(channels[0]!.length * channels.length);
+  channels.forEach((samples, channel) => {
     for (let frame = 0; frame < samples.length; frame++) {
-      pcm[frame * channels + channel] = Math.max(-1, Math.min(1, samples[frame]!)) * 0x7fff;
+      pcm[frame * channels.length + channel] = Math.max(-1, Math.min(1, samples[frame]!)) * 0x7fff;
     }
-  }
+  });
   return pcm;
+}
+
+/** A slice at a time, so that taps are answered meanwhile. */
+async function toPcm(audio: AudioBuffer): Promise<Blob> {
+  const channels = Array.from({ length: audio.numberOfChannels }, (_, at) =>
+    audio.getChannelData(at),
+  );
+  const slices: Blob[] = [];
+  for (let from = 0; from < audio.length; from += SLICE_FRAMES) {
+    await new Promise((resolve) => setTimeout(resolve));
+    slices.push(
+      new Blob([interleave(channels.map((all) => all.subarray(from, from + SLICE_FRAMES)))]),
+    );
+  }
+  return new Blob(slices);
 }
 
 /**
@@ -45,7 +59,7 @@ function interleave(audio: AudioBuffer): Int16Array<ArrayBuffer> {
 export async function unrollLoop(uri: string): Promise<UnrolledLoop> {
   const encoded = await (await fetch(uri)).arrayBuffer();
   const audio = await new OfflineAudioContext(1, 1, SAMPLE_RATE).decodeAudioData(encoded);
-  const pass = new Blob([interleave(audio)]);
+  const pass = await toPcm(audio);
   const passes = Array<Blob>(Math.floor(MOST_BYTES / pass.size)).fill(pass);
   const header = waveHeader(audio.numberOfChannels, passes.length * pass.size);
   const unrolled = URL.createObjectURL(new Blob([header, ...passes], { type: 'audio/wav' }));

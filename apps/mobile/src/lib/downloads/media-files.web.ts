@@ -1,6 +1,7 @@
 import type { MediaFiles } from './media-files.types';
 
-const shelf = () => caches.open('audio');
+const CACHE = 'audio';
+const shelf = () => caches.open(CACHE);
 const addressOf = (name: string) => `/kept-audio/${name}`;
 
 export const mediaFiles: MediaFiles = {
@@ -25,7 +26,7 @@ export const mediaFiles: MediaFiles = {
     return size;
   },
   async open(name) {
-    const response = await (await shelf()).match(addressOf(name));
+    const response = await caches.match(addressOf(name), { cacheName: CACHE });
     if (!response) return null;
     const uri = URL.createObjectURL(await response.blob());
     return { uri, close: () => URL.revokeObjectURL(uri) };
