@@ -7,6 +7,8 @@ export type TabParams = {
   Find: undefined;
   Chat: undefined;
   Wellbeing: undefined;
+  Mood: undefined;
+  Journal: undefined;
   Requests: undefined;
   Clients: undefined;
   Profile: undefined;
@@ -19,6 +21,7 @@ export type StackParams = {
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
+  Privacy: undefined;
   TherapistProfile: { therapistId: string };
   Conversation: { connectionId: string };
   PastConversations: undefined;
@@ -28,7 +31,11 @@ export type StackParams = {
   Downloads: undefined;
   Breathing: { itemId: string };
   Exercise: { itemId: string };
+  JournalEntry: { entryId: string };
 };
+
+/** In place of an id, opens the journal's editor on a blank page. */
+export const NEW_ENTRY = 'new';
 
 /** The props of a stack screen that takes parameters. */
 export interface ScreenProps<Name extends keyof StackParams> {

@@ -10,6 +10,12 @@ export const CRISIS_NOTICE =
 
 export const OFFLINE_AUDIO = 'Available when online';
 
+export const ONLY_FOR_YOU = 'Only you can see this';
+
+/** For a mood or journal entry that the server would refuse. */
+export const describeHeld = (problem: string) =>
+  `${problem} Until then it stays only on this device.`;
+
 export const NOT_ACCEPTING = 'Not taking new clients';
 
 export const FORMAT_LABELS: Record<SessionFormat, string> = {

@@ -2,8 +2,11 @@ import { BottomTabBar, type BottomTabBarProps } from '@react-navigation/bottom-t
 
 import { MiniPlayer } from '@/components/sleep/MiniPlayer';
 import { useAlertTaps, useUnreadBadge } from '@/hooks/useChatTabs';
+import { useReminderTaps } from '@/hooks/useReminderTaps';
 import { ChatScreen } from '@/screens/chat/ChatScreen';
 import { FindScreen } from '@/screens/directory/FindScreen';
+import { JournalScreen } from '@/screens/journal/JournalScreen';
+import { MoodScreen } from '@/screens/mood/MoodScreen';
 import { WellbeingScreen } from '@/screens/wellbeing/WellbeingScreen';
 
 import { tabOptions, Tabs, useTabBarOptions } from './tabs';
@@ -16,6 +19,7 @@ const tabBar = (props: BottomTabBarProps) => (
 );
 
 export function ClientTabs() {
+  useReminderTaps();
   const unread = useUnreadBadge();
   useAlertTaps();
   return (
@@ -30,6 +34,12 @@ export function ClientTabs() {
         name="Wellbeing"
         component={WellbeingScreen}
         options={tabOptions('Wellbeing', 'leaf')}
+      />
+      <Tabs.Screen name="Mood" component={MoodScreen} options={tabOptions('Mood', 'happy')} />
+      <Tabs.Screen
+        name="Journal"
+        component={JournalScreen}
+        options={tabOptions('Journal', 'book')}
       />
     </Tabs.Navigator>
   );

@@ -3,8 +3,12 @@ import { ConversationScreen } from '@/screens/chat/ConversationScreen';
 import { PastConversationsScreen } from '@/screens/chat/PastConversationsScreen';
 import { ReportScreen } from '@/screens/chat/ReportScreen';
 import { TherapistProfileScreen } from '@/screens/directory/TherapistProfileScreen';
+import { EntryScreen } from '@/screens/journal/EntryScreen';
+import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { BreathingScreen } from '@/screens/wellbeing/BreathingScreen';
 import { DownloadsScreen } from '@/screens/wellbeing/DownloadsScreen';
+import { ExerciseScreen } from '@/screens/wellbeing/ExerciseScreen';
 import { PlayerScreen } from '@/screens/wellbeing/PlayerScreen';
 import { ShelfScreen } from '@/screens/wellbeing/ShelfScreen';
 
@@ -20,6 +24,7 @@ export function SignedInStack() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={isClient ? ClientTabs : TherapistTabs} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Conversation" component={ConversationScreen} />
         <Stack.Screen name="PastConversations" component={PastConversationsScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
@@ -33,6 +38,9 @@ export function SignedInStack() {
               options={{ animation: 'slide_from_bottom' }}
             />
             <Stack.Screen name="Downloads" component={DownloadsScreen} />
+            <Stack.Screen name="Breathing" component={BreathingScreen} />
+            <Stack.Screen name="Exercise" component={ExerciseScreen} />
+            <Stack.Screen name="JournalEntry" component={EntryScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

@@ -1,9 +1,11 @@
 import type { AccountService } from '@/lib/account/account';
 
 import { chatService } from './chat';
+import { dataExportService } from './data-export';
 import { journalDiary, moodDiary } from './diaries';
 import { formDraftsService } from './form-drafts';
 import { profileService } from './profile';
+import { reminderService } from './reminder';
 import { serverReadsService } from './server-reads';
 import { wellbeingService } from './wellbeing';
 
@@ -16,4 +18,6 @@ export const accountServices: AccountService[] = [
   wellbeingService,
   moodDiary.service,
   journalDiary.service,
+  reminderService,
+  dataExportService,
 ];

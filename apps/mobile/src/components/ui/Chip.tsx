@@ -34,7 +34,13 @@ export function Chip({ label, selected, tight, role = 'checkbox', className, ...
         <Text variant={selected ? 'captionStrong' : 'caption'} tone={tone} className="shrink">
           {label}
         </Text>
-        {role === 'button' && <Icon name="chevron-down" size={14} color={tone} />}
+        {role === 'button' && (
+          <Icon
+            name={props['aria-expanded'] ? 'chevron-up' : 'chevron-down'}
+            size={14}
+            color={tone}
+          />
+        )}
       </View>
     </Touchable>
   );

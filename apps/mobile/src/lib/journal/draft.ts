@@ -3,8 +3,8 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import type { DeviceDatabase } from '../database/device-database';
-import type { SyncState } from '../sync/replica';
 import { findEntryRow, NO_TEXT, removeEntry, saveEntry, type SeenEntry } from './entries';
+import type { JournalRow } from './table';
 
 export interface DraftState {
   phase: 'loading' | 'open' | 'gone';
@@ -12,7 +12,7 @@ export interface DraftState {
   /** Counts the times that the text was replaced from the database, not typed. */
   loads: number;
   /** Absent until there is something to save. */
-  saved?: { createdAt: string; recovered: boolean; syncState: SyncState };
+  saved?: Pick<JournalRow, 'id' | 'createdAt' | 'recovered' | 'syncState'>;
   /** The device could not store or read the entry. What was typed is still in `text`. */
   failure?: unknown;
 }
@@ -60,7 +60,9 @@ export function openDraft({ db, id, newId, onWrite }: DraftSetup) {
     if (isUnsaved() && !isBlank(text)) {
       seen = await saveEntry(db, seen, text, newId);
       const createdAt = saved?.createdAt ?? new Date().toISOString();
-      state.setState({ saved: { createdAt, recovered: seen.recovered, syncState: 'pending' } });
+      state.setState({
+        saved: { id: seen.id, createdAt, recovered: seen.recovered, syncState: 'pending' },
+      });
       onWrite();
     }
     state.setState({ failure: undefined });
@@ -79,7 +81,7 @@ export function openDraft({ db, id, newId, onWrite }: DraftSetup) {
       seen = { id: rowId, title, body, recovered: false };
       state.setState(({ loads }) => ({ text: { title, body }, loads: loads + 1 }));
     }
-    state.setState({ phase: 'open', saved: { createdAt, recovered, syncState } });
+    state.setState({ phase: 'open', saved: { id: rowId, createdAt, recovered, syncState } });
   }
 
   async function remove() {

@@ -11,7 +11,7 @@ export interface Mood {
   note: string;
 }
 
-export type LoggedMood = Mood & Pick<MoodRow, 'day' | 'syncState'>;
+export type LoggedMood = Mood & Pick<MoodRow, 'day' | 'updatedAt' | 'syncState'>;
 
 export const NO_MOOD = { score: null, tags: [], note: '' };
 
@@ -30,8 +30,8 @@ export async function listMoods(db: Queries): Promise<LoggedMood[]> {
   return rows as LoggedMood[];
 }
 
-/** Sets a day's one entry, or with null deletes it. */
-export function logMood(db: DeviceDatabase, day: string, mood: Mood | null): Promise<void> {
+/** Sets a day's one entry, or with null deletes it. Returns the stamp that it was given. */
+export function logMood(db: DeviceDatabase, day: string, mood: Mood | null): Promise<string> {
   return db.transact(async (tx) => {
     const before = await findMoodRow(tx, day);
     const { score, tags, note } = mood ?? NO_MOOD;
@@ -41,5 +41,6 @@ export function logMood(db: DeviceDatabase, day: string, mood: Mood | null): Pro
       .insert(moodDays)
       .values({ day, score, tags, note, updatedAt, syncState })
       .onConflictDoUpdate(replacing(moodDays, moodDays.day));
+    return updatedAt;
   });
 }

@@ -11,7 +11,6 @@ import { storedValue } from '../database/stored-value';
 export const syncStateColumn = () =>
   text('sync_state', { enum: ['synced', 'pending', 'held'] }).notNull();
 
-export type SyncState = 'synced' | 'pending' | 'held';
 export type Link = Pick<Account, 'api' | 'db'>;
 
 /** A table that is written on the device first, and kept in step with the server's copy. */

@@ -1,7 +1,10 @@
 import { AlertSettings, ConnectionSettings } from '@/components/connections/ChatSettings';
 import { ContactRow } from '@/components/settings/ContactRow';
+import { DeleteAccountRow } from '@/components/settings/DeleteAccountRow';
 import { ProfileCard } from '@/components/settings/ProfileCard';
+import { ReminderSection } from '@/components/settings/ReminderSection';
 import { SignOutRow } from '@/components/settings/SignOutRow';
+import { YourDataSection } from '@/components/settings/YourDataSection';
 import { StorageSection } from '@/components/sleep/StorageSection';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/Rows';
@@ -17,10 +20,13 @@ export function SettingsScreen() {
       <Notice variant="caution" text={CRISIS_NOTICE} />
       {isClient && <ConnectionSettings />}
       <AlertSettings />
+      {isClient && <ReminderSection />}
       <StorageSection />
+      <YourDataSection />
       <RowGroup title="Account">
         <ContactRow />
         <SignOutRow />
+        <DeleteAccountRow />
       </RowGroup>
       <Notice text={MEDICAL_NOTICE} />
     </StackScreen>

@@ -1,0 +1,32 @@
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/ui/Button';
+import { Notice, OfflineNotice } from '@/components/ui/Notice';
+import { useOnline } from '@/hooks/useConditions';
+import { describeError } from '@/lib/api/describe-error';
+import type { Diary } from '@/stores/diaries';
+
+/** Says why a diary is not in step with the server. Shows nothing while it is. */
+export function SyncNotice({ diary }: { diary: Diary }) {
+  const failure = useStore(diary.state, (state) => state.failure);
+  const isOnline = useOnline();
+  if (!isOnline || !failure) {
+    return <OfflineNotice text="You’re offline. Entries are saved here, and will sync later." />;
+  }
+  return (
+    <Notice
+      role="status"
+      icon="cloud-offline-outline"
+      title="Saved on this device, not synced"
+      text={describeError(failure)}
+    >
+      <Button
+        label="Try again"
+        variant="secondary"
+        compact
+        className="mt-1 self-start"
+        onPress={diary.sync}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,61 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { use, useState } from 'react';
+import { Platform } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Rows';
+import { Sheet } from '@/components/ui/Sheet';
+import { SchemeContext } from '@/hooks/usePalette';
+
+interface Props {
+  /** `HH:MM` */
+  time: string;
+  onChange(time: string): void;
+}
+
+/** Android has a dialog of its own for choosing a time. iOS has a wheel, which needs a sheet. */
+export function TimeRow({ time, onChange }: Props) {
+  const scheme = use(SchemeContext);
+  const [onWheel, setOnWheel] = useState<Date>();
+  // On a day when no country changes its clocks, every time exists.
+  const value = parseISO(`2001-01-10T${time}`);
+
+  function choose(chosen: Date) {
+    setOnWheel(undefined);
+    onChange(format(chosen, 'HH:mm'));
+  }
+
+  function open() {
+    if (Platform.OS !== 'android') return setOnWheel(value);
+    DateTimePickerAndroid.open({ mode: 'time', value, onValueChange: (_, date) => choose(date) });
+  }
+
+  return (
+    <>
+      <Row
+        icon="time-outline"
+        label="Time"
+        detail={value.toLocaleTimeString([], { timeStyle: 'short' })}
+        onPress={open}
+      />
+      {onWheel && (
+        <Sheet
+          title="Remind me at"
+          footer={<Button label="Set time" onPress={() => choose(onWheel)} />}
+          onClose={() => setOnWheel(undefined)}
+        >
+          <DateTimePicker
+            mode="time"
+            display="spinner"
+            themeVariant={scheme}
+            value={onWheel}
+            style={{ alignSelf: 'center' }}
+            onValueChange={(_, date) => setOnWheel(date)}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

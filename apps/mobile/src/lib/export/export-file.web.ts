@@ -1,0 +1,11 @@
+let offered: string | undefined;
+
+export async function offerFile(name: string, json: string): Promise<void> {
+  await discardOfferedFiles();
+  offered = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+  Object.assign(document.createElement('a'), { href: offered, download: name }).click();
+}
+
+export async function discardOfferedFiles(): Promise<void> {
+  if (offered) URL.revokeObjectURL(offered);
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { SyncNotice } from '@/components/diary/SyncNotice';
+import { EntryCard } from '@/components/journal/EntryCard';
+import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { LoadingCards } from '@/components/ui/LoadingCards';
+import { SearchField } from '@/components/ui/SearchField';
+import { TabList } from '@/components/ui/TabScreen';
+import { NEW_ENTRY } from '@/constants/routes';
+import { ONLY_FOR_YOU } from '@/constants/wording';
+import { useSyncOnFocus } from '@/hooks/useDiary';
+import { useJournal } from '@/hooks/useJournal';
+import { useToday } from '@/hooks/useToday';
+import { journalDiary } from '@/stores/diaries';
+
+export function JournalScreen() {
+  const navigation = useNavigation();
+  const today = useToday();
+  const [search, setSearch] = useState('');
+  const { entries, error, isLoading, retry, loadMore } = useJournal(search);
+  useSyncOnFocus(journalDiary);
+
+  function startEntry() {
+    setSearch('');
+    navigation.navigate('JournalEntry', { entryId: NEW_ENTRY });
+  }
+
+  const inPlaceOfList = error ? (
+    <ErrorState error={error} onRetry={retry} />
+  ) : isLoading ? (
+    <LoadingCards />
+  ) : search ? (
+    <EmptyState icon="search-outline" title="No entries match" text="Try fewer words." />
+  ) : (
+    <EmptyState
+      icon="book-outline"
+      title="A place for your thoughts"
+      text="Write a line or a page. It stays private, even from your therapist."
+      action={{ label: 'Write your first entry', onPress: startEntry }}
+    />
+  );
+
+  return (
+    <TabList
+      title="Journal"
+      subtitle={ONLY_FOR_YOU}
+      action={<IconButton icon="add" label="New entry" variant="filled" onPress={startEntry} />}
+      header={
+        <>
+          <SearchField label="Search your journal" value={search} onChange={setSearch} />
+          <SyncNotice diary={journalDiary} />
+        </>
+      }
+      data={entries}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <EntryCard entry={item} today={today} />}
+      onEndReachedThreshold={2}
+      onEndReached={loadMore}
+      ListEmptyComponent={inPlaceOfList}
+    />
+  );
+}
