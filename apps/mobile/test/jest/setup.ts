@@ -17,7 +17,7 @@ jest.mock('@/lib/database/sql-driver', () => ({
   openSqlDriver: () => require('./phone').phone.sql,
 }));
 jest.mock('@/lib/downloads/media-files', () => require('../support/memory-media-files'));
-jest.mock('expo-audio', () => require('../support/fake-expo-audio'));
+jest.mock('expo-audio', () => require('../support/fake-expo-audio').expoAudio);
 jest.mock('expo-secure-store', () => require('./phone').secureStore);
 jest.mock('expo-notifications', () => require('./fake-notifications'));
 jest.mock('expo-crypto', () => require('node:crypto'));

@@ -162,12 +162,12 @@ export const phone = {
     phone.lockScreenOwner()?.setWantsToPlay(button === 'play'),
 };
 
-export function createAudioPlayer() {
-  const player = new FakePlayer();
-  phone.players.push(player);
-  return player;
-}
-
-export async function setAudioModeAsync(mode: object) {
-  phone.mode = mode;
-}
+/** What the app imports from expo-audio. */
+export const expoAudio = {
+  createAudioPlayer() {
+    const player = new FakePlayer();
+    phone.players.push(player);
+    return player;
+  },
+  setAudioModeAsync: async (mode: object) => void (phone.mode = mode),
+};

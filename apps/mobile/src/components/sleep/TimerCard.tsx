@@ -40,7 +40,7 @@ export function TimerCard() {
             label={minutes ? `${minutes} min` : 'Off'}
             selected={minutes === chosen}
             tight
-            className="grow basis-12"
+            className="grow"
             onPress={() => playback.setTimer(minutes)}
           />
         ))}

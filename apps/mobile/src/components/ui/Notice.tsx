@@ -65,12 +65,18 @@ interface ErrorNoticeProps {
   className?: string;
 }
 
-/** A failure beside what failed. Shows nothing while there is no error. */
-export function ErrorNotice({ error, onRetry, className }: ErrorNoticeProps) {
-  if (!error) return null;
+export function RetryNotice({
+  text,
+  onRetry,
+  className,
+}: {
+  text: string;
+  onRetry?(): void;
+  className?: string;
+}) {
   return (
-    <Notice role="alert" variant="error" text={describeError(error)} className={className}>
-      {isWorthRetrying(error) && (
+    <Notice role="alert" variant="error" text={text} className={className}>
+      {onRetry && (
         <Button
           label="Try again"
           variant="secondary"
@@ -81,6 +87,13 @@ export function ErrorNotice({ error, onRetry, className }: ErrorNoticeProps) {
       )}
     </Notice>
   );
+}
+
+/** A failure beside what failed. Shows nothing while there is no error. */
+export function ErrorNotice({ error, onRetry, className }: ErrorNoticeProps) {
+  if (!error) return null;
+  const retry = isWorthRetrying(error) ? onRetry : undefined;
+  return <RetryNotice text={describeError(error)} onRetry={retry} className={className} />;
 }
 
 /** Says what still works. Shows nothing while online. */

@@ -24,12 +24,12 @@ function RecentCard({ item, position }: { item: AudioItem; position: number }) {
   return (
     <Card
       flush
-      className="w-64 flex-row items-center gap-3 p-2 pr-3"
+      className="w-72 flex-row items-center gap-3 p-2 pr-3"
       onPress={needsNetwork ? undefined : () => open(item)}
     >
       <Cover item={item} className="h-14 w-14 rounded-sm" />
       <View className="flex-1 gap-0.5">
-        <Text variant="captionStrong" numberOfLines={1}>
+        <Text variant="captionStrong" numberOfLines={2}>
           {item.title}
         </Text>
         <Text variant="small" tone="quiet">

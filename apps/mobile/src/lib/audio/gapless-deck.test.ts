@@ -4,7 +4,10 @@ import { openExpoDeck } from './expo-deck';
 import { withGaplessLoops } from './gapless-deck';
 import { phone } from '../../../test/support/fake-expo-audio';
 
-vi.mock('expo-audio', () => import('../../../test/support/fake-expo-audio'));
+vi.mock(
+  'expo-audio',
+  async () => (await import('../../../test/support/fake-expo-audio')).expoAudio,
+);
 
 async function tick() {
   for (const player of phone.players) player.advance(0.25);

@@ -4,7 +4,10 @@ import { bedside, playerOf, settled } from '../../../test/support/bedside';
 import { phone } from '../../../test/support/fake-expo-audio';
 import { sampleContent } from '../../../test/support/sample-content';
 
-vi.mock('expo-audio', () => import('../../../test/support/fake-expo-audio'));
+vi.mock(
+  'expo-audio',
+  async () => (await import('../../../test/support/fake-expo-audio')).expoAudio,
+);
 
 const { story, rain, surf } = sampleContent;
 const MINUTE = 60;
