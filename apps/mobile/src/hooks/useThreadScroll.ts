@@ -39,7 +39,8 @@ export function useThreadScroll(connectionId: string, rows: ThreadRow[], watched
 
   function moveTo(index: number, viewPosition: number) {
     moving.current = true;
-    void listRef.current?.scrollToIndex({ index, viewPosition }).then(() => {
+    // An animation would pass over messages, and they would count as seen.
+    void listRef.current?.scrollToIndex({ index, viewPosition, animated: false }).then(() => {
       moving.current = false;
       setMoves((count) => count + 1);
     });

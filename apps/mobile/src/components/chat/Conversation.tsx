@@ -26,7 +26,7 @@ interface Props {
 export function Conversation({ connection, pushed = false, afterEnding }: Props) {
   const { thread, rows, watched } = useThread(connection);
   const insets = useSafeAreaInsets();
-  const homeBar = pushed ? insets.bottom : 0;
+  const homeBar = pushed ? Math.max(insets.bottom, 8) : 0;
   const active = connection.status === 'active';
 
   // The view pads itself by as much of it as the keyboard covers, which allows for a tab bar
@@ -42,14 +42,15 @@ export function Conversation({ connection, pushed = false, afterEnding }: Props)
         <ThreadHeader connection={connection} pushed={pushed} />
         <ThreadNotices connection={connection} />
         {thread ? (
-          <MessageList connection={connection} thread={thread} rows={rows} watched={watched} />
+          <MessageList connection={connection} thread={thread} rows={rows} watched={watched}>
+            {!active && (
+              <Notice role="status" text={explainClosing(connection)} className="mx-4 mt-2">
+                {afterEnding}
+              </Notice>
+            )}
+          </MessageList>
         ) : (
           <View className="flex-1" />
-        )}
-        {!active && (
-          <Notice role="status" text={explainClosing(connection)} className="mx-4 mb-2">
-            {afterEnding}
-          </Notice>
         )}
         <Composer connectionId={connection.id} enabled={active} />
         <View style={{ height: homeBar }} />

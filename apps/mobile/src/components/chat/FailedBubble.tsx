@@ -21,7 +21,7 @@ export function FailedBubble({ unsent }: { unsent: Unsent }) {
       <View className={`${BUBBLE_SHAPE} rounded-br-xs border border-error bg-error-wash`}>
         <MessageText body={body} inert={!refusal} />
       </View>
-      <View className="flex-row items-center gap-1">
+      <View className="max-w-[78%] flex-row items-center gap-1">
         <Icon name="alert-circle" size={14} color="error" />
         <Text role="alert" variant="smallStrong" tone="error" className="shrink">
           {refusal ? `Not sent. ${refusal}` : 'Not sent – tap to retry'}

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Connection } from '@therapist-finder/contract';
-import { useEffect } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -21,7 +21,7 @@ import { DayMarker, UnreadMarker } from './ThreadMarkers';
 const keyOf = (row: ThreadRow) => row.key;
 const kindOf = (row: ThreadRow) => row.kind;
 
-function renderRow(row: ThreadRow, connection: Connection) {
+function renderRow(row: ThreadRow, connection: Connection, ending: ReactNode) {
   switch (row.kind) {
     case 'bubble': {
       const { body, createdAt, delivery, endsGroup } = row;
@@ -36,7 +36,7 @@ function renderRow(row: ThreadRow, connection: Connection) {
     case 'unread':
       return <UnreadMarker />;
     case 'end':
-      return <ThreadEnd connection={connection} />;
+      return <ThreadEnd connection={connection}>{ending}</ThreadEnd>;
   }
 }
 
@@ -63,13 +63,15 @@ interface Props {
   thread: Thread;
   rows: ThreadRow[];
   watched: boolean;
+  /** Follows the last message. */
+  children: ReactNode;
 }
 
 /** Inverted, so that history is added at the far end and a shorter list keeps its latest message. */
-export function MessageList({ connection, thread, rows, watched }: Props) {
+export function MessageList({ connection, thread, rows, watched, children }: Props) {
   const { id, unread_count } = connection;
   const { listRef, position, look, onLaidOut, showLatest } = useThreadScroll(id, rows, watched);
-  useEffect(() => correctInvertedScrolling(listRef.current?.getScrollableNode()), [listRef]);
+  useLayoutEffect(() => correctInvertedScrolling(listRef.current?.getScrollableNode()), [listRef]);
 
   return (
     <View className="flex-1">
@@ -82,7 +84,7 @@ export function MessageList({ connection, thread, rows, watched }: Props) {
         data={rows}
         keyExtractor={keyOf}
         getItemType={kindOf}
-        renderItem={({ item }) => renderRow(item, connection)}
+        renderItem={({ item }) => renderRow(item, connection, children)}
         ListFooterComponent={<ThreadStart connection={connection} thread={thread} />}
         onEndReached={() => thread.older === 'idle' && chat().loadOlder(id)}
         onEndReachedThreshold={1}

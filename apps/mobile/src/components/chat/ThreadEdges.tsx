@@ -1,4 +1,5 @@
 import type { Connection } from '@therapist-finder/contract';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { RequestMessage } from '@/components/connections/RequestMessage';
@@ -26,7 +27,7 @@ function NotLoaded({ what, onRetry }: { what: string; onRetry(): void }) {
 /** Above the oldest message in memory: more history, or how the conversation began. */
 export function ThreadStart({ connection, thread }: { connection: Connection; thread: Thread }) {
   const palette = usePalette();
-  const { id, peer, last_seq, status } = connection;
+  const { id, last_seq, status } = connection;
 
   if (thread.older === 'failed') {
     return <NotLoaded what="Earlier messages" onRetry={() => chat().loadOlder(id)} />;
@@ -41,8 +42,8 @@ export function ThreadStart({ connection, thread }: { connection: Connection; th
   return (
     <View className="gap-3 px-4 pb-1 pt-4">
       <Text variant="caption" tone="quiet" className="px-4 text-center">
-        {`This is the start of your conversation with ${peer.display_name}.`}
-        {last_seq === 0 && status === 'active' && ' Write whenever you’re ready.'}
+        This is the start of your conversation.
+        {last_seq === 0 && status === 'active' && '\nWrite whenever you’re ready.'}
       </Text>
       <RequestMessage connection={connection} />
     </View>
@@ -53,13 +54,21 @@ export function ThreadStart({ connection, thread }: { connection: Connection; th
  * Below the newest message. It is never empty, because the list holds its first visible row
  * still: while that is this one, new messages push the rest up.
  */
-export function ThreadEnd({ connection: { id, peer, status } }: { connection: Connection }) {
+export function ThreadEnd({
+  connection,
+  children,
+}: {
+  connection: Connection;
+  children: ReactNode;
+}) {
+  const { id, peer, status } = connection;
   const typing = useChat((state) => id in state.typing && status === 'active');
   const behind = useChat((state) => state.threads[id]?.catchUpFailed);
   return (
     <View className="pb-2">
       {behind && <NotLoaded what="The latest messages" onRetry={() => chat().refresh()} />}
       {typing && <TypingDots name={peer.display_name} />}
+      {children}
     </View>
   );
 }

@@ -48,7 +48,7 @@ export function ThreadNotices({ connection }: { connection: Connection }) {
   return (
     <View className="gap-2 border-t border-hairline px-4 pb-1 pt-2">
       {active && peer.away_note && !typing ? (
-        <Strip icon="moon" tone="sage" text={`Away: ${peer.away_note}`} />
+        <Strip icon="moon" tone="sage" text={`Away note: ${peer.away_note}`} />
       ) : null}
       <SafetyBanner />
       {active && offline && (

@@ -15,7 +15,7 @@ export function AlertsOffer({ reason }: { reason: string }) {
   return (
     <View className="flex-row items-center rounded-md border border-hairline bg-card pl-3">
       <Icon name="notifications-outline" size={18} color="sage" />
-      <Text variant="caption" tone="second" className="flex-1 py-2 pl-2">
+      <Text variant="small" tone="second" className="flex-1 py-2 pl-2">
         {reason}
       </Text>
       <Button label="Turn on" variant="plain" compact onPress={() => mutate('on')} />

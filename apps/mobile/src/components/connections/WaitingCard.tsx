@@ -34,7 +34,7 @@ export function WaitingCard({ request }: { request: Connection }) {
         {peer.reply_time && `${describeReplyTime(peer.reply_time)}. `}
         Your chat opens here as soon as they accept.
       </Text>
-      {peer.away_note ? <Notice icon="moon" text={`Away: ${peer.away_note}`} /> : null}
+      {peer.away_note ? <Notice icon="moon" text={`Away note: ${peer.away_note}`} /> : null}
       <RequestMessage connection={request} />
       <Button
         label="Cancel request"

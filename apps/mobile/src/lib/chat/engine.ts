@@ -134,8 +134,8 @@ export function startChatEngine(options: ChatOptions) {
     openThread: threads.open,
     loadOlder: threads.loadOlder,
     watch(id: string): () => void {
-      // Brings the peer's name and away note up to date.
-      void sync.one(id);
+      // Brings the peer's name and away note up to date, unless a catch-up is about to.
+      if (store.getState().link === 'live') void sync.one(id);
       return reading.watch(id);
     },
     markRead: reading.markRead,

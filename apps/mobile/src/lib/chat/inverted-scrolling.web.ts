@@ -1,8 +1,21 @@
 const LINE = 40;
 
+/**
+ * FlashList finds where its rows begin by comparing their rectangle with its frame's. A browser
+ * mirrors both in an inverted list, and the list goes blank as it scrolls (Shopify/flash-list#2380).
+ * This makes the frame report the edge that the rows really start from.
+ */
+function unmirrorFrame(scroller: HTMLElement) {
+  scroller.parentElement!.getBoundingClientRect = () => {
+    const { x, width, bottom } = scroller.firstElementChild!.getBoundingClientRect();
+    return new DOMRect(x, bottom + scroller.scrollTop, width, 0);
+  };
+}
+
 /** An inverted list is drawn upside down, so a browser would scroll it against the wheel and keys. */
 export function correctInvertedScrolling(scroller: HTMLElement | undefined) {
   if (!scroller) return undefined;
+  unmirrorFrame(scroller);
   const listening = new AbortController();
   const options = { passive: false, signal: listening.signal };
 

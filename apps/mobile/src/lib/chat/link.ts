@@ -11,9 +11,6 @@ interface LinkHandlers {
   opened(): void;
 }
 
-const endsSession = ({ status, detail }: Refusal) =>
-  status === 401 || detail.code === 'account_suspended';
-
 export type Link = ReturnType<typeof keepLink>;
 
 /** Keeps one link to the server open, from `start` until the engine stops. */
@@ -38,7 +35,7 @@ export function keepLink(context: ChatContext, transport: ChatTransport) {
     // One lost link is usually back before anyone needs telling.
     const { online } = conditions.getState();
     store.setState({ link: online && failures === 0 ? 'connecting' : 'offline' });
-    if (refusal && endsSession(refusal)) return credentials.onRejected(refusal);
+    if (refusal?.endsSession) return credentials.onRejected(refusal);
     nextAttempt = setTimeout(connect, online ? backoffMs(failures++) : OFFLINE_PROBE_MS);
   }
 
@@ -85,7 +82,7 @@ export function keepLink(context: ChatContext, transport: ChatTransport) {
       return await ask(link);
     } catch (error) {
       const stillCurrent = link === current;
-      if (error instanceof Refusal && !endsSession(error)) throw error;
+      if (error instanceof Refusal && !error.endsSession) throw error;
       if (error instanceof NoAnswer) {
         if (stillCurrent && (await connect())) throw error;
       } else if (stillCurrent) {

@@ -17,6 +17,12 @@ export function createSync(
   const { store, db, api } = context;
   const whileLinked = () => isLinked(store.getState());
 
+  // An epoch on the device means that its list of connections is complete.
+  const saveEpoch = createJob(context, async (epoch) => {
+    await connections.flush();
+    await storedEpoch.write(db, epoch);
+  });
+
   function follow(serverCopy: Connection) {
     history.catchUpIfBehind(serverCopy.id);
     reading.reconcile(serverCopy);
@@ -44,11 +50,7 @@ export function createSync(
       void all.request();
     }
     adopt(items);
-    if (known === null) {
-      // An epoch on the device means that its list of connections is complete.
-      await connections.flush();
-      await storedEpoch.write(db, epoch);
-    }
+    if (known === null) void saveEpoch.request(epoch);
     store.setState({ epoch, failure: null });
     if (linkedThroughout && whileLinked()) store.setState({ link: 'live' });
     items.forEach(follow);

@@ -1,5 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
+import { onNotificationTapped } from './taps';
+
 export interface ChatAlert {
   connectionId: string;
   title: string;
@@ -32,13 +34,5 @@ export function dismissChatAlert(connectionId: string): Promise<void> {
 
 /** Reports each tap on an alert, including one that launched the app. Returns how to stop. */
 export function onChatAlertOpened(open: (connectionId: string) => void): () => void {
-  function handle(response: Notifications.NotificationResponse | null) {
-    const id = response?.notification.request.identifier;
-    if (!id?.startsWith(ID_PREFIX)) return;
-    Notifications.clearLastNotificationResponse();
-    open(id.slice(ID_PREFIX.length));
-  }
-  handle(Notifications.getLastNotificationResponse());
-  const subscription = Notifications.addNotificationResponseReceivedListener(handle);
-  return () => subscription.remove();
+  return onNotificationTapped(ID_PREFIX, open);
 }
