@@ -17,6 +17,8 @@ function installDependencies() {
   // The flags undo what a calling npm passes down, as in `npm pack --dry-run` or `npm install -g`.
   execSync(`npm ${command} --include=dev --global=false --dry-run=false --loglevel=error`, {
     cwd: root,
+    // This install runs `prepare` in its turn, which must not start another.
+    env: { ...process.env, _PACOTE_NO_PREPARE_: '' },
     stdio: ['ignore', process.stderr, process.stderr],
   });
   writeFileSync(stamp, wanted);
