@@ -1,13 +1,31 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
-import type { StackParams } from '@/constants/routes';
+import type { StackParams, TabParams } from '@/constants/routes';
 import { SHELF_TITLES } from '@/constants/shelves';
 
 const prefixes = ['therapist-finder://'];
 
+/** Where Back leads from a screen that was opened by its address, if not to the first tab. */
+const HOME_TABS: Partial<Record<string, keyof TabParams>> = {
+  Shelf: 'Wellbeing',
+  Player: 'Wellbeing',
+  Breathing: 'Wellbeing',
+  Exercise: 'Wellbeing',
+  JournalEntry: 'Journal',
+};
+
+const stateOverHomeTab: typeof getStateFromPath = (path, config) => {
+  const state = getStateFromPath(path, config);
+  const screen = state?.routes.at(-1);
+  const tab = screen && HOME_TABS[screen.name];
+  if (!tab) return state;
+  return { index: 1, routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }, screen] };
+};
+
 // Everything sits under /app/, clear of the API's paths. An address holds ids, never text.
 export const SIGNED_IN_LINKS: LinkingOptions<StackParams> = {
   prefixes,
+  getStateFromPath: stateOverHomeTab,
   config: {
     initialRouteName: 'Tabs',
     screens: {

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
-import { useBreathing } from '@/hooks/useBreathing';
+import { useBreathPace } from '@/hooks/useBreathPace';
 
 import { GlowingCircle } from './GlowingCircle';
 
@@ -32,7 +32,7 @@ function KeptAwake() {
 }
 
 export function Guide({ item, pattern }: { item: ContentItem; pattern: BreathingPattern }) {
-  const { stage, breath, clock, toggle } = useBreathing(pattern);
+  const { stage, breath, clock, toggle } = useBreathPace(pattern);
   const { icon, action, prompt = PHASES[breath.phase] } = STAGES[stage];
   const isRunning = stage === 'running';
   const cycles = pattern.cycles === 1 ? '1 cycle' : `${pattern.cycles} cycles`;

@@ -47,7 +47,7 @@ export function EntryFields({ text, onChange }: Props) {
         defaultValue={first.title ?? ''}
         enterKeyHint="next"
         className={`${FIELD} min-h-12 border-b py-2 text-title font-semibold focus:border-action`}
-        onChangeText={(title) => onChange({ title: title || null })}
+        onChangeText={(title) => onChange({ title })}
         onSubmitEditing={() => bodyInput.current?.focus()}
       />
       <Problem id={titleNote} message={titleProblem} />

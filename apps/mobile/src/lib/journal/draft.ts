@@ -29,6 +29,10 @@ export type Draft = ReturnType<typeof openDraft>;
 
 const isBlank = ({ title, body }: JournalText) => !title?.trim() && !body.trim();
 
+/** SQLite would not give these back as they went in, and the entry would seem to have changed. */
+const storable = (typed: string) =>
+  typed.replace(/^\ufeff+/, '').replace(/[\0\ud800-\udfff]/gu, '\ufffd');
+
 /**
  * One entry while it is being written. Every keystroke is saved at once, and those that come during
  * a save go together in the next, so there is no delay in which closing the app could lose them.
@@ -93,7 +97,8 @@ export function openDraft({ db, id, newId, onWrite }: DraftSetup) {
   return {
     state,
     edit(change: Partial<JournalText>) {
-      state.setState(({ text }) => ({ text: { ...text, ...change } }));
+      const { title, body } = { ...state.getState().text, ...change };
+      state.setState({ text: { title: storable(title ?? '') || null, body: storable(body) } });
       void inTurn(write);
     },
     save: () => inTurn(write),

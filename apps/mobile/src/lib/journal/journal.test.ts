@@ -59,6 +59,16 @@ describe('writing', () => {
     expect(onServer()).toEqual(['Shorter']);
   });
 
+  it('saves and syncs text that holds a NUL or half of an emoji, as one entry', async () => {
+    const draft = await phone.open();
+    for (const body of ['\ufeffa\0b\ud83c', '\ufeffa\0b\ud83c 🌙']) {
+      draft.edit({ body });
+      await draft.save();
+    }
+    await phone.syncJournal();
+    expect(onServer()).toEqual(['a\ufffdb\ufffd 🌙']);
+  });
+
   it('reports a save that the device failed, and keeps the text for another try', async () => {
     const draft = await phone.open();
     vi.spyOn(phone.db, 'transact').mockRejectedValueOnce(new Error('disk full'));

@@ -6,7 +6,7 @@ import { breathAt, lengthMs } from '@/lib/breathing/pace';
 import { deviceConditions } from '@/lib/conditions/device-conditions';
 
 /** One run through a pattern. The words and the circle both follow the time since it began. */
-export function useBreathing(pattern: BreathingPattern) {
+export function useBreathPace(pattern: BreathingPattern) {
   const totalMs = lengthMs(pattern);
   const [elapsedMs, setElapsedMs] = useState(0);
   /** While running: when it would have begun had it never been paused. */
