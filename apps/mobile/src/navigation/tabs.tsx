@@ -40,7 +40,8 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
     tabBarActiveTintColor: palette.action,
     tabBarInactiveTintColor: palette.quiet,
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+    // On the narrowest phones the longest label needs its tab's padding too.
+    tabBarLabelStyle: { fontSize: 12, lineHeight: 16, marginHorizontal: -5, maxWidth: 80 },
     tabBarBadgeStyle: { color: palette['on-action'], fontWeight: '600' },
     tabBarStyle: { height: BAR_HEIGHT + useSafeAreaInsets().bottom, paddingTop: 2 },
   };

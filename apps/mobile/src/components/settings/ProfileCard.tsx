@@ -9,6 +9,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
+import { Icon } from '@/components/ui/Icon';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -48,9 +49,7 @@ export function ProfileCard() {
             {email}
           </Text>
         </View>
-        <Text variant="captionStrong" tone="sage">
-          Edit
-        </Text>
+        <Icon name="create-outline" size={22} color="sage" />
       </Card>
       {renaming && (
         <Sheet

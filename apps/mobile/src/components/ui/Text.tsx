@@ -2,8 +2,8 @@ import { clsx } from 'clsx';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 const VARIANTS = {
-  display: 'text-display font-bold',
-  title: 'text-title font-semibold',
+  display: 'text-display font-bold web:text-[length:min(2rem,40px)] web:leading-tight',
+  title: 'text-title font-semibold web:text-[length:min(1.5rem,36px)] web:leading-tight',
   heading: 'text-heading font-semibold',
   body: 'text-body',
   strong: 'text-body font-semibold',
@@ -13,6 +13,9 @@ const VARIANTS = {
   smallStrong: 'text-small font-semibold',
   label: 'text-small font-semibold uppercase tracking-wide',
 };
+
+// Titles start large, so they grow less with the reader's setting and keep their words whole.
+const MOST_GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = { display: 1.25, title: 1.5 };
 
 const TONES = {
   main: 'text-main',
@@ -33,5 +36,11 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', tone = 'main', className, ...props }: Props) {
-  return <NativeText className={clsx(VARIANTS[variant], TONES[tone], className)} {...props} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
+      className={clsx('min-w-0', VARIANTS[variant], TONES[tone], className)}
+      {...props}
+    />
+  );
 }
