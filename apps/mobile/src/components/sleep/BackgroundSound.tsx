@@ -8,6 +8,7 @@ import { useListening, usePlayback } from '@/hooks/usePlayback';
 import { hasAudio, type AudioItem } from '@/lib/audio/layer';
 import { playback } from '@/stores/wellbeing';
 
+import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -15,6 +16,8 @@ import { Touchable } from '../ui/Touchable';
 import { Cover } from '../wellbeing/Cover';
 import { PlayerLink } from './PlayerLink';
 import { Slider } from './Slider';
+
+const PAGE = 30;
 
 function Choice({ sound }: { sound: AudioItem | null }) {
   const isChosen = usePlayback(({ background }) => background?.id === sound?.id);
@@ -73,6 +76,7 @@ function BackgroundVolume() {
 
 export function BackgroundSound() {
   const [isChoosing, setChoosing] = useState(false);
+  const [shown, setShown] = useState(PAGE);
   const background = usePlayback((state) => state.background);
   const sounds = useShelf('sounds').filter(hasAudio);
   return (
@@ -93,10 +97,13 @@ export function BackgroundSound() {
             It carries on afterwards, until you pause or the timer ends.
           </Text>
           <View role="radiogroup" aria-label="Background sound">
-            {[null, ...sounds].map((sound) => (
+            {[null, ...sounds.slice(0, shown)].map((sound) => (
               <Choice key={sound?.id ?? 'none'} sound={sound} />
             ))}
           </View>
+          {sounds.length > shown && (
+            <Button label="Show more" variant="plain" onPress={() => setShown(shown + PAGE)} />
+          )}
         </Sheet>
       )}
     </>

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -14,10 +16,12 @@ export function PlayerLink({ icon, label, value, onPress }: Props) {
   return (
     <Card className="flex-row items-center gap-2" onPress={onPress}>
       <Icon name={icon} size={18} color="action" />
-      <Text className="shrink font-medium">{label}</Text>
-      <Text variant="caption" tone="quiet" numberOfLines={1} className="flex-1 text-right">
-        {value}
-      </Text>
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text className="shrink font-medium">{label}</Text>
+        <Text variant="caption" tone="quiet" className="shrink">
+          {value}
+        </Text>
+      </View>
       <Icon name="chevron-forward" size={16} color="quiet" />
     </Card>
   );
