@@ -4,7 +4,7 @@ import { breathingGuides } from './breathing';
 import { covers } from './covers';
 import { exercises } from './exercises';
 import { calmingMusic } from './music';
-import { stories } from './narration';
+import { meditations, stories } from './narration';
 import type { Catalog } from './pipeline/render-catalog';
 import { sleepSounds } from './sounds';
 
@@ -12,6 +12,13 @@ export const RENDERED_FOLDER = fileURLToPath(new URL('rendered', import.meta.url
 
 /** Sources are in shelf order. */
 export const starterCatalog: Catalog = {
-  sources: [...stories, ...sleepSounds, ...calmingMusic, ...breathingGuides, ...exercises],
+  sources: [
+    ...stories,
+    ...sleepSounds,
+    ...calmingMusic,
+    ...meditations,
+    ...breathingGuides,
+    ...exercises,
+  ],
   covers,
 };

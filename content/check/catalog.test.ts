@@ -15,6 +15,7 @@ import { measureSeam, seamFaults } from './seam';
 const rendered = (...parts) => path.join(RENDERED_FOLDER, ...parts);
 const catalog = JSON.parse(readFileSync(rendered('catalog.json'), 'utf8'));
 const withAudio = catalog.items.filter((item) => item.audio_file);
+const ofKind = (kind) => catalog.items.filter((item) => item.kind === kind);
 
 describe('the rendered folder', () => {
   test('is up to date with its sources (if not, run `npm run content`)', async () => {
@@ -37,9 +38,34 @@ describe('the rendered folder', () => {
   });
 
   test('has 16 looping sounds and 4 pieces of music', () => {
-    const sounds = catalog.items.filter((item) => item.kind === 'sleep_sound');
+    const sounds = ofKind('sleep_sound');
     expect(sounds.filter((item) => item.loop)).toHaveLength(16);
     expect(sounds.filter((item) => item.category === MUSIC_CATEGORY)).toHaveLength(4);
+  });
+
+  test.each([
+    { kind: 'story', count: 8, shortest: 12, longest: 20 },
+    { kind: 'meditation', count: 4, shortest: 5, longest: 10 },
+  ])('has $count of the kind $kind, lasting $shortest to $longest minutes', (expected) => {
+    const items = ofKind(expected.kind);
+    expect(items).toHaveLength(expected.count);
+    for (const item of items) {
+      expect(item.duration_sec / 60, item.title).toBeGreaterThanOrEqual(expected.shortest);
+      expect(item.duration_sec / 60, item.title).toBeLessThanOrEqual(expected.longest);
+      expect(item.synthetic_voice, item.title).toBe(true);
+    }
+  });
+
+  test('has 4 exercises, and 4 breathing guides of which one has no hold', () => {
+    expect(ofKind('exercise')).toHaveLength(4);
+    const holds = ofKind('breathing').map((item) => item.breathing_pattern.hold);
+    expect(holds).toHaveLength(4);
+    expect(holds).toContain(0);
+  });
+
+  test('gives every item a cover of its own', () => {
+    const drawings = starterCatalog.sources.map(({ slug }) => starterCatalog.covers[slug]());
+    expect(new Set(drawings).size).toBe(catalog.items.length);
   });
 });
 

@@ -162,7 +162,7 @@ const flock = () =>
     hill(536, 0, MOSS.near, 16),
   );
 
-const dove = (x: number, y: number, scale: number) =>
+const pigeon = (x: number, y: number, scale: number) =>
   place({ x, y, scale }, line('M-20 -4Q-8 -14 0 2Q8 -14 20 -4', CREAM, 4));
 
 const clockTower = () =>
@@ -183,7 +183,7 @@ const clockTower = () =>
     place({ x: 150, y: 478, scale: 1.25 }, cottage(ROSE.near, ROSE.dark)),
     place({ x: 446, y: 478, scale: 1.1, mirror: true }, cottage(ROSE.near, ROSE.dark)),
     flat(478, ROSE.dark),
-    [dove(430, 210, 1.1), dove(484, 176, 0.8), dove(500, 240, 0.7)],
+    [pigeon(430, 210, 1.1), pigeon(484, 176, 0.8), pigeon(500, 240, 0.7)],
   );
 
 const sleepingCat = [

@@ -39,4 +39,20 @@ function narrated(kind: NarratedKind, slug: string): ItemSource {
   };
 }
 
-export const stories = ['the-lighthouse-stairs'].map((slug) => narrated('story', slug));
+export const stories = [
+  'the-lighthouse-stairs',
+  'where-the-otters-sleep',
+  'bread-for-the-morning',
+  'the-glasshouse-cat',
+  'five-locks-down',
+  'a-letter-from-the-observatory',
+  'the-sheep-come-down',
+  'the-town-with-the-slow-clock',
+].map((slug) => narrated('story', slug));
+
+export const meditations = [
+  'one-breath-at-a-time',
+  'after-a-hard-conversation',
+  'letting-the-water-clear',
+  'head-to-heel',
+].map((slug) => narrated('meditation', slug));
