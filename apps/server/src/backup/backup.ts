@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { open, rename, rm, type FileHandle } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 
 import { publishedFolderIn } from '../content/media';
 import { createLog } from '../log';
@@ -10,7 +10,7 @@ import type { StandaloneCommand } from '../operator/command';
 import type { Settings } from '../settings';
 import { keyFileIn, openStore } from '../system/store';
 import { startArchive, type ArchiveRecord } from './archive';
-import { explainFailure, typedPath } from './command-line';
+import { explainFailure } from './explain-failure';
 import { dumpMedia } from './media';
 import { createSummary } from './summary';
 import { dumpDatabase } from './tables';
@@ -47,7 +47,7 @@ export const backupCommand: StandaloneCommand = {
   standalone: true,
 
   async run({ settings, print }, name) {
-    const path = typedPath(name);
+    const path = resolve(name);
     refuseToOverwrite(path);
     // A scheduled job that lacks the server's settings must not save an empty database for years.
     if (!settings.databaseUrl && !existsSync(join(settings.dataDir, 'database'))) {

@@ -6,8 +6,10 @@ import type { ArchiveRecord } from './archive';
 
 const PIECE_BYTES = 2 ** 20;
 
+const makeFolderFor = (file: string) => mkdir(dirname(file), { recursive: true, mode: 0o700 });
+
 /** Paths within the folder, with forward slashes on every system. */
-export async function listFiles(folder: string): Promise<string[]> {
+async function listFiles(folder: string): Promise<string[]> {
   if (!existsSync(folder)) return [];
   const files = [];
   for (const path of await readdir(folder, { recursive: true })) {
@@ -37,14 +39,15 @@ export function stageMedia(folder: string) {
 
     async append(path: string, offset: number, bytes: Buffer) {
       restored.add(path);
-      await mkdir(dirname(join(stage, path)), { recursive: true });
-      await writeFile(join(stage, path), bytes, { flag: offset === 0 ? 'w' : 'a', flush: true });
+      await makeFolderFor(join(stage, path));
+      const flag = offset === 0 ? 'w' : 'a';
+      await writeFile(join(stage, path), bytes, { flag, mode: 0o600, flush: true });
     },
 
     /** Adds the files to those already there. Until the database commits, either may be needed. */
     async moveIn() {
       for (const path of restored) {
-        await mkdir(dirname(join(folder, path)), { recursive: true });
+        await makeFolderFor(join(folder, path));
         await rename(join(stage, path), join(folder, path));
       }
     },

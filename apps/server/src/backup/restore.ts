@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { open, readFile, type FileHandle } from 'node:fs/promises';
+import { resolve } from 'node:path';
 
 import { sql } from 'drizzle-orm';
 
@@ -13,7 +14,7 @@ import type { Settings } from '../settings';
 import { serverState } from '../system/schema';
 import { keyFileIn, prepareDataDir } from '../system/store';
 import { readArchive, type Manifest } from './archive';
-import { explainFailure, typedPath } from './command-line';
+import { explainFailure } from './explain-failure';
 import { stageMedia } from './media';
 import { holdsData, rebuildDatabase } from './rebuild';
 import { readDecisions, reapplyDecisions, signEveryoneOut } from './since-backup';
@@ -115,7 +116,7 @@ export const restoreCommand: StandaloneCommand = {
     if (!name || unknown.length > 0) {
       throw new OperatorError(`Usage: operator restore ${restoreCommand.usage}`);
     }
-    const path = typedPath(name);
+    const path = resolve(name);
     const file = await open(path).catch(explainFailure(`Cannot read ${path}`));
     const { manifest, contents, notes, tidy } = await restore(
       file,

@@ -12,7 +12,7 @@ function help(): string {
   }));
   return [
     'Operator commands:',
-    ...rows.map((row) => `  ${row.call.padEnd(22)} ${row.summary}`),
+    ...rows.map((row) => `  ${row.call.padEnd(25)} ${row.summary}`),
   ].join('\n');
 }
 

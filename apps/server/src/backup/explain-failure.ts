@@ -1,11 +1,7 @@
-import { resolve } from 'node:path';
 import { getSystemErrorMap } from 'node:util';
 
 import { causesOf } from '../log';
 import { OperatorError } from '../operator-error';
-
-/** npm runs a script in the package's folder, and notes where the operator was. */
-export const typedPath = (name: string) => resolve(process.env.INIT_CWD ?? '', name);
 
 /** Rethrows an error as `outcome`, with the reason that the disk or the database gave. */
 export function explainFailure(outcome: string) {
