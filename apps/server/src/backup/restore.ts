@@ -26,7 +26,8 @@ const REPLACE = '--replace';
 async function findKey({ dataKey, dataDir }: Settings): Promise<string> {
   if (dataKey) return dataKey;
   const file = keyFileIn(dataDir);
-  if (existsSync(file)) return (await readFile(file, 'utf8')).trim();
+  const key = existsSync(file) && (await readFile(file, 'utf8')).trim();
+  if (key) return key;
   throw new OperatorError(`The backup’s key is missing. Put it in ${file}, or set DATA_KEY.`);
 }
 
