@@ -88,6 +88,7 @@ export function MessageList({ connection, thread, rows, watched, children }: Pro
         ListFooterComponent={<ThreadStart connection={connection} thread={thread} />}
         onEndReached={() => thread.older === 'idle' && chat().loadOlder(id)}
         onEndReachedThreshold={1}
+        drawDistance={250}
         onCommitLayoutEffect={onLaidOut}
         onScroll={look}
         scrollEventThrottle={16}

@@ -32,7 +32,7 @@ export function ThreadHeader({ connection, pushed }: { connection: Connection; p
           {peer.display_name}
         </Text>
         {subtitle && (
-          <Text variant="small" tone="quiet" numberOfLines={2}>
+          <Text variant="small" tone="quiet" numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {subtitle}
           </Text>
         )}

@@ -1,5 +1,5 @@
 import type { Connection } from '@therapist-finder/contract';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AlertsOffer } from '@/components/connections/AlertsOffer';
@@ -46,11 +46,20 @@ export function ThreadNotices({ connection }: { connection: Connection }) {
   const awaitsReply = active && last_message !== null && last_message.sender_id !== peer.id;
 
   return (
-    <View className="gap-2 border-t border-hairline px-4 pb-1 pt-2">
+    // With large text they scroll, so that the thread always keeps most of the room.
+    <ScrollView
+      role="region"
+      aria-label="Notices"
+      tabIndex={0}
+      className="max-h-[28%] shrink-0 grow-0 border-t border-hairline"
+      contentContainerClassName="gap-2 px-4 pb-1 pt-2"
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      <SafetyBanner />
       {active && peer.away_note && !typing ? (
         <Strip icon="moon" tone="sage" text={`Away note: ${peer.away_note}`} />
       ) : null}
-      <SafetyBanner />
       {active && offline && (
         <Strip
           role="status"
@@ -60,6 +69,6 @@ export function ThreadNotices({ connection }: { connection: Connection }) {
         />
       )}
       {awaitsReply && !typing && !offline && <AlertsOffer reason="Get an alert when they reply?" />}
-    </View>
+    </ScrollView>
   );
 }

@@ -13,13 +13,17 @@ export function AlertsOffer({ reason }: { reason: string }) {
   const { mutate } = useMutation({ mutationFn: chooseAlerts });
   if (!due) return null;
   return (
-    <View className="flex-row items-center rounded-md border border-hairline bg-card pl-3">
-      <Icon name="notifications-outline" size={18} color="sage" />
-      <Text variant="small" tone="second" className="flex-1 py-2 pl-2">
-        {reason}
-      </Text>
-      <Button label="Turn on" variant="plain" compact onPress={() => mutate('on')} />
-      <IconButton icon="close" label="Not now" variant="quiet" onPress={() => mutate('off')} />
+    <View className="flex-row flex-wrap items-center justify-end rounded-md border border-hairline bg-card pl-3">
+      <View className="shrink grow basis-[7rem] flex-row items-center gap-2 py-2">
+        <Icon name="notifications-outline" size={18} color="sage" />
+        <Text variant="small" tone="second" className="flex-1">
+          {reason}
+        </Text>
+      </View>
+      <View className="flex-row items-center">
+        <Button label="Turn on" variant="plain" compact onPress={() => mutate('on')} />
+        <IconButton icon="close" label="Not now" variant="quiet" onPress={() => mutate('off')} />
+      </View>
     </View>
   );
 }

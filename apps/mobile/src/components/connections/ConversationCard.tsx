@@ -48,8 +48,8 @@ export function ConversationCard({ connection }: { connection: Connection }) {
     >
       <Avatar name={peer.display_name} photoUrl={peer.photo_url} size={48} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="strong" numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="strong" numberOfLines={1} className="shrink">
             {peer.display_name}
           </Text>
           <Text variant={unread ? 'smallStrong' : 'small'} tone={unread ? 'sage' : 'quiet'}>
