@@ -66,5 +66,3 @@ export async function startMailbox() {
     stop: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
 }
-
-export type Mailbox = Awaited<ReturnType<typeof startMailbox>>;
