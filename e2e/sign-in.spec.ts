@@ -68,7 +68,20 @@ test('a revoked token returns the open app to Welcome', async ({ open, people })
   expect(await page.evaluate(() => localStorage.getItem('session-token'))).toBeNull();
 });
 
-test('a client renames themself and signs out', async ({ open, people }) => {
+/** Whether any of the browser's database files holds `text`, in a live row or in freed space. */
+async function isOnDisk(text: string): Promise<boolean> {
+  async function search(entry: FileSystemFileHandle | FileSystemDirectoryHandle): Promise<boolean> {
+    if (entry.kind === 'file') return (await (await entry.getFile()).text()).includes(text);
+    for await (const child of entry.values()) if (await search(child)) return true;
+    return false;
+  }
+  return search(await navigator.storage.getDirectory());
+}
+
+test('a client renames themself, and signing out leaves no trace on the device', async ({
+  open,
+  people,
+}) => {
   const client = await people.client();
   const { page } = await open(client, { path: '/app/settings' });
   await page.getByRole('button', { name: /^Edit profile/ }).click();
@@ -76,10 +89,12 @@ test('a client renames themself and signs out', async ({ open, people }) => {
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Sam Renamed', { exact: true })).toBeVisible();
+  expect(await page.evaluate(isOnDisk, client.email)).toBe(true);
 
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('button', { name: 'Email me a code' })).toBeVisible();
+  expect(await page.evaluate(isOnDisk, client.email)).toBe(false);
   await expect(() => expect(client.api.getMe()).rejects.toThrow()).toPass();
 });
 

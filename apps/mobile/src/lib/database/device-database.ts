@@ -56,6 +56,9 @@ async function migrate(run: SqlDriver): Promise<void> {
 }
 
 export async function openDeviceStorage(run: SqlDriver): Promise<DeviceStorage> {
+  // A write-ahead log needs one flush a commit. A browser has one only under an exclusive lock.
+  await run('pragma locking_mode = exclusive', []);
+  await run('pragma journal_mode = wal', []);
   await run('pragma secure_delete = on', []);
   await migrate(run);
 
@@ -79,12 +82,14 @@ export async function openDeviceStorage(run: SqlDriver): Promise<DeviceStorage> 
       );
     },
     erase: () =>
-      turns.runExclusive(() =>
-        atomically(run, async () => {
+      turns.runExclusive(async () => {
+        await atomically(run, async () => {
           for (const table of Object.values(tables)) {
             await run(`delete from "${getTableName(table)}"`, []);
           }
-        }),
-      ),
+        });
+        // The log still holds the text until it is emptied.
+        await run('pragma wal_checkpoint(truncate)', []);
+      }),
   };
 }
