@@ -8,7 +8,9 @@ import type { MessageRow } from './schema';
 import { decryptMessage, encryptMessage } from './stored-message';
 
 /** Small enough that a busy server works on one batch while the database commits the next. */
-const BATCH_SIZE = 50;
+const BATCH_SIZE = 25;
+/** One lane's work goes on while another waits for the disk. */
+const LANES = 2;
 const UNIQUE_VIOLATION = '23505';
 
 export interface Written {
@@ -35,7 +37,7 @@ const iso = (time: string | Date) => new Date(time).toISOString();
  * Group commit. A lone message is written at once; those that arrive meanwhile go together in the
  * next call. With one call in flight, messages are stored in the order they arrived.
  */
-export function createMessageWriter({ db, cipher }: Store) {
+function createLane({ db, cipher }: Store) {
   const queue: Waiting[] = [];
   let isWriting = false;
 
@@ -85,7 +87,9 @@ export function createMessageWriter({ db, cipher }: Store) {
     while (queue.length > 0) {
       const batch = queue.splice(0, BATCH_SIZE);
       try {
-        for (const row of await append(batch)) answer(batch[row.place]!, row);
+        const rows = await append(batch);
+        // Answering waits a turn, so that the database already has the next batch to work on.
+        setImmediate(() => rows.forEach((row) => answer(batch[row.place]!, row)));
       } catch (error) {
         // Those behind fail too, so that none overtakes an earlier message from the same sender.
         for (const { reject } of [...batch, ...queue.splice(0)]) reject(error);
@@ -94,7 +98,6 @@ export function createMessageWriter({ db, cipher }: Store) {
     isWriting = false;
   }
 
-  /** Resolves once the message is on disk. */
   return function write(senderId: string, outgoing: OutgoingMessage): Promise<Written> {
     return new Promise((resolve, reject) => {
       queue.push({
@@ -104,5 +107,14 @@ export function createMessageWriter({ db, cipher }: Store) {
       });
       if (!isWriting) void drain();
     });
+  };
+}
+
+/** The function it returns resolves once the message is on disk. A thread keeps to one lane. */
+export function createMessageWriter(store: Store) {
+  const lanes = Array.from({ length: store.db.isEmbedded ? 1 : LANES }, () => createLane(store));
+  return (senderId: string, outgoing: OutgoingMessage): Promise<Written> => {
+    const lane = parseInt(outgoing.connection_id.slice(0, 4), 16) % lanes.length;
+    return lanes[lane]!(senderId, outgoing);
   };
 }
