@@ -42,6 +42,12 @@ test.each([
   });
 });
 
+test('columns that share a name, large numbers and nulls are all shown', async () => {
+  expect(await sql('select 9007199254740993 as n, null as n')).toContain(
+    'n  9007199254740993\nn  null',
+  );
+});
+
 test('nothing a statement sets up outlasts it', async () => {
   await sql('set search_path = pg_catalog');
   await sql('declare later cursor with hold for select 1 / (random() * 0)::int');

@@ -4,7 +4,7 @@ import pg from 'pg';
 
 import { OperatorError } from '../operator-error';
 import type { Command } from './command';
-import { counted, formatRecords } from './terminal';
+import { counted, formatRows, type Field } from './terminal';
 
 // SET ROLE alone would not hold a statement, which could simply set it back. Inside a security
 // definer function PostgreSQL forbids that. A role can alter a function it owns, so each statement
@@ -31,7 +31,10 @@ const sandbox = (schema: string, role: string) => `
       loop
         fetch rows into found_row;
         exit when not found;
-        found_rows := found_rows || to_json(found_row);
+        -- As pairs of text, since columns can share a name and a number can outgrow JavaScript's.
+        found_rows := found_rows || (
+          select coalesce(json_agg(array[key, value]), '[]') from json_each_text(to_json(found_row))
+        );
       end loop;
       result := to_json(found_rows);
     end if;
@@ -43,7 +46,7 @@ const sandbox = (schema: string, role: string) => `
   revoke create on schema ${schema} from ${role};`;
 
 interface Outcome {
-  result: Record<string, unknown>[] | null;
+  result: Field[][] | null;
   affected: string | null;
 }
 
@@ -63,7 +66,7 @@ export const sqlCommand: Command = {
       await client.query(`drop schema ${schema} cascade`);
       return rows[0]!;
     });
-    if (result?.length) print(`${formatRecords(result)}\n`);
+    if (result?.length) print(`${formatRows(result)}\n`);
     print(result ? counted(result.length, 'row') : `${counted(Number(affected), 'row')} changed`);
   },
 };

@@ -6,19 +6,23 @@ export function forTerminal(text: string): string {
   );
 }
 
+export type Field = [name: string, value: unknown];
+
 /**
  * Lays rows out as blocks of `name  value`. Further lines of a value are marked, so that nobody's
  * text can pass for a field or a row of its own.
  */
-export function formatRecords(records: Record<string, unknown>[]): string {
-  const format = (record: Record<string, unknown>) => {
-    const width = Math.max(0, ...Object.keys(record).map((name) => name.length));
-    return Object.entries(record).map(([name, value]) => {
+export function formatRows(rows: Field[][]): string {
+  const format = (fields: Field[]) => {
+    const width = Math.max(0, ...fields.map(([name]) => name.length));
+    return fields.map(([name, value]) => {
       const text = typeof value === 'string' ? value : JSON.stringify(value);
       return `${name.padEnd(width)}  ${text.replaceAll('\n', `\n${' '.repeat(width)}| `)}`;
     });
   };
-  return records.map((record) => format(record).join('\n')).join('\n\n');
+  return rows.map((fields) => format(fields).join('\n')).join('\n\n');
 }
+
+export const formatRecords = (records: object[]) => formatRows(records.map(Object.entries));
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
