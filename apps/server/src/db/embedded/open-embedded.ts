@@ -39,12 +39,17 @@ export async function openEmbedded(dataDir: string, holder: Holder) {
     );
   }
 
-  const starting = startEngine(join(dataDir, 'database'));
+  const folder = join(dataDir, 'database');
+  const starting = startEngine(folder);
   const gate = createSessionGate(starting);
   listener.on('connection', gate.serve);
   const engine = await starting.catch(async (cause: Error) => {
     await release();
-    throw new OperatorError(`The database in ${dataDir} did not open: ${cause.message}`, { cause });
+    throw new OperatorError(
+      `The database did not open (${cause.message}).\n` +
+        `If the disk is not full, it may be damaged: move ${folder} aside and restore a backup.`,
+      { cause },
+    );
   });
   return {
     connection,
