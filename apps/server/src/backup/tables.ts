@@ -38,13 +38,23 @@ async function* dumpTable({ $client: client }: Queryable, table: string) {
   await client.query(
     `declare dump no scroll cursor for select to_json(t.*)::text from ${pg.escapeIdentifier(table)} t`,
   );
-  for (let wanted = BATCH_ROWS.first; ;) {
-    const { rows } = await client.query({ text: `fetch ${wanted} dump`, rowMode: 'array' });
+  function fetchRows(count: number) {
+    const fetching = client.query({ text: `fetch ${count} dump`, rowMode: 'array' });
+    // It may fail before it is awaited, or never be if the file fails first.
+    fetching.catch(() => {});
+    return fetching;
+  }
+
+  for (let next = fetchRows(BATCH_ROWS.first); ;) {
+    const { rows } = await next;
     if (rows.length === 0) break;
     const json = `[${rows.join()}]`;
+    // The database reads the next batch while this one is compressed and written.
+    next = fetchRows(
+      Math.min(BATCH_ROWS.most, Math.ceil((BATCH_BYTES * rows.length) / json.length)),
+    );
     const label = { kind: 'rows', table, count: rows.length } as const;
     yield { label, bytes: await compress(json, FAST) };
-    wanted = Math.min(BATCH_ROWS.most, Math.ceil((BATCH_BYTES * rows.length) / json.length));
   }
   await client.query('close dump');
 }
