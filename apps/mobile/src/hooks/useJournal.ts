@@ -1,9 +1,10 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import type { Queries } from '@/lib/database/device-database';
-import { listEntries } from '@/lib/journal/entries';
+import { listEntries, prepareForSearch } from '@/lib/journal/entries';
 import { journalDiary } from '@/stores/diaries';
 
+import { useAccount } from './useAccount';
 import { useDiaryRead } from './useDiary';
 
 const FIRST_PAGE = 40;
@@ -14,6 +15,13 @@ export function useJournal(search: string) {
   const limit = reach.search === search ? reach.limit : FIRST_PAGE;
   const read = useCallback((db: Queries) => listEntries(db, search, limit), [search, limit]);
   const { data: entries, ...status } = useDiaryRead(journalDiary, read);
+
+  const { db } = useAccount();
+  const { isLoading } = status;
+  useEffect(() => {
+    // Should it fail, the first search is only slower.
+    if (!isLoading) prepareForSearch(db).catch(() => undefined);
+  }, [db, isLoading]);
 
   function loadMore() {
     if (entries?.length === limit) setReach({ search, limit: limit * 2 });

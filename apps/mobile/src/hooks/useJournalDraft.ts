@@ -16,7 +16,9 @@ export function useJournalDraft(id: string | undefined) {
 
   useEffect(() => {
     journalDiary.editors.add(draft);
-    const stopFollowing = journalDiary.state.subscribe(draft.refresh);
+    const stopFollowing = journalDiary.state.subscribe((now, before) => {
+      if (now.syncRevision !== before.syncRevision) void draft.refresh();
+    });
     void draft.refresh();
     return () => {
       stopFollowing();

@@ -9,13 +9,21 @@ import { startSyncLoop, type SyncLoop } from '@/lib/sync/sync-loop';
 interface DiaryState {
   /** Goes up whenever the rows on the device may have changed. */
   revision: number;
+  /** The last revision that a sync caused. */
+  syncRevision: number;
   /** Why the last sync failed, if it did. */
   failure: unknown;
 }
 
 function createDiary<Change>(replica: Replica<Change>) {
-  const state = createStore<DiaryState>(() => ({ revision: 0, failure: undefined }));
+  const state = createStore<DiaryState>(() => ({
+    revision: 0,
+    syncRevision: 0,
+    failure: undefined,
+  }));
   const revise = () => state.setState(({ revision }) => ({ revision: revision + 1 }));
+  const reviseBySync = () =>
+    state.setState(({ revision }) => ({ revision: revision + 1, syncRevision: revision + 1 }));
   const editors = new Set<{ save(): Promise<unknown> }>();
   let loop: SyncLoop | undefined;
 
@@ -24,7 +32,7 @@ function createDiary<Change>(replica: Replica<Change>) {
       if (account.role !== 'client') return () => {};
       loop = startSyncLoop(
         account.conditions,
-        () => syncReplica(account, replica, revise),
+        () => syncReplica(account, replica, reviseBySync),
         (failure) => state.setState({ failure }),
       );
       return () => {

@@ -59,7 +59,7 @@ export function openDraft({ db, id, newId, onWrite }: DraftSetup) {
     );
 
   async function write() {
-    const { text, phase, saved } = state.getState();
+    const { text, phase, saved, failure } = state.getState();
     if (phase !== 'open') return;
     if (isUnsaved() && !isBlank(text)) {
       seen = await saveEntry(db, seen, text, newId);
@@ -69,7 +69,7 @@ export function openDraft({ db, id, newId, onWrite }: DraftSetup) {
       });
       onWrite();
     }
-    state.setState({ failure: undefined });
+    if (failure) state.setState({ failure: undefined });
   }
 
   async function read() {
@@ -85,7 +85,11 @@ export function openDraft({ db, id, newId, onWrite }: DraftSetup) {
       seen = { id: rowId, title, body, recovered: false };
       state.setState(({ loads }) => ({ text: { title, body }, loads: loads + 1 }));
     }
-    state.setState({ phase: 'open', saved: { id: rowId, createdAt, recovered, syncState } });
+    state.setState({
+      phase: 'open',
+      saved: { id: rowId, createdAt, recovered, syncState },
+      failure: undefined,
+    });
   }
 
   async function remove() {

@@ -52,6 +52,23 @@ export function listEntries(db: Queries, search: string, limit: number) {
     .limit(limit);
 }
 
+const ROWS_AT_A_TIME = 250;
+
+/** Draws every entry into SQLite's cache, in steps that let other queries through between them. */
+export async function prepareForSearch(db: Queries): Promise<void> {
+  let after = 0;
+  for (;;) {
+    const rows = await db
+      .select({ rowid: sql<number>`rowid`, size: sql`length(${journalEntries.searchText})` })
+      .from(journalEntries)
+      .where(sql`rowid > ${after}`)
+      .orderBy(sql`rowid`)
+      .limit(ROWS_AT_A_TIME);
+    if (rows.length < ROWS_AT_A_TIME) return;
+    after = rows.at(-1)!.rowid;
+  }
+}
+
 export type EntrySummary = Awaited<ReturnType<typeof listEntries>>[number];
 
 /** An entry as an editor last read or saved it. A sync may have changed the row since. */
