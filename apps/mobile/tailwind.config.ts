@@ -12,6 +12,8 @@ const spacing = Object.fromEntries(
 
 export default {
   content: { relative: true, files: ['./src/**/*.tsx'] },
+  // Also a value of React Native's fontVariant, which Tailwind would take for this class.
+  blocklist: ['tabular-nums'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- it ships no module types
   presets: [require('nativewind/preset')],
   theme: {
