@@ -6,6 +6,7 @@ import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { createApp } from '../http/app';
+import { createRefusalFor } from '../http/refusals';
 import { createLog } from '../log';
 import { readSettings } from '../settings';
 import { serveBrowserApp } from './browser-app';
@@ -34,7 +35,7 @@ for (const [name, contents] of Object.entries(BUILD)) {
 
 async function appWith(env = {}, build = 'web') {
   const settings = readSettings(env);
-  const app = await createApp(settings, createLog());
+  const app = await createApp(settings, createRefusalFor(settings, createLog()));
   securityHeaders({ app }, { settings });
   await serveBrowserApp(app, join(folder, build));
   app.get('/private', () => ({ text: 'private' }));

@@ -96,8 +96,7 @@ export function setStatus(state, connection, status, by = null) {
 
 /** For a suspension, a deletion or a rejection. */
 export function endConnectionsOf(state, accountId, which = isOpen) {
-  for (const open of connectionsOf(state, accountId).filter(which))
-    setStatus(state, open, 'ended');
+  for (const open of connectionsOf(state, accountId).filter(which)) setStatus(state, open, 'ended');
 }
 
 export function connections(state) {
@@ -151,7 +150,11 @@ export function connections(state) {
       },
 
       changeConnection: onConnection((connection, { caller, body: { status } }) => {
-        if (status === 'active' && caller.therapist && caller.therapist.verification !== 'verified') {
+        if (
+          status === 'active' &&
+          caller.therapist &&
+          caller.therapist.verification !== 'verified'
+        ) {
           throw new Refusal('not_verified', 'You can accept requests once you are verified.');
         }
         if (!canTransition(connection.status, status, caller.role)) {
