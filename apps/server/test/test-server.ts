@@ -148,4 +148,3 @@ export async function startTestServer(env: Environment = {}, shared?: TestData) 
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
-export type TestUser = Awaited<ReturnType<TestServer['signUp']>>;

@@ -74,11 +74,9 @@ export const ROLES = ['client', 'therapist'] as const;
 export const VERIFICATIONS = ['pending', 'verified', 'rejected'] as const;
 
 export type Specialty = (typeof SPECIALTIES)[number];
-export type Language = (typeof LANGUAGES)[number];
 export type SessionFormat = (typeof SESSION_FORMATS)[number];
 export type ReplyTime = (typeof REPLY_TIMES)[number];
 export type Role = (typeof ROLES)[number];
-export type Verification = (typeof VERIFICATIONS)[number];
 
 /** One of a fixed list, however it is cased or spaced: "In person" reads as `in_person`. */
 export function choiceOf<const Choice extends string>(choices: readonly Choice[]) {

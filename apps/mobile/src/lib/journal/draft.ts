@@ -25,8 +25,6 @@ interface DraftSetup {
   onWrite(): void;
 }
 
-export type Draft = ReturnType<typeof openDraft>;
-
 const isBlank = ({ title, body }: JournalText) => !title?.trim() && !body.trim();
 
 /** SQLite would not give these back as they went in, and the entry would seem to have changed. */
