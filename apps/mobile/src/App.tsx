@@ -1,6 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -9,11 +8,9 @@ import { ThemeScope } from '@/components/ui/ThemeScope';
 import { Root } from '@/navigation/Root';
 import { CrashBoundary } from '@/screens/start/CrashBoundary';
 import { serverReads } from '@/stores/server-reads';
-import { startApp } from '@/stores/session-lifecycle';
 
 export function App() {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  useEffect(() => void startApp(), []);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -4,7 +4,7 @@ import { App } from '@/App';
 import { deviceConditions } from '@/lib/conditions/device-conditions';
 import { serverReads } from '@/stores/server-reads';
 import { useSession } from '@/stores/session';
-import { signIn, signOut } from '@/stores/session-lifecycle';
+import { signIn, signOut, startApp } from '@/stores/session-lifecycle';
 import { useSignInProgress } from '@/stores/sign-in';
 
 import { resetBackend } from '../stand-ins/backend';
@@ -35,6 +35,7 @@ afterEach(async () => {
 /** Launches the whole app, signed in as `person` if given. Call it again to play a restart. */
 export async function renderApp(person?) {
   if (!screen.isDetached) screen.unmount();
+  void startApp();
   render(<App />);
   await waitFor(() => expect(useSession.getState().status).not.toBe('starting'));
   if (person) await act(() => signIn(structuredClone(person.session)));
