@@ -35,7 +35,8 @@ export function SignedInStack() {
             <Stack.Screen
               name="Player"
               component={PlayerScreen}
-              options={{ animation: 'slide_from_bottom' }}
+              // From iOS 26 a drag to the right anywhere means Back, and scrubbing is one.
+              options={{ animation: 'slide_from_bottom', fullScreenGestureEnabled: false }}
             />
             <Stack.Screen name="Downloads" component={DownloadsScreen} />
             <Stack.Screen name="Breathing" component={BreathingScreen} />
