@@ -37,7 +37,8 @@ function pine(x: number, height: number): string {
 /** The picture on Welcome. It is the same by day and by night. */
 export function NightHills() {
   return (
-    <View aria-hidden className="aspect-[12/7] max-h-56 w-full overflow-hidden rounded-xl">
+    // On a phone, a height limit would narrow it too.
+    <View aria-hidden className="aspect-[12/7] w-full overflow-hidden rounded-xl web:max-h-56">
       <Svg width="100%" height="100%" viewBox="0 0 342 200" preserveAspectRatio="xMidYMid slice">
         <Defs>
           <LinearGradient id="sky" x1="0" y1="0" x2="0" y2="1">
