@@ -7,6 +7,7 @@ import { describeError, isWorthRetrying } from '@/lib/api/describe-error';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { SpokenAlert } from './SpokenAlert';
 import { Text } from './Text';
 
 const LOOKS = {
@@ -55,6 +56,7 @@ export function Notice({
         </Text>
         {children}
       </View>
+      {props.role === 'alert' && <SpokenAlert text={text} />}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { usePalette } from '@/hooks/usePalette';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { SINGLE_LINE } from './TextField';
 
 interface Props {
   label: string;
@@ -24,7 +25,7 @@ export function SearchField({ label, value, onChange }: Props) {
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        className="min-h-12 rounded-md border border-outline bg-card px-11 py-2 text-body text-main focus:border-action web:outline-action"
+        className={`${SINGLE_LINE} rounded-md border border-outline bg-card px-11 py-2 text-main focus:border-action web:outline-action`}
       />
       <View className="pointer-events-none absolute left-3.5">
         <Icon name="search" color="quiet" />

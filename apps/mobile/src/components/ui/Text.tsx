@@ -1,6 +1,8 @@
 import { clsx } from 'clsx';
 import { Text as NativeText, type TextProps } from 'react-native';
 
+import { SpokenAlert } from './SpokenAlert';
+
 const VARIANTS = {
   display: 'text-display font-bold web:text-[length:min(2rem,40px)] web:leading-tight',
   title: 'text-title font-semibold web:text-[length:min(1.5rem,36px)] web:leading-tight',
@@ -37,10 +39,15 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', tone = 'main', className, ...props }: Props) {
   return (
-    <NativeText
-      maxFontSizeMultiplier={MOST_GROWTH[variant]}
-      className={clsx('min-w-0', VARIANTS[variant], TONES[tone], className)}
-      {...props}
-    />
+    <>
+      <NativeText
+        maxFontSizeMultiplier={MOST_GROWTH[variant]}
+        className={clsx('min-w-0', VARIANTS[variant], TONES[tone], className)}
+        {...props}
+      />
+      {props.role === 'alert' && typeof props.children === 'string' && (
+        <SpokenAlert text={props.children} />
+      )}
+    </>
   );
 }

@@ -7,6 +7,9 @@ import { usePalette } from '@/hooks/usePalette';
 
 import { Text } from './Text';
 
+/** No line height on a phone: iOS puts all of the extra room above a field's text. */
+export const SINGLE_LINE = 'min-h-12 text-[1rem] web:leading-6';
+
 /** Appears as the limit nears. Text is never cut: past the limit, it counts in red. */
 export function CharacterCounter({ text, limit }: { text: string; limit: number }) {
   const count = text.length < limit * 0.8 ? 0 : countCharacters(text);
@@ -56,8 +59,8 @@ export function TextField({
         placeholderTextColor={palette.quiet}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={clsx(
-          'rounded-md border bg-card px-4 py-3 text-body text-main web:outline-action',
-          input.multiline ? 'min-h-32' : 'min-h-12',
+          'rounded-md border bg-card px-4 py-3 text-main web:outline-action',
+          input.multiline ? 'min-h-32 text-body' : SINGLE_LINE,
           error ? 'border-error' : 'border-outline focus:border-action',
           className,
         )}
