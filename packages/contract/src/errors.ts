@@ -35,6 +35,15 @@ export const errorReplySchema = z.object({ error: errorDetailSchema });
 export type ErrorDetail = z.infer<typeof errorDetailSchema>;
 export type ErrorReply = z.infer<typeof errorReplySchema>;
 
+/** Zod lays the fields that it does not know at the door of the object that holds them. */
+function perField(issue: z.core.$ZodIssue): { path: PropertyKey[]; message: string }[] {
+  if (issue.code !== 'unrecognized_keys') return [issue];
+  return issue.keys.map((key) => ({
+    path: [...issue.path, key],
+    message: `"${key}" cannot be set.`,
+  }));
+}
+
 /** The server's "no": thrown by its handlers, and again by the app's client on receiving it. */
 export class Refusal extends Error {
   override readonly name = 'Refusal';
@@ -68,12 +77,13 @@ export class Refusal extends Error {
   }
 
   /** Keeps each field's first problem. A nested field is named by its path, as `therapist.bio`. */
-  static ofIssues(issues: readonly { path: readonly PropertyKey[]; message: string }[]): Refusal {
-    const fields: Record<string, string> = {};
-    for (const { path, message } of issues) {
-      fields[path.filter((step) => typeof step === 'string').join('.') || 'request'] ??= message;
+  static ofIssues(issues: readonly z.core.$ZodIssue[]): Refusal {
+    const fields = new Map<string, string>();
+    for (const { path, message } of issues.flatMap(perField)) {
+      const name = path.filter((step) => typeof step === 'string').join('.') || 'request';
+      if (!fields.has(name)) fields.set(name, message);
     }
-    return Refusal.ofFields(fields);
+    return Refusal.ofFields(Object.fromEntries(fields));
   }
 }
 

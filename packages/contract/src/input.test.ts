@@ -50,6 +50,8 @@ test.each([
   ['O’Brien', 'obrien'],
   ['Łukasz Weiß', 'lukasz weiss'],
   ['İpek Yılmaz', 'ipek yilmaz'],
+  ['أَحمد', 'احمد'],
+  ['שָׂרָה', 'שרה'],
 ])('%j is searched as %j', (name, folded) => {
   expect(foldForSearch(name)).toBe(folded);
 });
@@ -88,8 +90,11 @@ test('filters match however they are cased or spaced', () => {
 });
 
 test('a refusal names each field by its path', () => {
-  const edits = { display_name: '', therapist: { specialties: ['Anxiety', 'Astrology'] } };
+  const therapist = { specialties: ['Anxiety', 'Astrology'], verification: 'verified' };
+  const edits = { display_name: '', role: 'client', therapist };
   const fields = {
+    role: '"role" cannot be set.',
+    'therapist.verification': '"verification" cannot be set.',
     display_name: 'Enter a name.',
     'therapist.specialties': expect.stringContaining('Choose one of'),
   };

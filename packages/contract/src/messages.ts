@@ -27,7 +27,7 @@ export const outgoingMessageSchema = z.object({
   client_temp_id: z.string().regex(/^[ -~]{1,100}$/, 'Use 1 to 100 printable ASCII characters.'),
 });
 
-export const readPositionSchema = z.object({ connection_id: idSchema, up_to: seqSchema });
+export const readPositionSchema = z.object({ connection_id: idSchema, up_to: z.int().min(0) });
 export const typingSchema = z.object({ connection_id: idSchema });
 
 export const historyQuerySchema = z

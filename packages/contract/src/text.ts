@@ -21,12 +21,16 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const UNDECOMPOSED_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
+// Latin, Greek and Cyrillic accents, and the Hebrew and Arabic marks that most people do not type.
+const ACCENT = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]/g;
+
 /** Reduces text to what a search compares: no case, accents, apostrophes or runs of separators. */
 export function foldForSearch(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f'‘’ʼ`]/g, '')
+    .replace(ACCENT, '')
+    .replace(/['‘’ʼ`]/g, '')
     .replace(UNDECOMPOSED_LETTER, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/[\s\u2010-\u2015.,-]+/g, ' ')
     .trim();
