@@ -37,14 +37,14 @@ function Disc({ empty, full, opacity, pattern, clock }: (typeof DISCS)[number] &
 
 export function GlowingCircle({ children, ...pace }: Pace & { children: ReactNode }) {
   return (
-    <View
-      testID="breathing-circle"
-      className="aspect-square w-full max-w-72 items-center justify-center"
-    >
-      {DISCS.map((disc) => (
-        <Disc key={disc.full} {...disc} {...pace} />
-      ))}
-      {children}
+    // On a phone, a ratio is applied before a maximum width, so the two can’t share a view.
+    <View className="w-full max-w-72">
+      <View testID="breathing-circle" className="aspect-square w-full items-center justify-center">
+        {DISCS.map((disc) => (
+          <Disc key={disc.full} {...disc} {...pace} />
+        ))}
+        {children}
+      </View>
     </View>
   );
 }

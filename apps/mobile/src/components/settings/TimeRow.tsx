@@ -19,8 +19,8 @@ interface Props {
 export function TimeRow({ time, onChange }: Props) {
   const scheme = use(SchemeContext);
   const [onWheel, setOnWheel] = useState<Date>();
-  // On a day when no country changes its clocks, every time exists.
-  const value = parseISO(`2001-01-10T${time}`);
+  // On a day when no country changes its clocks, every time exists. Zones change over the years.
+  const value = parseISO(`${new Date().getFullYear()}-01-10T${time}`);
 
   function choose(chosen: Date) {
     setOnWheel(undefined);
