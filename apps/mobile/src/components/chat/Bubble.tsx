@@ -18,11 +18,12 @@ type Props = Pick<BubbleRow, 'body' | 'createdAt' | 'delivery' | 'endsGroup'> & 
 export const Bubble = memo(function Bubble(props: Props) {
   const { body, createdAt, delivery, endsGroup, peerName } = props;
   const own = delivery !== 'received';
+  const author = own ? 'You' : peerName;
   return (
     <View
       testID="message"
       role="article"
-      aria-label={own ? 'You' : peerName}
+      aria-label={author}
       className={clsx('px-4 pt-[3px]', own ? 'items-end' : 'items-start')}
     >
       <View
@@ -32,7 +33,7 @@ export const Bubble = memo(function Bubble(props: Props) {
           endsGroup && (own ? 'rounded-br-xs' : 'rounded-bl-xs'),
         )}
       >
-        <MessageText body={body} tone={own ? 'on-action' : 'main'} />
+        <MessageText body={body} author={author} tone={own ? 'on-action' : 'main'} />
       </View>
       {endsGroup && (
         <View className="flex-row items-center gap-1 pb-1.5 pt-1">

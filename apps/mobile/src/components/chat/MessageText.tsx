@@ -14,14 +14,21 @@ const opening = (url: string) =>
 interface Props {
   body: string;
   tone?: Tone;
+  /** VoiceOver skips the label of the view around the text, so there the text says who wrote it. */
+  author?: string;
   /** Inside something that is tapped as a whole, text is neither selected nor followed. */
   inert?: boolean;
 }
 
 /** A person's own words, in their own direction. */
-export function MessageText({ body, tone, inert }: Props) {
+export function MessageText({ body, tone, author, inert }: Props) {
   return (
-    <Text selectable={!inert} tone={tone} style={isRightToLeft(body) ? RIGHT_TO_LEFT : undefined}>
+    <Text
+      aria-label={author && Platform.OS === 'ios' ? `${author}: ${body}` : undefined}
+      selectable={!inert}
+      tone={tone}
+      style={isRightToLeft(body) ? RIGHT_TO_LEFT : undefined}
+    >
       {inert
         ? body
         : splitLinks(body).map(({ text, isLink }, index) =>
