@@ -1,4 +1,5 @@
 import CommunitySlider from '@react-native-community/slider';
+import { useRef } from 'react';
 import { Platform } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
@@ -18,6 +19,7 @@ interface Props {
 
 export function Slider({ label, value, valueText, max, keyStep, onDrag, onCommit }: Props) {
   const palette = usePalette();
+  const isHeld = useRef(false);
 
   function onKeyDown(event: { key: string; preventDefault(): void }) {
     const target = {
@@ -59,8 +61,13 @@ export function Slider({ label, value, valueText, max, keyStep, onDrag, onCommit
       minimumTrackTintColor={palette.sage}
       maximumTrackTintColor={palette.outline}
       thumbTintColor={palette.sage}
-      onValueChange={onDrag}
-      onSlidingComplete={onCommit}
+      onSlidingStart={() => (isHeld.current = true)}
+      // TalkBack and a hardware keyboard change the value with no start or end of a slide.
+      onValueChange={(to) => (isHeld.current ? onDrag(to) : onCommit(to))}
+      onSlidingComplete={(to) => {
+        isHeld.current = false;
+        onCommit(to);
+      }}
     />
   );
 }

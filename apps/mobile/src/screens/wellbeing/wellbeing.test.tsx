@@ -1,4 +1,4 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { Scrubber } from '@/components/sleep/Scrubber';
@@ -43,6 +43,24 @@ test('a card starts its audio in the background mode, and a tick redraws only th
   const inScrubber = new Set(screen.UNSAFE_getByType(Scrubber).findAll(() => true));
   expect(redrawn.length).toBeGreaterThan(0);
   expect(redrawn.filter(([node]) => !inScrubber.has(node)).map(([node]) => node.type)).toEqual([]);
+});
+
+test('a drag seeks when it is let go, and a screen reader’s step seeks at once', async () => {
+  await openWellbeing();
+  await press(card(story));
+  await waitFor(() => expect(phone.audible()).toHaveLength(1));
+  const send = (event: string, value: number) =>
+    act(async () =>
+      fireEvent(screen.getByLabelText('Position'), `RNCSlider${event}`, { nativeEvent: { value } }),
+    );
+
+  await send('SlidingStart', 0);
+  await send('ValueChange', 100);
+  expect(phone.players[0].position).toBe(0);
+  await send('SlidingComplete', 120);
+  expect(phone.players[0].position).toBe(120);
+  await send('ValueChange', 150);
+  expect(phone.players[0].position).toBe(150);
 });
 
 test('favourites and the catalog survive an offline restart, and uncached audio says so', async () => {
