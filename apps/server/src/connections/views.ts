@@ -2,7 +2,7 @@ import {
   DELETED_USER_NAME,
   idSchema,
   PAGE_LIMITS,
-  timestampSchema,
+  stampSchema,
   type Connection,
 } from '@therapist-finder/contract';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
@@ -21,7 +21,7 @@ import { connections } from './schema';
 
 type Viewer = Pick<Caller, 'id' | 'role'>;
 
-const cursors = cursorOf(z.tuple([timestampSchema, idSchema]));
+const cursors = cursorOf(z.tuple([stampSchema, idSchema]));
 
 export const requestContext = (connectionId: string) => `request message:${connectionId}`;
 

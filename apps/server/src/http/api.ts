@@ -23,13 +23,29 @@ export type Call<Name extends RouteName> = RouteRequest<Name> & {
   reply: FastifyReply;
 };
 
-function validatedParts(route: Route, { params, query, body }: FastifyRequest) {
-  if (route.body && Buffer.isBuffer(body)) {
+/**
+ * A route's parameters, however an HTTP library spelled them. A list may be `name[]`, a blank is
+ * left out, and a DELETE may carry them as its body. One that went unread would widen a search, or
+ * delete what the caller meant to spare.
+ */
+function parametersOf({ query, body }: FastifyRequest): Record<string, unknown> {
+  const found = new Map<string, unknown>();
+  for (const [key, value] of [body, query].flatMap((part) => Object.entries(part ?? {}))) {
+    if (value === '' || value === null) continue;
+    const name = key.replace(/\[\d*\]$/, '');
+    found.set(name, name === key ? value : [found.get(name) ?? [], value].flat());
+  }
+  return Object.fromEntries(found);
+}
+
+function validatedParts(route: Route, request: FastifyRequest) {
+  const { params, body } = request;
+  if ((route.body || route.query) && Buffer.isBuffer(body)) {
     throw new Refusal('unsupported_type', 'Send application/json.');
   }
   return {
     params: route.params && parseOrRefuse(route.params, params),
-    query: route.query && parseOrRefuse(route.query, query),
+    query: route.query && parseOrRefuse(route.query, parametersOf(request)),
     body: route.body && parseOrRefuse(route.body, body ?? {}),
   };
 }

@@ -1,3 +1,5 @@
+import { isUtf8 } from 'node:buffer';
+
 import rateLimit from '@fastify/rate-limit';
 import { BYTE_LIMITS, Refusal } from '@therapist-finder/contract';
 import Fastify, {
@@ -18,7 +20,10 @@ function inUnits(bytes: number): string {
 }
 
 /** Puts Fastify's own objections to a request into the API's words. */
-function objectionTo(request: FastifyRequest, { statusCode = 500 }: FastifyError) {
+function objectionTo(request: FastifyRequest, { statusCode = 500, code }: FastifyError) {
+  if (code === 'FST_ERR_CTP_INVALID_JSON_BODY') {
+    return new Refusal('malformed', 'The body is not valid JSON.');
+  }
   if (statusCode === 413) {
     const limit = inUnits(request.routeOptions.bodyLimit);
     return new Refusal('too_large', `This is too large. The limit is ${limit}.`);
@@ -38,10 +43,14 @@ function sendRefusal(reply: FastifyReply, { status, detail }: Refusal): void {
 function addBodyParsers(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>(
+  app.addContentTypeParser<Buffer>(
     'application/json',
-    { parseAs: 'string' },
-    (request, text, done) => (text ? parseJson(request, text, done) : done(null)),
+    { parseAs: 'buffer' },
+    (request, bytes, done) => {
+      if (bytes.length === 0) return done(null);
+      if (!isUtf8(bytes)) return done(new Refusal('malformed', 'The body is not UTF-8 text.'));
+      return parseJson(request, bytes.toString(), done);
+    },
   );
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
     done(null, bytes.length > 0 ? bytes : undefined),

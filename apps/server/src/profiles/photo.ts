@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { Refusal } from '@therapist-finder/contract';
 import { eq } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
 
 import type { Queryable } from '../db/database';
 import { lockProfile, readProfile, updateTherapist } from './queries';
@@ -15,9 +16,11 @@ const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 export const PHOTO_PATH = '/photos';
 
 /** A new square JPEG of the picture alone: no location, camera details or anything else. */
-export async function reencodePhoto(upload: unknown): Promise<Buffer> {
-  if (!Buffer.isBuffer(upload)) {
-    throw Refusal.ofFields({ photo: 'Send the image’s bytes as the body of the request.' });
+export async function reencodePhoto({ body: upload, headers }: FastifyRequest): Promise<Buffer> {
+  if (!Buffer.isBuffer(upload) || headers['content-type']?.startsWith('multipart/')) {
+    throw Refusal.ofFields({
+      photo: 'Send the image’s own bytes as the body, not a form or JSON.',
+    });
   }
   // Loaded on first use, since it slows every start and most runs never need it.
   const { default: sharp } = await import('sharp');

@@ -35,7 +35,7 @@ export function profileRoutes(api: Api, services: Services): void {
   api.handle('setPhoto', async ({ caller, request }) => {
     requireRole(caller, 'therapist');
     await db.transaction(photoLimit(caller.id).spend);
-    const jpeg = await reencodePhoto(request.body);
+    const jpeg = await reencodePhoto(request);
     return change((tx) => savePhoto(tx, caller.id, jpeg));
   });
 

@@ -27,7 +27,7 @@ export async function lockDiariesToWrite(tx: Queryable, userId: string): Promise
   if (!owner) throw deleted();
 }
 
-/** Call it under `lockDiaries`. */
+/** To write with it, call it under `lockDiaries`. */
 export async function nextChangeNumber(tx: Queryable, table: SyncedTable, userId: string) {
   const [latest] = await tx
     .select({ number: max(table.change_number) })
@@ -42,16 +42,19 @@ export async function readChanges<Table extends SyncedTable, Change>(
   { userId, cursor = '0' }: { userId: string; cursor?: string },
   toChange: (row: Table['$inferSelect']) => Change,
 ): Promise<ChangePage<Change>> {
+  // A cursor past the counter is from before a restore, and would hide the changes made since.
+  const isAhead = Number(cursor) >= (await nextChangeNumber(tx, table, userId));
+  const after = isAhead ? 0 : Number(cursor);
   const rows = await tx
     .select()
     .from(table as PgTable)
-    .where(and(eq(table.user_id, userId), gt(table.change_number, Number(cursor))))
+    .where(and(eq(table.user_id, userId), gt(table.change_number, after)))
     .orderBy(table.change_number)
     .limit(CHANGES_PER_PAGE + 1);
   const page = rows.slice(0, CHANGES_PER_PAGE);
   return {
     items: page.map(toChange),
-    next: String(page.at(-1)?.change_number ?? cursor),
+    next: String(page.at(-1)?.change_number ?? after),
     more: rows.length > page.length,
     epoch: await readEpoch(tx),
   };
