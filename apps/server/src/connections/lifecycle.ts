@@ -18,7 +18,7 @@ import type { Queryable } from '../db/database';
 import { notFound } from '../http/refusals';
 import { enqueueJob } from '../jobs/queries';
 import { profiles, therapistProfiles } from '../profiles/schema';
-import { blockBetween } from '../safety/queries';
+import { hasBlocked } from '../safety/queries';
 import { involving, lockPeople } from './members';
 import { connections, type ConnectionRow } from './schema';
 import { requestContext } from './views';
@@ -54,8 +54,11 @@ async function checkMayAsk(tx: Queryable, clientId: string, therapistId: string)
     throw new Refusal('already_connected', 'You’re already connected.');
   if (open) throw new Refusal('request_pending', 'You already have a request pending.');
 
+  if (await hasBlocked(tx, clientId, therapistId)) {
+    throw new Refusal('not_accepting', 'You blocked this therapist. Unblock them to ask again.');
+  }
   // A block reads exactly like a full list, so that nobody learns they have been blocked.
-  if (!therapist.accepting || (await blockBetween(tx, clientId, therapistId))) {
+  if (!therapist.accepting || (await hasBlocked(tx, therapistId, clientId))) {
     throw new Refusal('not_accepting', 'This therapist is not taking new clients.');
   }
 }
@@ -85,7 +88,7 @@ const LATER = sql`later_than(${connections.updated_at})`;
 function refusalOf({ status }: ConnectionRow, to: ConnectionStatus): Refusal {
   const message =
     isOpen({ status }) && status !== to
-      ? `You cannot make a ${status} connection ${to}.`
+      ? `This connection is ${status}, and you cannot make it ${to}.`
       : `This connection is already ${status}.`;
   return new Refusal('wrong_state', message);
 }

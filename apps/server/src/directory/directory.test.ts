@@ -36,6 +36,19 @@ test('a block takes the therapist out of that client’s Find only', async () =>
   expect(await find({})).toContain(therapist.id);
 });
 
+test('to the blocked a block reads as a full list, and the blocker is reminded of it', async () => {
+  const { client: asker, therapist, params } = await server.activePair();
+  const ask = () => asker.call('requestConnection', { body: { therapist_id: therapist.id } });
+  await therapist.call('blockPeer', { params });
+  const profile = await asker.call('getTherapist', { params: { id: therapist.id } });
+  expect(profile.accepting).toBe(false);
+  await expect(ask()).rejects.toThrow('not taking new clients');
+
+  await therapist.call('unblockPeer', { params });
+  await asker.call('blockPeer', { params });
+  await expect(ask()).rejects.toThrow('You blocked this therapist');
+});
+
 test('paging through any search gives what sorting the whole list would', () => {
   const someSpecialties = fc.subarray([...SPECIALTIES.slice(0, 3), SPECIALTIES.at(-1)]);
   const words = fc.string({ unit: fc.constantFrom('a', 'É', 'e', ' ', '%'), maxLength: 4 });

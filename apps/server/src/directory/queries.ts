@@ -15,7 +15,7 @@ import { notFound } from '../http/refusals';
 import { oneAtATime } from '../one-at-a-time';
 import { therapistDetailColumns } from '../profiles/queries';
 import { profiles, therapistProfiles } from '../profiles/schema';
-import { blockedWith } from '../safety/queries';
+import { blockedWith, hasBlocked } from '../safety/queries';
 import { Roster } from './roster';
 
 const IS_LISTED = sql<boolean>`(${therapistProfiles.verification} = 'verified'
@@ -41,7 +41,8 @@ export async function readTherapist(tx: Queryable, viewerId: string, id: string)
     .where(and(eq(connections.therapist_id, id), involving(viewerId)));
   const [found] = await readTherapists(tx, and(eq(profiles.id, id), or(IS_LISTED, exists(shared))));
   if (!found) throw notFound('therapist');
-  return found;
+  // It has to agree with the answer that a request would get, or the two would give a block away.
+  return { ...found, accepting: found.accepting && !(await hasBlocked(tx, id, viewerId)) };
 }
 
 /** Searches a roster in memory, which every search first brings up to date with the database. */

@@ -6,6 +6,10 @@ import { blocks } from './schema';
 export const blockBy = (blockerId: string, blockedId: string) =>
   and(eq(blocks.blocker_id, blockerId), eq(blocks.blocked_id, blockedId));
 
+export async function hasBlocked(tx: Queryable, blockerId: string, blockedId: string) {
+  return (await tx.$count(blocks, blockBy(blockerId, blockedId))) > 0;
+}
+
 export async function blockBetween(tx: Queryable, one: string, other: string): Promise<boolean> {
   return (await tx.$count(blocks, or(blockBy(one, other), blockBy(other, one)))) > 0;
 }
