@@ -60,8 +60,8 @@ const RULES = {
   putMood: ownByRole({ params: { day: DAY }, body: { score: 1 } }),
   deleteMood: ownByRole({ params: { day: DAY } }),
   listJournalChanges: ownByRole(),
-  putJournalEntry: own({ body: { ...entry, body: 'Changed' } }, [200, 403, 404]),
-  deleteJournalEntry: own({ params: { id: entry.id } }, [204, 403, 404]),
+  putJournalEntry: theirs({ body: { ...entry, body: 'Changed' } }),
+  deleteJournalEntry: theirs({ params: { id: entry.id } }),
   exportMe: own(),
   deleteMe: own(),
 };

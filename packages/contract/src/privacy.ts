@@ -31,7 +31,7 @@ export const PRIVACY_SECTIONS: readonly { heading: string; paragraphs: readonly 
     heading: 'Your choices',
     paragraphs: [
       'In Settings you can export your data, or delete your account.',
-      `Deleting removes your profile, email address, moods and journal at once, and ends your connections. Messages you sent stay with the other person under “${DELETED_USER_NAME}”, until they delete their account too. A report you sent stays with the operator, without your name. Backups made earlier keep your data until the operator discards them.`,
+      `Deleting removes your profile, email address, moods and journal at once, and ends your connections. Messages you sent stay with the other person under “${DELETED_USER_NAME}”, until they delete their account too. A report you sent stays with the operator, without your name, and one about you stays until the operator has dealt with it. Backups made earlier keep your data until the operator discards them.`,
     ],
   },
 ];

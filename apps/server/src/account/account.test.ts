@@ -115,6 +115,17 @@ describe('deleting an account', () => {
     expect((await client.call('listTherapists', { query })).items).toEqual([]);
   });
 
+  it('tells even a device whose token had expired to wipe itself', async () => {
+    const oldPhone = await server.signUp('client');
+    await server.query(
+      `update sessions set last_used_at = now() - interval '31 days' where user_id = $1`,
+      oldPhone.id,
+    );
+    await server.services.background.upkeep.runNow();
+    await (await server.signUp('client', oldPhone)).call('deleteMe');
+    expect((await oldPhone.attempt('getMe')).body.error.code).toBe('account_deleted');
+  });
+
   it('changes nothing if any part of it fails', async () => {
     const { client, id } = await connectedPair();
     await server.query('create table pins (user_id uuid references profiles)');

@@ -84,6 +84,22 @@ test('a report reaches the operator, who suspends, resolves and reinstates', asy
   expect((await server.signUp('therapist', therapist)).id).toBe(therapist.id);
 });
 
+test('a report outlives the account that it is about, until it is resolved', async () => {
+  const { client, therapist, params } = await server.activePair();
+  const reportsKept = async () => {
+    await server.services.background.upkeep.runNow();
+    return (await client.call('exportMe')).reports;
+  };
+  await client.call('reportPeer', { params, body: { reason: 'Threats' } });
+  await therapist.call('deleteMe');
+  expect(await reportsKept()).toHaveLength(1);
+  const listing = await server.operator('reports');
+  expect(listing).toContain('about   a deleted account');
+
+  await server.operator('resolve', listing.match(/^id +(\S+)/)[1]);
+  expect(await reportsKept()).toEqual([]);
+});
+
 test('a mistake is named', async () => {
   const { email } = await server.signUp('client');
   for (const [args, message] of [

@@ -31,7 +31,7 @@ export const reportsCommand: Command = {
       })
       .from(reports)
       .leftJoin(reporter, eq(reporter.id, reports.reporter_id))
-      .innerJoin(reported, eq(reported.id, reports.reported_id))
+      .leftJoin(reported, eq(reported.id, reports.reported_id))
       .where(isNull(reports.resolved_at))
       .orderBy(reports.created_at);
     if (open.length > 0) print(`${formatRecords(open)}\n`);

@@ -25,7 +25,8 @@ export const reports = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     /** A report stands even if the person who made it leaves. */
     reporter_id: uuid().references(() => profiles.id, { onDelete: 'set null' }),
-    reported_id: ownedBy(),
+    /** Nor can the person it is about erase it by leaving. It then goes once it is resolved. */
+    reported_id: uuid().references(() => profiles.id, { onDelete: 'set null' }),
     /** Written for the operator, so not encrypted. */
     reason: text().notNull(),
     created_at: instant().notNull().default(NOW),
