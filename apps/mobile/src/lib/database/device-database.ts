@@ -56,12 +56,12 @@ async function migrate(run: SqlDriver): Promise<void> {
 }
 
 export async function openDeviceStorage(run: SqlDriver): Promise<DeviceStorage> {
+  // First, since a browser can read a database with a write-ahead log only under this lock.
+  await run('pragma locking_mode = exclusive', []);
   // A search reads the whole journal, and in a browser each page read is a call to another process.
-  // These come first: the page size is fixed once the write-ahead log is on.
   await run('pragma page_size = 16384', []);
   await run('pragma cache_size = -32768', []);
-  // A write-ahead log needs one flush a commit. A browser has one only under an exclusive lock.
-  await run('pragma locking_mode = exclusive', []);
+  // One flush a commit. It fixes the page size, so it comes after that.
   await run('pragma journal_mode = wal', []);
   await run('pragma secure_delete = on', []);
   await migrate(run);
