@@ -1,14 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { open, rename, rm, type FileHandle } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 
 import { publishedFolderIn } from '../content/media';
 import { createLog } from '../log';
 import { OperatorError } from '../operator-error';
 import type { StandaloneCommand } from '../operator/command';
 import type { Settings } from '../settings';
-import { keyFileIn, openStore } from '../system/store';
+import { keyFileIn, openStore, requireExistingData } from '../system/store';
 import { startArchive, type ArchiveRecord } from './archive';
 import { explainFailure } from './explain-failure';
 import { dumpMedia } from './media';
@@ -49,12 +49,7 @@ export const backupCommand: StandaloneCommand = {
   async run({ settings, print }, name) {
     const path = resolve(name);
     refuseToOverwrite(path);
-    // A scheduled job that lacks the server's settings must not save an empty database for years.
-    if (!settings.databaseUrl && !existsSync(join(settings.dataDir, 'database'))) {
-      throw new OperatorError(
-        `There is no data in ${settings.dataDir}. Give this command the server’s settings.`,
-      );
-    }
+    requireExistingData(settings);
 
     // The name appears only on a whole backup.
     const draft = `${path}.${randomBytes(4).toString('hex')}.partial`;

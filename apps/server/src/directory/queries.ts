@@ -4,6 +4,7 @@ import {
   type RouteReply,
   type Therapist,
 } from '@therapist-finder/contract';
+import { Mutex } from 'async-mutex';
 import { and, eq, exists, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 
@@ -12,7 +13,6 @@ import { connections } from '../connections/schema';
 import type { Queryable } from '../db/database';
 import { cursorOf, pageFrom } from '../http/cursor';
 import { notFound } from '../http/refusals';
-import { oneAtATime } from '../one-at-a-time';
 import { therapistDetailColumns } from '../profiles/queries';
 import { profiles, therapistProfiles } from '../profiles/schema';
 import { blockedWith, hasBlocked } from '../safety/queries';
@@ -48,7 +48,7 @@ export async function readTherapist(tx: Queryable, viewerId: string, id: string)
 /** Searches a roster in memory, which every search first brings up to date with the database. */
 export function createDirectory(tx: Queryable) {
   const roster = new Roster();
-  const inTurn = oneAtATime();
+  const turns = new Mutex();
   let knownRevision = 0;
 
   async function catchUp(): Promise<void> {
@@ -72,7 +72,7 @@ export function createDirectory(tx: Queryable) {
     query: DirectoryQuery,
   ): Promise<RouteReply<'listTherapists'>> {
     const after = cursors.read(query.cursor);
-    const [hidden] = await Promise.all([blockedWith(tx, viewerId), inTurn(catchUp)]);
+    const [hidden] = await Promise.all([blockedWith(tx, viewerId), turns.runExclusive(catchUp)]);
     const places = roster.search(query, { count: PAGE_LIMITS.therapists + 1, after, hidden });
     if (places.length === 0) return { items: [], next: null };
 
@@ -81,7 +81,7 @@ export function createDirectory(tx: Queryable) {
     const byId = new Map(rows.map((row) => [row.id, row]));
     // A deleted account leaves no revision behind, so this is where the roster learns of it.
     if (rows.length < ids.length) {
-      await inTurn(() => dropUnlisted(ids.filter((id) => !byId.has(id))));
+      await turns.runExclusive(() => dropUnlisted(ids.filter((id) => !byId.has(id))));
       return search(viewerId, query);
     }
     const { items, next } = pageFrom(places, PAGE_LIMITS.therapists, cursors.write);
@@ -92,5 +92,5 @@ export function createDirectory(tx: Queryable) {
     roster.update(ids, await readTherapists(tx, and(inArray(profiles.id, ids), IS_LISTED)));
   }
 
-  return { search, catchUp: () => inTurn(catchUp) };
+  return { search, catchUp: () => turns.runExclusive(catchUp) };
 }

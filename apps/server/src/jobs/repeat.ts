@@ -1,5 +1,6 @@
+import { Mutex } from 'async-mutex';
+
 import type { Log } from '../log';
-import { oneAtATime } from '../one-at-a-time';
 
 export interface Routine {
   /** Runs it once more, after any run under way. Never rejects. */
@@ -15,13 +16,13 @@ export function repeat(
   log: Log,
   task: (stopped: AbortSignal) => Promise<unknown>,
 ): Routine {
-  const inTurn = oneAtATime();
+  const turns = new Mutex();
   const stopping = new AbortController();
   let timer: NodeJS.Timeout | undefined;
   let isFailing = false;
 
   const runNow = () =>
-    inTurn(async () => {
+    turns.runExclusive(async () => {
       if (stopping.signal.aborted) return;
       try {
         await task(stopping.signal);

@@ -1,9 +1,9 @@
 import type { Message, RelayedReadPosition, Typing } from '@therapist-finder/contract';
+import { Mutex } from 'async-mutex';
 
 import { readMessagesAt, type MessagePlace } from '../chat/queries';
 import { viewConnection } from '../connections/views';
 import type { Log } from '../log';
-import { oneAtATime } from '../one-at-a-time';
 import type { Store } from '../system/store';
 import type { News } from './news';
 import type { Relay } from './relay';
@@ -27,7 +27,7 @@ function firstSightings(): (key: string) => boolean {
 
 /** Pushes what has been committed to people's devices: those here first, then everywhere else. */
 export function createLive({ db, cipher }: Store, sockets: Sockets, relay: Relay, log: Log) {
-  const inTurn = oneAtATime();
+  const turns = new Mutex();
   const isFirstPush = firstSightings();
 
   const devicesFor = (to: string[], except?: Device) =>
@@ -75,10 +75,12 @@ export function createLive({ db, cipher }: Store, sockets: Sockets, relay: Relay
 
   /** In turn, so that an older state never arrives after a newer one. */
   const deliver = (batch: News[]) =>
-    inTurn(() => lookUpAndPush(batch)).catch((error: unknown) => {
-      log.failure('pushing news', error);
-      sockets.resync(devicesFor(batch.flatMap(({ to }) => to)));
-    });
+    turns
+      .runExclusive(() => lookUpAndPush(batch))
+      .catch((error: unknown) => {
+        log.failure('pushing news', error);
+        sockets.resync(devicesFor(batch.flatMap(({ to }) => to)));
+      });
 
   function signal(news: News, origin?: Device): void {
     pushSignal(news, origin);

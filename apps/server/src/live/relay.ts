@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createAdapter } from '@socket.io/postgres-adapter';
+import { Mutex } from 'async-mutex';
 import pg from 'pg';
 
 import type { Database } from '../db/database';
 import type { Log } from '../log';
-import { oneAtATime } from '../one-at-a-time';
 import type { News } from './news';
 import type { Sockets } from './sockets';
 
@@ -29,9 +29,10 @@ export const NO_RELAY: Relay = { publish() {}, async close() {} };
 function poolForAdapter(db: Database, log: Log, onListening: () => void) {
   let listener: pg.Client | undefined;
   let isClosed = false;
-  const inTurn = oneAtATime();
+  const turns = new Mutex();
   const pool = {
-    query: (text: string, values?: unknown[]) => inTurn(() => db.owner.$client.query(text, values)),
+    query: (text: string, values?: unknown[]) =>
+      turns.runExclusive(() => db.owner.$client.query(text, values)),
     async connect() {
       // The adapter has no way to call off a reconnection, except for it never to finish.
       if (isClosed) return new Promise(() => {});
@@ -48,7 +49,7 @@ function poolForAdapter(db: Database, log: Log, onListening: () => void) {
   return {
     pool: pool as unknown as pg.Pool,
     /** Resolves once everything published so far has gone out. */
-    sent: () => inTurn(async () => {}),
+    sent: () => turns.waitForUnlock(),
     close() {
       isClosed = true;
       void listener?.end();

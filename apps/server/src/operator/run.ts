@@ -1,7 +1,7 @@
 import { createLog } from '../log';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
-import { openStore } from '../system/store';
+import { openStore, requireExistingData } from '../system/store';
 import { COMMANDS } from './commands';
 import { forTerminal } from './terminal';
 
@@ -31,6 +31,7 @@ export async function runOperator(
 
   const context = { settings, print: (text: string) => write(forTerminal(text)) };
   if (command.standalone) return command.run(context, ...args);
+  requireExistingData(settings);
   const store = await openStore(settings, 'command', createLog());
   try {
     await command.run({ ...store, ...context }, ...args);

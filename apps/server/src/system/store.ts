@@ -57,6 +57,14 @@ export async function prepareDataDir(dataDir: string): Promise<void> {
   }
 }
 
+/** A command that lacks the server's settings must not report on, or back up, an empty database. */
+export function requireExistingData({ databaseUrl, dataDir }: Settings): void {
+  if (databaseUrl || existsSync(join(dataDir, 'database'))) return;
+  throw new OperatorError(
+    `There is no data in ${dataDir}. Start the server once, or give this command its settings.`,
+  );
+}
+
 export async function openStore(settings: Settings, holder: Holder, log: Log): Promise<Store> {
   await prepareDataDir(settings.dataDir);
   const db = await openDatabase(settings, holder, log);

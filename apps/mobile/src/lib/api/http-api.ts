@@ -47,7 +47,7 @@ export function createHttpApi(baseURL: string, credentials?: Credentials): Api {
   });
 
   async function call(route: Route, { params = {}, query, body }: CallInput = {}) {
-    const { data } = await http.request<unknown>({
+    const { data, status } = await http.request<unknown>({
       method: route.method,
       url: route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name]!)),
       params: query,
@@ -58,10 +58,9 @@ export function createHttpApi(baseURL: string, credentials?: Credentials): Api {
           body !== undefined && (route.upload ? 'application/octet-stream' : 'application/json'),
       },
     });
-    if (!route.reply) return undefined;
     // A captive portal answers 200 with its own page.
-    if (typeof data !== 'object') throw new Unreachable();
-    return data;
+    if (route.reply ? typeof data !== 'object' : status !== 204) throw new Unreachable();
+    return route.reply && data;
   }
 
   const api: Partial<Record<RouteName, unknown>> = {};

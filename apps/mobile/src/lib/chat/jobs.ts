@@ -1,5 +1,5 @@
-import { Refusal } from '@therapist-finder/contract';
-
+import { isWorthRetrying } from '../api/describe-error';
+import { retryDelayMs } from '../api/retry-delay';
 import type { ChatContext } from './state';
 
 export interface Job {
@@ -39,9 +39,8 @@ export function createJob(
   async function retryLater(key: string, error: unknown) {
     const count = (failures.get(key) ?? 0) + 1;
     failures.set(key, count);
-    const refusal = error instanceof Refusal ? error : undefined;
-    if (refusal && !refusal.isTemporary) return;
-    await pause(Math.max(backoffMs(count), (refusal?.detail.retry_after ?? 0) * 1000), signal);
+    if (!isWorthRetrying(error)) return;
+    await pause(retryDelayMs(error, backoffMs(count)), signal);
     // A later run has succeeded, or has failed and is waiting in its turn.
     if (failures.get(key) === count && worthRetrying()) void request(key);
   }

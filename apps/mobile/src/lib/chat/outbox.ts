@@ -1,5 +1,6 @@
 import { messageBodySchema, parseOrRefuse, Refusal } from '@therapist-finder/contract';
 
+import { retryDelayMs } from '../api/retry-delay';
 import { queueUnsent, removeUnsent, saveDraft, saveOutcome } from './cache';
 import type { History } from './history';
 import { createJob, pause } from './jobs';
@@ -34,7 +35,7 @@ export function keepOutbox(
     if (error instanceof LinkLost) return;
     const refusal = error instanceof Refusal ? error : undefined;
     if (refusal?.detail.code === 'rate_limited') {
-      return pause(Math.max((refusal.detail.retry_after ?? 0) * 1000, backoffMs(0)), signal);
+      return pause(retryDelayMs(refusal, backoffMs(0)), signal);
     }
     const failed =
       refusal && !refusal.isTemporary

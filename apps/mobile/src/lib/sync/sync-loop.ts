@@ -1,5 +1,4 @@
-import { Refusal } from '@therapist-finder/contract';
-
+import { retryDelayMs } from '../api/retry-delay';
 import { onReturn, type Conditions } from '../conditions/conditions';
 
 const AFTER_EDIT_MS = 1500;
@@ -42,8 +41,7 @@ export function startSyncLoop(
     } catch (error) {
       failure = error;
       const backoffMs = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
-      const askedMs = error instanceof Refusal ? (error.detail.retry_after ?? 0) * 1000 : 0;
-      if (conditions.getState().foreground) schedule(Math.max(backoffMs, askedMs));
+      if (conditions.getState().foreground) schedule(retryDelayMs(error, backoffMs));
     }
     if (!isStopped) onSettled(failure);
   }
