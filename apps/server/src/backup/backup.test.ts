@@ -227,6 +227,7 @@ describe('refusals', async () => {
     await expect(operator(wrongKey, 'backup', newFile())).rejects.toThrow('not the key');
     const nowhere = { DATA_DIR: join(folder, 'nowhere') };
     await expect(operator(nowhere, 'backup', newFile())).rejects.toThrow('no data');
+    await expect(operator(nowhere, 'pending')).rejects.toThrow('no data');
     expect(await readdir(folder)).toEqual(before);
   });
 

@@ -1,9 +1,20 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
-// Building a formatter costs far more than using one.
-const formatter = (options: Intl.DateTimeFormatOptions) =>
-  new Intl.DateTimeFormat(undefined, options);
+/** Building a formatter costs far more than using one, so it is kept until the time zone changes. */
+function formatter(options: Intl.DateTimeFormatOptions) {
+  let kept: { offset: number; built: Intl.DateTimeFormat } | undefined;
+  return {
+    format(date: Date): string {
+      const offset = new Date().getTimezoneOffset();
+      if (kept?.offset !== offset) {
+        kept = { offset, built: new Intl.DateTimeFormat(undefined, options) };
+      }
+      return kept.built.format(date);
+    },
+  };
+}
+
 const TIME = formatter({ hour: 'numeric', minute: '2-digit' });
 const WEEKDAY = formatter({ weekday: 'long' });
 const DATE = formatter({ day: 'numeric', month: 'short' });
