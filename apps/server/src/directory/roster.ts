@@ -49,12 +49,21 @@ function byName(one: Pick<Place, 'name' | 'id'>, other: Pick<Place, 'name' | 'id
 /** Entries in name order, laid out for scanning. */
 class Shelf {
   readonly traits: Int32Array;
+  /** For each language, a 1 at each entry who speaks it. */
+  readonly speakers = new Map<string, Uint8Array>();
   private readonly names: string;
   private readonly nameEnds: Int32Array;
 
   constructor(readonly entries: Entry[]) {
     this.traits = Int32Array.from(entries.map(({ traits }) => traits));
     this.names = entries.map(({ name }) => name).join('\n');
+    entries.forEach(({ languages }, index) => {
+      for (const language of languages) {
+        if (!this.speakers.has(language))
+          this.speakers.set(language, new Uint8Array(entries.length));
+        this.speakers.get(language)![index] = 1;
+      }
+    });
     let end = -1;
     this.nameEnds = Int32Array.from(entries.map(({ name }) => (end += name.length + 1)));
   }
@@ -75,8 +84,7 @@ class Shelf {
  * query chooses, but a pass over one integer a therapist takes a fraction of a millisecond.
  */
 export class Roster {
-  private entries: Entry[] = [];
-  private readonly shelves = new Map<string, Shelf>();
+  private shelf = new Shelf([]);
 
   /** Forgets `changedIds`, and takes `listings` for those of them who are still listed. */
   update(changedIds: string[], listings: Listing[]): void {
@@ -87,17 +95,8 @@ export class Roster {
       traits: bitsOf([...listing.specialties, ...listing.format, availability(listing.accepting)]),
       languages: listing.languages.map(foldForSearch),
     }));
-    this.entries = [...this.entries.filter(({ id }) => !changed.has(id)), ...added].sort(byName);
-    this.shelves.clear();
-  }
-
-  private shelfFor(language: string): Shelf {
-    let shelf = this.shelves.get(language);
-    if (!shelf) {
-      const speaks = ({ languages }: Entry) => !language || languages.includes(language);
-      this.shelves.set(language, (shelf = new Shelf(this.entries.filter(speaks))));
-    }
-    return shelf;
+    const kept = this.shelf.entries.filter(({ id }) => !changed.has(id));
+    this.shelf = new Shelf([...kept, ...added].sort(byName));
   }
 
   /** The first `count` matches that come after `after`, leaving out `hidden`. */
@@ -105,7 +104,9 @@ export class Roster {
     { specialty = [], language, format, accepting, q = '' }: DirectoryFilters,
     { count, after, hidden }: { count: number; after?: Place; hidden: Set<string> },
   ): Place[] {
-    const shelf = this.shelfFor(foldForSearch(language ?? ''));
+    const { shelf } = this;
+    const speakers = language && shelf.speakers.get(foldForSearch(language));
+    if (language && !speakers) return [];
     const wanted = bitsOf(specialty);
     const required = bitsOf([format ?? '', accepting === undefined ? '' : availability(accepting)]);
     const words = foldForSearch(q)
@@ -118,6 +119,7 @@ export class Roster {
     for (let index = 0; byOverlap[best]!.length < count; index++) {
       index = shelf.nextNamed(words[0]!, index);
       if (index >= entries.length) break;
+      if (speakers && !speakers[index]) continue;
       const held = traits[index]!;
       if ((held & required) !== required || (wanted !== 0 && (held & wanted) === 0)) continue;
       const overlap = countBits(held & wanted);
