@@ -12,6 +12,8 @@ const BATCH_SIZE = 25;
 /** One lane's work goes on while another waits for the disk. */
 const LANES = 2;
 const UNIQUE_VIOLATION = '23505';
+/** One JSON value is quicker to read than a row for each message. */
+const APPEND = 'select json_agg(a) as appended from append_messages($1, $2) a';
 
 export interface Written {
   message: Message;
@@ -19,19 +21,20 @@ export interface Written {
 }
 
 interface Waiting {
-  draft: OutgoingMessage & { id: string; sender_id: string };
+  /** Its `seq` and time are filled in once stored, since copying each message costs more. */
+  draft: Message;
   resolve(written: Written): void;
   reject(error: unknown): void;
 }
 
 /** A row of `append_messages`, in routines/chat.sql. */
 type Appended = { place: number; peer: string } & (
-  | { outcome: 'stored'; stored_seq: number; stored_at: Date }
+  | { outcome: 'stored'; stored_seq: number; stored_at: string }
   | { outcome: 'duplicate'; earlier: MessageRow }
   | { outcome: 'not_active' | 'not_found' }
 );
 
-const iso = (time: string | Date) => new Date(time).toISOString();
+const iso = (time: string) => new Date(time).toISOString();
 
 /**
  * Group commit. A lone message is written at once; those that arrive meanwhile go together in the
@@ -42,15 +45,15 @@ function createLane({ db, cipher }: Store) {
   let isWriting = false;
 
   async function append(batch: Waiting[]): Promise<Appended[]> {
-    const drafts = batch.map(({ draft }, place) => ({
-      ...draft,
-      place,
-      body: encryptMessage(cipher, draft),
-    }));
+    const drafts = batch.map(({ draft }, place) => {
+      const { id, connection_id, sender_id, client_temp_id } = draft;
+      const body = encryptMessage(cipher, draft);
+      return { place, id, connection_id, sender_id, client_temp_id, body };
+    });
     const values = [db.roles.app, JSON.stringify(drafts)];
     for (let clashes = 0; ; clashes++) {
       try {
-        return (await db.owner.$client.query('select * from append_messages($1, $2)', values)).rows;
+        return (await db.owner.$client.query(APPEND, values)).rows[0].appended;
       } catch (error) {
         // Another process has just stored one of these. The next call sees it as a duplicate.
         const isClash = (error as { code?: string }).code === UNIQUE_VIOLATION;
@@ -62,7 +65,9 @@ function createLane({ db, cipher }: Store) {
   function messageFrom({ draft }: Waiting, row: Appended): Message {
     switch (row.outcome) {
       case 'stored':
-        return { ...draft, seq: row.stored_seq, created_at: iso(row.stored_at), read_at: null };
+        draft.seq = row.stored_seq;
+        draft.created_at = iso(row.stored_at);
+        return draft;
       case 'duplicate': {
         const { created_at, read_at, ...earlier } = decryptMessage(cipher, row.earlier);
         return { ...earlier, created_at: iso(created_at), read_at: read_at && iso(read_at) };
@@ -98,10 +103,20 @@ function createLane({ db, cipher }: Store) {
     isWriting = false;
   }
 
-  return function write(senderId: string, outgoing: OutgoingMessage): Promise<Written> {
+  return function write(sender_id: string, outgoing: OutgoingMessage): Promise<Written> {
+    const { connection_id, body, client_temp_id } = outgoing;
     return new Promise((resolve, reject) => {
       queue.push({
-        draft: { id: randomUUID(), sender_id: senderId, ...outgoing },
+        draft: {
+          id: randomUUID(),
+          connection_id,
+          sender_id,
+          seq: 0,
+          body,
+          created_at: '',
+          read_at: null,
+          client_temp_id,
+        },
         resolve,
         reject,
       });

@@ -34,8 +34,12 @@ export function createLive({ db, cipher }: Store, sockets: Sockets, relay: Relay
     to.flatMap(sockets.devicesOf).filter((device) => device !== except);
 
   function pushMessage(message: Message, to: string[], origin?: Device): void {
-    if (!isFirstPush(keyOf(message))) return;
-    for (const device of devicesFor(to, origin)) device.emit('message:new', message);
+    if (!isFirstPush(message.id)) return;
+    for (const userId of to) {
+      for (const device of sockets.devicesOf(userId)) {
+        if (device !== origin) device.emit('message:new', message);
+      }
+    }
   }
 
   /** Delivers news that says all there is to say. */
@@ -87,7 +91,7 @@ export function createLive({ db, cipher }: Store, sockets: Sockets, relay: Relay
     relay.publish(news);
   }
 
-  sockets.io.on('news', deliver);
+  sockets.io.on('news', (batch) => deliver(JSON.parse(batch)));
 
   return {
     messageStored(message: Message, peerId: string, origin: Device): void {
