@@ -4,7 +4,7 @@ import { createCipher } from './cipher';
 
 const cipher = createCipher('a sample key of at least 32 characters');
 
-test('no nonce is used twice, across many draws of random bytes', () => {
+test('the same text never encrypts the same way twice', () => {
   const stored = Array.from({ length: 1000 }, () => cipher.encrypt('The same words', 'row 1'));
   expect(new Set(stored).size).toBe(stored.length);
   for (const value of stored) expect(cipher.decrypt(value, 'row 1')).toBe('The same words');

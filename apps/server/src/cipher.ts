@@ -11,16 +11,6 @@ const FORMAT = 'v1';
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
-let unusedRandom = Buffer.alloc(0);
-
-/** Asking the system for a few random bytes costs nearly as much as for many, so they come in bulk. */
-function takeNonce(): Buffer {
-  if (unusedRandom.length === 0) unusedRandom = randomBytes(NONCE_BYTES * 256);
-  const nonce = unusedRandom.subarray(0, NONCE_BYTES);
-  unusedRandom = unusedRandom.subarray(NONCE_BYTES);
-  return nonce;
-}
-
 /**
  * Encrypts private text with AES-256-GCM, as `v1.<key id>.<nonce, ciphertext and tag>`.
  * `context` names the row and column, so a value copied anywhere else does not decrypt.
@@ -36,7 +26,7 @@ export function createCipher(secret: string) {
     keyId,
 
     encrypt(text: string, context: string): string {
-      const nonce = takeNonce();
+      const nonce = randomBytes(NONCE_BYTES);
       const aes = createCipheriv('aes-256-gcm', textKey, nonce).setAAD(Buffer.from(context));
       const parts = [nonce, aes.update(text, 'utf8'), aes.final(), aes.getAuthTag()];
       return prefix + Buffer.concat(parts).toString('base64url');

@@ -34,7 +34,7 @@ export function createLive({ db, cipher }: Store, sockets: Sockets, relay: Relay
     to.flatMap(sockets.devicesOf).filter((device) => device !== except);
 
   function pushMessage(message: Message, to: string[], origin?: Device): void {
-    if (!isFirstPush(message.id)) return;
+    if (!isFirstPush(keyOf(message))) return;
     for (const userId of to) {
       for (const device of sockets.devicesOf(userId)) {
         if (device !== origin) device.emit('message:new', message);
@@ -91,7 +91,7 @@ export function createLive({ db, cipher }: Store, sockets: Sockets, relay: Relay
     relay.publish(news);
   }
 
-  sockets.io.on('news', (batch) => deliver(JSON.parse(batch)));
+  sockets.io.on('news', deliver);
 
   return {
     messageStored(message: Message, peerId: string, origin: Device): void {

@@ -9,11 +9,8 @@ import type { Log } from '../log';
 import type { News } from './news';
 import type { Sockets } from './sockets';
 
-/**
- * A NOTIFY holds 8,000 bytes, of which escaping a batch's quotes takes up to 1,200. Past that the
- * adapter goes through a table, and loses the order.
- */
-const BATCH_BYTES = 6500;
+/** A NOTIFY holds 8,000 bytes. Past that the adapter goes through a table, and loses the order. */
+const BATCH_BYTES = 7500;
 /** News that follows other news waits this long for company. */
 const GATHER_MS = 10;
 
@@ -63,7 +60,7 @@ function poolForAdapter(db: Database, log: Log, onListening: () => void) {
 /** Carries news between the processes that share a PostgreSQL database. */
 export async function openRelay(db: Database, sockets: Sockets, log: Log): Promise<Relay> {
   const { io } = sockets;
-  const queue: string[] = [];
+  const queue: News[] = [];
   let sending: Promise<void> | undefined;
 
   let onFirstListening: () => void;
@@ -76,11 +73,12 @@ export async function openRelay(db: Database, sockets: Sockets, log: Log): Promi
   io.adapter(createAdapter(link.pool, { errorHandler: (error) => log.failure('relay', error) }));
   await listening;
 
-  /** As one JSON text, which the adapter need not walk through on its way out and back in. */
-  function takeBatch(): string {
+  function takeBatch(): News[] {
     let bytes = 0;
-    const overflow = queue.findIndex((news) => (bytes += news.length + 1) > BATCH_BYTES);
-    return `[${queue.splice(0, overflow < 0 ? queue.length : overflow).join()}]`;
+    const overflow = queue.findIndex(
+      (news) => (bytes += JSON.stringify(news).length + 1) > BATCH_BYTES,
+    );
+    return queue.splice(0, overflow < 0 ? queue.length : overflow);
   }
 
   async function send(): Promise<void> {
@@ -93,7 +91,7 @@ export async function openRelay(db: Database, sockets: Sockets, log: Log): Promi
 
   return {
     publish(news) {
-      queue.push(JSON.stringify(news));
+      queue.push(news);
       sending ??= send();
     },
     async close() {
