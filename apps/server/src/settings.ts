@@ -9,6 +9,18 @@ import { paths } from './paths';
 const PORT_HINT = 'Use a port number from 0 to 65535.';
 const SCALE_HINT = 'Use a number above 0.';
 const PROXY_HINT = 'Use "off", or the proxy’s addresses or ranges, as in 127.0.0.1,10.0.0.0/8.';
+const ESCAPE_HINT = 'Percent-encode any @, :, /, ? or # in the user name and password.';
+
+/** With a bare "/" or "#" in the password, the user name would be taken for the host. */
+function serviceAddress(scheme: RegExp, example: string, isWhole = (_text: string) => true) {
+  return z
+    .string()
+    .regex(scheme, { error: `Use an address such as ${example}.`, abort: true })
+    .refine(
+      (text) => isWhole(text) && !/^\w+:\/\/[^/?#]*(\/[^?]*@|#)/.test(text),
+      `Check the host and port. ${ESCAPE_HINT}`,
+    );
+}
 
 const proxySchema = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
@@ -22,15 +34,25 @@ const environmentSchema = z.object({
     .min(0, PORT_HINT)
     .max(65535, PORT_HINT)
     .default(4000),
-  HOST: z.string().default('127.0.0.1'),
-  DATA_DIR: z.string().default(paths.defaultData),
-  DATABASE_URL: z
+  HOST: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, 'Use an address such as postgres://user:password@host/database.')
-    .optional(),
-  SMTP_URL: z
-    .url({ protocol: /^smtps?$/, error: 'Use an address such as smtps://user:password@host:465.' })
-    .optional(),
+    .regex(
+      /^([\w.-]+|[\da-f]*:[\da-f]*:[\w:.%-]*)$/i,
+      'Use a name or an address alone, as in 0.0.0.0.',
+    )
+    .default('127.0.0.1'),
+  // Only a shell expands "~". From a supervisor's file it would name a new folder called "~".
+  DATA_DIR: z
+    .string()
+    .regex(/^[^~]/, 'Write the path in full, without "~".')
+    .default(paths.defaultData),
+  DATABASE_URL: serviceAddress(
+    /^postgres(ql)?:\/\//,
+    'postgres://user:password@host/database',
+  ).optional(),
+  SMTP_URL: serviceAddress(/^smtps?:\/\/./i, 'smtps://user:password@host:465', (text) =>
+    URL.canParse(text),
+  ).optional(),
   MAIL_FROM: z.string().includes('@', 'Use an email address, with or without a name.').optional(),
   DATA_KEY: z
     .string()
@@ -40,7 +62,9 @@ const environmentSchema = z.object({
   TRUST_PROXY: z
     .string()
     .toLowerCase()
-    .transform((text) => (['off', 'false'].includes(text) ? [] : text.split(/\s*,\s*/)))
+    .transform((text) =>
+      ['off', 'false'].includes(text) ? [] : (text.match(/[^\s,]+/g) ?? [text]),
+    )
     .pipe(z.array(proxySchema))
     .optional(),
   CONTACT_EMAIL: emailSchema.optional(),

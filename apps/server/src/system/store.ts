@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { chmod, mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { chmod, mkdir, readdir, readFile, rename, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { createCipher, type Cipher } from '../cipher';
@@ -48,9 +48,22 @@ async function unlock({ owner }: Database, settings: Settings): Promise<Cipher> 
   return cipher;
 }
 
+/** Making a folder such as /var/lib private would lock every other program out of it. */
+async function isShared(folder: string): Promise<boolean> {
+  const { mode } = await stat(folder);
+  if ((mode & 0o077) === 0) return false;
+  const entries = await readdir(folder, { withFileTypes: true });
+  const folders = entries.filter((entry) => entry.isDirectory()).map(({ name }) => name);
+  const isForeign = (name: string) => !['media', 'lost+found'].includes(name);
+  return !folders.includes('database') && folders.some(isForeign);
+}
+
 export async function prepareDataDir(dataDir: string): Promise<void> {
   try {
     await mkdir(dataDir, { recursive: true, mode: 0o700 });
+    if (await isShared(dataDir)) {
+      throw new Error(`${dataDir} holds other folders. Give the server a folder of its own.`);
+    }
     await chmod(dataDir, 0o700);
   } catch (cause) {
     throw new OperatorError(`DATA_DIR is not usable: ${(cause as Error).message}`, { cause });
