@@ -10,7 +10,7 @@ import type { Queryable } from '../db/database';
 import { OperatorError } from '../operator-error';
 import type { Command } from '../operator/command';
 import { MEDIA_URL, publishedFolderIn } from './media';
-import { readPublishOptions, titleSchema } from './publish-options';
+import { PUBLISH_USAGE, readPublishOptions, titleSchema } from './publish-options';
 import { contentItems } from './schema';
 
 const MOST_MEGABYTES = 500;
@@ -105,8 +105,9 @@ async function refuseIfPresent(db: Queryable, path: string, { name }: NewFile): 
 }
 
 export const publishCommand: Command = {
-  usage: 'FILE ...',
-  summary: 'Add m4a, mp3 or wav audio to the catalog. Without a file, lists its options.',
+  usage: 'FILE...',
+  summary: 'Add m4a, mp3 or wav audio to the catalog (see publish --help)',
+  help: PUBLISH_USAGE,
   takes: [0, Infinity],
   async run({ db, settings, print }, ...args) {
     const { files, replace, coverFile, transcriptFile, fields } = readPublishOptions(args);

@@ -14,6 +14,8 @@ export interface Command {
   /** Its arguments, as in `EMAIL REASON`. */
   usage: string;
   summary: string;
+  /** What `--help` prints, where the usage and the summary are not enough. */
+  help?: string;
   /** The fewest and most arguments it takes. */
   takes: [min: number, max: number];
   standalone?: false;

@@ -60,6 +60,30 @@ test('a rejection ends waiting requests, so that nobody waits in silence, but no
   expect((await therapist.call('getConnection', { params })).status).toBe('active');
 });
 
+test('a request outlasts a change of credentials, and the operator sees that it waits', async () => {
+  const { client, therapist, change } = await server.pendingPair();
+  await therapist.call('updateMe', { body: { therapist: { title: 'Psychotherapist' } } });
+  expect((await change(therapist, 'active')).body.error.code).toBe('not_verified');
+  const seen = await client.call('getTherapist', { params: { id: therapist.id } });
+  expect(seen.verification).toBe('pending');
+  expect(await server.operator('pending')).toMatch(/waiting +1 client,/);
+
+  await server.operator('verify', therapist.email);
+  expect((await change(therapist, 'active')).body.status).toBe('active');
+});
+
+test('a suspended therapist can be let in for their data without being listed again', async () => {
+  const therapist = await server.listedTherapist({ name: 'Sample leaver' });
+  const client = await server.signUp('client');
+  await server.operator('suspend', therapist.email);
+  await server.operator('reject', therapist.email, 'Suspended');
+  expect(await server.operator('reinstate', therapist.email)).not.toContain('Find');
+
+  const again = await server.signUp('therapist', therapist);
+  expect((await client.call('listTherapists', { query: { q: 'leaver' } })).items).toEqual([]);
+  expect((await again.call('exportMe')).profile.id).toBe(therapist.id);
+});
+
 test('a report reaches the operator, who suspends, resolves and reinstates', async () => {
   const { client, therapist, params } = await server.activePair();
   const [phone, desk] = [await client.connect(), await therapist.connect()];
@@ -80,7 +104,7 @@ test('a report reaches the operator, who suspends, resolves and reinstates', asy
 
   await server.operator('resolve', listing.match(/^id +(\S+)/)[1]);
   expect(await server.operator('reports')).toBe('0 open reports');
-  await server.operator('reinstate', therapist.email);
+  expect(await server.operator('reinstate', therapist.email)).toContain('back in Find');
   expect((await server.signUp('therapist', therapist)).id).toBe(therapist.id);
 });
 
@@ -98,6 +122,11 @@ test('a report outlives the account that it is about, until it is resolved', asy
 
   await server.operator('resolve', listing.match(/^id +(\S+)/)[1]);
   expect(await reportsKept()).toEqual([]);
+});
+
+test('asking for help runs nothing', async () => {
+  expect(await server.operator('backup', '--help')).toMatch(/^Usage: operator backup FILE/);
+  expect(await server.operator('help', 'Publish')).toContain('--transcript FILE');
 });
 
 test('a mistake is named', async () => {

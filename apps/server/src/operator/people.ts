@@ -1,12 +1,19 @@
-import { emailSchema, lineOfText, missingForReview, TEXT_LIMITS } from '@therapist-finder/contract';
+import {
+  emailSchema,
+  isListed,
+  lineOfText,
+  missingForReview,
+  TEXT_LIMITS,
+} from '@therapist-finder/contract';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import { sessions } from '../auth/schema';
 import { endConnectionsOf } from '../connections/lifecycle';
+import { connections } from '../connections/schema';
 import { NOW } from '../db/columns';
 import type { Queryable } from '../db/database';
 import { OperatorError } from '../operator-error';
-import { findAccount, lockProfile, updateTherapist } from '../profiles/queries';
+import { findAccount, lockProfile, readProfile, updateTherapist } from '../profiles/queries';
 import { profiles, therapistProfiles } from '../profiles/schema';
 import { parseArgument, type Command } from './command';
 import { counted, formatRecords } from './terminal';
@@ -41,14 +48,23 @@ export const pendingCommand: Command = {
         credentials,
         licence_region,
         joined: profiles.created_at,
+        // Made before a change of credentials. None can be accepted until the operator decides.
+        requests: db.owner.$count(
+          connections,
+          and(eq(connections.therapist_id, user_id), eq(connections.status, 'pending')),
+        ),
       })
       .from(therapistProfiles)
       .innerJoin(profiles, eq(profiles.id, user_id))
       .where(and(eq(verification, 'pending'), isNull(profiles.suspended_at)))
       .orderBy(sql`awaits_review(${therapistProfiles}) desc`, profiles.created_at);
-    const records = waiting.map((row) => {
+    const records = waiting.map(({ requests, ...row }) => {
+      const { email, name } = row;
       const missing = missingForReview(row).join(', ');
-      return missing ? { email: row.email, name: row.name, incomplete: `no ${missing} yet` } : row;
+      return {
+        ...(missing ? { email, name, incomplete: `no ${missing} yet` } : row),
+        ...(requests > 0 && { waiting: `${counted(requests, 'client')}, until you decide` }),
+      };
     });
     if (records.length > 0) print(`${formatRecords(records)}\n`);
     print(`${counted(records.length, 'therapist')} pending`);
@@ -119,5 +135,8 @@ export const reinstateCommand: Command = {
       await tx.delete(sessions).where(eq(sessions.user_id, id));
     });
     print(`${email} can sign in again.`);
+    const { therapist } = await readProfile(db.owner, id);
+    if (therapist && isListed(therapist))
+      print('They are back in Find. To delist them, use reject.');
   },
 };

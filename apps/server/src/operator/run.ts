@@ -5,6 +5,8 @@ import { openStore, requireExistingData } from '../system/store';
 import { COMMANDS } from './commands';
 import { forTerminal } from './terminal';
 
+const HELP_FLAGS = ['--help', '-h'];
+
 function help(): string {
   const rows = Object.entries(COMMANDS).map(([name, { usage, summary }]) => ({
     call: `${name} ${usage}`,
@@ -18,16 +20,21 @@ function help(): string {
 
 export async function runOperator(
   settings: Settings,
-  [name = 'help', ...args]: string[],
+  [typed = 'help', ...args]: string[],
   write: (text: string) => void = console.log,
 ): Promise<void> {
-  if (['help', '--help', '-h'].includes(name)) return write(help());
+  const name = typed.toLowerCase();
+  if (name === 'help' && args[0]) return runOperator(settings, [args[0], '--help'], write);
+  if (['help', ...HELP_FLAGS].includes(name)) return write(help());
   const command = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined;
-  if (!command) throw new OperatorError(`There is no command "${name}".\n\n${help()}`);
-  const [min, max] = command.takes;
-  if (args.length < min || args.length > max) {
-    throw new OperatorError(`Usage: operator ${name} ${command.usage}`);
+  if (!command) throw new OperatorError(`There is no command "${typed}".\n\n${help()}`);
+
+  const usage = `Usage: operator ${name} ${command.usage}`.trim();
+  if (args.some((arg) => HELP_FLAGS.includes(arg))) {
+    return write(command.help ?? `${usage}\n\n${command.summary}.`);
   }
+  const [min, max] = command.takes;
+  if (args.length < min || args.length > max) throw new OperatorError(usage);
 
   const context = { settings, print: (text: string) => write(forTerminal(text)) };
   if (command.standalone) return command.run(context, ...args);
