@@ -1,8 +1,8 @@
 import { ROLES, UNSEEN_EMAIL_DELAY_MS, type Role } from '@therapist-finder/contract';
 import { and, eq, inArray, isNotNull, lt, not, sql } from 'drizzle-orm';
 
-import type { Caller } from '../auth/sessions';
 import { messages } from '../chat/schema';
+import type { Member } from '../connections/members';
 import { connections } from '../connections/schema';
 import { fromNow } from '../db/columns';
 import type { Queryable } from '../db/database';
@@ -23,7 +23,7 @@ const columnsOf = (role: Role) => ({
  * The member has looked, so the next news can bring an email again. Messages that they still have
  * not read keep their own deadline, unless an email already went out for them.
  */
-export async function recordLook(tx: Queryable, member: Caller, connectionId: string) {
+export async function recordLook(tx: Queryable, member: Member, connectionId: string) {
   const { readSeq, unread, unseenSince, emailed } = columnsOf(member.role);
   const firstUnreadAt = sql`(
     select ${messages.created_at} from ${messages}

@@ -2,12 +2,11 @@ import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
 
 import { deleteAccount } from '../account/deletion';
 import { sessions, signInCodes } from '../auth/schema';
-import { endConnectionsOf, IS_OPEN } from '../connections/lifecycle';
-import { connections } from '../connections/schema';
-import { NOW } from '../db/columns';
+import { endConnectionsOf } from '../connections/lifecycle';
 import type { Queryable } from '../db/database';
 import { counted } from '../operator/terminal';
 import { profiles } from '../profiles/schema';
+import { addBlock } from '../safety/blocking';
 import { blocks } from '../safety/schema';
 import { deletedAccounts } from './schema';
 
@@ -54,16 +53,14 @@ async function suspendAgain(tx: Queryable, { suspensions }: Decisions) {
 
 async function blockAgain(tx: Queryable, decisions: Decisions) {
   let count = 0;
-  for (const block of decisions.blocks) {
-    const pair = [block.blocker_id, block.blocked_id];
-    if ((await tx.$count(profiles, inArray(profiles.id, pair))) < pair.length) continue;
-    if (!(await tx.insert(blocks).values(block).onConflictDoNothing()).rowCount) continue;
-    const { client_id, therapist_id } = connections;
-    await tx
-      .update(connections)
-      .set({ status: 'ended', updated_at: NOW, therapist_unseen_since: null })
-      .where(and(inArray(client_id, pair), inArray(therapist_id, pair), IS_OPEN));
-    count++;
+  for (const { blocker_id, blocked_id } of decisions.blocks) {
+    const pair = await tx
+      .select()
+      .from(profiles)
+      .where(inArray(profiles.id, [blocker_id, blocked_id]));
+    if (pair.length < 2) continue;
+    const blocker = pair.find(({ id }) => id === blocker_id)!;
+    if ((await addBlock(tx, blocker, blocked_id)).isNew) count++;
   }
   return count;
 }

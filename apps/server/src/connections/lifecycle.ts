@@ -19,7 +19,7 @@ import { notFound } from '../http/refusals';
 import { enqueueJob } from '../jobs/queries';
 import { profiles, therapistProfiles } from '../profiles/schema';
 import { hasBlocked } from '../safety/queries';
-import { involving, lockPeople } from './members';
+import { involving, lockPeople, type Member } from './members';
 import { connections, type ConnectionRow } from './schema';
 import { requestContext } from './views';
 
@@ -96,7 +96,7 @@ function refusalOf({ status }: ConnectionRow, to: ConnectionStatus): Refusal {
 /** `connection` must be locked. */
 export async function changeStatus(
   tx: Queryable,
-  caller: Caller,
+  caller: Member,
   connection: ConnectionRow,
   status: ConnectionStatus,
 ): Promise<void> {

@@ -1,8 +1,14 @@
+import type { Role } from '@therapist-finder/contract';
 import { eq, or } from 'drizzle-orm';
 
 import { lockNames, type Queryable } from '../db/database';
 import { notFound } from '../http/refusals';
 import { connections, type ConnectionRow } from './schema';
+
+export interface Member {
+  id: string;
+  role: Role;
+}
 
 export type Members = Pick<ConnectionRow, 'client_id' | 'therapist_id'>;
 

@@ -8,7 +8,6 @@ import {
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 
-import type { Caller } from '../auth/sessions';
 import { messages } from '../chat/schema';
 import { decryptMessage } from '../chat/stored-message';
 import type { Cipher } from '../cipher';
@@ -16,10 +15,8 @@ import type { Queryable } from '../db/database';
 import { cursorOf, pageFrom } from '../http/cursor';
 import { profiles, therapistProfiles } from '../profiles/schema';
 import { blocks } from '../safety/schema';
-import { peerOf, theOneFound } from './members';
+import { peerOf, theOneFound, type Member } from './members';
 import { connections } from './schema';
-
-type Viewer = Pick<Caller, 'id' | 'role'>;
 
 const cursors = cursorOf(z.tuple([stampSchema, idSchema]));
 
@@ -29,7 +26,7 @@ export const requestContext = (connectionId: string) => `request message:${conne
 async function readViews(
   tx: Queryable,
   cipher: Cipher,
-  viewer: Viewer,
+  viewer: Member,
   { where, limit }: { where?: SQL; limit: number },
 ): Promise<Connection[]> {
   const peerId = viewer.role === 'client' ? connections.therapist_id : connections.client_id;
@@ -83,7 +80,7 @@ async function readViews(
   }));
 }
 
-export async function viewConnection(tx: Queryable, cipher: Cipher, viewer: Viewer, id: string) {
+export async function viewConnection(tx: Queryable, cipher: Cipher, viewer: Member, id: string) {
   const where = eq(connections.id, id);
   return theOneFound(await readViews(tx, cipher, viewer, { where, limit: 1 }));
 }
@@ -91,7 +88,7 @@ export async function viewConnection(tx: Queryable, cipher: Cipher, viewer: View
 export async function viewConnections(
   tx: Queryable,
   cipher: Cipher,
-  viewer: Viewer,
+  viewer: Member,
   cursor?: string,
 ) {
   const after = cursors.read(cursor);

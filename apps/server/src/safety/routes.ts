@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { canTransition, RATE_LIMITS, Refusal } from '@therapist-finder/contract';
-import { and, eq } from 'drizzle-orm';
+import { RATE_LIMITS, Refusal } from '@therapist-finder/contract';
+import { eq } from 'drizzle-orm';
 
 import type { Caller } from '../auth/sessions';
-import { changeStatus, IS_OPEN } from '../connections/lifecycle';
 import { findConnection, lockPeople, peerOf, type Members } from '../connections/members';
 import { connections } from '../connections/schema';
 import { viewConnection } from '../connections/views';
@@ -14,11 +13,9 @@ import { enqueueJob } from '../jobs/queries';
 import { profiles } from '../profiles/schema';
 import type { Services } from '../services';
 import { personalLimit } from '../system/limits';
+import { addBlock, between } from './blocking';
 import { blockBy } from './queries';
 import { blocks, reports } from './schema';
-
-const between = ({ client_id, therapist_id }: Members) =>
-  and(eq(connections.client_id, client_id), eq(connections.therapist_id, therapist_id));
 
 /** Returns the peer's id, once neither of the two can be deleted or send a request meanwhile. */
 async function holdPeer(tx: Queryable, caller: Caller, members: Members): Promise<string> {
@@ -32,18 +29,7 @@ async function holdPeer(tx: Queryable, caller: Caller, members: Members): Promis
 
 /** Returns the id of the connection that the block closed, if one was open. */
 async function block(tx: Queryable, caller: Caller, members: Members) {
-  const blocked_id = await holdPeer(tx, caller, members);
-  await tx.insert(blocks).values({ blocker_id: caller.id, blocked_id }).onConflictDoNothing();
-  const [open] = await tx
-    .select()
-    .from(connections)
-    .where(and(between(members), IS_OPEN))
-    .for('no key update');
-  if (!open) return undefined;
-  // To the other side it looks like any other ending, or any other declined request.
-  const status = canTransition(open.status, 'ended', caller.role) ? 'ended' : 'declined';
-  await changeStatus(tx, caller, open, status);
-  return open.id;
+  return (await addBlock(tx, caller, await holdPeer(tx, caller, members))).closedId;
 }
 
 async function unblock(tx: Queryable, caller: Caller, members: Members) {
@@ -61,7 +47,10 @@ export function safetyRoutes(api: Api, services: Services): void {
       return {
         closedId: await change(tx, caller, members),
         view: await viewConnection(tx, cipher, caller, id),
-        shared: await tx.select({ id: connections.id }).from(connections).where(between(members)),
+        shared: await tx
+          .select({ id: connections.id })
+          .from(connections)
+          .where(between(members.client_id, members.therapist_id)),
       };
     });
     for (const { id } of shared) {
