@@ -1,7 +1,7 @@
 export const TIMER_MINUTES = [15, 30, 60] as const;
 export type TimerMinutes = (typeof TIMER_MINUTES)[number];
 
-export const FADE_MS = 30_000;
+const FADE_MS = 30_000;
 // Deep enough that the final stop isn't heard in a quiet room.
 const FADE_DEPTH_DB = 45;
 

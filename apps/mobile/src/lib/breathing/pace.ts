@@ -1,10 +1,7 @@
 import type { BreathingPattern } from '@therapist-finder/contract';
 
-export const BREATH_PHASES = ['inhale', 'hold', 'exhale'] as const;
-export type BreathPhase = (typeof BREATH_PHASES)[number];
-
 export interface Breath {
-  phase: BreathPhase;
+  phase: 'inhale' | 'hold' | 'exhale';
   /** Counts from 1. */
   cycle: number;
   /** The countdown shown, which ends on 1. */

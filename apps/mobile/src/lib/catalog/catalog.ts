@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Account } from '../account/account';
 import { storedValue } from '../database/stored-value';
+import { createJob } from '../jobs';
 
 export interface CatalogState {
   /** Null until the device or the server has given a list. */
@@ -14,7 +15,7 @@ export interface CatalogState {
 export const NO_CATALOG: CatalogState = { items: null, error: null };
 
 export const createCatalogStore = () => createStore<CatalogState>(() => NO_CATALOG);
-export type CatalogStore = ReturnType<typeof createCatalogStore>;
+type CatalogStore = ReturnType<typeof createCatalogStore>;
 
 const cached = storedValue<{ version: 1; items: ContentItem[] }>('catalog');
 
@@ -27,7 +28,6 @@ export function openCatalog(
     (saved) => saved && !signal.aborted && store.setState({ items: saved.items }),
     () => undefined,
   );
-  let running: Promise<void> | null = null;
 
   async function refresh() {
     store.setState({ error: null });
@@ -43,5 +43,6 @@ export function openCatalog(
     }
   }
 
-  return () => (running ??= refresh().finally(() => (running = null)));
+  const job = createJob({ signal }, refresh);
+  return () => job.request();
 }

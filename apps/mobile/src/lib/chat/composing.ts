@@ -1,7 +1,8 @@
+import { createJob } from '../jobs';
+import { without } from '../without';
 import { saveDraft } from './cache';
-import { createJob } from './jobs';
 import type { Link } from './link';
-import { without, type ChatContext } from './state';
+import type { ChatContext } from './state';
 
 const TYPING_SIGNAL_EVERY_MS = 3000;
 const TYPING_SHOWN_FOR_MS = 5000;

@@ -1,5 +1,7 @@
 import type { Connection, ConnectionStatus, Message } from '@therapist-finder/contract';
 
+import { isClientIn } from './selectors';
+
 // News of a connection arrives by push, acknowledgement and HTTP, in any order. Status, `last_seq`
 // and read positions only ever grow on the server, so keeping the larger is right in every order.
 
@@ -66,14 +68,13 @@ export type NewsKind = 'message' | 'request' | 'answer';
 
 /** What the other member did between two states of a connection that deserves an alert. */
 export function newsBetween(before: Connection | undefined, after: Connection): NewsKind | null {
-  const isTherapist = after.peer.id === after.client_id;
   if (
     after.unread_count > (before?.unread_count ?? 0) &&
     after.last_seq > (before?.last_seq ?? 0)
   ) {
     return 'message';
   }
-  if (isTherapist) return !before && after.status === 'pending' ? 'request' : null;
+  if (!isClientIn(after)) return !before && after.status === 'pending' ? 'request' : null;
   const answered = after.status === 'active' || after.status === 'declined';
   return before?.status === 'pending' && answered ? 'answer' : null;
 }

@@ -1,8 +1,8 @@
 import type { Connection } from '@therapist-finder/contract';
 
+import { createJob } from '../jobs';
 import { countMessagesAfter, saveConnections, storedUnseenAnswer } from './cache';
 import { mergeConnection, newsBetween, ownReadSeq, type NewsKind } from './connection-rules';
-import { createJob } from './jobs';
 import type { ChatContext } from './state';
 
 export interface News {

@@ -8,12 +8,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Account } from '../account/account';
 import { onReturn } from '../conditions/conditions';
+import { createJob, jitteredBackoff } from '../jobs';
 import { readAtStart } from './cache';
 import { trackComposing } from './composing';
 import { withRead } from './connection-rules';
 import { holdConnections, type News } from './connections';
 import { keepHistory } from './history';
-import { createJob } from './jobs';
 import { keepLink } from './link';
 import { keepOutbox } from './outbox';
 import { trackReading } from './reading';
@@ -32,11 +32,6 @@ export interface ChatOptions {
 }
 
 export type ChatEngine = ReturnType<typeof startChatEngine>;
-
-/** Doubles from half a second to half a minute, spread so that devices don't return together. */
-function jitteredBackoff(failures: number): number {
-  return Math.min(500 * 2 ** failures, 30_000) * (0.5 + Math.random() / 2);
-}
 
 /** One account's connections and chat on this device. Screens read `store` and call the rest. */
 export function startChatEngine(options: ChatOptions) {

@@ -1,10 +1,10 @@
 import { PAGE_LIMITS, type Message } from '@therapist-finder/contract';
 import { Mutex, Semaphore } from 'async-mutex';
 
+import { createJob } from '../jobs';
 import { forgetServerCopy, removeUnsent, saveMessages, storedEpoch } from './cache';
 import { ownReadSeq, withMessage } from './connection-rules';
 import type { Connections } from './connections';
-import { createJob } from './jobs';
 import { isLinked, type ChatContext, type ChatState, type Unsent } from './state';
 import { changeThread, unreadIn, windowSize } from './thread-rules';
 

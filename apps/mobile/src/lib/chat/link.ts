@@ -1,5 +1,6 @@
 import { Refusal, type ServerEvents } from '@therapist-finder/contract';
 
+import { hasReturned } from '../conditions/conditions';
 import { isLinked, type ChatContext } from './state';
 import { LinkLost, NoAnswer, type ChatLink, type ChatTransport } from './transport';
 
@@ -63,8 +64,7 @@ export function keepLink(context: ChatContext, transport: ChatTransport) {
     handlers = linkHandlers;
     const stopListening = conditions.subscribe((now, before) => {
       if (!now.online && before.online) return lose();
-      const returned = (now.online && !before.online) || (now.foreground && !before.foreground);
-      if (returned && now.online && !isLinked(store.getState())) void connect();
+      if (hasReturned(now, before) && now.online && !isLinked(store.getState())) void connect();
     });
     signal.addEventListener('abort', () => {
       stopListening();

@@ -1,9 +1,9 @@
 import { messageBodySchema, parseOrRefuse, Refusal } from '@therapist-finder/contract';
 
 import { retryDelayMs } from '../api/retry-delay';
+import { createJob, pause } from '../jobs';
 import { queueUnsent, removeUnsent, saveDraft, saveOutcome } from './cache';
 import type { History } from './history';
-import { createJob, pause } from './jobs';
 import type { Link } from './link';
 import { hasFailed, isLinked, type ChatContext, type Unsent } from './state';
 import { LinkLost } from './transport';

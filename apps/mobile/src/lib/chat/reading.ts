@@ -1,8 +1,8 @@
 import type { Connection } from '@therapist-finder/contract';
 
+import { createJob } from '../jobs';
 import { ownReadSeq, withRead } from './connection-rules';
 import type { Connections } from './connections';
-import { createJob } from './jobs';
 import type { Link } from './link';
 import type { ChatContext } from './state';
 

@@ -2,6 +2,7 @@ import { SEND_ATTEMPTS, type Connection, type Message } from '@therapist-finder/
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Account } from '../account/account';
+import type { JobContext } from '../jobs';
 
 /** Ticks come from the connection's read positions, so a cached message never changes. */
 export type ThreadMessage = Omit<Message, 'id' | 'read_at'>;
@@ -62,10 +63,8 @@ export const EMPTY_CHAT: ChatState = {
 };
 
 /** What every part of the engine shares. Its `signal` aborts when the engine stops. */
-export interface ChatContext extends Account {
+export interface ChatContext extends Account, Required<JobContext> {
   store: StoreApi<ChatState>;
-  /** How long to wait after this many failures in a row. */
-  backoffMs(failures: number): number;
 }
 
 export function hasFailed({ failures, refusal }: Unsent): boolean {
@@ -74,9 +73,4 @@ export function hasFailed({ failures, refusal }: Unsent): boolean {
 
 export function isLinked({ link }: ChatState): boolean {
   return link === 'catching-up' || link === 'live';
-}
-
-export function without<Value>(record: Record<string, Value>, key: string): Record<string, Value> {
-  const { [key]: _removed, ...rest } = record;
-  return rest;
 }

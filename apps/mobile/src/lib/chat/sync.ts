@@ -1,9 +1,9 @@
 import type { Connection } from '@therapist-finder/contract';
 
+import { createJob } from '../jobs';
 import { storedEpoch } from './cache';
 import type { Connections } from './connections';
 import type { History } from './history';
-import { createJob } from './jobs';
 import type { Reading } from './reading';
 import { isLinked, type ChatContext } from './state';
 

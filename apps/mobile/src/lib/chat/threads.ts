@@ -1,9 +1,10 @@
 import { PAGE_LIMITS } from '@therapist-finder/contract';
 
+import { createJob } from '../jobs';
+import { without } from '../without';
 import { readMessagesBefore, saveMessages } from './cache';
 import type { History } from './history';
-import { createJob } from './jobs';
-import { without, type ChatContext, type Thread, type ThreadMessage } from './state';
+import type { ChatContext, Thread, ThreadMessage } from './state';
 import { changeThread, hasOlder, windowSize } from './thread-rules';
 
 /** Brings part of a thread into memory for as long as a screen shows it. */

@@ -9,9 +9,13 @@ export interface ConditionsState {
 
 export type Conditions = StoreApi<ConditionsState>;
 
+export function hasReturned(now: ConditionsState, before: ConditionsState): boolean {
+  return (now.online && !before.online) || (now.foreground && !before.foreground);
+}
+
 /** Calls `listener` whenever the network or the person comes back. Returns how to stop. */
 export function onReturn(conditions: Conditions, listener: () => void): () => void {
   return conditions.subscribe((now, before) => {
-    if ((now.online && !before.online) || (now.foreground && !before.foreground)) listener();
+    if (hasReturned(now, before)) listener();
   });
 }

@@ -2,6 +2,7 @@ import type { ContentItem } from '@therapist-finder/contract';
 import { createStore } from 'zustand/vanilla';
 
 import type { AudioSources, OpenCopy } from '../audio/layer';
+import { without } from '../without';
 import type { MediaFiles } from './media-files.types';
 
 export interface KeptFile {
@@ -28,10 +29,6 @@ export interface DownloadsParts {
   files: MediaFiles;
   urlOf(path: string): string;
   isOnline(): boolean;
-}
-
-function without<Value>(record: Record<string, Value>, key: string): Record<string, Value> {
-  return Object.fromEntries(Object.entries(record).filter(([other]) => other !== key));
 }
 
 /** The recordings on the device: those downloaded on request, and those kept because they played. */

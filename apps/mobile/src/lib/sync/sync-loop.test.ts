@@ -52,6 +52,15 @@ describe('the sync loop', () => {
     expect(onSettled).toHaveBeenLastCalledWith(undefined);
   });
 
+  it('tries a failed round once more as the person leaves, and then waits for their return', async () => {
+    const round = vi.fn(async () => {}).mockRejectedValue(new Unreachable());
+    const { conditions, roundsAfter } = await start({ round });
+    conditions.setState({ foreground: false });
+    expect(await roundsAfter(600_000)).toBe(2);
+    conditions.setState({ foreground: true });
+    expect(await roundsAfter(0)).toBe(3);
+  });
+
   it('runs one round at a time, and none once stopped', async () => {
     const round = vi.fn(() => new Promise<void>((resolve) => setTimeout(resolve, 100)));
     const { loop, roundsAfter } = await start({ round });

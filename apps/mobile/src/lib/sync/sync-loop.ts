@@ -1,9 +1,9 @@
-import { retryDelayMs } from '../api/retry-delay';
-import { onReturn, type Conditions } from '../conditions/conditions';
+import { hasReturned, type Conditions } from '../conditions/conditions';
+import { createJob } from '../jobs';
 
 const AFTER_EDIT_MS = 1500;
-const FIRST_RETRY_MS = 2000;
-const LONGEST_RETRY_MS = 60_000;
+
+const backoffMs = (failures: number) => Math.min(1000 * 2 ** failures, 60_000);
 
 export interface SyncLoop {
   /** Syncs in a moment, so that a run of keystrokes makes one request. */
@@ -19,54 +19,40 @@ export function startSyncLoop(
   round: () => Promise<void>,
   onSettled: (error: unknown) => void,
 ): SyncLoop {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let latest = Promise.resolve();
-  let isQueued = false;
-  let isStopped = false;
-  let failures = 0;
-
-  function schedule(delayMs: number) {
-    if (!isStopped) timer ??= setTimeout(now, delayMs);
-  }
+  const life = new AbortController();
+  let afterEdit: ReturnType<typeof setTimeout> | undefined;
+  let failure: unknown;
 
   async function attempt() {
-    isQueued = false;
-    clearTimeout(timer);
-    timer = undefined;
-    if (isStopped || !conditions.getState().online) return;
-    let failure: unknown;
-    try {
-      await round();
-      failures = 0;
-    } catch (error) {
-      failure = error;
-      const backoffMs = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
-      if (conditions.getState().foreground) schedule(retryDelayMs(error, backoffMs));
-    }
-    if (!isStopped) onSettled(failure);
+    clearTimeout(afterEdit);
+    afterEdit = undefined;
+    if (!conditions.getState().online) return;
+    failure = await round().then(
+      () => undefined,
+      (error: unknown) => error,
+    );
+    if (!life.signal.aborted) onSettled(failure);
+    if (failure) throw failure;
   }
 
-  function now() {
-    if (!isQueued) latest = latest.then(attempt);
-    isQueued = true;
-    return latest;
-  }
+  const isForeground = () => conditions.getState().foreground;
+  const job = createJob({ signal: life.signal, backoffMs }, attempt, isForeground);
+  const now = () => job.request();
 
-  const stopOnReturn = onReturn(conditions, now);
-  // A phone may suspend the app before a waiting timer fires.
-  const stopOnLeaving = conditions.subscribe(({ foreground }) => {
-    if (!foreground && timer) void now();
+  const stopListening = conditions.subscribe((current, before) => {
+    // A phone may suspend the app before a waiting timer fires.
+    const isLastChance = before.foreground && !current.foreground && (afterEdit || failure);
+    if (isLastChance || hasReturned(current, before)) void now();
   });
   void now();
 
   return {
-    soon: () => schedule(AFTER_EDIT_MS),
+    soon: () => void (afterEdit ??= setTimeout(now, AFTER_EDIT_MS)),
     now,
     stop() {
-      isStopped = true;
-      clearTimeout(timer);
-      stopOnReturn();
-      stopOnLeaving();
+      life.abort();
+      clearTimeout(afterEdit);
+      stopListening();
     },
   };
 }

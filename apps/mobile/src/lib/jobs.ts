@@ -1,12 +1,23 @@
-import { isWorthRetrying } from '../api/describe-error';
-import { retryDelayMs } from '../api/retry-delay';
-import type { ChatContext } from './state';
+import { isWorthRetrying } from './api/describe-error';
+import { retryDelayMs } from './api/retry-delay';
+
+export interface JobContext {
+  /** Once it aborts, nothing more is run. */
+  signal: AbortSignal;
+  /** How long to wait after this many failures in a row. */
+  backoffMs?(failures: number): number;
+}
 
 export interface Job {
   /** Settles, never with an error, once a run that began after this call has ended. */
   request(key?: string): Promise<void>;
   /** Settles once nothing is running. */
   idle(): Promise<unknown>;
+}
+
+/** Doubles from half a second to half a minute, spread so that devices don't return together. */
+export function jitteredBackoff(failures: number): number {
+  return Math.min(500 * 2 ** failures, 30_000) * (0.5 + Math.random() / 2);
 }
 
 /** Resolves after `ms`, or as soon as `signal` aborts. */
@@ -28,7 +39,7 @@ export function pause(ms: number, signal: AbortSignal): Promise<void> {
  * requests during a run cause one more. A failure is retried with backoff while `worthRetrying`.
  */
 export function createJob(
-  { signal, backoffMs }: ChatContext,
+  { signal, backoffMs = jitteredBackoff }: JobContext,
   run: (key: string) => Promise<unknown>,
   worthRetrying: () => boolean = () => true,
 ): Job {
