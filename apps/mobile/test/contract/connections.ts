@@ -92,6 +92,42 @@ export function connections(backend, people) {
     expect((await request()).status).toBe('pending');
   });
 
+  it('makes a therapist’s block look like a decline and a full list', async () => {
+    const display_name = 'Sample Blocker';
+    const [client, therapist] = [await people.client(), await people.therapist({ display_name })];
+    const { id } = await client.api.requestConnection({ body: { therapist_id: therapist.id } });
+    await therapist.api.blockPeer({ params: { id } });
+
+    expect((await client.api.getConnection({ params: { id } })).status).toBe('declined');
+    const seenBy = async ({ api }) => ({
+      listed: (await api.listTherapists({ query: { q: 'blocker' } })).items.length,
+      accepting: (await api.getTherapist({ params: { id: therapist.id } })).accepting,
+    });
+    expect(await seenBy(client)).toEqual({ listed: 0, accepting: false });
+    expect(await seenBy(await people.client())).toEqual({ listed: 1, accepting: true });
+  });
+
+  it('lets a client still see a therapist who was suspended', async () => {
+    const { client, therapist } = await people.activePair();
+    await backend.suspend(therapist);
+    const params = { id: therapist.id };
+    expect((await client.api.getTherapist({ params })).id).toBe(therapist.id);
+    await expectRefusal((await people.client()).api.getTherapist({ params }), 'not_found');
+  });
+
+  it('keeps no unanswered request or block of a deleted account, and takes no report', async () => {
+    const [client, therapist] = [await people.client(), await people.therapist()];
+    const body = { therapist_id: therapist.id, request_message: 'Private' };
+    const params = { id: (await client.api.requestConnection({ body })).id };
+    await therapist.api.blockPeer({ params });
+    await client.api.deleteMe();
+
+    const left = await therapist.api.getConnection({ params });
+    expect(left).toMatchObject({ request_message: null, blocked: false });
+    await expectRefusal(therapist.api.blockPeer({ params }), 'wrong_state');
+    await expectRefusal(therapist.api.reportPeer({ params, body: { reason: 'A' } }), 'wrong_state');
+  });
+
   it('shows the client a change to the therapist’s away note at once', async () => {
     const { client, therapist } = await people.activePair();
     const { heard } = await client.connect();

@@ -107,6 +107,14 @@ export function journal(_backend, people) {
     expect(idsOf([...first.items, ...last.items])).toEqual(idsOf(entries));
   });
 
+  it('starts over for a cursor that is past the last change, as one is after a restore', async () => {
+    const entry = entryOf(await people.client());
+    expect(await entry.changes('1')).toMatchObject({ items: [], next: '0' });
+    await entry.put('first', 1);
+    expect(await entry.changes('1')).toMatchObject({ items: [], next: '1' });
+    expect(await entry.changes('2')).toMatchObject({ items: [{ body: 'first' }], next: '1' });
+  });
+
   it('answers for someone else’s entry as for none', async () => {
     const { client, therapist } = await people.activePair();
     const own = entryOf(client);

@@ -14,9 +14,11 @@ export function record(table: Map<string, object>, key: string, fields) {
 }
 
 export function changesSince(state, table, { caller, query: { cursor = '0' } }) {
-  const newer = ownRecords(table, caller.id).filter(({ change_number }) => change_number > +cursor);
+  const own = ownRecords(table, caller.id);
+  const after = +cursor > (own.at(-1)?.change_number ?? 0) ? 0 : +cursor;
+  const newer = own.filter(({ change_number }) => change_number > after);
   const items = newer.slice(0, CHANGES_PER_PAGE);
-  const next = String(items.at(-1)?.change_number ?? cursor);
+  const next = String(items.at(-1)?.change_number ?? after);
   return { items, next, more: newer.length > items.length, epoch: state.epoch };
 }
 

@@ -6,7 +6,7 @@ export const LOST = Symbol('lost');
 const SERVER_ERROR = new Refusal('internal', 'Something went wrong on our side. Try again.');
 
 /** Copies as the wire does, so that the app never shares an object with the stand-ins' state. */
-export function overTheWire(value) {
+function overTheWire(value) {
   return value === undefined ? undefined : JSON.parse(JSON.stringify(value));
 }
 

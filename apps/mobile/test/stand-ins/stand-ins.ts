@@ -33,6 +33,5 @@ export function createStandIns({ timeoutMs, ...settings } = {}) {
     state,
     ...reachedBy(createNetwork()),
     ...createSeeds(state, deviceFor),
-    ...merge('seed'),
   };
 }

@@ -12,11 +12,7 @@ export async function startRealServer() {
     stop: server.close,
     connectApi: (credentials?) => createHttpApi(url, credentials),
     connectChat: ({ token }) => createSocketTransport({ url, token }),
-    lastCode: (email: string) =>
-      server
-        .mailTo(email)
-        .findLast(({ subject }) => subject.includes('code'))
-        .text.match(/\d{6}/)[0],
+    lastCode: server.lastCode,
     verify: ({ email }) => operator('verify', email),
     reject: ({ email }, reason: string) => operator('reject', email, reason),
     suspend: ({ email }) => operator('suspend', email),

@@ -19,6 +19,10 @@ export const readSeqKey = (connection, accountId) =>
   accountId === connection.client_id ? 'client_read_seq' : 'therapist_read_seq';
 
 const blockKey = (blockerId, blockedId) => `${blockerId} ${blockedId}`;
+export const hasBlocked = (state, blockerId, blockedId) =>
+  state.blocks.has(blockKey(blockerId, blockedId));
+export const blockBetween = (state, one, other) =>
+  hasBlocked(state, one, other) || hasBlocked(state, other, one);
 
 export function connectionsOf(state, accountId) {
   return state.connections.filter((connection) => membersOf(connection).includes(accountId));
@@ -38,7 +42,7 @@ export function connectionView(state, connection, viewerId) {
   const unread = messages.slice(connection[readSeqKey(connection, viewerId)]);
   return {
     ...fields,
-    blocked: state.blocks.has(blockKey(viewerId, peerId)),
+    blocked: !!peer && hasBlocked(state, viewerId, peerId),
     peer: {
       id: peerId,
       display_name: peer?.display_name ?? DELETED_USER_NAME,
@@ -112,6 +116,15 @@ export function connections(state) {
     return connectionView(state, connection, request.caller.id);
   };
 
+  function livingPeer(connection, caller) {
+    const peerId = peerOf(connection, caller.id);
+    if (state.profiles.has(peerId)) return peerId;
+    throw new Refusal('wrong_state', 'This person has deleted their account.');
+  }
+
+  const sharedWith = (caller, peerId) =>
+    connectionsOf(state, caller.id).filter((shared) => peerOf(shared, caller.id) === peerId);
+
   function checkRequest(client, therapistId) {
     requireRole(client, 'client');
     const therapist = state.profiles.get(therapistId)?.therapist;
@@ -122,10 +135,7 @@ export function connections(state) {
       throw new Refusal('already_connected', 'You’re already connected');
     if (open) throw new Refusal('request_pending', 'Request pending');
 
-    const isBlocked =
-      state.blocks.has(blockKey(client.id, therapistId)) ||
-      state.blocks.has(blockKey(therapistId, client.id));
-    if (isBlocked || !therapist.accepting) {
+    if (blockBetween(state, client.id, therapistId) || !therapist.accepting) {
       throw new Refusal('not_accepting', 'Not taking new clients');
     }
   }
@@ -164,6 +174,7 @@ export function connections(state) {
       }),
 
       reportPeer: onConnection((connection, { caller, body: { reason } }) => {
+        livingPeer(connection, caller);
         state.reports.push({
           connection_id: connection.id,
           reporter_id: caller.id,
@@ -173,18 +184,19 @@ export function connections(state) {
       }),
 
       blockPeer: onConnection((connection, { caller }) => {
-        const peerId = peerOf(connection, caller.id);
+        const peerId = livingPeer(connection, caller);
         state.blocks.add(blockKey(caller.id, peerId));
-        for (const shared of connectionsOf(state, caller.id)) {
-          if (peerOf(shared, caller.id) !== peerId) continue;
-          if (isOpen(shared)) setStatus(state, shared, 'ended', caller.role);
+        for (const shared of sharedWith(caller, peerId)) {
+          const status = canTransition(shared.status, 'ended', caller.role) ? 'ended' : 'declined';
+          if (isOpen(shared)) setStatus(state, shared, status, caller.role);
           else announce(state, shared, [caller.id]);
         }
       }),
 
       unblockPeer: onConnection((connection, { caller }) => {
-        state.blocks.delete(blockKey(caller.id, peerOf(connection, caller.id)));
-        announce(state, connection, [caller.id]);
+        const peerId = peerOf(connection, caller.id);
+        state.blocks.delete(blockKey(caller.id, peerId));
+        for (const shared of sharedWith(caller, peerId)) announce(state, shared, [caller.id]);
       }),
     },
   };

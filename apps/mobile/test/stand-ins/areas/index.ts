@@ -10,7 +10,7 @@ import { profiles } from './profiles';
 
 /**
  * An area takes the shared state, adds its tables to it, and returns `routes` (a handler for each
- * route name, given `{caller, token, params, query, body}`), and `events` and `seed` if it has any.
+ * route name, given `{caller, token, params, query, body}`), and `events` if it has any.
  */
 export const areas = [
   accounts,

@@ -26,6 +26,10 @@ export function ownData(state) {
 
       deleteMe({ caller: { id } }) {
         endConnectionsOf(state, id);
+        for (const connection of connectionsOf(state, id)) {
+          if (connection.client_id === id && !connection.accepted_at)
+            connection.request_message = null;
+        }
         state.profiles.delete(id);
         for (const table of [state.moods, state.journal]) {
           for (const [key, { user_id }] of table) if (user_id === id) table.delete(key);
