@@ -1,15 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type {
-  ClientEvents,
-  Connection,
-  Message,
-  Role,
-  ServerEvents,
-  TherapistEdits,
-} from '@therapist-finder/contract';
-import { io, type Socket } from 'socket.io-client';
+import type { Connection, Message, Role, TherapistEdits } from '@therapist-finder/contract';
 
+import { openSocket } from '../../apps/server/test/client';
 import { apiOf, type Api } from './api';
 import type { Server } from './server';
 
@@ -85,18 +78,7 @@ export function peopleOf(server: Server) {
     },
 
     /** A connected socket, which the caller closes. */
-    async socket({ token }: Pick<Person, 'token'>): Promise<Socket<ServerEvents, ClientEvents>> {
-      const socket = io(server.url, {
-        auth: { token },
-        transports: ['websocket'],
-        forceNew: true,
-        reconnection: false,
-      });
-      await new Promise<void>((resolve, reject) => {
-        socket.once('connect', resolve).once('connect_error', reject);
-      });
-      return socket;
-    },
+    socket: ({ token }: Pick<Person, 'token'>) => openSocket(server.url, token),
 
     /** Sends each text in turn. */
     async say(sender: Person, connection: { id: string }, ...texts: string[]): Promise<Message[]> {

@@ -3,18 +3,41 @@ import { randomUUID } from 'node:crypto';
 import {
   Refusal,
   routes,
+  type ClientEvents,
   type ErrorDetail,
   type Route,
   type RouteName,
   type ServerEvents,
 } from '@therapist-finder/contract';
-import { io } from 'socket.io-client';
+import { io, type Socket } from 'socket.io-client';
 
 export interface Input {
   params?: Record<string, string>;
   query?: Record<string, unknown>;
   body?: unknown;
   headers?: Record<string, string>;
+}
+
+/** A connected socket, which the caller closes. A refusal is thrown. */
+export async function openSocket(
+  url: string,
+  token?: string,
+  onAny?: (name: string, payload: unknown) => void,
+) {
+  const socket: Socket<ServerEvents, ClientEvents> = io(url, {
+    auth: { token },
+    transports: ['websocket'],
+    reconnection: false,
+    forceNew: true,
+  });
+  if (onAny) socket.onAny(onAny);
+  await new Promise<void>((resolve, reject) => {
+    socket.on('connect', resolve).on('connect_error', (error: Error & { data?: ErrorDetail }) => {
+      socket.close();
+      reject(error.data ? Refusal.from(error.data) : error);
+    });
+  });
+  return socket;
 }
 
 /** Calls the routes of the contract, as the holder of `token` or as a stranger. */
@@ -36,7 +59,7 @@ export function apiClient(baseUrl: () => string, token?: string) {
         ...(token && { authorization: `Bearer ${token}` }),
         ...headers,
       },
-      body: route.upload ? (body as Buffer) : JSON.stringify(body),
+      body: route.upload ? (body as Buffer<ArrayBuffer>) : JSON.stringify(body),
     });
     const text = await response.text();
     return {
@@ -56,20 +79,10 @@ export function apiClient(baseUrl: () => string, token?: string) {
 
   /** Opens a socket, which records what it hears. A refusal is thrown. */
   async function connect() {
-    const socket = io(baseUrl(), {
-      auth: { token },
-      transports: ['websocket'],
-      reconnection: false,
-      forceNew: true,
-    });
     const events: [name: string, payload: unknown][] = [];
-    socket.onAny((name, payload) => events.push([name, payload]));
-    await new Promise<void>((resolve, reject) => {
-      socket.on('connect', resolve).on('connect_error', (error: Error & { data?: ErrorDetail }) => {
-        socket.close();
-        reject(error.data ? Refusal.from(error.data) : error);
-      });
-    });
+    const socket = await openSocket(baseUrl(), token, (name, payload) =>
+      events.push([name, payload]),
+    );
     return {
       socket,
       events,

@@ -44,11 +44,14 @@ export async function startTestServer(env: Environment = {}, shared?: TestData) 
 
   const mailTo = (email: string) => mail.filter(({ to }) => to === email);
 
-  async function requestCode(email: string): Promise<string> {
-    await stranger.call('requestCode', { body: { email } });
-    return mailTo(email)
+  const lastCode = (email: string) =>
+    mailTo(email)
       .findLast(({ subject }) => subject.includes('code'))!
       .text.match(/\d{6}/)![0];
+
+  async function requestCode(email: string): Promise<string> {
+    await stranger.call('requestCode', { body: { email } });
+    return lastCode(email);
   }
 
   /** Signs up, or signs in again as another device would if `email` has an account. */
@@ -100,6 +103,7 @@ export async function startTestServer(env: Environment = {}, shared?: TestData) 
     mailTo,
     logLines,
     stranger,
+    lastCode,
     requestCode,
     signUp,
     query,
@@ -146,5 +150,3 @@ export async function startTestServer(env: Environment = {}, shared?: TestData) 
     },
   };
 }
-
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

@@ -19,7 +19,7 @@ const TOUCH_AFTER_MS = 3_600_000;
 
 const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
 
-export const signedOut = () => new Refusal('unauthorized', 'Sign in to continue.');
+const signedOut = () => new Refusal('unauthorized', 'Sign in to continue.');
 export const deleted = () => new Refusal('account_deleted', 'This account has been deleted.');
 export const suspended = () => new Refusal('account_suspended', 'This account is suspended.');
 
