@@ -150,6 +150,9 @@ describe('the tables, under the app’s role', () => {
       [outsider, insert(outsider)],
       [outsider, insert(client)],
       [therapist, insert(client)],
+      // A batch acts for all of its senders, and none of them gains another's thread by it.
+      [{ id: `${client.id},${outsider.id}` }, insert(outsider)],
+      [{ id: `${client.id},${outsider.id}` }, insert(therapist)],
       [
         outsider,
         `insert into connections (client_id, therapist_id) values ('${therapist.id}', '${id}')`,

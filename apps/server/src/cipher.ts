@@ -10,6 +10,17 @@ import {
 const FORMAT = 'v1';
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
+const NONCES_PER_DRAW = 256;
+
+let unusedNonces = Buffer.alloc(0);
+
+/** Asking for random bytes costs the same for one nonce as for hundreds. */
+function nextNonce(): Buffer {
+  if (unusedNonces.length === 0) unusedNonces = randomBytes(NONCE_BYTES * NONCES_PER_DRAW);
+  const nonce = unusedNonces.subarray(0, NONCE_BYTES);
+  unusedNonces = unusedNonces.subarray(NONCE_BYTES);
+  return nonce;
+}
 
 /**
  * Encrypts private text with AES-256-GCM, as `v1.<key id>.<nonce, ciphertext and tag>`.
@@ -26,7 +37,7 @@ export function createCipher(secret: string) {
     keyId,
 
     encrypt(text: string, context: string): string {
-      const nonce = randomBytes(NONCE_BYTES);
+      const nonce = nextNonce();
       const aes = createCipheriv('aes-256-gcm', textKey, nonce).setAAD(Buffer.from(context));
       const parts = [nonce, aes.update(text, 'utf8'), aes.final(), aes.getAuthTag()];
       return prefix + Buffer.concat(parts).toString('base64url');

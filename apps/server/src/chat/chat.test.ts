@@ -38,12 +38,23 @@ describe('sending', () => {
   });
 
   test('a burst from both sides keeps each sender’s order and leaves no hole', async () => {
-    const { id, phone, desk } = await thread();
-    const burst = (device) => Promise.all(countTo(120).map((n) => device.send(id, `${n}`)));
-    const sides = await Promise.all([burst(phone), burst(desk)]);
+    const { id, params, client, therapist, phone, desk } = await thread();
+    const burst = (device, size) => Promise.all(countTo(size).map((n) => device.send(id, `${n}`)));
+    const sides = await Promise.all([burst(phone, 140), burst(desk, 100)]);
     const ascending = (messages) => messages.map(({ seq }) => seq).sort((a, b) => a - b);
     for (const side of sides) expect(side.map(({ seq }) => seq)).toEqual(ascending(side));
     expect(ascending(sides.flat())).toEqual(countTo(240));
+    const unread = async (member) => (await member.call('getConnection', { params })).unread_count;
+    expect([await unread(client), await unread(therapist)]).toEqual([100, 140]);
+  });
+
+  test('in one batch, repeats of a message are that message', async () => {
+    const { id, phone } = await thread();
+    const replies = await Promise.all(
+      countTo(20).flatMap((n) => countTo(3).map(() => phone.send(id, 'Hello', `${n}`))),
+    );
+    expect(replies.map(({ seq }) => seq)).toEqual(countTo(20).flatMap((seq) => [seq, seq, seq]));
+    expect(new Set(replies.map((reply) => reply.id)).size).toBe(20);
   });
 
   test('in one batch, each message is judged by its own sender', async () => {

@@ -8,9 +8,7 @@ import type { MessageRow } from './schema';
 import { decryptMessage, encryptMessage } from './stored-message';
 
 /** Small enough that a busy server works on one batch while the database commits the next. */
-const BATCH_SIZE = 25;
-/** One lane's work goes on while another waits for the disk. */
-const LANES = 2;
+const BATCH_SIZE = 50;
 const UNIQUE_VIOLATION = '23505';
 /** One JSON value is quicker to read than a row for each message. */
 const APPEND = 'select json_agg(a) as appended from append_messages($1, $2) a';
@@ -40,15 +38,15 @@ const iso = (time: string) => new Date(time).toISOString();
  * Group commit. A lone message is written at once; those that arrive meanwhile go together in the
  * next call. With one call in flight, messages are stored in the order they arrived.
  */
-function createLane({ db, cipher }: Store) {
+export function createMessageWriter({ db, cipher }: Store) {
   const queue: Waiting[] = [];
   let isWriting = false;
 
   async function append(batch: Waiting[]): Promise<Appended[]> {
-    const drafts = batch.map(({ draft }, place) => {
+    const drafts = batch.map(({ draft }) => {
       const { id, connection_id, sender_id, client_temp_id } = draft;
       const body = encryptMessage(cipher, draft);
-      return { place, id, connection_id, sender_id, client_temp_id, body };
+      return { id, connection_id, sender_id, client_temp_id, body };
     });
     const values = [db.roles.app, JSON.stringify(drafts)];
     for (let clashes = 0; ; clashes++) {
@@ -103,6 +101,7 @@ function createLane({ db, cipher }: Store) {
     isWriting = false;
   }
 
+  /** Resolves once the message is on disk. */
   return function write(sender_id: string, outgoing: OutgoingMessage): Promise<Written> {
     const { connection_id, body, client_temp_id } = outgoing;
     return new Promise((resolve, reject) => {
@@ -122,14 +121,5 @@ function createLane({ db, cipher }: Store) {
       });
       if (!isWriting) void drain();
     });
-  };
-}
-
-/** The function it returns resolves once the message is on disk. A thread keeps to one lane. */
-export function createMessageWriter(store: Store) {
-  const lanes = Array.from({ length: store.db.isEmbedded ? 1 : LANES }, () => createLane(store));
-  return (senderId: string, outgoing: OutgoingMessage): Promise<Written> => {
-    const lane = parseInt(outgoing.connection_id.slice(0, 4), 16) % lanes.length;
-    return lanes[lane]!(senderId, outgoing);
   };
 }

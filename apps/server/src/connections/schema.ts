@@ -12,7 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { ACTING_USER, instant, NOW } from '../db/columns';
+import { ACTING_USER, ACTING_USERS, instant, NOW } from '../db/columns';
 import { roleType } from '../profiles/schema';
 
 export const connectionStatusType = pgEnum('connection_status', CONNECTION_STATUSES);
@@ -45,7 +45,7 @@ export const connections = pgTable(
     therapist_emailed: boolean().notNull().default(false),
   },
   (table) => {
-    const isMember = sql`${ACTING_USER} in (${table.client_id}, ${table.therapist_id})`;
+    const isMember = sql`array[${table.client_id}, ${table.therapist_id}] && ${ACTING_USERS}`;
     return [
       uniqueIndex('one_open_connection_per_client')
         .on(table.client_id)

@@ -16,6 +16,9 @@ export const fromNow = (ms: number): SQL => sql`now() + make_interval(secs => ${
 /** Whom `db.asUser` acts for. Without one it is null, which matches no row. */
 export const ACTING_USER = sql`nullif(current_setting('app.user_id', true), '')::uuid`;
 
+/** The same, or everyone that `append_messages` acts for: the senders of one batch. */
+export const ACTING_USERS = sql`(select string_to_array(current_setting('app.user_id', true), ',')::uuid[])`;
+
 /** The row rule of a table whose rows only their owner may read or write. */
 export function ownerOnly(name: string, owner: AnyPgColumn) {
   const isOwner = sql`${owner} = ${ACTING_USER}`;

@@ -34,7 +34,7 @@ export function createLive({ db, cipher }: Store, sockets: Sockets, relay: Relay
     to.flatMap(sockets.devicesOf).filter((device) => device !== except);
 
   function pushMessage(message: Message, to: string[], origin?: Device): void {
-    if (!isFirstPush(keyOf(message))) return;
+    if (!isFirstPush(message.id)) return;
     for (const userId of to) {
       for (const device of sockets.devicesOf(userId)) {
         if (device !== origin) device.emit('message:new', message);
