@@ -8,7 +8,7 @@ import { glob } from 'tinyglobby';
 
 import { peopleOf } from '../../e2e/support/people';
 import { startServer, type Server } from '../../e2e/support/server';
-import { ROOT } from '../lib/paths';
+import { APP, ROOT } from '../lib/paths';
 import { runQuietly } from '../lib/processes';
 
 async function pack(folder: string): Promise<string> {
@@ -27,7 +27,8 @@ async function tryAsUsersWould(server: Server) {
   const worker = await (await fetch(`${server.url}/sw.js`)).text();
   const shell = [...worker.matchAll(/\burl:"([^"]+)"/g)].map(([, file]) => `/${file}`);
   assert.ok(shell.includes('/index.html'), 'the service worker lists the browser build');
-  for (const address of ['/', ...shell]) await expectServed(server, address);
+  for (const address of ['/', '/privacy', '/openapi.json', ...shell])
+    await expectServed(server, address);
 
   const people = peopleOf(server);
   const { client, therapist, connection } = await people.pair();
@@ -35,12 +36,17 @@ async function tryAsUsersWould(server: Server) {
   const thread = await therapist.api.listMessages({ query: { connection_id: connection.id } });
   assert.equal(thread.items[0]?.body, 'Hello');
 
+  // The libraries for audio and images load on first use, so only this shows that they came along.
+  const recording = path.join(ROOT, 'apps/server/test/fixtures/tone.m4a');
+  const cover = path.join(APP, 'assets/icon.png');
+  await server.operator('publish', recording, '--kind', 'sound', '--cover', cover);
+
   const { items } = await client.api.listContent();
   const media = items.flatMap(({ audio_url, cover_url }) =>
     [audio_url ?? [], cover_url ?? []].flat(),
   );
   assert.ok(
-    items.some(({ audio_url }) => audio_url),
+    items.some(({ audio_url }) => audio_url?.startsWith('/media/starter/')),
     'the starter catalog has audio',
   );
   for (const address of media) await expectServed(server, address);

@@ -87,3 +87,16 @@ test('a body that cannot be read is refused with the cause', async () => {
   form.set('photo', new Blob([await sharp({ create }).jpeg().toBuffer()]));
   expect(await refusalOf('PUT', '/me/photo', form)).toContain('not a form');
 });
+
+test.each([
+  ['/openapi.json', 200],
+  ['/privacy', 200],
+  ['/media/starter/covers/hearth.webp', 200],
+  ['/me', 401],
+  ['/nowhere', 404],
+])('%s answers %i, with the security headers', async (path, status) => {
+  const response = await fetch(server.url + path);
+  expect(response.status).toBe(status);
+  expect(response.headers.get('content-security-policy')).toContain("default-src 'none'");
+  expect(response.headers.get('x-content-type-options')).toBe('nosniff');
+});

@@ -114,6 +114,9 @@ test('one network gets 6,000 calls a minute, scaled, and is told how long to wai
     expect(new Set(await statusesOf(60, call))).toEqual(new Set([200]));
     const { status, headers } = await call();
     expect([status, Number(headers.get('retry-after')) > 0]).toEqual([429, true]);
+    // Without TRUST_PROXY, a forwarded address is only the caller's word.
+    const forwarded = { headers: { 'x-forwarded-for': '192.0.2.1' } };
+    expect((await strict.stranger.attempt('about', forwarded)).status).toBe(429);
   } finally {
     await strict.close();
   }
