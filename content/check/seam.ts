@@ -11,7 +11,7 @@ export interface Seam {
   jump: number;
 }
 
-export const SEAM_LIMITS: Seam = { click: 2, gap: 3, jump: 0.5 };
+const SEAM_LIMITS: Seam = { click: 2, gap: 3, jump: 0.5 };
 
 const NEAR_SECONDS = 0.025;
 const AROUND_SECONDS = 2;

@@ -17,7 +17,7 @@ export const emailSchema = z
   .regex(/^[^\s\p{C}@,;:<>()[\]"\\]+@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u, EMAIL_HINT);
 
 /** Undoes what pasting and other keyboards add: spaces, dashes, and wide or Arabic digits. */
-export function tidyCode(typed: string): string {
+function tidyCode(typed: string): string {
   return typed
     .normalize('NFKC')
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))

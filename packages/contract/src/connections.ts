@@ -11,7 +11,7 @@ export const CONNECTION_STATUSES = ['pending', 'active', 'declined', 'ended'] as
 export type ConnectionStatus = (typeof CONNECTION_STATUSES)[number];
 
 /** Every legal change of status, and who may make it. */
-export const TRANSITIONS: readonly { from: ConnectionStatus; to: ConnectionStatus; by: Role }[] = [
+const TRANSITIONS: readonly { from: ConnectionStatus; to: ConnectionStatus; by: Role }[] = [
   { from: 'pending', to: 'active', by: 'therapist' },
   { from: 'pending', to: 'declined', by: 'therapist' },
   { from: 'pending', to: 'ended', by: 'client' },

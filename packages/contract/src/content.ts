@@ -13,7 +13,7 @@ export const CONTENT_KINDS = [
 /** Calming music is the kind `sleep_sound` under this category. */
 export const MUSIC_CATEGORY = 'Calming music';
 
-export const breathingPatternSchema = z.object({
+const breathingPatternSchema = z.object({
   inhale: z.int().min(1),
   hold: z.int().min(0),
   exhale: z.int().min(1),

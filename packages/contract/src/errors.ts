@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 /** Every error code, with the HTTP status that carries it. */
-export const ERROR_STATUS = {
+const ERROR_STATUS = {
   malformed: 400,
   unauthorized: 401,
   account_deleted: 401,

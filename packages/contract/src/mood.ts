@@ -8,7 +8,7 @@ import { lineOfText, optionalText, trimmedText } from './text';
 const DAY_HINT = 'Use a date such as 2030-01-31.';
 
 /** A date on the person's own calendar. It names no instant, so no time zone can move it. */
-export const daySchema = z.iso.date(DAY_HINT).refine((day) => !day.startsWith('0'), DAY_HINT);
+const daySchema = z.iso.date(DAY_HINT).refine((day) => !day.startsWith('0'), DAY_HINT);
 
 const SCORE_HINT = 'Choose a score from 1 to 5.';
 const scoreSchema = z.int(SCORE_HINT).min(1, SCORE_HINT).max(5, SCORE_HINT);

@@ -81,7 +81,7 @@ export type Profile = z.infer<typeof profileSchema>;
 export type ProfileEdits = z.infer<typeof profileEditsSchema>;
 
 /** What the operator checks, along with the name. */
-export const REVIEWED_FIELDS = ['title', 'credentials', 'licence_region'] as const;
+const REVIEWED_FIELDS = ['title', 'credentials', 'licence_region'] as const;
 export type ReviewedField = (typeof REVIEWED_FIELDS)[number];
 
 /** An application is complete, and the operator hears of it, once nothing is missing. */

@@ -51,7 +51,6 @@ const remove = async (identifier) => void notifications.requests.delete(identifi
 export const dismissNotificationAsync = remove;
 export const cancelScheduledNotificationAsync = remove;
 
-export const setNotificationHandler = jest.fn();
 export const setNotificationChannelAsync = jest.fn(async () => null);
 export const getLastNotificationResponse = () => notifications.lastResponse;
 export const clearLastNotificationResponse = () => void (notifications.lastResponse = null);

@@ -4,7 +4,7 @@
 
 const RECORDING_SECONDS = 3600;
 
-export class FakePlayer {
+class FakePlayer {
   uri: string | null = null;
   loop = false;
   volume = 1;
