@@ -189,7 +189,7 @@ test('a message written while the server is down arrives once it is back', async
   await expect(composer(page)).toBeEditable();
   await server.stop('SIGKILL');
   await sendMessage(page, 'Anyone there?');
-  await expect(page.getByText('No connection.')).toBeVisible();
+  await expect(page.getByText('Offline.')).toBeVisible();
   await server.start();
   await setHidden(page, true);
   await setHidden(page, false);

@@ -6,6 +6,7 @@ import { onChatAlertOpened } from '@/lib/notifications/chat-alerts';
 import { useChat } from '@/stores/chat';
 
 import { useAccount } from './useAccount';
+import { useOpenTab } from './useOpenTab';
 
 /** The badge on Chat or Clients. An answer to a request counts, until it has been seen. */
 export function useUnreadBadge(): number {
@@ -19,6 +20,7 @@ export function useRequestsBadge(): number {
 /** Takes a tap on an alert to what the alert is about. */
 export function useAlertTaps(): void {
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const isClient = useAccount().role === 'client';
   const loaded = useChat((state) => state.loaded);
 
@@ -30,8 +32,8 @@ export function useAlertTaps(): void {
       if (connection && hasThread(connection) && !inChatTab) {
         navigation.navigate('Conversation', { connectionId }, { pop: true });
       } else {
-        navigation.navigate('Tabs', { screen: isClient ? 'Chat' : 'Requests' }, { pop: true });
+        openTab(isClient ? 'Chat' : 'Requests');
       }
     });
-  }, [navigation, isClient, loaded]);
+  }, [navigation, openTab, isClient, loaded]);
 }

@@ -10,6 +10,11 @@ import {
 } from '@/lib/chat/selectors';
 import { useChat } from '@/stores/chat';
 
+/** False until the server has first said which connections there are. */
+export const useConnectionsKnown = () => useChat(({ epoch }) => epoch !== null);
+
+export const useChatOffline = () => useChat(({ link }) => link === 'offline');
+
 /** The client's pending or active connection, if any. */
 export function useOpenConnection(): Connection | undefined {
   return useChat(openConnection);

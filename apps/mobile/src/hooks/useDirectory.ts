@@ -33,6 +33,7 @@ export function useTherapist(id: string) {
   return useQuery({
     queryKey: ['therapist', id],
     queryFn: () => api.getTherapist({ params: { id } }),
+    enabled: useIsFocused(),
     initialData: () =>
       cache
         .getQueriesData<InfiniteData<RouteReply<'listTherapists'>>>({ queryKey: [DIRECTORY] })

@@ -1,13 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { onReminderTapped } from '@/lib/reminder/daily-reminder';
 
+import { useOpenTab } from './useOpenTab';
+
 /** Takes a tap on the daily reminder to today's mood. */
 export function useReminderTaps(): void {
-  const navigation = useNavigation();
-  useEffect(
-    () => onReminderTapped(() => navigation.navigate('Tabs', { screen: 'Mood' }, { pop: true })),
-    [navigation],
-  );
+  const openTab = useOpenTab();
+  useEffect(() => onReminderTapped(() => openTab('Mood')), [openTab]);
 }

@@ -9,7 +9,7 @@ import { JournalScreen } from '@/screens/journal/JournalScreen';
 import { MoodScreen } from '@/screens/mood/MoodScreen';
 import { WellbeingScreen } from '@/screens/wellbeing/WellbeingScreen';
 
-import { tabOptions, Tabs, useTabBarOptions } from './tabs';
+import { tabLayout, tabOptions, Tabs, useTabBarOptions } from './tabs';
 
 const tabBar = (props: BottomTabBarProps) => (
   <>
@@ -23,7 +23,7 @@ export function ClientTabs() {
   const unread = useUnreadBadge();
   useAlertTaps();
   return (
-    <Tabs.Navigator tabBar={tabBar} screenOptions={useTabBarOptions()}>
+    <Tabs.Navigator tabBar={tabBar} screenLayout={tabLayout} screenOptions={useTabBarOptions()}>
       <Tabs.Screen name="Find" component={FindScreen} options={tabOptions('Find', 'search')} />
       <Tabs.Screen
         name="Chat"

@@ -2,6 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { SignedInContext } from '@/hooks/useAccount';
+import { useBrowserKeys } from '@/hooks/useBrowserKeys';
 import { StartProblemScreen } from '@/screens/start/StartProblemScreen';
 import { useSession } from '@/stores/session';
 import { startApp } from '@/stores/session-lifecycle';
@@ -12,6 +13,7 @@ import { SignInStack } from './SignInStack';
 void SplashScreen.preventAutoHideAsync();
 
 export function Root() {
+  useBrowserKeys();
   const session = useSession();
   const starting = session.status === 'starting';
   useEffect(() => {

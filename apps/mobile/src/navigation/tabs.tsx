@@ -2,11 +2,15 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import type { TabParams } from '@/constants/routes';
 import { usePalette } from '@/hooks/usePalette';
+import { badgeText } from '@/lib/chat/selectors';
 
 export const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -28,10 +32,24 @@ export function tabOptions(
         color={focused ? 'action' : 'quiet'}
       />
     ),
-    tabBarBadge: waiting > 99 ? '99+' : waiting || undefined,
+    tabBarBadge: waiting ? badgeText(waiting) : undefined,
     tabBarAccessibilityLabel: waiting ? `${name}, ${waiting} new` : name,
   };
 }
+
+function TabScene({ children }: { children: ReactNode }) {
+  const inert = !useIsFocused();
+  return (
+    <View className="flex-1" {...{ inert }}>
+      {children}
+    </View>
+  );
+}
+
+/** A browser keeps the other tabs behind the one in front, where Tab would still reach them. */
+export const tabLayout = Platform.select({
+  web: (scene: { children: ReactNode }) => <TabScene>{scene.children}</TabScene>,
+});
 
 export function useTabBarOptions(): BottomTabNavigationOptions {
   const palette = usePalette();

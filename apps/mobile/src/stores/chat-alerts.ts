@@ -1,10 +1,12 @@
 import { create } from 'zustand';
 
 import type { Account } from '@/lib/account/account';
+import { announce } from '@/lib/announce';
 import type { NewsKind } from '@/lib/chat/connection-rules';
 import type { News } from '@/lib/chat/connections';
 import type { ChatEngine } from '@/lib/chat/engine';
 import { onReturn } from '@/lib/conditions/conditions';
+import { deviceConditions } from '@/lib/conditions/device-conditions';
 import { storedValue } from '@/lib/database/stored-value';
 import { dismissChatAlert, showChatAlert } from '@/lib/notifications/chat-alerts';
 import {
@@ -53,8 +55,12 @@ export async function chooseAlerts(choice: Choice): Promise<boolean> {
 const ignore = () => undefined;
 
 export function alertAbout({ kind, connectionId }: News): void {
-  if (!alertsAreOn(useAlertSettings.getState())) return;
-  showChatAlert({ connectionId, ...WORDING[kind], silent: isAudioPlaying() }).catch(ignore);
+  if (alertsAreOn(useAlertSettings.getState())) {
+    showChatAlert({ connectionId, ...WORDING[kind], silent: isAudioPlaying() }).catch(ignore);
+  } else if (deviceConditions.getState().foreground) {
+    // Otherwise only a badge would change, which a screen reader passes over.
+    announce(WORDING[kind].title);
+  }
 }
 
 /** Follows the permission, and takes an alert away once it has been dealt with on any device. */

@@ -1,4 +1,3 @@
-import type { Connection, RouteInput } from '@therapist-finder/contract';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
@@ -19,12 +18,6 @@ let engine: ChatEngine | undefined;
 export function chat(): ChatEngine {
   if (!engine) throw new Error('Sign in first.');
   return engine;
-}
-
-export function requestConnection(
-  request: RouteInput<'requestConnection'>['body'],
-): Promise<Connection> {
-  return chat().request(request);
 }
 
 export const chatService: AccountService = {

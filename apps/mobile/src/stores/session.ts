@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import type { Account } from '@/lib/account/account';
 
-export type SessionState =
+type SessionState =
   | { status: 'starting' }
   | { status: 'open-elsewhere' }
   | { status: 'failed'; error: unknown }

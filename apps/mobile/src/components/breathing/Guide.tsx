@@ -1,7 +1,6 @@
 import type { BreathingPattern, ContentItem } from '@therapist-finder/contract';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -36,11 +35,6 @@ export function Guide({ item, pattern }: { item: ContentItem; pattern: Breathing
   const { icon, action, prompt = PHASES[breath.phase] } = STAGES[stage];
   const isRunning = stage === 'running';
   const cycles = pattern.cycles === 1 ? '1 cycle' : `${pattern.cycles} cycles`;
-
-  // iOS has no live regions.
-  useEffect(() => {
-    if (process.env.EXPO_OS === 'ios') AccessibilityInfo.announceForAccessibility(prompt);
-  }, [prompt]);
 
   return (
     <StackScreen

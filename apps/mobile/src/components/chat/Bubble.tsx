@@ -4,12 +4,15 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useLargeText } from '@/hooks/useLargeText';
 import { timeOf } from '@/lib/chat/moments';
 import type { BubbleRow } from '@/lib/chat/thread-rows';
 
 import { MessageText } from './MessageText';
 
-export const BUBBLE_SHAPE = 'max-w-[78%] rounded-[18px] px-3.5 py-2';
+export const BUBBLE_SHAPE = 'rounded-[18px] px-3.5 py-2';
+
+export const useBubbleWidth = () => (useLargeText() ? 'max-w-[95%]' : 'max-w-[78%]');
 
 type Props = Pick<BubbleRow, 'body' | 'createdAt' | 'delivery' | 'endsGroup'> & {
   peerName: string;
@@ -18,6 +21,7 @@ type Props = Pick<BubbleRow, 'body' | 'createdAt' | 'delivery' | 'endsGroup'> & 
 export const Bubble = memo(function Bubble(props: Props) {
   const { body, createdAt, delivery, endsGroup, peerName } = props;
   const own = delivery !== 'received';
+  const width = useBubbleWidth();
   const author = own ? 'You' : peerName;
   return (
     <View
@@ -29,6 +33,7 @@ export const Bubble = memo(function Bubble(props: Props) {
       <View
         className={clsx(
           BUBBLE_SHAPE,
+          width,
           own ? 'bg-action' : 'bg-raised',
           endsGroup && (own ? 'rounded-br-xs' : 'rounded-bl-xs'),
         )}

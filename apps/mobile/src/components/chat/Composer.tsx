@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { CharacterCounter } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
 import { SHADOWS } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 import { usePalette } from '@/hooks/usePalette';
 import { chat, useChat } from '@/stores/chat';
 
@@ -25,6 +26,7 @@ function isPlainEnter({ nativeEvent }: TextInputKeyPressEvent): boolean {
 
 export function Composer({ connectionId, enabled }: { connectionId: string; enabled: boolean }) {
   const palette = usePalette();
+  const largeText = useLargeText();
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const draft = useChat((state) => state.drafts[connectionId] ?? '');
   const saving = useMutation({ mutationFn: (saved: Promise<void>) => saved });
@@ -70,7 +72,10 @@ export function Composer({ connectionId, enabled }: { connectionId: string; enab
           value={draft}
           placeholder={enabled ? 'Message' : 'Messaging is closed'}
           placeholderTextColor={palette.quiet}
-          className="max-h-36 flex-1 py-3 pl-4 text-body text-main web:outline-none web:[field-sizing:content]"
+          className={clsx(
+            'max-h-36 flex-1 pl-4 text-body text-main web:outline-none web:[field-sizing:content]',
+            largeText ? 'py-1' : 'py-3',
+          )}
           onChangeText={(typed) => chat().editDraft(connectionId, typed)}
           {...(IN_BROWSER && { rows: 1, onKeyPress: sendOnEnter })}
         />

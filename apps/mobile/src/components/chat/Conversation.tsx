@@ -44,9 +44,10 @@ export function Conversation({ connection, pushed = false, afterEnding }: Props)
         {thread ? (
           <MessageList connection={connection} thread={thread} rows={rows} watched={watched}>
             {!active && (
-              <Notice role="status" text={explainClosing(connection)} className="mx-4 mt-2">
+              <View className="gap-3 px-4 pt-2">
+                <Notice role="status" text={explainClosing(connection)} />
                 {afterEnding}
-              </Notice>
+              </View>
             )}
           </MessageList>
         ) : (

@@ -8,20 +8,21 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { Unsent } from '@/lib/chat/state';
 import { chat } from '@/stores/chat';
 
-import { BUBBLE_SHAPE } from './Bubble';
+import { BUBBLE_SHAPE, useBubbleWidth } from './Bubble';
 import { KeptTextActions } from './KeptTextActions';
 import { MessageText } from './MessageText';
 
 export function FailedBubble({ unsent }: { unsent: Unsent }) {
   const { client_temp_id, body, refusal } = unsent;
   const retry = useMutation({ mutationFn: () => chat().retry(client_temp_id) });
+  const width = useBubbleWidth();
 
   const bubble = (
     <View className="items-end gap-1">
-      <View className={`${BUBBLE_SHAPE} rounded-br-xs border border-error bg-error-wash`}>
+      <View className={`${BUBBLE_SHAPE} ${width} rounded-br-xs border border-error bg-error-wash`}>
         <MessageText body={body} inert={!refusal} />
       </View>
-      <View className="max-w-[78%] flex-row items-center gap-1">
+      <View className={`${width} flex-row items-center gap-1`}>
         <Icon name="alert-circle" size={14} color="error" />
         <Text role="alert" variant="smallStrong" tone="error" className="shrink">
           {refusal ? `Not sent. ${refusal}` : 'Not sent – tap to retry'}

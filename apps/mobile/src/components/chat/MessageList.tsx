@@ -4,6 +4,7 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { InvertedListCell } from '@/components/ui/ListCell';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SHADOWS } from '@/constants/theme';
@@ -83,6 +84,7 @@ export function MessageList({ connection, thread, rows, watched, children }: Pro
         inverted
         data={rows}
         keyExtractor={keyOf}
+        CellRendererComponent={InvertedListCell}
         getItemType={kindOf}
         renderItem={({ item }) => renderRow(item, connection, children)}
         ListFooterComponent={<ThreadStart connection={connection} thread={thread} />}

@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { RequestMessage } from '@/components/connections/RequestMessage';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useChatOffline } from '@/hooks/useConnections';
 import { usePalette } from '@/hooks/usePalette';
 import type { Thread } from '@/lib/chat/state';
 import { hasOlder } from '@/lib/chat/thread-rules';
@@ -13,7 +14,7 @@ import { chat, useChat } from '@/stores/chat';
 import { TypingDots } from './TypingDots';
 
 function NotLoaded({ what, onRetry }: { what: string; onRetry(): void }) {
-  const offline = useChat(({ link }) => link === 'offline');
+  const offline = useChatOffline();
   return (
     <View className="items-center px-4 pt-3">
       <Text role="status" variant="caption" tone="second" className="text-center">

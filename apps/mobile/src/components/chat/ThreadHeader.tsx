@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Connection } from '@therapist-finder/contract';
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { ConnectionMenuButton } from '@/components/connections/ConnectionMenu';
@@ -9,9 +10,10 @@ import { SettingsButton } from '@/components/ui/TabScreen';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { describeReplyTime } from '@/constants/wording';
+import { useLargeText } from '@/hooks/useLargeText';
 import { hasProfile } from '@/lib/chat/selectors';
 
-const WHO = 'min-h-11 flex-1 flex-row items-center gap-3';
+const WHO = 'min-h-11 flex-1 flex-row items-center gap-3 rounded-xl';
 
 function subtitleOf({ status, blocked, peer }: Connection): string | null {
   if (blocked) return 'Blocked';
@@ -22,11 +24,12 @@ function subtitleOf({ status, blocked, peer }: Connection): string | null {
 export function ThreadHeader({ connection, pushed }: { connection: Connection; pushed: boolean }) {
   const navigation = useNavigation();
   const { peer } = connection;
-  const subtitle = subtitleOf(connection);
+  const largeText = useLargeText();
+  const subtitle = largeText ? null : subtitleOf(connection);
 
   const who = (
     <>
-      <Avatar name={peer.display_name} photoUrl={peer.photo_url} size={40} />
+      {!largeText && <Avatar name={peer.display_name} photoUrl={peer.photo_url} size={40} />}
       <View className="flex-1">
         <Text role="heading" variant="strong" numberOfLines={1}>
           {peer.display_name}
@@ -41,7 +44,13 @@ export function ThreadHeader({ connection, pushed }: { connection: Connection; p
   );
 
   return (
-    <View className={`flex-row items-center py-2.5 ${pushed ? 'px-2' : 'px-4'}`}>
+    <View
+      className={clsx(
+        'flex-row items-center',
+        pushed ? 'px-2' : 'px-4',
+        largeText ? 'py-1' : 'py-2.5',
+      )}
+    >
       {pushed && <BackButton />}
       {hasProfile(connection) ? (
         <Touchable

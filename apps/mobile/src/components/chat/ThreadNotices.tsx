@@ -1,12 +1,17 @@
 import type { Connection } from '@therapist-finder/contract';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AlertsOffer } from '@/components/connections/AlertsOffer';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Sheet } from '@/components/ui/Sheet';
+import { Spoken } from '@/components/ui/Spoken';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { CRISIS_NOTICE } from '@/constants/wording';
-import { useChat } from '@/stores/chat';
+import { useChatOffline } from '@/hooks/useConnections';
+import { useLargeText } from '@/hooks/useLargeText';
 
 const LOOKS = {
   caution: 'bg-caution-wash',
@@ -26,9 +31,10 @@ function Strip({ icon, tone, text, role }: StripProps) {
   return (
     <View role={role} className={`flex-row items-center gap-2 rounded-md px-3 py-2 ${LOOKS[tone]}`}>
       <Icon name={icon} size={16} color={tone} />
-      <Text variant="small" tone={tone} maxFontSizeMultiplier={1.5} className="flex-1">
+      <Text variant="small" tone={tone} className="flex-1">
         {text}
       </Text>
+      {role && <Spoken text={text} />}
     </View>
   );
 }
@@ -37,25 +43,48 @@ export function SafetyBanner() {
   return <Strip icon="heart" tone="caution" text={CRISIS_NOTICE} />;
 }
 
+interface FoldedProps {
+  away: boolean;
+  offline: boolean;
+  children: ReactNode;
+}
+
+/** Large text leaves room for one line, which opens the notices. */
+function FoldedNotices({ away, offline, children }: FoldedProps) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        accessibilityHint="Opens this chat’s notices"
+        className="min-h-11 flex-row items-center gap-1 bg-caution-wash pl-4 pr-2 web:-outline-offset-2"
+        onPress={() => setOpen(true)}
+      >
+        <Text variant="small" tone="caution" className="flex-1">
+          Not for emergencies
+        </Text>
+        {away && <Icon name="moon" color="caution" label="Away note" />}
+        {offline && <Icon name="cloud-offline-outline" color="caution" label="Offline" />}
+        <Icon name="chevron-forward" color="caution" />
+      </Touchable>
+      {open && (
+        <Sheet title="About this chat" onClose={() => setOpen(false)}>
+          {children}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
 export function ThreadNotices({ connection }: { connection: Connection }) {
   const { status, peer, last_message } = connection;
   const active = status === 'active';
-  const offline = useChat(({ link }) => link === 'offline');
+  const offline = useChatOffline();
   // On a small phone, an open keyboard leaves room only for the last messages.
   const typing = useKeyboardState(({ isVisible }) => isVisible);
   const awaitsReply = active && last_message !== null && last_message.sender_id !== peer.id;
 
-  return (
-    // With large text they scroll, so that the thread always keeps most of the room.
-    <ScrollView
-      role="region"
-      aria-label="Notices"
-      tabIndex={0}
-      className="max-h-[28%] shrink-0 grow-0 border-t border-hairline"
-      contentContainerClassName="gap-2 px-4 pb-1 pt-2"
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-    >
+  const notices = (
+    <>
       <SafetyBanner />
       {active && peer.away_note && !typing ? (
         <Strip icon="moon" tone="sage" text={`Away note: ${peer.away_note}`} />
@@ -65,10 +94,31 @@ export function ThreadNotices({ connection }: { connection: Connection }) {
           role="status"
           icon="cloud-offline-outline"
           tone="second"
-          text="No connection. What you write is saved, and sent when it’s back."
+          text="Offline. What you write is saved, and sent once you’re back online."
         />
       )}
       {awaitsReply && !typing && !offline && <AlertsOffer reason="Get an alert when they reply?" />}
+    </>
+  );
+
+  if (useLargeText())
+    return (
+      <FoldedNotices away={active && Boolean(peer.away_note)} offline={active && offline}>
+        {notices}
+      </FoldedNotices>
+    );
+  return (
+    // On a short screen they scroll, so that the thread always keeps most of the room.
+    <ScrollView
+      role="region"
+      aria-label="Notices"
+      tabIndex={0}
+      className="max-h-[28%] shrink-0 grow-0 border-t border-hairline"
+      contentContainerClassName="gap-2 px-4 pb-1 pt-2"
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      {notices}
     </ScrollView>
   );
 }

@@ -7,8 +7,12 @@ import { ConfirmSheet } from '@/components/ui/Confirmation';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Row, RowGroup, SwitchRow } from '@/components/ui/Rows';
 import { useProfile } from '@/hooks/useAccount';
-import { useOpenConnection, usePastConversations } from '@/hooks/useConnections';
-import { useChat } from '@/stores/chat';
+import {
+  useConnectionsKnown,
+  useOpenConnection,
+  usePastConversations,
+} from '@/hooks/useConnections';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { alertsAreOn, chooseAlerts, useAlertSettings } from '@/stores/chat-alerts';
 import { updateProfile } from '@/stores/profile';
 
@@ -41,8 +45,9 @@ function OpenConnectionRows({ connection }: { connection: Connection }) {
 /** For a client. */
 export function ConnectionSettings() {
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const connection = useOpenConnection();
-  const known = useChat(({ epoch }) => epoch !== null);
+  const known = useConnectionsKnown();
   const hasPast = usePastConversations().length > 0;
   return (
     <RowGroup title="Your therapist">
@@ -54,7 +59,7 @@ export function ConnectionSettings() {
           icon="people-outline"
           label={known ? 'Not connected' : 'Not loaded yet'}
           detail="Find a therapist"
-          onPress={() => navigation.navigate('Tabs', { screen: 'Find' }, { pop: true })}
+          onPress={() => openTab('Find')}
         />
       )}
       {hasPast && (

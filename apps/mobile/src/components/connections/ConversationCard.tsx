@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useMinute } from '@/hooks/useMinute';
 import { timeOrDayOf } from '@/lib/chat/moments';
 import { badgeText, lastActivity } from '@/lib/chat/selectors';
@@ -36,6 +37,7 @@ export function ConversationCard({ connection }: { connection: Connection }) {
     outbox.some((unsent) => unsent.connection_id === id && hasFailed(unsent)),
   );
   const when = timeOrDayOf(lastActivity(connection), useMinute());
+  const largeText = useLargeText();
   const unread = unread_count > 0;
 
   return (
@@ -46,10 +48,10 @@ export function ConversationCard({ connection }: { connection: Connection }) {
       className="flex-row items-center gap-3"
       onPress={() => navigation.navigate('Conversation', { connectionId: id })}
     >
-      <Avatar name={peer.display_name} photoUrl={peer.photo_url} size={48} />
+      {!largeText && <Avatar name={peer.display_name} photoUrl={peer.photo_url} size={48} />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="strong" numberOfLines={1} className="shrink">
+          <Text variant="strong" numberOfLines={1} className="shrink grow basis-[6rem]">
             {peer.display_name}
           </Text>
           <Text variant={unread ? 'smallStrong' : 'small'} tone={unread ? 'sage' : 'quiet'}>
@@ -59,7 +61,7 @@ export function ConversationCard({ connection }: { connection: Connection }) {
         <View className="flex-row items-center gap-2">
           <Text
             variant={unread ? 'captionStrong' : 'caption'}
-            tone={failed ? 'error' : unread ? 'main' : 'second'}
+            tone={failed && !blocked ? 'error' : unread ? 'main' : 'second'}
             numberOfLines={1}
             className="flex-1"
           >

@@ -14,17 +14,17 @@ import { useMarkSeen } from '@/hooks/useOnScreen';
 import { timeSince } from '@/lib/chat/moments';
 import { chat } from '@/stores/chat';
 
-import { ConnectionMenuButton } from './ConnectionMenu';
 import { PeerLine } from './PeerLine';
 import { decliningQuestion } from './questions';
 
 interface Props {
   request: Connection;
   inView: boolean;
+  canAccept: boolean;
   onAccepted(id: string): void;
 }
 
-export function RequestCard({ request, inView, onAccepted }: Props) {
+export function RequestCard({ request, inView, canAccept, onAccepted }: Props) {
   const { id, peer, created_at, request_message } = request;
   const [declining, setDeclining] = useState(false);
   const accept = useMutation({
@@ -36,10 +36,7 @@ export function RequestCard({ request, inView, onAccepted }: Props) {
 
   return (
     <Card role="group" aria-label={`Request from ${peer.display_name}`} className="gap-3">
-      <View className="-mr-2 flex-row items-start">
-        <PeerLine peer={peer} detail={`Asked ${timeSince(created_at, now)}`} />
-        <ConnectionMenuButton connection={request} />
-      </View>
+      <PeerLine request={request} detail={`Asked ${timeSince(created_at, now)}`} />
       {request_message ? (
         <MessageText body={request_message} />
       ) : (
@@ -51,14 +48,15 @@ export function RequestCard({ request, inView, onAccepted }: Props) {
           label="Decline"
           variant="secondary"
           compact
-          className="grow basis-24"
+          className="grow basis-[6rem]"
           onPress={() => setDeclining(true)}
         />
         <Button
           label="Accept"
           compact
+          disabled={!canAccept}
           busy={accept.isPending}
-          className="grow basis-24"
+          className="grow basis-[6rem]"
           onPress={accept.mutate}
         />
       </View>

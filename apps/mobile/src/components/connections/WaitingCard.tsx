@@ -9,10 +9,10 @@ import { Notice } from '@/components/ui/Notice';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { describeReplyTime } from '@/constants/wording';
+import { useTherapist } from '@/hooks/useDirectory';
 import { useMinute } from '@/hooks/useMinute';
 import { timeSince } from '@/lib/chat/moments';
 
-import { ConnectionMenuButton } from './ConnectionMenu';
 import { PeerLine } from './PeerLine';
 import { endingQuestion } from './questions';
 import { RequestMessage } from './RequestMessage';
@@ -21,19 +21,26 @@ import { RequestMessage } from './RequestMessage';
 export function WaitingCard({ request }: { request: Connection }) {
   const { peer, created_at } = request;
   const [cancelling, setCancelling] = useState(false);
+  const therapist = useTherapist(peer.id).data;
+  const cannotAccept = therapist && therapist.verification !== 'verified';
   return (
     <Card className="gap-3">
-      <View className="-mr-2 flex-row items-start">
-        <PeerLine peer={peer} detail={`Sent ${timeSince(created_at, useMinute())}`} />
-        <ConnectionMenuButton connection={request} />
-      </View>
+      <PeerLine request={request} detail={`Sent ${timeSince(created_at, useMinute())}`} />
       <View className="flex-row">
         <Tag icon="time-outline" label="Waiting for an answer" />
       </View>
-      <Text variant="caption" tone="second">
-        {peer.reply_time && `${describeReplyTime(peer.reply_time)}. `}
-        Your chat opens here as soon as they accept.
-      </Text>
+      {cannotAccept ? (
+        <Notice
+          variant="caution"
+          icon="time-outline"
+          text="Their credentials aren’t verified at the moment, so they can’t accept yet. You can wait, or cancel and ask someone else."
+        />
+      ) : (
+        <Text variant="caption" tone="second">
+          {peer.reply_time && `${describeReplyTime(peer.reply_time)}. `}
+          Your chat opens here as soon as they accept.
+        </Text>
+      )}
       {peer.away_note ? <Notice icon="moon" text={`Away note: ${peer.away_note}`} /> : null}
       <RequestMessage connection={request} />
       <Button

@@ -1,6 +1,5 @@
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/ui/Button';
 import { Notice, OfflineNotice } from '@/components/ui/Notice';
 import { useOnline } from '@/hooks/useConditions';
 import { describeError } from '@/lib/api/describe-error';
@@ -19,14 +18,7 @@ export function SyncNotice({ diary }: { diary: Diary }) {
       icon="cloud-offline-outline"
       title="Saved on this device, not synced"
       text={describeError(failure)}
-    >
-      <Button
-        label="Try again"
-        variant="secondary"
-        compact
-        className="mt-1 self-start"
-        onPress={diary.sync}
-      />
-    </Notice>
+      action={{ label: 'Try again', onPress: diary.sync }}
+    />
   );
 }

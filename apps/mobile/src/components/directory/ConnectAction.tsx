@@ -18,7 +18,7 @@ import { NOT_ACCEPTING } from '@/constants/wording';
 import { useOpenConnection } from '@/hooks/useConnections';
 import { useFormDraft } from '@/hooks/useFormDraft';
 import { useSubmit } from '@/hooks/useSubmit';
-import { requestConnection } from '@/stores/chat';
+import { chat } from '@/stores/chat';
 import { requestDraft } from '@/stores/form-drafts';
 
 const schema = connectionRequestSchema.pick({ request_message: true });
@@ -49,7 +49,7 @@ export function ConnectAction({ therapist }: { therapist: Therapist }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { request_message: '' } });
   useFormDraft(form, requestDraft);
   const { submit, busy, error } = useSubmit(form, async ({ request_message }) => {
-    await requestConnection({ therapist_id: therapist.id, request_message });
+    await chat().request({ therapist_id: therapist.id, request_message });
     form.reset();
     setAsking(false);
   });

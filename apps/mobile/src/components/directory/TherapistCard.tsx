@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { TagList } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { NOT_ACCEPTING } from '@/constants/wording';
+import { useLargeText } from '@/hooks/useLargeText';
 
 import { Fact, formatFact } from './Fact';
 
@@ -21,6 +22,7 @@ interface Props {
 
 export function TherapistCard({ therapist, wanted = [] }: Props) {
   const navigation = useNavigation();
+  const largeText = useLargeText();
   const specialties = [...therapist.specialties].sort(
     (a, b) => Number(wanted.includes(b)) - Number(wanted.includes(a)),
   );
@@ -32,7 +34,9 @@ export function TherapistCard({ therapist, wanted = [] }: Props) {
       onPress={() => navigation.navigate('TherapistProfile', { therapistId: therapist.id })}
     >
       <View className="flex-row items-center gap-3">
-        <Avatar name={therapist.display_name} photoUrl={therapist.photo_url} size={56} />
+        {!largeText && (
+          <Avatar name={therapist.display_name} photoUrl={therapist.photo_url} size={56} />
+        )}
         <View className="flex-1">
           <View className="flex-row items-center gap-1">
             <Text variant="heading" className="shrink">
@@ -44,7 +48,7 @@ export function TherapistCard({ therapist, wanted = [] }: Props) {
             {therapist.title}
           </Text>
         </View>
-        <Icon name="chevron-forward" color="quiet" />
+        {!largeText && <Icon name="chevron-forward" color="quiet" />}
       </View>
       <TagList
         labels={[...specialties.slice(0, TOP_SPECIALTIES), ...(others > 0 ? [`+${others}`] : [])]}

@@ -23,7 +23,7 @@ export function MoodForm({ day, title }: { day: string; title?: string }) {
           <Text role="heading" aria-level={2} variant="heading" className="shrink">
             {title}
           </Text>
-          <Text role="status" variant="caption" tone="quiet">
+          <Text aria-live="polite" variant="caption" tone="quiet">
             {isSaved ? 'Saved' : ''}
           </Text>
         </View>

@@ -4,6 +4,7 @@ import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 
 import { Text } from '@/components/ui/Text';
 import { MOOD_SCORES } from '@/constants/mood';
+import { useLargeText } from '@/hooks/useLargeText';
 import { usePalette } from '@/hooks/usePalette';
 import { formatDay } from '@/lib/mood/days';
 import { describeTrend, type Trend } from '@/lib/mood/trend';
@@ -14,6 +15,7 @@ const SCALE_WIDTH = 20;
 /** A week names each day. A longer period names its first, middle and last. */
 function DayLabels({ days }: Trend) {
   const isWeek = days.length <= 7;
+  const weekday = useLargeText() ? 'EEEEE' : 'EEE';
   const named = isWeek ? days : [days[0]!, days[days.length >> 1]!, days.at(-1)!];
   return (
     <View className="flex-row justify-between" style={{ marginLeft: SCALE_WIDTH }}>
@@ -25,7 +27,7 @@ function DayLabels({ days }: Trend) {
           numberOfLines={1}
           className={isWeek ? 'flex-1 text-center' : 'shrink'}
         >
-          {formatDay(day, isWeek ? 'EEE' : 'MMM d')}
+          {formatDay(day, isWeek ? weekday : 'MMM d')}
         </Text>
       ))}
     </View>

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { newAccountSchema, TEXT_LIMITS } from '@therapist-finder/contract';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -14,6 +13,8 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/hooks/useAccount';
+import { useLargeText } from '@/hooks/useLargeText';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { useSubmit } from '@/hooks/useSubmit';
 import { updateProfile } from '@/stores/profile';
 
@@ -21,7 +22,8 @@ const nameSchema = newAccountSchema.pick({ display_name: true });
 
 export function ProfileCard() {
   const { display_name, email, therapist } = useProfile();
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const largeText = useLargeText();
   const [renaming, setRenaming] = useState(false);
   const form = useForm({ resolver: zodResolver(nameSchema), values: { display_name } });
   const { submit, busy, error } = useSubmit(form, async (edits) => {
@@ -30,10 +32,7 @@ export function ProfileCard() {
   });
 
   // A therapist's name is part of what is verified, so it is changed in their editor.
-  const edit = () =>
-    therapist
-      ? navigation.navigate('Tabs', { screen: 'Profile' }, { pop: true })
-      : setRenaming(true);
+  const edit = () => (therapist ? openTab('Profile') : setRenaming(true));
 
   return (
     <>
@@ -42,7 +41,7 @@ export function ProfileCard() {
         aria-label={`Edit profile: ${display_name}, ${email}`}
         onPress={edit}
       >
-        <Avatar name={display_name} photoUrl={therapist?.photo_url} size={56} />
+        {!largeText && <Avatar name={display_name} photoUrl={therapist?.photo_url} size={56} />}
         <View className="flex-1">
           <Text variant="heading">{display_name}</Text>
           <Text variant="caption" tone="quiet">

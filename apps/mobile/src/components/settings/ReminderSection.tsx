@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { Linking } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/ui/Button';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { RowGroup, SwitchRow } from '@/components/ui/Rows';
 import { useAccount, useProfile } from '@/hooks/useAccount';
@@ -38,15 +37,8 @@ export function ReminderSection() {
           role="alert"
           icon="notifications-off-outline"
           text="Notifications are off for this app, so it can’t remind you. Open your phone’s settings, choose Notifications and allow them."
-        >
-          <Button
-            label="Open settings"
-            variant="secondary"
-            compact
-            className="mt-1 self-start"
-            onPress={() => Linking.openSettings()}
-          />
-        </Notice>
+          action={{ label: 'Open settings', onPress: () => Linking.openSettings() }}
+        />
       )}
       <ErrorNotice error={error} onRetry={() => mutate(variables ?? null)} />
     </>

@@ -1,6 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { Cover } from '@/components/wellbeing/Cover';
 import { OFFLINE_AUDIO } from '@/constants/wording';
 import { useShelf } from '@/hooks/useCatalog';
 import { useNeedsNetwork } from '@/hooks/useDownloads';
@@ -8,12 +14,6 @@ import { useListening, usePlayback } from '@/hooks/usePlayback';
 import { hasAudio, type AudioItem } from '@/lib/audio/layer';
 import { playback } from '@/stores/wellbeing';
 
-import { Button } from '../ui/Button';
-import { Icon } from '../ui/Icon';
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
-import { Cover } from '../wellbeing/Cover';
 import { PlayerLink } from './PlayerLink';
 import { Slider } from './Slider';
 

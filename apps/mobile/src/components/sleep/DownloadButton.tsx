@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { ConfirmSheet } from '@/components/ui/Confirmation';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { useDownload } from '@/hooks/useDownloads';
 import { usePalette } from '@/hooks/usePalette';
 import type { AudioItem } from '@/lib/audio/layer';
 import { downloads } from '@/stores/wellbeing';
-
-import { ConfirmSheet } from '../ui/Confirmation';
-import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
 
 const RING = { cx: 13, cy: 13, r: 11, strokeWidth: 2.5, fill: 'none' };
 const AROUND = 2 * Math.PI * RING.r;
@@ -59,7 +58,7 @@ export function DownloadButton({ item: { title, audio_url } }: { item: AudioItem
 
   return (
     <>
-      <Touchable className="h-11 w-11 items-center justify-center" {...button} />
+      <Touchable className="h-11 w-11 items-center justify-center rounded-full" {...button} />
       {isConfirming && (
         <ConfirmSheet
           title="Remove this download?"

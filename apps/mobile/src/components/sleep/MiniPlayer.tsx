@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { Cover } from '@/components/wellbeing/Cover';
 import { SHADOWS } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useMinutesUntil, usePlayback } from '@/hooks/usePlayback';
 import type { PlaybackState } from '@/lib/audio/playback-state';
 import { playback } from '@/stores/wellbeing';
-
-import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
-import { Cover } from '../wellbeing/Cover';
 
 function StopsIn({ time }: { time: number }) {
   return `Stops in ${useMinutesUntil(time)} min`;
@@ -30,6 +31,7 @@ export function MiniPlayer() {
   const state = usePlayback((whole) => whole);
   const { item, playing } = state;
   const stopsAt = playing ? state.stopsAt : null;
+  const largeText = useLargeText();
   if (!item) return null;
   return (
     <View className="bg-page px-2 pb-2 pt-1">
@@ -41,12 +43,15 @@ export function MiniPlayer() {
       >
         <Touchable
           aria-label={`Open the player: ${item.title}`}
-          className="flex-1 flex-row items-center gap-3 p-2"
+          className={clsx(
+            'min-h-11 flex-1 flex-row items-center gap-3 rounded-lg',
+            largeText ? 'pl-3' : 'p-2',
+          )}
           onPress={() => navigation.navigate('Player')}
         >
-          <Cover item={item} className="h-11 w-11 rounded-sm" />
+          {!largeText && <Cover item={item} className="h-11 w-11 rounded-sm" />}
           <View className="flex-1">
-            <Text numberOfLines={1} className="font-medium">
+            <Text variant={largeText ? 'small' : 'body'} numberOfLines={1} className="font-medium">
               {item.title}
             </Text>
             <View className="flex-row items-center gap-1">

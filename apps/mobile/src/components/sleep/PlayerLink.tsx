@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { Card } from '../ui/Card';
-import { Icon, type IconName } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { Card } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 
 interface Props {
   icon: IconName;

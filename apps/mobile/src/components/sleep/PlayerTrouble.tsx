@@ -1,10 +1,9 @@
+import { Notice, RetryNotice } from '@/components/ui/Notice';
 import { OFFLINE_AUDIO } from '@/constants/wording';
 import { useDownload, useNeedsNetwork } from '@/hooks/useDownloads';
 import { usePlayback } from '@/hooks/usePlayback';
 import type { AudioItem } from '@/lib/audio/layer';
 import { downloads, playback } from '@/stores/wellbeing';
-
-import { Notice, RetryNotice } from '../ui/Notice';
 
 /** The most pressing thing that has gone wrong, if anything has. */
 export function PlayerTrouble({ item }: { item: AudioItem }) {

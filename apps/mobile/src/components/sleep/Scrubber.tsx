@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { Text } from '@/components/ui/Text';
 import { useProgress } from '@/hooks/usePlayback';
 import { SKIP_SECONDS } from '@/lib/audio/deck';
 import { clockLabel } from '@/lib/catalog/labels';
 import { playback } from '@/stores/wellbeing';
 
-import { Text } from '../ui/Text';
 import { Slider } from './Slider';
 
 const STEADY_DIGITS = { fontVariant: ['tabular-nums' as const] };

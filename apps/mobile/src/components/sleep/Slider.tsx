@@ -1,6 +1,6 @@
 import CommunitySlider from '@react-native-community/slider';
 import { useRef } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View, type AccessibilityActionEvent } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 
@@ -10,7 +10,7 @@ interface Props {
   /** The value in words, for a screen reader. */
   valueText: string;
   max: number;
-  /** How far an arrow key moves it. */
+  /** How far an arrow key, or a screen reader's swipe, moves it. */
   keyStep: number;
   /** While it is dragged. */
   onDrag(value: number): void;
@@ -20,6 +20,8 @@ interface Props {
 export function Slider({ label, value, valueText, max, keyStep, onDrag, onCommit }: Props) {
   const palette = usePalette();
   const isHeld = useRef(false);
+
+  const moveTo = (target: number) => onCommit(Math.max(0, Math.min(max, target)));
 
   function onKeyDown(event: { key: string; preventDefault(): void }) {
     const target = {
@@ -34,10 +36,16 @@ export function Slider({ label, value, valueText, max, keyStep, onDrag, onCommit
     }[event.key];
     if (target === undefined) return;
     event.preventDefault();
-    onCommit(Math.max(0, Math.min(max, target)));
+    moveTo(target);
   }
 
-  // The library's browser slider has a role, but no value and no keyboard.
+  function onAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
+    if (actionName === 'increment') moveTo(value + keyStep);
+    if (actionName === 'decrement') moveTo(value - keyStep);
+  }
+
+  // The view around the library's slider is the control. In a browser theirs has no value and no
+  // keyboard, and on iOS its label and value go to another view than the one that can be adjusted.
   const access = Platform.select<object>({
     web: {
       tabIndex: 0,
@@ -47,27 +55,34 @@ export function Slider({ label, value, valueText, max, keyStep, onDrag, onCommit
       'aria-valuenow': value,
       'aria-valuetext': valueText,
     },
-    default: { accessibilityValue: { text: valueText } },
+    default: {
+      accessible: true,
+      accessibilityValue: { text: valueText },
+      accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+      onAccessibilityAction,
+    },
   });
 
   return (
-    <CommunitySlider
-      {...access}
-      accessibilityLabel={label}
-      style={{ height: 44 }}
-      value={value}
-      maximumValue={max}
-      tapToSeek
-      minimumTrackTintColor={palette.sage}
-      maximumTrackTintColor={palette.outline}
-      thumbTintColor={palette.sage}
-      onSlidingStart={() => (isHeld.current = true)}
-      // TalkBack and a hardware keyboard change the value with no start or end of a slide.
-      onValueChange={(to) => (isHeld.current ? onDrag(to) : onCommit(to))}
-      onSlidingComplete={(to) => {
-        isHeld.current = false;
-        onCommit(to);
-      }}
-    />
+    <View accessibilityRole="adjustable" aria-label={label} className="rounded-sm" {...access}>
+      <View aria-hidden>
+        <CommunitySlider
+          style={{ height: 44 }}
+          value={value}
+          maximumValue={max}
+          tapToSeek
+          minimumTrackTintColor={palette.sage}
+          maximumTrackTintColor={palette.outline}
+          thumbTintColor={palette.sage}
+          onSlidingStart={() => (isHeld.current = true)}
+          // A phone's hardware keyboard changes the value with no start or end of a slide.
+          onValueChange={(to) => (isHeld.current ? onDrag(to) : onCommit(to))}
+          onSlidingComplete={(to) => {
+            isHeld.current = false;
+            onCommit(to);
+          }}
+        />
+      </View>
+    </View>
   );
 }

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { Row, RowGroup } from '@/components/ui/Rows';
 import { useAccount } from '@/hooks/useAccount';
 import { useKeptFiles } from '@/hooks/useDownloads';
 import { sizeLabel } from '@/lib/catalog/labels';
-
-import { Row, RowGroup } from '../ui/Rows';
 
 export function StorageSection() {
   const navigation = useNavigation();

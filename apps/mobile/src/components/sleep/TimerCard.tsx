@@ -1,21 +1,18 @@
 import { View } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { useListening, usePlayback } from '@/hooks/usePlayback';
 import { TIMER_MINUTES } from '@/lib/audio/sleep-timer';
+import { timeOf } from '@/lib/chat/moments';
 import { playback } from '@/stores/wellbeing';
-
-import { Card } from '../ui/Card';
-import { Chip } from '../ui/Chip';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
 
 function useTimerNote(isSet: boolean): string {
   const stopsAt = usePlayback((state) => state.stopsAt);
   const stoppedByTimer = usePlayback((state) => state.stoppedByTimer);
-  if (stopsAt) {
-    const time = new Date(stopsAt).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
-    return `Stops at ${time}`;
-  }
+  if (stopsAt) return `Stops at ${timeOf(stopsAt)}`;
   if (!isSet) return '';
   return stoppedByTimer ? 'Stopped by the timer' : 'Starts when you play';
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+
 import { PlayerLink } from './PlayerLink';
 
 export function Transcript({ title, text }: { title: string; text: string }) {

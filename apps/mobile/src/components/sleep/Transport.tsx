@@ -2,14 +2,13 @@ import { ActivityIndicator, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { usePalette } from '@/hooks/usePalette';
 import { usePlayback } from '@/hooks/usePlayback';
 import { SKIP_SECONDS } from '@/lib/audio/deck';
 import { playback } from '@/stores/wellbeing';
-
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
 // Most waits are over before this, and a flash of spinner is no way to wind down.
 const AFTER_A_MOMENT = FadeIn.delay(400);
@@ -27,7 +26,7 @@ function Skip({ back }: { back?: boolean }) {
   return (
     <Touchable
       aria-label={`${back ? 'Back' : 'Forward'} ${SKIP_SECONDS} seconds`}
-      className="h-14 w-14 items-center justify-center"
+      className="h-14 w-14 items-center justify-center rounded-full"
       onPress={() => playback.skip(back ? -SKIP_SECONDS : SKIP_SECONDS)}
     >
       <View style={{ transform: [{ scaleX: back ? -1 : 1 }] }}>
@@ -35,7 +34,13 @@ function Skip({ back }: { back?: boolean }) {
           <Path d={ROUND_ARROW} stroke={palette.main} {...LINE} />
         </Svg>
       </View>
-      <Text aria-hidden allowFontScaling={false} variant="smallStrong" className="absolute">
+      <Text
+        aria-hidden
+        allowFontScaling={false}
+        variant="smallStrong"
+        className="absolute"
+        style={{ fontSize: 12 }}
+      >
         {SKIP_SECONDS}
       </Text>
     </Touchable>

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import {
   isListed,
@@ -6,16 +5,13 @@ import {
   type Profile,
   type ReviewedField,
 } from '@therapist-finder/contract';
-import { useEffect } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
-import { useForeground } from '@/hooks/useConditions';
-import { changeProfile, refreshProfile } from '@/stores/profile';
+import { useVerificationWatch } from '@/hooks/useVerificationWatch';
+import { changeProfile } from '@/stores/profile';
 
 type OwnDetails = NonNullable<Profile['therapist']>;
 
-const LOOK_AGAIN_MS = 10_000;
 const ADD_SPECIALTY = 'To appear in Find, choose at least one specialty.';
 const FIELD_NAMES: Record<ReviewedField, string> = {
   title: 'title',
@@ -41,16 +37,8 @@ function Rejected({ therapist }: { therapist: OwnDetails }) {
         variant="error"
         title="Verification rejected"
         text={[therapist.rejection_reason, nextStep].filter(Boolean).join('\n')}
-      >
-        <Button
-          label="Ask for another review"
-          variant="secondary"
-          compact
-          className="mt-1"
-          busy={isPending}
-          onPress={mutate}
-        />
-      </Notice>
+        action={{ label: 'Ask for another review', busy: isPending, onPress: mutate }}
+      />
       <ErrorNotice error={error} onRetry={mutate} />
     </>
   );
@@ -58,15 +46,7 @@ function Rejected({ therapist }: { therapist: OwnDetails }) {
 
 /** Where the application stands, and what happens next. */
 export function VerificationStatus({ therapist }: { therapist: OwnDetails }) {
-  const focused = useIsFocused();
-  const onScreen = useForeground() && focused;
-  // The operator decides outside the app, possibly in plain SQL, so nothing announces it.
-  useEffect(() => {
-    if (!onScreen) return;
-    void refreshProfile();
-    const timer = setInterval(refreshProfile, LOOK_AGAIN_MS);
-    return () => clearInterval(timer);
-  }, [onScreen]);
+  useVerificationWatch();
 
   switch (therapist.verification) {
     case 'rejected':

@@ -15,7 +15,7 @@ export function Card({ onPress, flush, className, style, ...props }: Props) {
   const surface = {
     className: clsx(
       'rounded-lg border border-hairline bg-card',
-      flush ? 'overflow-hidden' : 'p-4',
+      flush ? 'overflow-hidden' : 'p-4 web:-outline-offset-2',
       className,
     ),
     style: [SHADOWS.card, style],

@@ -21,7 +21,7 @@ export function Chip({ label, selected, tight, role = 'checkbox', className, ...
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
-      className={clsx('max-w-full py-1', className)}
+      className={clsx('max-w-full rounded-xl py-1 web:-outline-offset-2', className)}
       {...props}
     >
       <View

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Unreachable } from '@/lib/api/api';
@@ -6,6 +5,7 @@ import { describeError } from '@/lib/api/describe-error';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { Spoken } from './Spoken';
 import { Text } from './Text';
 
 interface Props {
@@ -13,16 +13,15 @@ interface Props {
   title: string;
   text?: string;
   action?: { label: string; onPress(): void };
-  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, text, action, children }: Props) {
+export function EmptyState({ icon, title, text, action }: Props) {
   return (
     <View className="items-center gap-2 py-12">
       <View className="mb-2 h-16 w-16 items-center justify-center rounded-xl bg-sage-wash">
         <Icon name={icon} size={30} color="sage" />
       </View>
-      <Text variant="heading" className="text-center">
+      <Text role="heading" aria-level={2} variant="heading" className="text-center">
         {title}
       </Text>
       {text ? (
@@ -31,7 +30,6 @@ export function EmptyState({ icon, title, text, action, children }: Props) {
         </Text>
       ) : null}
       {action && <Button {...action} compact className="mt-3 max-w-full" />}
-      {children}
     </View>
   );
 }
@@ -39,12 +37,15 @@ export function EmptyState({ icon, title, text, action, children }: Props) {
 /** In place of content that could not be loaded. */
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }) {
   const offline = error instanceof Unreachable;
+  const title = offline ? 'No connection' : 'That didn’t load';
+  const text = describeError(error);
   return (
     <View role="alert">
+      <Spoken text={`${title}. ${text}`} />
       <EmptyState
         icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
-        title={offline ? 'No connection' : 'That didn’t load'}
-        text={describeError(error)}
+        title={title}
+        text={text}
         action={{ label: 'Try again', onPress: onRetry }}
       />
     </View>

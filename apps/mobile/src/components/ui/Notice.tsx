@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { useOnline } from '@/hooks/useConditions';
@@ -7,7 +7,7 @@ import { describeError, isWorthRetrying } from '@/lib/api/describe-error';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import { SpokenAlert } from './SpokenAlert';
+import { isSpokenRole, Spoken } from './Spoken';
 import { Text } from './Text';
 
 const LOOKS = {
@@ -26,7 +26,7 @@ interface Props extends ViewProps {
   title?: string;
   variant?: keyof typeof LOOKS;
   icon?: IconName;
-  children?: ReactNode;
+  action?: Pick<ComponentProps<typeof Button>, 'label' | 'onPress' | 'variant' | 'busy'>;
 }
 
 export function Notice({
@@ -34,8 +34,8 @@ export function Notice({
   title,
   variant = 'info',
   icon,
+  action,
   className,
-  children,
   ...props
 }: Props) {
   const look = LOOKS[variant];
@@ -54,48 +54,25 @@ export function Notice({
         <Text variant="caption" tone={look.tone}>
           {text}
         </Text>
-        {children}
+        {action && (
+          <Button variant="secondary" compact className="mt-1 max-w-full self-start" {...action} />
+        )}
       </View>
-      {props.role === 'alert' && <SpokenAlert text={text} />}
+      {isSpokenRole(props.role) && <Spoken text={title ? `${title}. ${text}` : text} />}
     </View>
   );
 }
 
-interface ErrorNoticeProps {
-  error: unknown;
-  onRetry(): void;
-  className?: string;
-}
-
-export function RetryNotice({
-  text,
-  onRetry,
-  className,
-}: {
-  text: string;
-  onRetry?(): void;
-  className?: string;
-}) {
-  return (
-    <Notice role="alert" variant="error" text={text} className={className}>
-      {onRetry && (
-        <Button
-          label="Try again"
-          variant="secondary"
-          compact
-          className="mt-1 self-start"
-          onPress={onRetry}
-        />
-      )}
-    </Notice>
-  );
+export function RetryNotice({ text, onRetry }: { text: string; onRetry?(): void }) {
+  const action = onRetry && { label: 'Try again', onPress: onRetry };
+  return <Notice role="alert" variant="error" text={text} action={action} />;
 }
 
 /** A failure beside what failed. Shows nothing while there is no error. */
-export function ErrorNotice({ error, onRetry, className }: ErrorNoticeProps) {
+export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry(): void }) {
   if (!error) return null;
   const retry = isWorthRetrying(error) ? onRetry : undefined;
-  return <RetryNotice text={describeError(error)} onRetry={retry} className={className} />;
+  return <RetryNotice text={describeError(error)} onRetry={retry} />;
 }
 
 /** Says what still works. Shows nothing while online. */

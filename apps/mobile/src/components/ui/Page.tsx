@@ -24,7 +24,8 @@ export function PageScroll({
 }: KeyboardAwareScrollViewProps & { bottomInset?: number }) {
   return (
     <KeyboardAwareScrollView
-      bottomOffset={96}
+      // Leaves room for the field's hint, and for a button or footer under that.
+      bottomOffset={112}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       style={{ flex: 1 }}

@@ -45,6 +45,7 @@ export function Sheet({ title, onClose, children, footer }: Props) {
             <View
               className="w-full max-w-column shrink self-center rounded-t-xl bg-page"
               style={{ paddingBottom: insets.bottom + 16 }}
+              onAccessibilityEscape={onClose}
             >
               <View className="flex-row items-center gap-2 pl-6 pr-3 pt-3">
                 <Text role="heading" aria-level={2} variant="heading" className="flex-1">

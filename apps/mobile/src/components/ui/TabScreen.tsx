@@ -1,22 +1,26 @@
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, {
-  interpolate,
   useAnimatedStyle,
   useSharedValue,
+  withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 
 import { PAGE_MARGIN } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
+import { ListCell } from './ListCell';
 import { Page, PageFooter, PageScroll } from './Page';
+import { SkipToTabs } from './SkipToTabs';
 import { Text } from './Text';
 
-/** The scroll distance over which the compact title takes over from the large one. */
-const HANDOVER = [8, 40];
+/** The scroll distance at which the compact title takes over from the large one. */
+const HANDOVER = 24;
 
 export function SettingsButton() {
   const navigation = useNavigation();
@@ -48,6 +52,7 @@ function LargeTitle({ title, subtitle, action }: Heading) {
           {subtitle}
         </Text>
       ) : null}
+      <SkipToTabs />
     </View>
   );
 }
@@ -55,11 +60,11 @@ function LargeTitle({ title, subtitle, action }: Heading) {
 function Frame({
   title,
   action,
-  scrolled,
+  collapsed,
   children,
-}: Heading & { scrolled: SharedValue<number>; children: ReactNode }) {
+}: Heading & { collapsed: SharedValue<boolean>; children: ReactNode }) {
   const fadeIn = useAnimatedStyle(() => ({
-    opacity: interpolate(scrolled.get(), HANDOVER, [0, 1], 'clamp'),
+    opacity: withTiming(collapsed.get() ? 1 : 0, { duration: 120 }),
   }));
   return (
     <Page>
@@ -87,11 +92,20 @@ function Frame({
   );
 }
 
-function useScrolled() {
-  const scrolled = useSharedValue(0);
+function useCollapse() {
+  const collapsed = useSharedValue(false);
   const onScroll = (event: NativeSyntheticEvent<NativeScrollEvent>) =>
-    scrolled.set(event.nativeEvent.contentOffset.y);
-  return { scrolled, onScroll };
+    collapsed.set(event.nativeEvent.contentOffset.y > HANDOVER);
+  return { collapsed, onScroll };
+}
+
+/** The keyboard covers the tab bar first, so the footer rises by that much less. */
+function FooterOverKeyboard({ children }: { children: ReactNode }) {
+  return (
+    <KeyboardStickyView offset={{ opened: useBottomTabBarHeight() }}>
+      <PageFooter>{children}</PageFooter>
+    </KeyboardStickyView>
+  );
 }
 
 /** A tab whose large title collapses as its content scrolls. */
@@ -100,14 +114,14 @@ export function TabScreen({
   footer,
   ...heading
 }: Heading & { children: ReactNode; footer?: ReactNode }) {
-  const { scrolled, onScroll } = useScrolled();
+  const { collapsed, onScroll } = useCollapse();
   return (
-    <Frame {...heading} scrolled={scrolled}>
+    <Frame {...heading} collapsed={collapsed}>
       <PageScroll onScroll={onScroll}>
         <LargeTitle {...heading} />
         {children}
       </PageScroll>
-      {footer && <PageFooter>{footer}</PageFooter>}
+      {footer && <FooterOverKeyboard>{footer}</FooterOverKeyboard>}
     </Frame>
   );
 }
@@ -122,10 +136,10 @@ type ListProps<Item> = Heading &
 
 /** The same, around a long list. */
 export function TabList<Item>({ title, subtitle, action, header, ...list }: ListProps<Item>) {
-  const { scrolled, onScroll } = useScrolled();
+  const { collapsed, onScroll } = useCollapse();
   const heading = { title, subtitle, action };
   return (
-    <Frame {...heading} scrolled={scrolled}>
+    <Frame {...heading} collapsed={collapsed}>
       <FlashList
         onScroll={onScroll}
         scrollEventThrottle={16}
@@ -133,6 +147,7 @@ export function TabList<Item>({ title, subtitle, action, header, ...list }: List
         // These lists reorder and refilter, and should then show their top, not follow an item.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: PAGE_MARGIN }}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={
           <View className="gap-3 pb-3">

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps } from 'react-native';
 
-import { SpokenAlert } from './SpokenAlert';
+import { isSpokenRole, Spoken } from './Spoken';
 
 const VARIANTS = {
   display: 'text-display font-bold web:text-[length:min(2rem,40px)] web:leading-tight',
@@ -37,16 +37,24 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
-export function Text({ variant = 'body', tone = 'main', className, ...props }: Props) {
+export function Text({
+  variant = 'body',
+  tone = 'main',
+  className,
+  'aria-live': live,
+  ...props
+}: Props) {
+  const { role, children } = props;
   return (
     <>
       <NativeText
         maxFontSizeMultiplier={MOST_GROWTH[variant]}
         className={clsx('min-w-0', VARIANTS[variant], TONES[tone], className)}
+        aria-live={Platform.OS === 'web' ? live : undefined}
         {...props}
       />
-      {props.role === 'alert' && typeof props.children === 'string' && (
-        <SpokenAlert text={props.children} />
+      {(live || isSpokenRole(role)) && typeof children === 'string' && (
+        <Spoken text={children} onlyChanges={Boolean(live)} />
       )}
     </>
   );

@@ -59,9 +59,11 @@ export function TextField({
         placeholderTextColor={palette.quiet}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={clsx(
-          'rounded-md border bg-card px-4 py-3 text-main web:outline-action',
+          'rounded-md border bg-card px-4 py-3 text-main web:scroll-my-20',
           input.multiline ? 'min-h-32 text-body' : SINGLE_LINE,
-          error ? 'border-error' : 'border-outline focus:border-action',
+          error
+            ? 'border-error web:outline-error'
+            : 'border-outline focus:border-action web:outline-action',
           className,
         )}
         {...input}

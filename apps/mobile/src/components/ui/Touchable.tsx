@@ -1,9 +1,13 @@
+import { clsx } from 'clsx';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { tapHaptic } from '@/lib/haptics';
 
 const SPRING = { stiffness: 700, damping: 40, mass: 1 };
+// The margins keep what Tab scrolls to clear of a tab's compact title.
+const KEYBOARD_FOCUS =
+  'web:scroll-mb-2 web:scroll-mt-20 web:outline-2 web:outline-main web:focus-visible:outline';
 
 // Reanimated goes outside and NativeWind inside, so neither sees the other's kind of style.
 const SpringPressable = Animated.createAnimatedComponent((props: PressableProps) => (
@@ -16,7 +20,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 }
 
 /** Everything that can be tapped is one of these. */
-export function Touchable({ onPress, style, role = 'button', ...props }: TouchableProps) {
+export function Touchable({
+  onPress,
+  style,
+  className,
+  role = 'button',
+  ...props
+}: TouchableProps) {
   const depth = useSharedValue(0);
   const dimming = useSharedValue(1);
   const pressed = useAnimatedStyle(() => ({
@@ -41,6 +51,7 @@ export function Touchable({ onPress, style, role = 'button', ...props }: Touchab
       role={role}
       onKeyDown={onKeyDown}
       {...props}
+      className={clsx(KEYBOARD_FOCUS, className)}
       style={[style, pressed]}
       onPressIn={() => show(true)}
       onPressOut={() => show(false)}

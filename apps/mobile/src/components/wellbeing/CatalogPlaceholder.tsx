@@ -1,7 +1,7 @@
+import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
 import { useCatalog } from '@/hooks/useCatalog';
 import { refreshCatalog } from '@/stores/wellbeing';
 
-import { EmptyState, ErrorState } from '../ui/EmptyState';
 import { LoadingShelves } from './LoadingShelves';
 
 /** In place of a list with nothing in it: loading, failed, or really empty. */

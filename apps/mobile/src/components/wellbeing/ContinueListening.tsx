@@ -1,5 +1,8 @@
 import { View } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { OFFLINE_AUDIO } from '@/constants/wording';
 import { useRecentAudio } from '@/hooks/useCatalog';
 import { useNeedsNetwork } from '@/hooks/useDownloads';
@@ -7,9 +10,6 @@ import { useOpenItem } from '@/hooks/useOpenItem';
 import type { AudioItem } from '@/lib/audio/layer';
 import { itemSummary, lengthLabel } from '@/lib/catalog/labels';
 
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
 import { Cover } from './Cover';
 import { ShelfRow } from './Shelf';
 

@@ -3,9 +3,8 @@ import { clsx } from 'clsx';
 import { Image } from 'expo-image';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { mediaUrl } from '@/lib/api/media-url';
-
-import { Icon, type IconName } from '../ui/Icon';
 
 const EMBLEMS: Record<ContentKind, IconName> = {
   story: 'moon',

@@ -1,14 +1,14 @@
 import type { ContentItem } from '@therapist-finder/contract';
 import { View } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { OFFLINE_AUDIO } from '@/constants/wording';
 import { useDownload, useNeedsNetwork } from '@/hooks/useDownloads';
 import { useOpenItem } from '@/hooks/useOpenItem';
 import { itemSummary } from '@/lib/catalog/labels';
 
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
 import { Cover } from './Cover';
 
 export function ItemCard({ item, className }: { item: ContentItem; className?: string }) {

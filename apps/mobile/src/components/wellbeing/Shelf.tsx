@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useShelf } from '@/hooks/useCatalog';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { SHELF_TITLES, type ShelfName } from '@/constants/shelves';
+import { useShelf } from '@/hooks/useCatalog';
+import { useLargeText } from '@/hooks/useLargeText';
 
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 import { ItemCard } from './ItemCard';
 
 // The rest are behind "See all", so a shelf costs the same however large the catalog is.
@@ -29,8 +30,8 @@ export function ShelfRow(props: { title: string; action?: ReactNode; children: R
         aria-label={props.title}
         tabIndex={0}
         showsHorizontalScrollIndicator={false}
-        className="-mx-6"
-        contentContainerClassName="gap-3 px-6 pb-1"
+        className="-mx-6 -mt-1"
+        contentContainerClassName="gap-3 px-6 py-1"
       >
         {props.children}
       </ScrollView>
@@ -42,6 +43,7 @@ export function Shelf({ shelf }: { shelf: ShelfName }) {
   const navigation = useNavigation();
   const items = useShelf(shelf);
   const title = SHELF_TITLES[shelf];
+  const largeText = useLargeText();
   if (items.length === 0) return null;
   return (
     <ShelfRow
@@ -60,7 +62,7 @@ export function Shelf({ shelf }: { shelf: ShelfName }) {
       }
     >
       {items.slice(0, MOST_ON_A_SHELF).map((item) => (
-        <ItemCard key={item.id} item={item} className="w-[156px]" />
+        <ItemCard key={item.id} item={item} className={largeText ? 'w-60' : 'w-[156px]'} />
       ))}
     </ShelfRow>
   );

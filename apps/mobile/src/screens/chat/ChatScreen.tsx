@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { isOpen, type Connection } from '@therapist-finder/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -19,19 +18,26 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { Text } from '@/components/ui/Text';
 import { useCurrentConnection, usePastConversations } from '@/hooks/useConnections';
 import { useMarkSeen } from '@/hooks/useOnScreen';
+import { useOpenTab } from '@/hooks/useOpenTab';
 
 const INVITATION = 'Connect with a therapist to start chatting';
 
-function useFindAction() {
-  const navigation = useNavigation();
-  return {
-    label: 'Find a therapist',
-    onPress: () => navigation.navigate('Tabs', { screen: 'Find' }),
-  };
+/** The way to Find. Under a request or a thread it is quiet, since that is what the screen is about. */
+function Invitation({ quiet }: { quiet?: boolean }) {
+  const openTab = useOpenTab();
+  const find = { label: 'Find a therapist', onPress: () => openTab('Find') };
+  if (!quiet) return <EmptyState icon="chatbubbles-outline" title={INVITATION} action={find} />;
+  return (
+    <View className="items-center">
+      <Text variant="caption" tone="second" className="text-center">
+        {INVITATION}
+      </Text>
+      <Button {...find} variant="plain" compact className="max-w-full" />
+    </View>
+  );
 }
 
 function Overview({ current }: { current: Connection | undefined }) {
-  const find = useFindAction();
   const past = usePastConversations();
   return (
     <TabScreen title="Chat">
@@ -54,9 +60,13 @@ function Overview({ current }: { current: Connection | undefined }) {
         </Card>
       )}
       <OnceKnown>
-        <View className={current && '-my-8'}>
-          <EmptyState icon="chatbubbles-outline" title={INVITATION} action={find} />
-        </View>
+        {current?.status === 'pending' ? (
+          <Invitation quiet />
+        ) : (
+          <View className={current && '-my-8'}>
+            <Invitation />
+          </View>
+        )}
       </OnceKnown>
       {past.length > 0 && (
         <Section title="Past conversations">
@@ -70,7 +80,6 @@ function Overview({ current }: { current: Connection | undefined }) {
 }
 
 export function ChatScreen() {
-  const find = useFindAction();
   const current = useCurrentConnection();
   useMarkSeen(current?.status === 'pending' ? undefined : current);
 
@@ -79,16 +88,5 @@ export function ChatScreen() {
   if (current?.status === 'active' && shown !== current.id) setShown(current.id);
   if (!current || current.id !== shown || current.blocked) return <Overview current={current} />;
 
-  return (
-    <Conversation
-      key={current.id}
-      connection={current}
-      afterEnding={
-        <>
-          <Text variant="captionStrong">{INVITATION}</Text>
-          <Button {...find} compact className="mt-1 self-start" />
-        </>
-      }
-    />
-  );
+  return <Conversation key={current.id} connection={current} afterEnding={<Invitation quiet />} />;
 }

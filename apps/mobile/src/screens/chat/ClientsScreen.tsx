@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { TabList } from '@/components/ui/TabScreen';
 import { useActiveConversations, usePastConversations } from '@/hooks/useConnections';
+import { useOpenTab } from '@/hooks/useOpenTab';
 
 function PastConversationsLink() {
   const navigation = useNavigation();
@@ -28,7 +29,7 @@ function PastConversationsLink() {
 }
 
 export function ClientsScreen() {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const clients = useActiveConversations();
   return (
     <TabList
@@ -46,7 +47,7 @@ export function ClientsScreen() {
             text="People appear here once you accept their request."
             action={{
               label: 'See requests',
-              onPress: () => navigation.navigate('Tabs', { screen: 'Requests' }),
+              onPress: () => openTab('Requests'),
             }}
           />
         </OnceKnown>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OnceKnown } from '@/components/connections/ConnectionsStatus';
 import { ConversationCard } from '@/components/connections/ConversationCard';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListCell } from '@/components/ui/ListCell';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { PAGE_MARGIN } from '@/constants/theme';
 import { usePastConversations } from '@/hooks/useConnections';
@@ -15,6 +16,7 @@ export function PastConversationsScreen() {
     <StackScreen title="Past conversations" scroll={false}>
       <FlashList
         data={usePastConversations()}
+        CellRendererComponent={ListCell}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <View className="pb-3">

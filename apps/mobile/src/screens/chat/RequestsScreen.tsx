@@ -5,12 +5,13 @@ import { useState } from 'react';
 import { AlertsOffer } from '@/components/connections/AlertsOffer';
 import { OnceKnown, StaleNotice } from '@/components/connections/ConnectionsStatus';
 import { RequestCard } from '@/components/connections/RequestCard';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { TabList } from '@/components/ui/TabScreen';
 import { useProfile } from '@/hooks/useAccount';
 import { useConnection, useWaitingRequests } from '@/hooks/useConnections';
+import { useOpenTab } from '@/hooks/useOpenTab';
+import { useVerificationWatch } from '@/hooks/useVerificationWatch';
 
 const IN_VIEW = { viewAreaCoveragePercentThreshold: 10 };
 
@@ -23,27 +24,29 @@ function JustAccepted({ id }: { id: string }) {
       role="status"
       variant="sage"
       text={`${connection.peer.display_name} is now your client.`}
-    >
-      <Button
-        label="Open chat"
-        compact
-        className="mt-1 self-start"
-        onPress={() => navigation.navigate('Conversation', { connectionId: id })}
-      />
-    </Notice>
+      action={{
+        label: 'Open chat',
+        variant: 'primary',
+        onPress: () => navigation.navigate('Conversation', { connectionId: id }),
+      }}
+    />
   );
+}
+
+function useProfileAction() {
+  const openTab = useOpenTab();
+  return { label: 'Open your profile', onPress: () => openTab('Profile') };
 }
 
 /** Says why nobody can ask, when that is so. */
 function NoRequests({ obstacle }: { obstacle: string | null }) {
-  const navigation = useNavigation();
-  const openProfile = () => navigation.navigate('Tabs', { screen: 'Profile' });
+  const openProfile = useProfileAction();
   return (
     <EmptyState
       icon="mail-outline"
       title="No requests waiting"
       text={obstacle ?? 'When someone asks to connect, their request appears here.'}
-      action={obstacle ? { label: 'Open your profile', onPress: openProfile } : undefined}
+      action={obstacle ? openProfile : undefined}
     />
   );
 }
@@ -54,6 +57,9 @@ export function RequestsScreen() {
   const [accepted, setAccepted] = useState<string>();
   // The list reports places and not requests: it stays silent when one takes another's place.
   const [placesInView, setPlacesInView] = useState<(number | null)[]>([]);
+  const openProfile = useProfileAction();
+  const verified = therapist?.verification === 'verified';
+  useVerificationWatch(!verified);
 
   const obstacle =
     !therapist || !isListed(therapist)
@@ -70,6 +76,14 @@ export function RequestsScreen() {
         <>
           <StaleNotice />
           {!obstacle && <AlertsOffer reason="Get an alert when someone writes?" />}
+          {!verified && requests.length > 0 && (
+            <Notice
+              variant="caution"
+              icon="time-outline"
+              text="You can accept these once your profile is verified again."
+              action={openProfile}
+            />
+          )}
           {accepted && <JustAccepted id={accepted} />}
         </>
       }
@@ -80,6 +94,7 @@ export function RequestsScreen() {
           key={item.id}
           request={item}
           inView={placesInView.includes(index)}
+          canAccept={verified}
           onAccepted={setAccepted}
         />
       )}

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { press, renderApp, server, type } from '../../../test/jest/render-app';
 
@@ -8,6 +9,12 @@ test('a new therapist lands in the editor, and a refused or failed save loses no
   await screen.findByText('To be reviewed, add and save your title.');
 
   await type('Title', 'x'.repeat(201));
+  // Save rides on the keyboard, which first covers the tab bar.
+  const [saveBar] = screen
+    .UNSAFE_getAllByType(KeyboardStickyView)
+    .filter((view) => view.props.offset);
+  expect(within(saveBar).getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  expect(saveBar.props.offset).toEqual({ opened: 58 });
   await press('Save');
   expect(await screen.findByText('Use 200 characters or fewer.')).toBeOnTheScreen();
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -13,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Cover } from '@/components/wellbeing/Cover';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useKeptFiles } from '@/hooks/useDownloads';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { hasAudio } from '@/lib/audio/layer';
 import { sizeLabel } from '@/lib/catalog/labels';
 import { PLAYED_BUDGET_BYTES } from '@/lib/downloads/downloads';
@@ -52,7 +52,7 @@ function KeptList({ title, pinned, note }: { title: string; pinned: boolean; not
 }
 
 export function DownloadsScreen() {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const isEmpty = Object.keys(useKeptFiles()).length === 0;
   const [isConfirming, setConfirming] = useState(false);
   return (
@@ -70,7 +70,7 @@ export function DownloadsScreen() {
           text="What you play or download is kept here, so it works offline."
           action={{
             label: 'Browse Wellbeing',
-            onPress: () => navigation.navigate('Tabs', { screen: 'Wellbeing' }, { pop: true }),
+            onPress: () => openTab('Wellbeing'),
           }}
         />
       ) : (

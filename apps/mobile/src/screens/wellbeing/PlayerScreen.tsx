@@ -20,6 +20,7 @@ import { ThemeScope } from '@/components/ui/ThemeScope';
 import { Cover } from '@/components/wellbeing/Cover';
 import { PAGE_MARGIN, PALETTES } from '@/constants/theme';
 import { useRecentAudio } from '@/hooks/useCatalog';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { usePlayback } from '@/hooks/usePlayback';
 import type { AudioItem } from '@/lib/audio/layer';
 import { takesBackground } from '@/lib/catalog/shelves';
@@ -77,7 +78,7 @@ function NowPlaying({ item }: { item: AudioItem }) {
 
 /** Reached by a link or a reload. The last thing heard is made ready, and waits for a tap. */
 function NothingPlaying() {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const last = useRecentAudio()[0]?.item;
   useEffect(() => last && playback.cue(last), [last]);
   return (
@@ -86,7 +87,7 @@ function NothingPlaying() {
       title="Nothing is playing"
       action={{
         label: 'Choose something',
-        onPress: () => navigation.navigate('Tabs', { screen: 'Wellbeing' }, { pop: true }),
+        onPress: () => openTab('Wellbeing'),
       }}
     />
   );

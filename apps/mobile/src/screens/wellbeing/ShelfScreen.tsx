@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ListCell } from '@/components/ui/ListCell';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { CARD_GRID } from '@/components/wellbeing/card-grid';
 import { CatalogPlaceholder } from '@/components/wellbeing/CatalogPlaceholder';
+import { useCardGrid } from '@/components/wellbeing/useCardGrid';
 import type { ScreenProps } from '@/constants/routes';
 import { SHELF_TITLES } from '@/constants/shelves';
 import { PAGE_MARGIN } from '@/constants/theme';
@@ -16,7 +17,8 @@ export function ShelfScreen({ route }: ScreenProps<'Shelf'>) {
   return (
     <StackScreen title={SHELF_TITLES[shelf]} scroll={false}>
       <FlashList
-        {...CARD_GRID}
+        {...useCardGrid()}
+        CellRendererComponent={ListCell}
         data={useShelf(shelf)}
         ListEmptyComponent={<CatalogPlaceholder text={hint} />}
         contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: bottom + 12 }}

@@ -5,10 +5,10 @@ import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { TabList } from '@/components/ui/TabScreen';
-import { CARD_GRID } from '@/components/wellbeing/card-grid';
 import { CatalogPlaceholder } from '@/components/wellbeing/CatalogPlaceholder';
 import { ContinueListening } from '@/components/wellbeing/ContinueListening';
 import { Shelf } from '@/components/wellbeing/Shelf';
+import { useCardGrid } from '@/components/wellbeing/useCardGrid';
 import { SHELF_TITLES } from '@/constants/shelves';
 import { useCatalog, useShelf } from '@/hooks/useCatalog';
 import { refreshCatalog } from '@/stores/wellbeing';
@@ -40,7 +40,7 @@ export function WellbeingScreen() {
 
   return (
     <TabList
-      {...CARD_GRID}
+      {...useCardGrid()}
       title="Wellbeing"
       data={section === 'sleep' ? [] : items}
       ListEmptyComponent={section === 'sleep' ? SleepShelves : CatalogPlaceholder}

@@ -49,10 +49,12 @@ test('a drag seeks when it is let go, and a screen reader’s step seeks at once
   await openWellbeing();
   await press(card(story));
   await waitFor(() => expect(phone.audible()).toHaveLength(1));
+  const slider = screen.getByRole('adjustable', { name: 'Position' });
+  const track = slider.findByType('RNCSlider');
   const send = (event: string, value: number) =>
-    act(async () =>
-      fireEvent(screen.getByLabelText('Position'), `RNCSlider${event}`, { nativeEvent: { value } }),
-    );
+    act(async () => fireEvent(track, `RNCSlider${event}`, { nativeEvent: { value } }));
+  const swipe = (actionName: string) =>
+    act(async () => fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } }));
 
   await send('SlidingStart', 0);
   await send('ValueChange', 100);
@@ -60,6 +62,10 @@ test('a drag seeks when it is let go, and a screen reader’s step seeks at once
   await send('SlidingComplete', 120);
   expect(phone.players[0].position).toBe(120);
   await send('ValueChange', 150);
+  expect(phone.players[0].position).toBe(150);
+  await swipe('increment');
+  expect(phone.players[0].position).toBe(165);
+  await swipe('decrement');
   expect(phone.players[0].position).toBe(150);
 });
 
