@@ -140,6 +140,25 @@ test('cancelling, declining and the therapist’s ending are each seen live', as
   await expect(button(phone, 'Copy')).toBeVisible();
 });
 
+test('while a therapist is under review again, both sides see why a request waits', async ({
+  people,
+  open,
+  server,
+}) => {
+  const [client, therapist] = await Promise.all([people.client(), people.therapist()]);
+  await people.request(client, therapist);
+  await therapist.api.updateMe({ body: { therapist: { title: 'Counsellor' } } });
+  const { page: phone } = await open(client, { path: '/app/chat' });
+  const { page: desk } = await open(therapist, { path: '/app/requests' });
+  await expect(phone.getByText('so they can’t accept yet')).toBeVisible();
+  await expect(desk.getByText('once your profile is verified again')).toBeVisible();
+  await expect(button(desk, 'Accept')).toBeDisabled();
+
+  await server.operator('verify', therapist.email);
+  await press(desk, 'Accept');
+  await expect(composer(phone)).toBeEditable();
+});
+
 test('a client opens an unlisted therapist’s profile, reports, blocks and unblocks', async ({
   people,
   open,
