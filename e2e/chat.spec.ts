@@ -20,6 +20,9 @@ function setHidden(page: Page, hidden: boolean) {
   );
 }
 
+const readSeqOf = (client, connection) => async () =>
+  (await client.api.getConnection({ params: connection })).client_read_seq;
+
 async function wheel(page: Page, distance: number) {
   await messageList(page).hover();
   await page.mouse.wheel(0, distance);
@@ -93,8 +96,7 @@ test('Case: a message that arrives in a hidden tab stays unread, and the draft s
   open,
 }) => {
   const { client, therapist, connection } = await people.pair();
-  const readSeq = async () =>
-    (await client.api.getConnection({ params: connection })).client_read_seq;
+  const readSeq = readSeqOf(client, connection);
   const { page } = await open(client, CHAT);
   await composer(page).fill('I was going to say');
   await setHidden(page, true);
@@ -122,8 +124,7 @@ test('a long run of unread messages opens at its start, and is read as it is see
   open,
 }) => {
   const { client, therapist, connection } = await people.pair();
-  const readSeq = async () =>
-    (await client.api.getConnection({ params: connection })).client_read_seq;
+  const readSeq = readSeqOf(client, connection);
   await people.say(therapist, connection, ...numbered(120));
   const { page } = await open(client, CHAT);
   await expect(page.getByText('New messages', { exact: true })).toBeInViewport();
