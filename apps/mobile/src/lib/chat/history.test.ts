@@ -116,6 +116,24 @@ describe('history', () => {
     expect(desk.connection().unread_count).toBe(1000);
   });
 
+  it('fetches a thread that is opened without waiting for the others', async () => {
+    const { deviceOf, server, client, therapist, say, id } = chatScene();
+    const desk = await deviceOf(therapist, { open: false });
+    desk.setOnline(false);
+    say(client, 'opened');
+    for (const body of numbered(20)) {
+      const other = server.addClient();
+      server.seedMessage(server.addConnection(other, therapist, { status: 'active' }), other, body);
+    }
+    desk.network.hold('listMessages', { times: 4 });
+    desk.setOnline(true);
+    await eventually(() => desk.calls('listMessages')).toHaveLength(4);
+
+    await desk.openThread();
+    await eventually(() => desk.bodies(id)).toEqual(['opened']);
+    expect(desk.calls('listMessages')).toHaveLength(5);
+  });
+
   it('starts over when a restore has turned the server’s counters back', async () => {
     const { deviceOf, server, connection, client, therapist, say, id, stored } = chatScene();
     say(therapist, ...numbered(5));

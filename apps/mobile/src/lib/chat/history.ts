@@ -103,20 +103,23 @@ export function keepHistory(context: ChatContext, connections: Connections) {
     store.setState((state) => changeThread(state, id, () => ({ catchUpFailed })));
   }
 
-  const catchUp = createJob(
-    context,
-    async (id) => {
-      const priority = () => (store.getState().threads[id] ? 1 : 0);
-      try {
-        while (await requests.runExclusive(() => fetchNextPage(id), 1, priority()));
-        setCatchUpFailed(id, false);
-      } catch (error) {
-        setCatchUpFailed(id, true);
-        throw error;
-      }
-    },
-    () => isLinked(store.getState()),
-  );
+  const catchingUpWith = (fetchPage: typeof fetchNextPage) =>
+    createJob(
+      context,
+      async (id) => {
+        try {
+          while (await fetchPage(id));
+          setCatchUpFailed(id, false);
+        } catch (error) {
+          setCatchUpFailed(id, true);
+          throw error;
+        }
+      },
+      () => isLinked(store.getState()),
+    );
+  // A thread that is opened goes at once, even if it already waits in line with hundreds of others.
+  const atOnce = catchingUpWith(fetchNextPage);
+  const inLine = catchingUpWith((id) => requests.runExclusive(() => fetchNextPage(id)));
 
   /** A past conversation that this device never opened is left on the server. */
   function catchUpIfBehind(id: string) {
@@ -128,7 +131,7 @@ export function keepHistory(context: ChatContext, connections: Connections) {
       heads.has(id) ||
       id in threads ||
       outbox.some((unsent) => unsent.connection_id === id);
-    if (wanted) void catchUp.request(id);
+    if (wanted) void (id in threads ? atOnce : inLine).request(id);
   }
 
   return {
