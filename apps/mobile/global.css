@@ -7,3 +7,12 @@ input::placeholder,
 textarea::placeholder {
   color: var(--quiet);
 }
+
+/*
+ * The navigator takes a covered screen out of the layout. Its list would then measure every row as
+ * having no height, draw them all, and ask for every further page.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
