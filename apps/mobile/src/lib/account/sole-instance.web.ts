@@ -7,6 +7,16 @@ const TAKE_OVER_WAIT_MS = 10_000;
 
 let held = false;
 
+/** Resolves to whether the lock was granted. It is then held until the page closes. */
+function requestLock(options: LockOptions): Promise<boolean> {
+  return new Promise((resolve) => {
+    navigator.locks
+      .request(NAME, options, (lock) => lock && new Promise<never>(() => resolve(true)))
+      .catch(() => undefined)
+      .then(() => resolve(false));
+  });
+}
+
 /** A browser's database opens in one tab at a time, so tabs pass a lock between them. */
 export async function claimDevice({ takeOver, beforeLettingGo }: Claim): Promise<boolean> {
   if (held) return true;
@@ -15,14 +25,12 @@ export async function claimDevice({ takeOver, beforeLettingGo }: Claim): Promise
   }
 
   const otherTabs = new BroadcastChannel(NAME);
-  const signal = AbortSignal.timeout(takeOver ? TAKE_OVER_WAIT_MS : RELOAD_WAIT_MS);
-  const granted = new Promise<boolean>((resolve) => {
-    const holdUntilPageCloses = () => new Promise<never>(() => resolve(true));
-    navigator.locks.request(NAME, { signal }, holdUntilPageCloses).catch(() => resolve(false));
-  });
   if (takeOver) otherTabs.postMessage('let go');
-
-  held = await granted;
+  const waitMs = takeOver ? TAKE_OVER_WAIT_MS : RELOAD_WAIT_MS;
+  // A free lock is taken with no time limit, which a slow start could use up by itself.
+  held =
+    (await requestLock({ ifAvailable: true })) ||
+    (await requestLock({ signal: AbortSignal.timeout(waitMs) }));
   // Reloading frees the lock and the database files, and then shows that the app is open elsewhere.
   if (held) otherTabs.onmessage = () => void beforeLettingGo().finally(() => location.reload());
   else otherTabs.close();
