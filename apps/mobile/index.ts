@@ -1,4 +1,5 @@
 import './src/lib/configure-zod';
+import './src/lib/announce';
 import './global.css';
 
 import { registerRootComponent } from 'expo';

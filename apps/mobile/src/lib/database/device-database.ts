@@ -63,6 +63,8 @@ export async function openDeviceStorage(run: SqlDriver): Promise<DeviceStorage> 
   await run('pragma cache_size = -32768', []);
   // One flush a commit. It fixes the page size, so it comes after that.
   await run('pragma journal_mode = wal', []);
+  // An app is killed, not closed, so every start reads the whole log. This keeps it to a megabyte.
+  await run('pragma wal_autocheckpoint = 64', []);
   await run('pragma secure_delete = on', []);
   await migrate(run);
 
