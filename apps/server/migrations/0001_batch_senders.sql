@@ -1,3 +1,4 @@
 ALTER POLICY "members_send" ON "messages" TO public WITH CHECK (array["messages"."sender_id"] && (select string_to_array(current_setting('app.user_id', true), ',')::uuid[]) and exists (select from "connections" where "connections"."id" = "messages"."connection_id" and "connections"."status" = 'active' and "messages"."sender_id" in ("connections"."client_id", "connections"."therapist_id")));--> statement-breakpoint
 ALTER POLICY "members_read" ON "connections" TO public USING (array["connections"."client_id", "connections"."therapist_id"] && (select string_to_array(current_setting('app.user_id', true), ',')::uuid[]));--> statement-breakpoint
-ALTER POLICY "members_change" ON "connections" TO public USING (array["connections"."client_id", "connections"."therapist_id"] && (select string_to_array(current_setting('app.user_id', true), ',')::uuid[]));
+ALTER POLICY "members_change" ON "connections" TO public USING (array["connections"."client_id", "connections"."therapist_id"] && (select string_to_array(current_setting('app.user_id', true), ',')::uuid[]));--> statement-breakpoint
+DROP FUNCTION IF EXISTS append_messages(text, json);

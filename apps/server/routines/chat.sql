@@ -9,7 +9,7 @@ returns table (
   outcome text,
   peer uuid,
   stored_seq integer,
-  stored_at timestamptz,
+  stored_at text,
   earlier json
 )
 language plpgsql
@@ -70,7 +70,8 @@ begin
       drafts[turn].client_temp_id
     from numbered
   )
-  select turn - 1, 'stored', peer_id, seq::integer, locked_at::timestamptz, null::json
+  select turn - 1, 'stored', peer_id, seq::integer,
+    to_char(locked_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), null::json
   from numbered order by turn;
 
   get diagnostics stored_count = row_count;
@@ -81,7 +82,7 @@ begin
   select draft.ordinality::integer - 1,
     case when c.id is null then 'not_found' when m.id is null then 'not_active' else 'duplicate' end,
     case when c.client_id = draft.sender_id then c.therapist_id else c.client_id end,
-    null::integer, null::timestamptz, to_json(m)
+    null::integer, null::text, to_json(m)
   from unnest(drafts) with ordinality as draft
   left join connections c
     on c.id = draft.connection_id and draft.sender_id in (c.client_id, c.therapist_id)

@@ -8,7 +8,7 @@ import type { MessageRow } from './schema';
 import { decryptMessage, encryptMessage } from './stored-message';
 
 /** Small enough that a busy server works on one batch while the database commits the next. */
-const BATCH_SIZE = 50;
+const BATCH_SIZE = 40;
 const UNIQUE_VIOLATION = '23505';
 /** One JSON value is quicker to read than a row for each message. */
 const APPEND = 'select json_agg(a) as appended from append_messages($1, $2) a';
@@ -64,7 +64,7 @@ export function createMessageWriter({ db, cipher }: Store) {
     switch (row.outcome) {
       case 'stored':
         draft.seq = row.stored_seq;
-        draft.created_at = iso(row.stored_at);
+        draft.created_at = row.stored_at;
         return draft;
       case 'duplicate': {
         const { created_at, read_at, ...earlier } = decryptMessage(cipher, row.earlier);

@@ -5,7 +5,7 @@ import { readMessagesAt, type MessagePlace } from '../chat/queries';
 import { viewConnection } from '../connections/views';
 import type { Log } from '../log';
 import type { Store } from '../system/store';
-import type { News } from './news';
+import { unpackNews, type News } from './news';
 import type { Relay } from './relay';
 import type { Device, Sockets } from './sockets';
 
@@ -91,7 +91,7 @@ export function createLive({ db, cipher }: Store, sockets: Sockets, relay: Relay
     relay.publish(news);
   }
 
-  sockets.io.on('news', deliver);
+  sockets.io.on('news', (batch) => deliver(batch.map(unpackNews)));
 
   return {
     messageStored(message: Message, peerId: string, origin: Device): void {

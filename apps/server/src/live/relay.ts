@@ -6,13 +6,13 @@ import pg from 'pg';
 
 import type { Database } from '../db/database';
 import type { Log } from '../log';
-import type { News } from './news';
+import { packNews, sizeOfNews, type News, type PackedNews } from './news';
 import type { Sockets } from './sockets';
 
 /** A NOTIFY holds 8,000 bytes. Past that the adapter goes through a table, and loses the order. */
 const BATCH_BYTES = 7500;
 /** News that follows other news waits this long for company. */
-const GATHER_MS = 10;
+const GATHER_MS = 20;
 
 export interface Relay {
   publish(news: News): void;
@@ -60,7 +60,7 @@ function poolForAdapter(db: Database, log: Log, onListening: () => void) {
 /** Carries news between the processes that share a PostgreSQL database. */
 export async function openRelay(db: Database, sockets: Sockets, log: Log): Promise<Relay> {
   const { io } = sockets;
-  const queue: News[] = [];
+  const queue: PackedNews[] = [];
   let sending: Promise<void> | undefined;
 
   let onFirstListening: () => void;
@@ -73,11 +73,9 @@ export async function openRelay(db: Database, sockets: Sockets, log: Log): Promi
   io.adapter(createAdapter(link.pool, { errorHandler: (error) => log.failure('relay', error) }));
   await listening;
 
-  function takeBatch(): News[] {
+  function takeBatch(): PackedNews[] {
     let bytes = 0;
-    const overflow = queue.findIndex(
-      (news) => (bytes += JSON.stringify(news).length + 1) > BATCH_BYTES,
-    );
+    const overflow = queue.findIndex((news) => (bytes += sizeOfNews(news)) > BATCH_BYTES);
     return queue.splice(0, overflow < 0 ? queue.length : overflow);
   }
 
@@ -91,7 +89,7 @@ export async function openRelay(db: Database, sockets: Sockets, log: Log): Promi
 
   return {
     publish(news) {
-      queue.push(news);
+      queue.push(packNews(news));
       sending ??= send();
     },
     async close() {

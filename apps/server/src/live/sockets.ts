@@ -11,10 +11,10 @@ import { Server, type Socket } from 'socket.io';
 import { authenticate, type Caller } from '../auth/sessions';
 import type { Database } from '../db/database';
 import type { RefusalFor } from '../http/refusals';
-import type { News } from './news';
+import type { PackedNews } from './news';
 
 type UncheckedEvents = Record<keyof ClientEvents, (...args: unknown[]) => void>;
-type ProcessEvents = { news: (batch: News[]) => void };
+type ProcessEvents = { news: (batch: PackedNews[]) => void };
 
 export type Io = Server<UncheckedEvents, ServerEvents, ProcessEvents, Caller>;
 export type Device = Socket<UncheckedEvents, ServerEvents, ProcessEvents, Caller>;
