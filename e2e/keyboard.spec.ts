@@ -120,6 +120,43 @@ test('a client finds a therapist, connects, chats, reports and ends it', async (
   await expectFocus('button', 'More options');
 });
 
+test('a client retries a message, blocks, reads it again, and cancels a request', async ({
+  people,
+  open,
+}) => {
+  const { client, therapist } = await people.pair();
+  const { page } = await open(client, { path: null });
+  let isFailing = true;
+  await page.routeWebSocket(/socket\.io/, (device) => {
+    const server = device.connectToServer();
+    const refusal = JSON.stringify([{ error: { code: 'internal', message: 'Try again.' } }]);
+    device.onMessage((frame) => {
+      const sendId = /^42(\d+)\["message:send"/.exec(String(frame))?.[1];
+      if (sendId && isFailing) device.send(`43${sendId}${refusal}`);
+      else server.send(frame);
+    });
+  });
+  await page.goto('/app/chat');
+  const { find, reach, press, type } = keyboardOf(page);
+
+  await type('Message', 'Hello\n');
+  await reach(find('button', /tap to retry$/), 'Shift+Tab');
+  isFailing = false;
+  await page.keyboard.press('Enter');
+  await expect(bubble(page, 'Hello').getByRole('img', { name: 'Sent' })).toBeVisible();
+
+  await press('More options', 'Block', 'Block');
+  await expect(page.getByText('You blocked Alex Example.')).toBeVisible();
+  await press('More options', 'Unblock', 'Unblock');
+  await expect(page.getByText('You blocked Alex Example.')).toBeHidden();
+
+  await people.request(client, therapist);
+  await press('Settings', 'Past conversations', /^Alex Example/);
+  await expect(bubble(page, 'Hello').last()).toBeVisible();
+  await press('Back', 'Back', 'Back', 'Cancel request', 'Cancel request');
+  await expect(page.getByText('You cancelled your request')).toBeVisible();
+});
+
 test('a therapist answers requests, replies and edits their profile', async ({ people, open }) => {
   const therapist = await people.therapist();
   for (const name of ['Sam', 'Jo']) await people.request(await people.client({ name }), therapist);
@@ -197,6 +234,12 @@ test('a client plays a story with a timer and a background, then breathes', asyn
   await expectFocus('button', /^Open the player/);
   await press('Stop');
   await expectFocus('heading', 'Wellbeing');
+
+  await press('Settings', /^Downloads/);
+  await reach(find('button', `Remove ${stories[1].title}`));
+  await press('Remove all', 'Remove all audio');
+  await expectFocus('heading', 'Downloads');
+  await expect(find('heading', 'No audio on this device')).toBeVisible();
 });
 
 test('a client logs a mood, and goes down and up a long journal in order', async ({
@@ -241,6 +284,8 @@ test('a client logs a mood, and goes down and up a long journal in order', async
   await expect(find('button', /Day 0$/)).toBeVisible();
   await expect(find('button', /The rain had stopped/)).toBeHidden();
 
-  await press('Settings', 'Delete account', 'Delete my account');
+  await press('Settings', /^Privacy/, 'Back');
+  await Promise.all([page.waitForEvent('download'), press(/^Export my data/)]);
+  await press('Delete account', 'Delete my account');
   await expect(page.getByText('Your account was deleted')).toBeVisible();
 });

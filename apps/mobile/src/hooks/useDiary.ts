@@ -34,6 +34,8 @@ export function useDiaryRead<Data>(diary: Diary, read: (db: Queries) => Promise<
   return {
     data: result.data,
     error: result.error,
+    /** Whether the device has had all that the server holds, at least once. */
+    isWhole: result.isWhole,
     /** A new device must not call a diary empty while its entries are on their way. */
     isLoading: !result.data || (!result.isWhole && isOnline && !hasSyncFailed),
     retry: diary.noteWrite,

@@ -16,6 +16,7 @@ export function FailedBubble({ unsent }: { unsent: Unsent }) {
   const { client_temp_id, body, refusal } = unsent;
   const retry = useMutation({ mutationFn: () => chat().retry(client_temp_id) });
   const width = useBubbleWidth();
+  const status = refusal ? `Not sent. ${refusal}` : 'Not sent – tap to retry';
 
   const bubble = (
     <View className="items-end gap-1">
@@ -25,7 +26,7 @@ export function FailedBubble({ unsent }: { unsent: Unsent }) {
       <View className={`${width} flex-row items-center gap-1`}>
         <Icon name="alert-circle" size={14} color="error" />
         <Text role="alert" variant="smallStrong" tone="error" className="shrink">
-          {refusal ? `Not sent. ${refusal}` : 'Not sent – tap to retry'}
+          {status}
         </Text>
       </View>
     </View>
@@ -33,7 +34,13 @@ export function FailedBubble({ unsent }: { unsent: Unsent }) {
 
   return (
     <View testID="message" className="px-4 pt-[3px]">
-      {refusal ? bubble : <Touchable onPress={retry.mutate}>{bubble}</Touchable>}
+      {refusal ? (
+        bubble
+      ) : (
+        <Touchable aria-label={`${body}. ${status}`} onPress={retry.mutate}>
+          {bubble}
+        </Touchable>
+      )}
       <KeptTextActions text={body} onDiscard={() => chat().discard(client_temp_id)} />
       <ErrorNotice error={retry.error} onRetry={retry.mutate} />
     </View>

@@ -19,7 +19,7 @@ export function JournalScreen() {
   const navigation = useNavigation();
   const today = useToday();
   const [search, setSearch] = useState('');
-  const { entries, error, isLoading, retry, loadMore } = useJournal(search);
+  const { entries, error, isLoading, isWhole, retry, loadMore } = useJournal(search);
   useSyncOnFocus(journalDiary);
 
   function startEntry() {
@@ -31,6 +31,13 @@ export function JournalScreen() {
     <ErrorState error={error} onRetry={retry} />
   ) : isLoading ? (
     <LoadingCards />
+  ) : !isWhole ? (
+    <EmptyState
+      icon="book-outline"
+      title="Not synced yet"
+      text="Anything you wrote before will appear here. You can write meanwhile."
+      action={{ label: 'Write an entry', onPress: startEntry }}
+    />
   ) : search ? (
     <EmptyState icon="search-outline" title="No entries match" text="Try fewer words." />
   ) : (

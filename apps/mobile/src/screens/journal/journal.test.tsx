@@ -23,6 +23,7 @@ async function openJournal(...bodies: string[]) {
 
 test('Acceptance check 9: an entry written offline outlives a restart, then syncs', async () => {
   const client = await openJournal();
+  await screen.findByText('A place for your thoughts');
   await setOnline(false);
   await press('Write your first entry');
   await type('Title', 'On the train');
@@ -59,6 +60,7 @@ test('a failed sync says that nothing is lost, and can be tried again', async ()
   server.network.refuse('listJournalChanges');
   await openJournal('From another device');
   await screen.findByText('Saved on this device, not synced');
+  await screen.findByText('Not synced yet');
   server.network.mend();
   await press('Try again');
   await screen.findByText('From another device');

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/Confirmation';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { LoadingCards } from '@/components/ui/LoadingCards';
 import { Section } from '@/components/ui/Section';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
@@ -54,6 +55,8 @@ function KeptList({ title, pinned, note }: { title: string; pinned: boolean; not
 export function DownloadsScreen() {
   const openTab = useOpenTab();
   const isEmpty = Object.keys(useKeptFiles()).length === 0;
+  // The catalog is opened after the list of files, and gives them their names.
+  const { items, error } = useCatalog();
   const [isConfirming, setConfirming] = useState(false);
   return (
     <StackScreen title="Downloads">
@@ -63,7 +66,9 @@ export function DownloadsScreen() {
         pinned={false}
         note={`These play offline too. Past ${PLAYED_BUDGET_BYTES / 1e6} MB, the oldest make room.`}
       />
-      {isEmpty ? (
+      {!items && !error ? (
+        <LoadingCards count={1} />
+      ) : isEmpty ? (
         <EmptyState
           icon="arrow-down-circle-outline"
           title="No audio on this device"
