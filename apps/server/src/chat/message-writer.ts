@@ -9,7 +9,6 @@ import { decryptMessage, encryptMessage } from './stored-message';
 
 /** Small enough that a busy server works on one batch while the database commits the next. */
 const BATCH_SIZE = 40;
-const UNIQUE_VIOLATION = '23505';
 /** One JSON value is quicker to read than a row for each message. */
 const APPEND = 'select json_agg(a) as appended from append_messages($1, $2) a';
 
@@ -49,15 +48,7 @@ export function createMessageWriter({ db, cipher }: Store) {
       return { id, connection_id, sender_id, client_temp_id, body };
     });
     const values = [db.roles.app, JSON.stringify(drafts)];
-    for (let clashes = 0; ; clashes++) {
-      try {
-        return (await db.owner.$client.query(APPEND, values)).rows[0].appended;
-      } catch (error) {
-        // Another process has just stored one of these. The next call sees it as a duplicate.
-        const isClash = (error as { code?: string }).code === UNIQUE_VIOLATION;
-        if (!isClash || clashes === batch.length) throw error;
-      }
-    }
+    return (await db.owner.$client.query(APPEND, values)).rows[0].appended;
   }
 
   function messageFrom({ draft }: Waiting, row: Appended): Message {
