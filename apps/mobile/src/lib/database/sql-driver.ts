@@ -1,15 +1,28 @@
-import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'expo-sqlite';
+import {
+  openDatabaseAsync,
+  type SQLiteBindValue,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 
 import type { SqlDriver } from './device-database';
 
+/** Past this a statement lists rows or ids, and comes in too many lengths to keep. */
+const MOST_PARAMS_KEPT = 16;
+
+/** Statements are kept for reuse, since preparing and finalizing are each a call to another thread. */
 function driverFor(sqlite: SQLiteDatabase): SqlDriver {
+  const kept = new Map<string, SQLiteStatement>();
   return async (sql, params) => {
-    const statement = await sqlite.prepareAsync(sql);
+    const statement = kept.get(sql) ?? (await sqlite.prepareAsync(sql));
+    kept.delete(sql);
     try {
       const result = await statement.executeForRawResultAsync(params as SQLiteBindValue[]);
-      return await result.getAllAsync();
+      const rows = await result.getAllAsync();
+      if (params.length <= MOST_PARAMS_KEPT) kept.set(sql, statement);
+      return rows;
     } finally {
-      await statement.finalizeAsync();
+      if (!kept.has(sql)) await statement.finalizeAsync();
     }
   };
 }
