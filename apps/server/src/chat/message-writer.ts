@@ -8,7 +8,7 @@ import type { MessageRow } from './schema';
 import { decryptMessage, encryptMessage } from './stored-message';
 
 /** Small enough that a busy server works on one batch while the database commits the next. */
-const BATCH_SIZE = 40;
+const BATCH_SIZE = 50;
 /** One JSON value is quicker to read than a row for each message. */
 const APPEND = 'select json_agg(a) as appended from append_messages($1, $2) a';
 

@@ -28,7 +28,8 @@ export function chatRoutes(api: Api, services: Services): void {
     limitSends(caller.id);
     const { message, peerId } = await write(caller.id, parseOrRefuse(outgoingMessageSchema, input));
     // A retry is passed on too: the process that stored it may have died before telling anyone.
-    if (!message.read_at) live.messageStored(message, peerId, origin);
+    // It waits a turn, so that every sender in a batch is acknowledged first.
+    if (!message.read_at) setImmediate(live.messageStored, message, peerId, origin);
     return message;
   });
 
