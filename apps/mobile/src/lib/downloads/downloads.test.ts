@@ -63,7 +63,10 @@ test('room is made from what was only played, never from downloads or what is pl
   await download('/asked-for');
   await downloads.keep('/playing');
   await downloads.open('/playing');
+  // With the clock set back, the newest file looks the oldest.
+  const clock = vi.spyOn(Date, 'now').mockReturnValue(Date.now() + 1000);
   await downloads.keep('/old');
+  clock.mockRestore();
   await downloads.keep('/new');
   expect(Object.keys(now().kept)).toEqual(['/asked-for', '/playing', '/new']);
 });

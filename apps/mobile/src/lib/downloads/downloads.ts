@@ -170,12 +170,13 @@ export class Downloads implements AudioSources {
   private makeRoom(newest: string): void {
     const played = Object.entries(this.state.getState().kept)
       .filter(([, file]) => !file.pinned)
-      .sort(([, a], [, b]) => b.usedAt - a.usedAt);
-    let total = 0;
+      .sort(([, a], [, b]) => a.usedAt - b.usedAt);
+    let total = played.reduce((sum, [, { bytes }]) => sum + bytes, 0);
     for (const [path, { bytes }] of played) {
-      total += bytes;
-      if (total > PLAYED_BUDGET_BYTES && path !== newest && !this.inUse.get(path))
-        this.forget(path);
+      if (total <= PLAYED_BUDGET_BYTES) return;
+      if (path === newest || this.inUse.get(path)) continue;
+      this.forget(path);
+      total -= bytes;
     }
   }
 
