@@ -19,17 +19,18 @@ async function beginHandover(unplayable = (_uri: string) => false) {
   phone.reset({ os: 'ios', durationOf: () => 90, unplayable });
   const copy = { uri: 'blob:unrolled', close: vi.fn() };
   const openDeck = withGaplessLoops(
-    (onStatus) => openExpoDeck(onStatus, 1),
+    (report) => openExpoDeck(report, 1),
     async () => copy,
   );
-  const deck = openDeck(() => undefined);
+  const onStatus = vi.fn();
+  const deck = openDeck(onStatus);
   deck.setVolume(0.5);
   deck.showOnLockScreen({ title: 'Rain', subtitle: '', seekable: false });
   deck.load({ uri: 'blob:original', loop: true, startAt: 0 });
   deck.play();
   await tick();
   await tick();
-  return { deck, copy };
+  return { deck, copy, onStatus };
 }
 
 const heard = () => phone.audible().map(({ uri, volume }) => `${uri} ${volume.toFixed(2)}`);
@@ -51,6 +52,24 @@ test('a pause on the lock screen in mid-handover silences both', async () => {
   await tick();
   expect(heard()).toEqual([]);
 });
+
+test.each(['blob:original', 'blob:unrolled'])(
+  'when the system pauses %s in mid-handover, the sound is paused, and resumes whole',
+  async (uri) => {
+    const { deck, onStatus } = await beginHandover();
+    // The other deck's progress is on its way already, and so arrives before news of the pause.
+    phone.players.find((player) => player.uri !== uri)!.advance(0.25);
+    phone.players.find((player) => player.uri === uri)!.setWantsToPlay(false);
+    await tick();
+    expect(heard()).toEqual([]);
+    expect(onStatus).toHaveBeenLastCalledWith(expect.objectContaining({ state: 'paused' }));
+
+    deck.play();
+    await tick();
+    await tick();
+    expect(heard()).toEqual(['blob:unrolled 0.50']);
+  },
+);
 
 test('if the copy will not play, the original carries on', async () => {
   await beginHandover((uri) => uri === 'blob:unrolled');

@@ -40,6 +40,11 @@ export function withGaplessLoops(
       applyVolume();
     }
 
+    function pause() {
+      dismissRelief();
+      active.pause();
+    }
+
     function abandonJob() {
       dismissRelief();
       job?.copy?.close();
@@ -69,6 +74,8 @@ export function withGaplessLoops(
 
     function onRelief({ state, position }: DeckStatus) {
       if (state === 'failed') return abandonJob();
+      // The system may pause either deck, and news of it can come after the other's progress.
+      if (state === 'paused' || active.isPaused()) return pause();
       if (!relief || state !== 'playing') return;
       relief.isHeard = true;
       if (position < relief.from + UNDER_WAY) return applyVolume();
@@ -90,10 +97,7 @@ export function withGaplessLoops(
         active.load(recording);
       },
       play: () => active.play(),
-      pause() {
-        dismissRelief();
-        active.pause();
-      },
+      pause,
       seek: (position) => active.seek(position),
       setVolume(next) {
         volume = next;
