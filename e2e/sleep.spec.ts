@@ -8,9 +8,9 @@ const expectSounding = (page: Page, count: number) =>
   expect.poll(async () => (await sounding(page)).length).toBe(count);
 const loudest = async (page: Page) => (await sounding(page))[0];
 
-/** A loop has moved to its unrolled copy, which is hours long, and nothing else is heard. */
-const expectGapless = (page: Page) =>
-  expect.poll(async () => (await sounding(page)).map((one) => one.duration > 3600)).toEqual([true]);
+/** For each sound, loudest first, whether it is a loop's unrolled copy, which is hours long. */
+const unrolled = async (page: Page) => (await sounding(page)).map((one) => one.duration > 3600);
+const expectGapless = (page: Page) => expect.poll(() => unrolled(page)).toEqual([true]);
 
 test('Acceptance check 10: a sound fades and stops 15 minutes after the timer is set', async ({
   people,
@@ -83,6 +83,7 @@ test('a story over a sound: scrubbing, the mix, one tap the next night, and the 
   await page.getByRole('radio', { name: sound.title }).click();
   await page.getByRole('slider', { name: 'Background volume' }).press('PageUp');
   const volumes = async () => (await sounding(page)).map(({ volume }) => volume.toFixed(2));
+  await expect.poll(() => unrolled(page)).toEqual([false, true]);
   await expect.poll(volumes).toEqual(['1.00', '0.49']);
   await expectAccessible(page);
   await button(page, 'Close').click();
@@ -102,6 +103,7 @@ test('a story over a sound: scrubbing, the mix, one tap the next night, and the 
   await expect(page.getByRole('radio', { name: '30 min' })).toBeChecked();
 
   await position.press('End');
+  await expect(position).toHaveAttribute('aria-valuetext', /^(\d+:\d\d) of \1$/);
   await expect.poll(volumes).toEqual(['0.49']);
   await button(page, 'Pause').click();
   await expectSounding(page, 0);

@@ -46,6 +46,14 @@ describe.each(['android', 'ios'] as const)('on %s', (os) => {
     expect(playerOf(story)).toMatchObject({ position: 0, playing: true });
   });
 
+  test('a story that has ended shows no time left, whatever its exact length', async () => {
+    const { playback, pass } = bedside(os);
+    phone.durationOf = () => 9.9;
+    playback.play(story);
+    await pass(11);
+    expect(playback.progress.getState()).toEqual({ position: 10, duration: 10 });
+  });
+
   test('skips stay within the recording, and leave a pause paused', async () => {
     const { playback, pass } = bedside(os);
     playback.play(story);

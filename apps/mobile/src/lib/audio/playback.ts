@@ -226,7 +226,7 @@ export class Playback {
     this.update({ outcome });
     if (outcome === 'failed') return;
     forgetPosition(this.parts.listening, layer.item.id);
-    this.showProgress(layer.duration, layer.duration);
+    this.showProgress(Math.round(layer.duration), layer.duration);
   }
 
   /** Brings volumes, the lock screen and what screens show into line with the layers. */
