@@ -19,7 +19,9 @@ function exportPhoneBundles() {
 }
 
 function testServerOnPostgres() {
-  return withPostgres((env) => run('vitest', ['run', '--project', 'server'], { env }));
+  // Brief, so that an earlier suite's failure stays in sight at the end of the log.
+  const flags = ['--project', 'server', '--reporter', 'dot'];
+  return withPostgres((env) => run('vitest', ['run', ...flags], { env }));
 }
 
 export async function main() {
