@@ -53,6 +53,17 @@ test('the page has its theme’s colour before any script runs', async ({ open }
   }
 });
 
+test('the app’s mark shows until the device’s database has opened', async ({ open }) => {
+  const { page, context } = await open(undefined, { path: null, serviceWorkers: 'block' });
+  let letDatabaseLoad;
+  const allowed = new Promise((resolve) => (letDatabaseLoad = resolve));
+  await context.route('**/*.wasm', (route) => allowed.then(() => route.continue()));
+  await page.goto('/');
+  await expect(page.getByRole('main')).toHaveCSS('background-image', /favicon/);
+  letDatabaseLoad();
+  await expect(page.getByRole('main')).toHaveCSS('background-image', 'none');
+});
+
 test('a new build replaces the old one, but not while it is in use', async ({ browser }, info) => {
   const root = info.outputPath('web');
   await cp(WEB_BUILD, root, { recursive: true, filter: (file) => !/\.(br|gz)$/.test(file) });

@@ -39,7 +39,9 @@
       #root {
         display: flex;
       }
-      #root:empty {
+      /* The app's mark stays until the first screen, which waits for the device's database. */
+      #root:empty,
+      main:empty {
         background: url('/favicon.png') center / 48px no-repeat;
       }
     </style>
