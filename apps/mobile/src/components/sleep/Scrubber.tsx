@@ -16,20 +16,19 @@ export function Scrubber() {
   const [dragged, setDragged] = useState<number | null>(null);
   const shown = Math.floor(dragged ?? position);
   return (
-    <View>
-      <Slider
-        label="Position"
-        value={dragged ?? position}
-        valueText={`${clockLabel(shown)} of ${clockLabel(duration)}`}
-        max={Math.max(1, duration)}
-        keyStep={SKIP_SECONDS}
-        onDrag={setDragged}
-        onCommit={(to) => {
-          playback.seek(to);
-          setDragged(null);
-        }}
-      />
-      <View aria-hidden className="pointer-events-none -mt-2 flex-row justify-between">
+    <Slider
+      label="Position"
+      value={dragged ?? position}
+      valueText={`${clockLabel(shown)} of ${clockLabel(duration)}`}
+      max={Math.max(1, duration)}
+      keyStep={SKIP_SECONDS}
+      onDrag={setDragged}
+      onCommit={(to) => {
+        playback.seek(to);
+        setDragged(null);
+      }}
+    >
+      <View className="pointer-events-none -mt-2 flex-row justify-between">
         <Text variant="small" tone="quiet" style={STEADY_DIGITS}>
           {clockLabel(shown)}
         </Text>
@@ -37,6 +36,6 @@ export function Scrubber() {
           −{clockLabel(duration - shown)}
         </Text>
       </View>
-    </View>
+    </Slider>
   );
 }

@@ -1,5 +1,5 @@
 import CommunitySlider from '@react-native-community/slider';
-import { useRef } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Platform, View, type AccessibilityActionEvent } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
@@ -15,9 +15,20 @@ interface Props {
   /** While it is dragged. */
   onDrag(value: number): void;
   onCommit(value: number): void;
+  /** Drawn under the track, inside the focus ring. A screen reader gets `valueText` instead. */
+  children?: ReactNode;
 }
 
-export function Slider({ label, value, valueText, max, keyStep, onDrag, onCommit }: Props) {
+export function Slider({
+  label,
+  value,
+  valueText,
+  max,
+  keyStep,
+  onDrag,
+  onCommit,
+  children,
+}: Props) {
   const palette = usePalette();
   const isHeld = useRef(false);
 
@@ -64,7 +75,13 @@ export function Slider({ label, value, valueText, max, keyStep, onDrag, onCommit
   });
 
   return (
-    <View accessibilityRole="adjustable" aria-label={label} className="rounded-sm" {...access}>
+    <View
+      accessibilityRole="adjustable"
+      aria-label={label}
+      className="rounded-sm"
+      style={{ outlineOffset: 4 }}
+      {...access}
+    >
       <View aria-hidden>
         <CommunitySlider
           style={{ height: 44 }}
@@ -82,6 +99,7 @@ export function Slider({ label, value, valueText, max, keyStep, onDrag, onCommit
             onCommit(to);
           }}
         />
+        {children}
       </View>
     </View>
   );
