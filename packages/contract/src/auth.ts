@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { SIGN_IN_LIMITS, TEXT_LIMITS } from './limits';
 import { displayNameSchema, profileSchema } from './profiles';
-import { tooLongMessage } from './text';
+import { tooLongError } from './text';
 import { choiceOf, ROLES } from './vocabulary';
 
 const EMAIL_HINT = 'Enter an email address, such as you@example.com.';
@@ -13,7 +13,7 @@ export const emailSchema = z
   .normalize('NFKC')
   .trim()
   .toLowerCase()
-  .max(TEXT_LIMITS.email, { error: tooLongMessage(TEXT_LIMITS.email), abort: true })
+  .max(TEXT_LIMITS.email, { error: tooLongError(TEXT_LIMITS.email), abort: true })
   .regex(/^[^\s\p{C}@,;:<>()[\]"\\]+@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u, EMAIL_HINT);
 
 /** Undoes what pasting and other keyboards add: spaces, dashes, and wide or Arabic digits. */

@@ -36,14 +36,17 @@ export function foldForSearch(text: string): string {
     .trim();
 }
 
-export function tooLongMessage(max: number): string {
-  return `Use ${max.toLocaleString('en')} characters or fewer.`;
+/** Worded only on failure, since the first number that is formatted loads the locale's data. */
+export function tooLongError(max: number): () => string {
+  return () => `Use ${max.toLocaleString('en')} characters or fewer.`;
 }
 
 /** Text that is kept exactly as typed. */
 export function verbatimText(max: number, base = z.string({ error: 'Enter some text.' })) {
   return base
-    .refine((text) => text.length <= max || countCharacters(text) <= max, tooLongMessage(max))
+    .refine((text) => text.length <= max || countCharacters(text) <= max, {
+      error: tooLongError(max),
+    })
     .refine(
       // PostgreSQL cannot hold a NUL, and UTF-8 cannot hold half of a surrogate pair.
       (text) => !/[\0\ud800-\udfff]/u.test(text),
