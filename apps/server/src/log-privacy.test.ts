@@ -6,7 +6,7 @@ import { SMTPServer } from 'smtp-server';
 import { afterEach, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 
 import { startTestServer } from '../test/test-server';
-import { listTables } from './backup/tables';
+import { listTables } from './operator/backup/tables';
 
 const SECRET = 'canary';
 // It imitates a line of a stack trace, which is the one part of an error that is logged.

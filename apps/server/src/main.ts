@@ -1,8 +1,8 @@
-import { isOutage } from './db/database';
-import { createLog } from './log';
-import { OperatorError } from './operator-error';
-import { forTerminal } from './operator/terminal';
-import { readSettings, type Settings } from './settings';
+import { isOutage } from './platform/database/database';
+import { createLog } from './platform/log';
+import { OperatorError } from './platform/operator-error';
+import { forTerminal } from './platform/commands/terminal';
+import { readSettings, type Settings } from './platform/settings';
 
 const USAGE = `Usage:
   therapist-finder               Start the server

@@ -4,19 +4,19 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 
 import { AREAS } from './areas';
-import { createApi } from './http/api';
-import { createApp } from './http/app';
-import { createRefusalFor } from './http/refusals';
-import { createBackground } from './jobs/background';
-import { createLive } from './live/live';
-import { NO_RELAY, openRelay } from './live/relay';
-import { createSockets } from './live/sockets';
-import { createLog } from './log';
-import { createMailer } from './mail';
-import { OperatorError } from './operator-error';
-import type { Services } from './services';
-import type { Settings } from './settings';
-import { openStore } from './system/store';
+import { createApi } from './platform/http/api';
+import { createApp } from './platform/http/app';
+import { createRefusalFor } from './platform/http/refusals';
+import { createBackground } from './platform/jobs/background';
+import { createLive } from './platform/sockets/live';
+import { NO_RELAY, openRelay } from './platform/sockets/relay';
+import { createSockets } from './platform/sockets/sockets';
+import { createLog } from './platform/log';
+import { createMailer } from './platform/mail';
+import { OperatorError } from './platform/operator-error';
+import type { Services } from './platform/services';
+import type { Settings } from './platform/settings';
+import { openStore } from './platform/system/store';
 
 const DRAIN_MS = 5000;
 

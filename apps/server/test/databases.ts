@@ -6,12 +6,12 @@ import { join } from 'node:path';
 
 import pg from 'pg';
 
-import { openDatabase } from '../src/db/database';
-import { schemaScripts } from '../src/db/migrate';
-import { roleNamesFor } from '../src/db/roles';
-import { createLog } from '../src/log';
-import { paths } from '../src/paths';
-import { readSettings, type Environment } from '../src/settings';
+import { openDatabase } from '../src/platform/database/database';
+import { schemaScripts } from '../src/platform/database/migrate';
+import { roleNamesFor } from '../src/platform/database/roles';
+import { createLog } from '../src/platform/log';
+import { paths } from '../src/platform/paths';
+import { readSettings, type Environment } from '../src/platform/settings';
 
 export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 

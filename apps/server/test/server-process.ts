@@ -2,8 +2,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
-import { paths } from '../src/paths';
-import type { Environment } from '../src/settings';
+import { paths } from '../src/platform/paths';
+import type { Environment } from '../src/platform/settings';
 import { apiClient } from './client';
 
 /** The server in a process of its own, so that it can be sent signals. */

@@ -2,11 +2,11 @@ import { randomBytes } from 'node:crypto';
 
 import type { Role, TherapistEdits } from '@therapist-finder/contract';
 
-import { createLog } from '../src/log';
-import type { Mail } from '../src/mail';
+import { createLog } from '../src/platform/log';
+import type { Mail } from '../src/platform/mail';
 import { runOperator } from '../src/operator/run';
 import { startServer } from '../src/server';
-import { readSettings, type Environment } from '../src/settings';
+import { readSettings, type Environment } from '../src/platform/settings';
 import { apiClient } from './client';
 import { createTestData, type TestData } from './databases';
 

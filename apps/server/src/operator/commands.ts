@@ -1,7 +1,7 @@
-import { publishCommand } from '../content/publish';
-import { backupCommand } from '../backup/backup';
-import { restoreCommand } from '../backup/restore';
-import type { Command, StandaloneCommand } from './command';
+import { publishCommand } from '../areas/content/publish';
+import { backupCommand } from './backup/backup';
+import { restoreCommand } from './backup/restore';
+import type { Command, StandaloneCommand } from '../platform/commands/command';
 import {
   pendingCommand,
   reinstateCommand,

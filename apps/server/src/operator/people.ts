@@ -7,16 +7,16 @@ import {
 } from '@therapist-finder/contract';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
-import { sessions } from '../auth/schema';
-import { endConnectionsOf } from '../connections/lifecycle';
-import { connections } from '../connections/schema';
-import { NOW } from '../db/columns';
-import type { Queryable } from '../db/database';
-import { OperatorError } from '../operator-error';
-import { findAccount, lockProfile, readProfile, updateTherapist } from '../profiles/queries';
-import { profiles, therapistProfiles } from '../profiles/schema';
-import { parseArgument, type Command } from './command';
-import { counted, formatRecords } from './terminal';
+import { sessions } from '../areas/auth/schema';
+import { endConnectionsOf } from '../areas/connections/lifecycle';
+import { connections } from '../areas/connections/schema';
+import { NOW } from '../platform/database/columns';
+import type { Queryable } from '../platform/database/database';
+import { OperatorError } from '../platform/operator-error';
+import { findAccount, lockProfile, readProfile, updateTherapist } from '../areas/profiles/queries';
+import { profiles, therapistProfiles } from '../areas/profiles/schema';
+import { parseArgument, type Command } from '../platform/commands/command';
+import { counted, formatRecords } from '../platform/commands/terminal';
 
 const reasonSchema = lineOfText(TEXT_LIMITS.profileEssay).min(1, 'Say why, for the therapist.');
 

@@ -2,12 +2,12 @@ import { idSchema } from '@therapist-finder/contract';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import { NOW } from '../db/columns';
-import { OperatorError } from '../operator-error';
-import { profiles } from '../profiles/schema';
-import { reports } from '../safety/schema';
-import { parseArgument, type Command } from './command';
-import { counted, formatRecords } from './terminal';
+import { NOW } from '../platform/database/columns';
+import { OperatorError } from '../platform/operator-error';
+import { profiles } from '../areas/profiles/schema';
+import { reports } from '../areas/safety/schema';
+import { parseArgument, type Command } from '../platform/commands/command';
+import { counted, formatRecords } from '../platform/commands/terminal';
 
 const reporter = alias(profiles, 'reporter');
 const reported = alias(profiles, 'reported');

@@ -1,9 +1,9 @@
-import { createLog } from '../log';
-import { OperatorError } from '../operator-error';
-import type { Settings } from '../settings';
-import { openStore, requireExistingData } from '../system/store';
+import { createLog } from '../platform/log';
+import { OperatorError } from '../platform/operator-error';
+import type { Settings } from '../platform/settings';
+import { openStore, requireExistingData } from '../platform/system/store';
 import { COMMANDS } from './commands';
-import { forTerminal } from './terminal';
+import { forTerminal } from '../platform/commands/terminal';
 
 const HELP_FLAGS = ['--help', '-h'];
 

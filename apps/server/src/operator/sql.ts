@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 
 import pg from 'pg';
 
-import { OperatorError } from '../operator-error';
-import type { Command } from './command';
-import { counted, formatRows, type Field } from './terminal';
+import { OperatorError } from '../platform/operator-error';
+import type { Command } from '../platform/commands/command';
+import { counted, formatRows, type Field } from '../platform/commands/terminal';
 
 // SET ROLE alone would not hold a statement, which could simply set it back. Inside a security
 // definer function PostgreSQL forbids that. A role can alter a function it owns, so each statement

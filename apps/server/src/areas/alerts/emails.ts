@@ -1,0 +1,74 @@
+import type { Role } from '@therapist-finder/contract';
+import { eq } from 'drizzle-orm';
+
+import { peerOf } from '../connections/members';
+import type { Mail } from '../../platform/mail';
+import { profiles, therapistProfiles } from '../profiles/schema';
+import { blockBetween } from '../safety/queries';
+import type { Services } from '../../platform/services';
+import { findUnawareMember } from './queries';
+
+/** Writes an email from the rows as they now stand, or nothing if it is no longer called for. */
+export type Compose = (services: Services, subjectId: string) => Promise<Mail | undefined>;
+
+function toOperator({ settings }: Services, subject: string, command: string): Mail | undefined {
+  // Without a mail server it is printed, and needs no address.
+  const to = settings.contactEmail ?? (settings.smtpUrl ? undefined : 'the operator');
+  const text = `${subject}. To see it, run the operator command "${command}".`;
+  return to ? { to, subject, text } : undefined;
+}
+
+async function findTherapist({ db }: Services, id: string) {
+  const [found] = await db.owner
+    .select({ email: profiles.email, therapist: therapistProfiles })
+    .from(therapistProfiles)
+    .innerJoin(profiles, eq(profiles.id, therapistProfiles.user_id))
+    .where(eq(profiles.id, id));
+  return found;
+}
+
+export const applicationEmail: Compose = async (services, therapistId) =>
+  (await findTherapist(services, therapistId)) &&
+  toOperator(services, 'A therapist’s application is ready for review', 'pending');
+
+export const reportEmail: Compose = async (services) =>
+  toOperator(services, 'A report is waiting', 'reports');
+
+export const decisionEmail: Compose = async (services, therapistId) => {
+  const found = await findTherapist(services, therapistId);
+  if (!found || found.therapist.verification === 'pending') return undefined;
+  const { verification, specialties, rejection_reason } = found.therapist;
+  if (verification === 'verified') {
+    const listing =
+      specialties.length > 0
+        ? 'Clients can now find you and ask to connect.'
+        : 'Add a specialty to your profile, and clients will be able to find you.';
+    const subject = 'Your profile is verified';
+    return { to: found.email, subject, text: `${subject}. ${listing}` };
+  }
+  const paragraphs = [
+    'We could not verify your profile, so it is not listed.',
+    rejection_reason && `Reason: ${rejection_reason}`,
+    'You can correct it in the app and ask for another review.',
+  ];
+  return {
+    to: found.email,
+    subject: 'Your profile needs another look',
+    text: paragraphs.filter(Boolean).join('\n\n'),
+  };
+};
+
+/** Names nobody and quotes nothing, since others may see the inbox. */
+export function unseenEmail(role: Role): Compose {
+  return async ({ db, settings }, connectionId) => {
+    const { person, connection } = (await findUnawareMember(db.owner, role, connectionId)) ?? {};
+    if (!connection || !person?.email_alerts || person.suspended_at) return undefined;
+    if (await blockBetween(db.owner, person.id, peerOf(connection, person.id))) return undefined;
+    const where = settings.publicUrl ? `: ${settings.publicUrl}` : '.';
+    return {
+      to: person.email,
+      subject: 'Something new is waiting for you',
+      text: `Open the app to see what is new${where}\n\nYou can turn these emails off in Settings.`,
+    };
+  };
+}

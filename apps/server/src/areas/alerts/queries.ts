@@ -1,0 +1,70 @@
+import { ROLES, UNSEEN_EMAIL_DELAY_MS, type Role } from '@therapist-finder/contract';
+import { and, eq, inArray, isNotNull, lt, not, sql } from 'drizzle-orm';
+
+import { messages } from '../chat/schema';
+import type { Member } from '../connections/members';
+import { connections } from '../connections/schema';
+import { fromNow } from '../../platform/database/columns';
+import type { Queryable } from '../../platform/database/database';
+import { enqueueJob } from '../../platform/jobs/queries';
+import { profiles } from '../profiles/schema';
+
+const SWEEP_SIZE = 200;
+
+const columnsOf = (role: Role) => ({
+  member: connections[`${role}_id`],
+  readSeq: connections[`${role}_read_seq`],
+  unread: connections[`${role}_unread`],
+  unseenSince: connections[`${role}_unseen_since`],
+  emailed: connections[`${role}_emailed`],
+});
+
+/**
+ * The member has looked, so the next news can bring an email again. Messages that they still have
+ * not read keep their own deadline, unless an email already went out for them.
+ */
+export async function recordLook(tx: Queryable, member: Member, connectionId: string) {
+  const { readSeq, unread, unseenSince, emailed } = columnsOf(member.role);
+  const firstUnreadAt = sql`(
+    select ${messages.created_at} from ${messages}
+    where ${messages.connection_id} = ${connectionId} and ${messages.seq} > ${readSeq}
+      and ${messages.sender_id} <> ${member.id} and ${messages.created_at} >= ${unseenSince}
+    order by ${messages.seq} limit 1)`;
+  await tx
+    .update(connections)
+    .set({
+      [unseenSince.name]: sql`case when ${unread} > 0 and not ${emailed} then ${firstUnreadAt} end`,
+      [emailed.name]: false,
+    })
+    .where(and(eq(connections.id, connectionId), isNotNull(unseenSince)));
+}
+
+/** Queues the one email for everything that has waited long enough. Processes skip each other's. */
+export async function queueUnseenEmails(tx: Queryable): Promise<void> {
+  for (const role of ROLES) {
+    const { unseenSince, emailed } = columnsOf(role);
+    const overdue = tx
+      .select({ id: connections.id })
+      .from(connections)
+      .where(and(lt(unseenSince, fromNow(-UNSEEN_EMAIL_DELAY_MS)), not(emailed)))
+      .limit(SWEEP_SIZE)
+      .for('no key update', { skipLocked: true });
+    const claimed = await tx
+      .update(connections)
+      .set({ [emailed.name]: true })
+      .where(inArray(connections.id, overdue))
+      .returning({ id: connections.id });
+    for (const { id } of claimed) await enqueueJob(tx, `mail_unseen_${role}`, id);
+  }
+}
+
+/** The member, if they have still not looked. */
+export async function findUnawareMember(tx: Queryable, role: Role, connectionId: string) {
+  const { member, emailed } = columnsOf(role);
+  const [found] = await tx
+    .select({ person: profiles, connection: connections })
+    .from(connections)
+    .innerJoin(profiles, eq(profiles.id, member))
+    .where(and(eq(connections.id, connectionId), emailed));
+  return found;
+}

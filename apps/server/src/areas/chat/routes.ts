@@ -1,0 +1,54 @@
+import {
+  outgoingMessageSchema,
+  parseOrRefuse,
+  RATE_LIMITS,
+  readPositionSchema,
+  typingSchema,
+} from '@therapist-finder/contract';
+
+import { findConnection, peerOf } from '../connections/members';
+import type { Api } from '../../platform/http/api';
+import type { Services } from '../../platform/services';
+import { memoryLimit, scaled } from '../../platform/system/limits';
+import { createMessageWriter } from './message-writer';
+import { markRead, readHistory } from './queries';
+
+export function chatRoutes(api: Api, services: Services): void {
+  const { db, cipher, settings, sockets, live } = services;
+  const write = createMessageWriter(services);
+  const limitSends = memoryLimit('messages', scaled(RATE_LIMITS.messages, settings));
+  const limitReads = memoryLimit('requests', scaled(RATE_LIMITS.chatSignals, settings));
+  const limitTyping = memoryLimit('requests', scaled(RATE_LIMITS.chatSignals, settings));
+
+  api.handle('listMessages', ({ caller, query }) =>
+    db.asUser(caller.id, (tx) => readHistory(tx, cipher, query)),
+  );
+
+  sockets.handle('message:send', async (caller, input, origin) => {
+    limitSends(caller.id);
+    const { message, peerId } = await write(caller.id, parseOrRefuse(outgoingMessageSchema, input));
+    // A retry is passed on too: the process that stored it may have died before telling anyone.
+    // It waits a turn, so that every sender in a batch is acknowledged first.
+    if (!message.read_at) setImmediate(live.messageStored, message, peerId, origin);
+    return message;
+  });
+
+  sockets.handle('message:read', async (caller, input, origin) => {
+    limitReads(caller.id);
+    const asked = parseOrRefuse(readPositionSchema, input);
+    const { upTo, hasMoved, peerId } = await db.asUser(caller.id, (tx) =>
+      markRead(tx, caller, asked),
+    );
+    const position = { connection_id: asked.connection_id, up_to: upTo };
+    if (hasMoved) live.positionMoved({ ...position, reader_id: caller.id }, peerId, origin);
+    return position;
+  });
+
+  sockets.handle('message:typing', async (caller, input) => {
+    limitTyping(caller.id);
+    const typing = parseOrRefuse(typingSchema, input);
+    const connection = await db.asUser(caller.id, (tx) => findConnection(tx, typing.connection_id));
+    if (connection.status === 'active') live.typing(typing, peerOf(connection, caller.id));
+    return typing;
+  });
+}

@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  canTransition,
+  isListed,
+  isOpen,
+  Refusal,
+  type ConnectionStatus,
+  type RouteRequest,
+} from '@therapist-finder/contract';
+import { and, eq, inArray, isNull, notExists, sql } from 'drizzle-orm';
+
+import { recordLook } from '../alerts/queries';
+import { deleted, suspended, type Caller } from '../auth/sessions';
+import type { Cipher } from '../../platform/cipher';
+import { NOW } from '../../platform/database/columns';
+import type { Queryable } from '../../platform/database/database';
+import { notFound } from '../../platform/http/refusals';
+import { enqueueJob } from '../../platform/jobs/queries';
+import { profiles, therapistProfiles } from '../profiles/schema';
+import { hasBlocked } from '../safety/queries';
+import { involving, lockPeople, type Member } from './members';
+import { connections, type ConnectionRow } from './schema';
+import { requestContext } from './views';
+
+export const IS_OPEN = inArray(connections.status, ['pending', 'active']);
+
+async function readStanding(tx: Queryable, id: string) {
+  const { verification, specialties, accepting } = therapistProfiles;
+  const [person] = await tx
+    .select({
+      suspendedAt: profiles.suspended_at,
+      therapist: { verification, specialties, accepting },
+    })
+    .from(profiles)
+    .leftJoin(therapistProfiles, eq(therapistProfiles.user_id, profiles.id))
+    .where(eq(profiles.id, id));
+  return person;
+}
+
+async function checkMayAsk(tx: Queryable, clientId: string, therapistId: string): Promise<void> {
+  const client = await readStanding(tx, clientId);
+  if (!client) throw deleted();
+  if (client.suspendedAt) throw suspended();
+
+  const { therapist, suspendedAt } = (await readStanding(tx, therapistId)) ?? {};
+  if (!therapist || suspendedAt || !isListed(therapist)) throw notFound('therapist');
+
+  const [open] = await tx
+    .select({ status: connections.status })
+    .from(connections)
+    .where(and(eq(connections.client_id, clientId), IS_OPEN));
+  if (open?.status === 'active')
+    throw new Refusal('already_connected', 'You’re already connected.');
+  if (open) throw new Refusal('request_pending', 'You already have a request pending.');
+
+  if (await hasBlocked(tx, clientId, therapistId)) {
+    throw new Refusal('not_accepting', 'You blocked this therapist. Unblock them to ask again.');
+  }
+  // A block reads exactly like a full list, so that nobody learns they have been blocked.
+  if (!therapist.accepting || (await hasBlocked(tx, therapistId, clientId))) {
+    throw new Refusal('not_accepting', 'This therapist is not taking new clients.');
+  }
+}
+
+/** Returns the new connection's id. */
+export async function requestConnection(
+  tx: Queryable,
+  cipher: Cipher,
+  client: Caller,
+  { therapist_id, request_message }: RouteRequest<'requestConnection'>['body'],
+): Promise<string> {
+  await lockPeople(tx, client.id, therapist_id);
+  await checkMayAsk(tx, client.id, therapist_id);
+  const id = randomUUID();
+  await tx.insert(connections).values({
+    id,
+    client_id: client.id,
+    therapist_id,
+    request_message: request_message && cipher.encrypt(request_message, requestContext(id)),
+    therapist_unseen_since: NOW,
+  });
+  return id;
+}
+
+const LATER = sql`later_than(${connections.updated_at})`;
+
+function refusalOf({ status }: ConnectionRow, to: ConnectionStatus): Refusal {
+  const message =
+    isOpen({ status }) && status !== to
+      ? `This connection is ${status}, and you cannot make it ${to}.`
+      : `This connection is already ${status}.`;
+  return new Refusal('wrong_state', message);
+}
+
+/** `connection` must be locked. */
+export async function changeStatus(
+  tx: Queryable,
+  caller: Member,
+  connection: ConnectionRow,
+  status: ConnectionStatus,
+): Promise<void> {
+  if (status === 'active' && caller.role === 'therapist') {
+    const { therapist } = (await readStanding(tx, caller.id)) ?? {};
+    if (therapist?.verification !== 'verified') {
+      throw new Refusal('not_verified', 'You can accept requests once your profile is verified.');
+    }
+  }
+  if (!canTransition(connection.status, status, caller.role)) throw refusalOf(connection, status);
+
+  const wasRequest = connection.status === 'pending';
+  await tx
+    .update(connections)
+    .set({
+      status,
+      updated_at: LATER,
+      ...(status === 'active' && { accepted_at: LATER }),
+      ...(status === 'ended' && { ended_by: caller.role }),
+      // Answered or withdrawn, a request no longer waits for the therapist. An answer is news.
+      ...(wasRequest && { therapist_unseen_since: null, therapist_emailed: false }),
+      ...(wasRequest && caller.role === 'therapist' && { client_unseen_since: NOW }),
+    })
+    .where(eq(connections.id, connection.id));
+  await recordLook(tx, caller, connection.id);
+}
+
+/** For a suspension or a deletion, as the owner. The peers are told once it commits. */
+export async function endConnectionsOf(tx: Queryable, userId: string): Promise<void> {
+  await lockPeople(tx, userId);
+  await tx.execute(sql`select end_connections(${userId}, '{pending,active}')`);
+  await enqueueJob(tx, 'announce_person', userId);
+}
+
+/** Call it as the owner, just before deleting the person's profile in the same transaction. */
+export async function leaveConnections(tx: Queryable, userId: string): Promise<void> {
+  await endConnectionsOf(tx, userId);
+  // A request that was never accepted is not part of any conversation.
+  await tx
+    .update(connections)
+    .set({ request_message: null })
+    .where(and(eq(connections.client_id, userId), isNull(connections.accepted_at)));
+
+  const peerId = sql`case when ${connections.client_id} = ${userId}
+    then ${connections.therapist_id} else ${connections.client_id} end`;
+  const peer = tx.select({ id: profiles.id }).from(profiles).where(eq(profiles.id, peerId));
+  await tx.delete(connections).where(and(involving(userId), notExists(peer)));
+}

@@ -1,0 +1,101 @@
+import {
+  DELETED_USER_NAME,
+  idSchema,
+  PAGE_LIMITS,
+  stampSchema,
+  type Connection,
+} from '@therapist-finder/contract';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import * as z from 'zod';
+
+import { messages } from '../chat/schema';
+import { decryptMessage } from '../chat/stored-message';
+import type { Cipher } from '../../platform/cipher';
+import type { Queryable } from '../../platform/database/database';
+import { cursorOf, pageFrom } from '../../platform/http/cursor';
+import { profiles, therapistProfiles } from '../profiles/schema';
+import { blocks } from '../safety/schema';
+import { peerOf, theOneFound, type Member } from './members';
+import { connections } from './schema';
+
+const cursors = cursorOf(z.tuple([stampSchema, idSchema]));
+
+export const requestContext = (connectionId: string) => `request message:${connectionId}`;
+
+/** Connections as one member sees them, newest first. */
+async function readViews(
+  tx: Queryable,
+  cipher: Cipher,
+  viewer: Member,
+  { where, limit }: { where?: SQL; limit: number },
+): Promise<Connection[]> {
+  const peerId = viewer.role === 'client' ? connections.therapist_id : connections.client_id;
+  const rows = await tx
+    .select({
+      row: connections,
+      last: messages,
+      name: profiles.display_name,
+      blocker: blocks.blocker_id,
+      photo_url: therapistProfiles.photo_url,
+      reply_time: therapistProfiles.reply_time,
+      away_note: therapistProfiles.away_note,
+    })
+    .from(connections)
+    .leftJoin(profiles, eq(profiles.id, peerId))
+    .leftJoin(therapistProfiles, eq(therapistProfiles.user_id, peerId))
+    .leftJoin(blocks, and(eq(blocks.blocker_id, viewer.id), eq(blocks.blocked_id, peerId)))
+    .leftJoin(
+      messages,
+      and(eq(messages.connection_id, connections.id), eq(messages.seq, connections.last_seq)),
+    )
+    .where(and(eq(connections[`${viewer.role}_id`], viewer.id), where))
+    .orderBy(desc(connections.created_at), desc(connections.id))
+    .limit(limit);
+
+  return rows.map(({ row, last, name, blocker, photo_url, reply_time, away_note }) => ({
+    id: row.id,
+    client_id: row.client_id,
+    therapist_id: row.therapist_id,
+    request_message:
+      row.request_message && cipher.decrypt(row.request_message, requestContext(row.id)),
+    status: row.status,
+    created_at: row.created_at,
+    updated_at: row.updated_at,
+    accepted_at: row.accepted_at,
+    ended_by: row.ended_by,
+    blocked: blocker !== null,
+    peer: {
+      id: peerOf(row, viewer.id),
+      display_name: name ?? DELETED_USER_NAME,
+      deleted: name === null,
+      photo_url,
+      reply_time,
+      away_note: away_note ?? '',
+    },
+    last_seq: row.last_seq,
+    client_read_seq: row.client_read_seq,
+    therapist_read_seq: row.therapist_read_seq,
+    unread_count: row[`${viewer.role}_unread`],
+    last_message: last && decryptMessage(cipher, last),
+  }));
+}
+
+export async function viewConnection(tx: Queryable, cipher: Cipher, viewer: Member, id: string) {
+  const where = eq(connections.id, id);
+  return theOneFound(await readViews(tx, cipher, viewer, { where, limit: 1 }));
+}
+
+export async function viewConnections(
+  tx: Queryable,
+  cipher: Cipher,
+  viewer: Member,
+  cursor?: string,
+) {
+  const after = cursors.read(cursor);
+  const where =
+    after && sql`(${connections.created_at}, ${connections.id}) < (${after[0]}, ${after[1]})`;
+  const views = await readViews(tx, cipher, viewer, { where, limit: PAGE_LIMITS.connections + 1 });
+  return pageFrom(views, PAGE_LIMITS.connections, (last) =>
+    cursors.write([last.created_at, last.id]),
+  );
+}

@@ -1,0 +1,27 @@
+import { settleJournalRemoval, settleJournalWrite } from '@therapist-finder/contract';
+
+import type { Api } from '../../platform/http/api';
+import type { Services } from '../../platform/services';
+import { journalOf } from './queries';
+
+export function journalRoutes(api: Api, { db, cipher }: Services): void {
+  api.handle('listJournalChanges', ({ caller, query }) =>
+    db.asUser(caller.id, (tx) => journalOf(tx, cipher, caller.id).changes(query.cursor)),
+  );
+
+  api.handle('putJournalEntry', ({ caller, body }) =>
+    db.asUser(caller.id, (tx) =>
+      journalOf(tx, cipher, caller.id).settle(body.id, (standing, context) =>
+        settleJournalWrite(standing, body, context),
+      ),
+    ),
+  );
+
+  api.handle('deleteJournalEntry', async ({ caller, params: { id }, query }) => {
+    await db.asUser(caller.id, (tx) =>
+      journalOf(tx, cipher, caller.id).settle(id, (standing, context) =>
+        settleJournalRemoval(standing, { id, ...query }, context),
+      ),
+    );
+  });
+}

@@ -1,0 +1,29 @@
+import type { Caller } from '../auth/sessions';
+import type { Api } from '../../platform/http/api';
+import type { Services } from '../../platform/services';
+import { moodsOf } from './queries';
+
+export function moodRoutes(api: Api, { db, cipher }: Services): void {
+  const withMoods = <Result>(
+    { id }: Caller,
+    work: (moods: ReturnType<typeof moodsOf>) => Promise<Result>,
+  ) => db.asUser(id, (tx) => work(moodsOf(tx, cipher, id)));
+
+  api.handle('listMoods', async ({ caller, query }) => ({
+    items: await withMoods(caller, (moods) => moods.between(query.from, query.to)),
+    next: null,
+  }));
+
+  api.handle('listMoodChanges', ({ caller, query }) =>
+    withMoods(caller, (moods) => moods.changes(query.cursor)),
+  );
+
+  api.handle('putMood', ({ caller, params, body }) =>
+    withMoods(caller, (moods) => moods.set(params.day, body, body.updated_at)),
+  );
+
+  api.handle('deleteMood', async ({ caller, params, query }) => {
+    const nothing = { score: null, tags: [], note: null };
+    await withMoods(caller, (moods) => moods.set(params.day, nothing, query.updated_at));
+  });
+}

@@ -1,0 +1,61 @@
+import sharp from 'sharp';
+import { afterAll, describe, expect, test } from 'vitest';
+
+import { startTestServer } from '../../../test/test-server';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+const picture = (width = 900, height = 600) =>
+  sharp({ create: { width, height, channels: 3, background: 'teal' } });
+
+test.each([
+  [{ display_name: 'Sample other' }, 'pending'],
+  [{ therapist: { credentials: 'Other' } }, 'pending'],
+  [
+    { display_name: ' Sample  therapist ', therapist: { bio: 'New', accepting: false } },
+    'verified',
+  ],
+  [{}, 'verified'],
+])('after the edit %j a therapist is %s', async (body, verification) => {
+  const therapist = await server.listedTherapist();
+  expect((await therapist.call('updateMe', { body })).therapist.verification).toBe(verification);
+});
+
+test.each([
+  { role: 'client' },
+  { email: 'other@example.org' },
+  { therapist: { verification: 'verified' } },
+  { therapist: { photo_url: 'https://example.org/photo.jpg' } },
+])('%j cannot be set', async (body) => {
+  const therapist = await server.signUp('therapist');
+  expect((await therapist.attempt('updateMe', { body })).status).toBe(422);
+});
+
+describe('a photo', () => {
+  test('is served without its metadata, and the one it replaces is gone', async () => {
+    const therapist = await server.signUp('therapist');
+    const upload = async (body) => (await therapist.call('setPhoto', { body })).therapist.photo_url;
+    const tagged = picture().withExif({ IFD0: { Copyright: 'Home address' } });
+    const first = await upload(await tagged.jpeg().toBuffer());
+
+    const served = Buffer.from(await (await fetch(server.url + first)).arrayBuffer());
+    expect(await sharp(served).metadata()).toMatchObject({ format: 'jpeg', width: 640 });
+    expect(served.includes('Home address')).toBe(false);
+    await upload(await picture().png().toBuffer());
+    expect((await fetch(server.url + first)).status).toBe(404);
+  });
+
+  test('is refused with the reason if it is no photo, cut short or too big', async () => {
+    const therapist = await server.signUp('therapist');
+    const refusal = async (body) =>
+      (await therapist.attempt('setPhoto', { body })).body.error.message;
+    const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
+    const png = await picture().png().toBuffer();
+    for (const body of [Buffer.from('text'), Buffer.from(svg), png.subarray(0, png.length / 2)]) {
+      expect(await refusal(body)).toContain('could not be read');
+    }
+    expect(await refusal(await picture(9000, 8000).jpeg().toBuffer())).toContain('megapixels');
+    expect(await refusal(Buffer.alloc(10 * 2 ** 20 + 1))).toContain('10 MB');
+  });
+});

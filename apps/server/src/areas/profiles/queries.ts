@@ -1,0 +1,82 @@
+import {
+  changesCredentials,
+  Refusal,
+  type NewAccount,
+  type Profile,
+  type ProfileEdits,
+} from '@therapist-finder/contract';
+import { eq, getTableColumns } from 'drizzle-orm';
+
+import { deleted } from '../auth/sessions';
+import type { Queryable } from '../../platform/database/database';
+import { serverState } from '../../platform/system/schema';
+import { profiles, therapistProfiles } from './schema';
+
+const { user_id, revision, rejection_reason, ...details } = getTableColumns(therapistProfiles);
+const { suspended_at, ...account } = getTableColumns(profiles);
+
+/** What anyone who can see a therapist sees. */
+export const therapistDetailColumns = details;
+
+export async function findAccount(tx: Queryable, email: string) {
+  const [found] = await tx.select().from(profiles).where(eq(profiles.email, email));
+  return found;
+}
+
+export async function createAccount(tx: Queryable, email: string, chosen: NewAccount) {
+  const id = crypto.randomUUID();
+  await tx.insert(profiles).values({ id, email, ...chosen });
+  if (chosen.role === 'therapist') await tx.insert(therapistProfiles).values({ user_id: id });
+  return id;
+}
+
+/** A person's own profile. It holds their email, which only the owner's role can read. */
+export async function readProfile(tx: Queryable, id: string): Promise<Profile> {
+  const [profile] = await tx
+    .select({ ...account, epoch: serverState.epoch, therapist: { ...details, rejection_reason } })
+    .from(profiles)
+    .crossJoin(serverState)
+    .leftJoin(therapistProfiles, eq(user_id, profiles.id))
+    .where(eq(profiles.id, id));
+  if (!profile) throw deleted();
+  return { ...profile, reminder_time: profile.reminder_time?.slice(0, 'HH:MM'.length) ?? null };
+}
+
+/** Reads a profile and holds it still, so that an edit and a verdict cannot pass each other. */
+export async function lockProfile(tx: Queryable, id: string): Promise<Profile> {
+  await tx
+    .select({ id: profiles.id })
+    .from(profiles)
+    .where(eq(profiles.id, id))
+    .for('no key update');
+  await tx.select({ user_id }).from(therapistProfiles).where(eq(user_id, id)).for('no key update');
+  return readProfile(tx, id);
+}
+
+export async function updateTherapist(
+  tx: Queryable,
+  id: string,
+  changes: Partial<typeof therapistProfiles.$inferInsert>,
+): Promise<void> {
+  await tx.update(therapistProfiles).set(changes).where(eq(user_id, id));
+}
+
+export async function editProfile(tx: Queryable, id: string, edits: ProfileEdits) {
+  const current = await lockProfile(tx, id);
+  const { therapist, ...own } = edits;
+  if (Object.keys(own).length > 0) await tx.update(profiles).set(own).where(eq(profiles.id, id));
+  const changes = changesCredentials(current, edits)
+    ? { ...therapist, verification: 'pending' as const }
+    : { ...therapist };
+  if (Object.keys(changes).length > 0) await updateTherapist(tx, id, changes);
+  return readProfile(tx, id);
+}
+
+export async function resubmit(tx: Queryable, id: string): Promise<Profile> {
+  const { therapist } = await lockProfile(tx, id);
+  if (therapist?.verification !== 'rejected') {
+    throw new Refusal('wrong_state', `Your profile is already ${therapist?.verification}.`);
+  }
+  await updateTherapist(tx, id, { verification: 'pending' });
+  return readProfile(tx, id);
+}

@@ -1,0 +1,75 @@
+import { REPLY_TIMES, ROLES, SESSION_FORMATS, VERIFICATIONS } from '@therapist-finder/contract';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  index,
+  pgEnum,
+  pgSequence,
+  pgTable,
+  text,
+  time,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { bytes, instant, NOW } from '../../platform/database/columns';
+
+export const roleType = pgEnum('user_role', ROLES);
+export const verificationType = pgEnum('verification', VERIFICATIONS);
+export const sessionFormatType = pgEnum('session_format', SESSION_FORMATS);
+export const replyTimeType = pgEnum('reply_time', REPLY_TIMES);
+
+export const profiles = pgTable('profiles', {
+  id: uuid().primaryKey().defaultRandom(),
+  role: roleType().notNull(),
+  display_name: text().notNull(),
+  email: text().notNull().unique(),
+  created_at: instant().notNull().default(NOW),
+  reminder_time: time({ precision: 0 }),
+  email_alerts: boolean().notNull().default(true),
+  suspended_at: instant(),
+});
+
+/** A column naming the account that a row belongs to. The row goes when the account does. */
+export const ownedBy = () =>
+  uuid()
+    .notNull()
+    .references(() => profiles.id, { onDelete: 'cascade' });
+
+export const directoryRevisions = pgSequence('directory_revisions');
+
+export const therapistProfiles = pgTable(
+  'therapist_profiles',
+  {
+    user_id: ownedBy().primaryKey(),
+    title: text().notNull().default(''),
+    bio: text().notNull().default(''),
+    credentials: text().notNull().default(''),
+    licence_region: text().notNull().default(''),
+    specialties: text().array().notNull().default([]),
+    languages: text().array().notNull().default([]),
+    format: sessionFormatType().array().notNull().default([]),
+    approach: text().notNull().default(''),
+    photo_url: text(),
+    accepting: boolean().notNull().default(true),
+    verification: verificationType().notNull().default('pending'),
+    rejection_reason: text(),
+    reply_time: replyTimeType(),
+    away_note: text().notNull().default(''),
+    /** Set by a trigger on every change, in commit order, so that the directory can follow. */
+    revision: bigint({ mode: 'number' }).notNull().default(0),
+  },
+  (table) => [
+    index('therapist_profiles_by_revision').on(table.revision),
+    check('photo_is_on_this_server', sql`${table.photo_url} like '/photos/%'`),
+  ],
+);
+
+/** Kept in the database, so that every process has them and they go with their account. */
+export const photos = pgTable('photos', {
+  user_id: ownedBy().primaryKey(),
+  /** Random, and new with each upload. */
+  name: text().notNull().unique(),
+  jpeg: bytes().notNull(),
+});

@@ -1,0 +1,39 @@
+import { sql } from 'drizzle-orm';
+import { index, pgPolicy, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+
+import { ACTING_USER, instant, NOW, ownerOnly } from '../../platform/database/columns';
+import { ownedBy, profiles } from '../profiles/schema';
+
+export const blocks = pgTable(
+  'blocks',
+  { blocker_id: ownedBy(), blocked_id: ownedBy() },
+  (table) => [
+    primaryKey({ columns: [table.blocker_id, table.blocked_id] }),
+    index('blocks_by_blocked').on(table.blocked_id),
+    ownerOnly('blockers_decide', table.blocker_id),
+    // A request has to be checked against a block that its sender is never shown.
+    pgPolicy('blocks_bind_both', {
+      for: 'select',
+      using: sql`${table.blocked_id} = ${ACTING_USER}`,
+    }),
+  ],
+);
+
+export const reports = pgTable(
+  'reports',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** A report stands even if the person who made it leaves. */
+    reporter_id: uuid().references(() => profiles.id, { onDelete: 'set null' }),
+    /** Nor can the person it is about erase it by leaving. It then goes once it is resolved. */
+    reported_id: uuid().references(() => profiles.id, { onDelete: 'set null' }),
+    /** Written for the operator, so not encrypted. */
+    reason: text().notNull(),
+    created_at: instant().notNull().default(NOW),
+    resolved_at: instant(),
+  },
+  (table) => [
+    index('reports_by_reporter').on(table.reporter_id),
+    index('reports_by_reported').on(table.reported_id),
+  ],
+);

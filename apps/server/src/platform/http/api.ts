@@ -1,0 +1,90 @@
+import {
+  BYTE_LIMITS,
+  parseOrRefuse,
+  RATE_LIMITS,
+  Refusal,
+  routes,
+  type Route,
+  type RouteName,
+  type RouteReply,
+  type RouteRequest,
+  type Routes,
+} from '@therapist-finder/contract';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+
+import { authenticate, type Caller } from '../../areas/auth/sessions';
+import type { Services } from '../services';
+import { scaled } from '../system/limits';
+
+/** A call that has passed its route's checks. */
+export type Call<Name extends RouteName> = RouteRequest<Name> & {
+  caller: Routes[Name] extends { public: true } ? undefined : Caller;
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+/**
+ * A route's parameters, however an HTTP library spelled them. A list may be `name[]`, a blank is
+ * left out, and a DELETE may carry them as its body. One that went unread would widen a search, or
+ * delete what the caller meant to spare.
+ */
+function parametersOf({ query, body }: FastifyRequest): Record<string, unknown> {
+  const found = new Map<string, unknown>();
+  for (const [key, value] of [body, query].flatMap((part) => Object.entries(part ?? {}))) {
+    if (value === '' || value === null) continue;
+    const name = key.replace(/\[\d*\]$/, '');
+    found.set(name, name === key ? value : [found.get(name) ?? [], value].flat());
+  }
+  return Object.fromEntries(found);
+}
+
+function validatedParts(route: Route, request: FastifyRequest) {
+  const { params, body } = request;
+  if ((route.body || route.query) && Buffer.isBuffer(body)) {
+    throw new Refusal('unsupported_type', 'Send application/json.');
+  }
+  return {
+    params: route.params && parseOrRefuse(route.params, params),
+    query: route.query && parseOrRefuse(route.query, parametersOf(request)),
+    body: route.body && parseOrRefuse(route.body, body ?? {}),
+  };
+}
+
+export function createApi(app: FastifyInstance, { db, settings }: Services) {
+  const callers = new WeakMap<FastifyRequest, Caller>();
+  const { max, windowMs } = scaled(RATE_LIMITS.requestsPerNetwork, settings);
+  const limitNetwork = app.rateLimit({ max, timeWindow: windowMs });
+
+  // It runs before the body is read, so a stranger cannot make the server take an upload.
+  async function identify(request: FastifyRequest): Promise<void> {
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    callers.set(request, await authenticate(db.owner, token));
+  }
+
+  return {
+    /** For what the contract's table does not describe, such as files. */
+    app,
+
+    /** Serves one route of the contract. The handler throws a `Refusal` to say no. */
+    handle<Name extends RouteName>(
+      name: Name,
+      handler: (call: Call<Name>) => Promise<RouteReply<Name>>,
+    ): void {
+      const route: Route = routes[name];
+      app.route({
+        method: route.method,
+        url: route.path,
+        bodyLimit: route.upload ? BYTE_LIMITS.photo : BYTE_LIMITS.requestBody,
+        onRequest: route.public ? [limitNetwork] : [limitNetwork, identify],
+        async handler(request, reply) {
+          reply.code(route.reply ? 200 : 204).header('cache-control', 'no-store');
+          const parts = validatedParts(route, request);
+          const call: unknown = { ...parts, caller: callers.get(request), request, reply };
+          return reply.send(await handler(call as Call<Name>));
+        },
+      });
+    },
+  };
+}
+
+export type Api = ReturnType<typeof createApi>;

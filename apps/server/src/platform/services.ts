@@ -1,0 +1,17 @@
+import type { Background } from './jobs/background';
+import type { Live } from './sockets/live';
+import type { Sockets } from './sockets/sockets';
+import type { Log } from './log';
+import type { SendMail } from './mail';
+import type { Settings } from './settings';
+import type { Store } from './system/store';
+
+/** What every area of a running server works with. */
+export interface Services extends Store {
+  settings: Settings;
+  log: Log;
+  sendMail: SendMail;
+  sockets: Sockets;
+  live: Live;
+  background: Background;
+}

@@ -1,0 +1,114 @@
+import type { Server as HttpServer } from 'node:http';
+
+import {
+  BYTE_LIMITS,
+  Refusal,
+  type ClientEvents,
+  type ServerEvents,
+} from '@therapist-finder/contract';
+import { Server, type Socket } from 'socket.io';
+
+import { authenticate, type Caller } from '../../areas/auth/sessions';
+import type { Database } from '../database/database';
+import type { RefusalFor } from '../http/refusals';
+import type { PackedNews } from './news';
+
+type UncheckedEvents = Record<keyof ClientEvents, (...args: unknown[]) => void>;
+type ProcessEvents = { news: (batch: PackedNews[]) => void };
+
+export type Io = Server<UncheckedEvents, ServerEvents, ProcessEvents, Caller>;
+export type Device = Socket<UncheckedEvents, ServerEvents, ProcessEvents, Caller>;
+
+/** Its result is the acknowledgement. It throws a `Refusal` to say no. */
+type Handler = (caller: Caller, input: unknown, origin: Device) => Promise<unknown>;
+
+const NONE: readonly Device[] = [];
+
+/** The devices that are connected to this process. */
+export function createSockets(http: HttpServer, db: Database, refusalFor: RefusalFor) {
+  const io: Io = new Server(http, {
+    serveClient: false,
+    maxHttpBufferSize: BYTE_LIMITS.socketFrame,
+  });
+  const handlers = new Map<keyof ClientEvents, Handler>();
+  const devicesByUser = new Map<string, readonly Device[]>();
+  const inHand = new Set<Promise<void>>();
+  let signOuts = 0;
+  let isClosing = false;
+
+  const devicesOf = (userId: string) => devicesByUser.get(userId) ?? NONE;
+
+  io.use(async (device, next) => {
+    try {
+      // A sign-out during the check could have missed this device, so the check is repeated.
+      for (let checkedAt = -1; checkedAt !== signOuts;) {
+        checkedAt = signOuts;
+        device.data = await authenticate(db.owner, device.handshake.auth.token);
+      }
+      next();
+    } catch (error) {
+      const { message, detail } = refusalFor(error, 'socket sign-in');
+      next(Object.assign(new Error(message), { data: detail }));
+    }
+  });
+
+  async function answer(device: Device, event: keyof ClientEvents, args: unknown[]) {
+    let reply;
+    try {
+      if (isClosing) throw new Refusal('unavailable', 'The server is restarting. Try again.');
+      reply = await handlers.get(event)!(device.data, args[0], device);
+    } catch (error) {
+      reply = { error: refusalFor(error, event).detail };
+    }
+    const acknowledge = args.at(-1);
+    if (typeof acknowledge === 'function') acknowledge(reply);
+  }
+
+  io.on('connection', (device) => {
+    const userId = device.data.id;
+    devicesByUser.set(userId, [...devicesOf(userId), device]);
+    device.on('disconnect', () => {
+      const others = devicesOf(userId).filter((other) => other !== device);
+      if (others.length > 0) devicesByUser.set(userId, others);
+      else devicesByUser.delete(userId);
+    });
+    for (const event of handlers.keys()) {
+      device.on(event, (...args) => {
+        const work = answer(device, event, args).then(() => void inHand.delete(work));
+        inHand.add(work);
+      });
+    }
+  });
+
+  /** Drops the link underneath, after which a device reconnects by itself and catches up. */
+  function resync(devices: Iterable<Device> = io.sockets.sockets.values()): void {
+    for (const device of devices) device.conn.close();
+  }
+
+  return {
+    io,
+    devicesOf,
+    resync,
+    handle: (event: keyof ClientEvents, handler: Handler) => void handlers.set(event, handler),
+    handledEvents: () => [...handlers.keys()],
+
+    /** Closes the sockets of one token, or all of the person's. */
+    disconnect(userId: string, tokenHash?: string): void {
+      signOuts++;
+      for (const device of devicesOf(userId)) {
+        if (!tokenHash || device.data.tokenHash === tokenHash) device.disconnect(true);
+      }
+    },
+
+    /** Answers what has already arrived, then sends every device off to reconnect. */
+    async close(): Promise<void> {
+      isClosing = true;
+      await Promise.all(inHand);
+      resync();
+      await new Promise(setImmediate);
+      io.engine.close();
+    },
+  };
+}
+
+export type Sockets = ReturnType<typeof createSockets>;

@@ -1,0 +1,61 @@
+import { CHANGES_PER_PAGE, type ChangePage } from '@therapist-finder/contract';
+import { and, eq, gt, max } from 'drizzle-orm';
+import { bigint, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
+
+import { deleted } from '../../areas/auth/sessions';
+import { lockNames, type Queryable } from '../database/database';
+import { profiles } from '../../areas/profiles/schema';
+import { readEpoch } from '../system/store';
+
+/** A row's place among its owner's changes. Rows are only ever emptied, so the count never falls. */
+export const changeNumber = () => bigint({ mode: 'number' }).notNull();
+
+type SyncedTable = PgTable & { user_id: PgColumn; change_number: PgColumn };
+
+/** Held until commit, so change numbers become visible in order and no cursor skips one. */
+export function lockDiaries(tx: Queryable, userId: string): Promise<void> {
+  return lockNames(tx, `diaries of ${userId}`);
+}
+
+/** The same for a write, which may have waited for the account's deletion. */
+export async function lockDiariesToWrite(tx: Queryable, userId: string): Promise<void> {
+  await lockDiaries(tx, userId);
+  const [owner] = await tx
+    .select({ id: profiles.id })
+    .from(profiles)
+    .where(eq(profiles.id, userId));
+  if (!owner) throw deleted();
+}
+
+/** To write with it, call it under `lockDiaries`. */
+export async function nextChangeNumber(tx: Queryable, table: SyncedTable, userId: string) {
+  const [latest] = await tx
+    .select({ number: max(table.change_number) })
+    .from(table)
+    .where(eq(table.user_id, userId));
+  return Number(latest?.number ?? 0) + 1;
+}
+
+export async function readChanges<Table extends SyncedTable, Change>(
+  tx: Queryable,
+  table: Table,
+  { userId, cursor = '0' }: { userId: string; cursor?: string },
+  toChange: (row: Table['$inferSelect']) => Change,
+): Promise<ChangePage<Change>> {
+  // A cursor past the counter is from before a restore, and would hide the changes made since.
+  const isAhead = Number(cursor) >= (await nextChangeNumber(tx, table, userId));
+  const after = isAhead ? 0 : Number(cursor);
+  const rows = await tx
+    .select()
+    .from(table as PgTable)
+    .where(and(eq(table.user_id, userId), gt(table.change_number, after)))
+    .orderBy(table.change_number)
+    .limit(CHANGES_PER_PAGE + 1);
+  const page = rows.slice(0, CHANGES_PER_PAGE);
+  return {
+    items: page.map(toChange),
+    next: String(page.at(-1)?.change_number ?? after),
+    more: rows.length > page.length,
+    epoch: await readEpoch(tx),
+  };
+}

@@ -1,0 +1,95 @@
+import { Refusal } from '@therapist-finder/contract';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
+
+import { fromNow, NOW } from '../database/columns';
+import { lockNames, type Queryable } from '../database/database';
+import type { Services } from '../services';
+import type { Settings } from '../settings';
+import { limitHits } from './schema';
+
+export interface Limit {
+  max: number;
+  windowMs: number;
+}
+
+export function scaled({ max, windowMs }: Limit, { rateLimitScale }: Settings): Limit {
+  return { max: Math.min(Math.ceil(max * rateLimitScale), 2 ** 31), windowMs };
+}
+
+function inWords(seconds: number): string {
+  const relative = new Intl.RelativeTimeFormat('en');
+  if (seconds > 5400) return relative.format(Math.ceil(seconds / 3600), 'hour');
+  if (seconds > 90) return relative.format(Math.ceil(seconds / 60), 'minute');
+  return relative.format(seconds, 'second');
+}
+
+export function tooMany(what: string, waitMs: number): Refusal {
+  const seconds = Math.max(1, Math.ceil(waitMs / 1000));
+  return new Refusal('rate_limited', `Too many ${what}. Try again ${inWords(seconds)}.`, {
+    retry_after: seconds,
+  });
+}
+
+/** A limit that is counted in the database, and so holds across processes and restarts. */
+export function storedLimit(what: string, key: string, { max, windowMs }: Limit) {
+  /** Refuses if the limit is reached. Others then wait on this limit until the transaction ends. */
+  async function check(tx: Queryable): Promise<void> {
+    await lockNames(tx, key);
+    const [blocking] = await tx
+      .select({ waitMs: sql`extract(epoch from ${limitHits.expires_at} - now()) * 1000` })
+      .from(limitHits)
+      .where(and(eq(limitHits.key, key), gt(limitHits.expires_at, NOW)))
+      .orderBy(desc(limitHits.expires_at))
+      .offset(max - 1)
+      .limit(1);
+    if (blocking) throw tooMany(what, Number(blocking.waitMs));
+  }
+
+  async function count(tx: Queryable): Promise<void> {
+    await tx.insert(limitHits).values({ key, expires_at: fromNow(windowMs) });
+  }
+
+  return {
+    check,
+    count,
+    async spend(tx: Queryable): Promise<void> {
+      await check(tx);
+      await count(tx);
+    },
+    /** Gives the latest use back. */
+    async refund(tx: Queryable): Promise<void> {
+      const latest = tx
+        .select({ id: limitHits.id })
+        .from(limitHits)
+        .where(eq(limitHits.key, key))
+        .orderBy(desc(limitHits.expires_at))
+        .limit(1);
+      await tx.delete(limitHits).where(eq(limitHits.id, latest));
+    },
+  };
+}
+
+/** A stored limit on what one person does. */
+export function personalLimit({ cipher, settings }: Services, what: string, limit: Limit) {
+  return (userId: string) =>
+    storedLimit(what, cipher.keyedHash(what, userId), scaled(limit, settings));
+}
+
+/** A limit that each process counts for itself, for what is too frequent to store. */
+export function memoryLimit(what: string, { max, windowMs }: Limit): (key: string) => void {
+  // Oldest first, since every window is equally long.
+  const windows = new Map<string, { endsAt: number; used: number }>();
+  return (key) => {
+    const now = Date.now();
+    let window = windows.get(key);
+    if (!window || window.endsAt <= now) {
+      for (const [other, { endsAt }] of windows) {
+        if (endsAt > now) break;
+        windows.delete(other);
+      }
+      window = { endsAt: now + windowMs, used: 0 };
+      windows.set(key, window);
+    }
+    if (++window.used > max) throw tooMany(what, window.endsAt - now);
+  };
+}
