@@ -1,4 +1,4 @@
-// Screens run twice, once as each phone, against the stand-ins in test/.
+// Screens run twice, once as each phone, against the fake server in test/.
 const phone = (os) => ({
   displayName: os,
   preset: `jest-expo/${os}`,

@@ -2,7 +2,7 @@ create or replace function occurrences(list uuid[], item uuid) returns integer
 language sql immutable as 'select cardinality(array_positions(list, item))';
 
 -- Stores many people's messages with one statement and one flush to disk. It drops to the app's
--- role and acts for the batch's senders, so row rules admit each message only to its sender's thread.
+-- role and acts for the batch's senders, so row-level security admits each message only to its sender's thread.
 create or replace function append_messages(app_role text, batch json)
 returns table (
   place integer,

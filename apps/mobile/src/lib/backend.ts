@@ -1,4 +1,4 @@
-// The app's only ways to its server. Screen tests replace this module with the stand-ins.
+// The app's only ways to its server. Screen tests replace this module with the fake server.
 import type { Api } from './api/api';
 import { createHttpApi, type Credentials } from './api/http-api';
 import { serverUrl } from './api/server-url';

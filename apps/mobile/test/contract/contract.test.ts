@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, describe } from 'vitest';
 
-import { createStandIns } from '../stand-ins/stand-ins';
+import { createFakeServer } from '../fakes/fake-server';
 import { startRealServer } from '../support/real-server';
 import { accounts } from './accounts';
 import { connections } from './connections';
@@ -24,9 +24,9 @@ const AREAS = {
   journal,
   ownData,
 };
-const BACKENDS = { 'the stand-ins': createStandIns, 'the real server': startRealServer };
+const BACKENDS = { 'the fake server': createFakeServer, 'the real server': startRealServer };
 
-// Whatever the app may rely on holds for the stand-ins and for the real server alike.
+// Whatever the app may rely on holds for the fake server and for the real server alike.
 describe.each(Object.keys(BACKENDS))('%s', (name) => {
   const backend = {};
   beforeAll(async () => void Object.assign(backend, await BACKENDS[name]()));

@@ -7,7 +7,7 @@ import { useSession } from '@/stores/session';
 import { signIn, signOut, startApp } from '@/stores/session-lifecycle';
 import { useSignInProgress } from '@/stores/sign-in';
 
-import { resetBackend } from '../stand-ins/backend';
+import { resetBackend } from '../fakes/backend';
 import { notifications } from './fake-notifications';
 import { phone, removeApp } from './phone';
 

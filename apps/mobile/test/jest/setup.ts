@@ -12,7 +12,7 @@ require('react-native-css-interop/dist/runtime/components');
 warn.mockRestore();
 injectData(require('../../.cache/native-styles.json'));
 
-jest.mock('@/lib/backend', () => require('../stand-ins/backend'));
+jest.mock('@/lib/backend', () => require('../fakes/backend'));
 jest.mock('@/lib/database/sql-driver', () => ({
   openSqlDriver: () => require('./phone').phone.sql,
 }));

@@ -1,6 +1,6 @@
 import { expect, onTestFinished } from 'vitest';
 
-import { createStandIns } from '../stand-ins/stand-ins';
+import { createFakeServer } from '../fakes/fake-server';
 import { startChatDevice } from './chat-device';
 
 export const eventually = <Value>(read: () => Value) =>
@@ -9,9 +9,9 @@ export const eventually = <Value>(read: () => Value) =>
 export const numbered = (count: number, label = 'm') =>
   Array.from({ length: count }, (_, index) => `${label}${index + 1}`);
 
-/** A client and a therapist on the stand-ins, with one connection between them. */
+/** A client and a therapist on the fake server, with one connection between them. */
 export function chatScene({ status = 'active', ...settings } = {}) {
-  const server = createStandIns({ timeoutMs: 5, ...settings });
+  const server = createFakeServer({ timeoutMs: 5, ...settings });
   const client = server.addClient();
   const therapist = server.addTherapist();
   const connection = server.addConnection(client, therapist, { status });

@@ -45,9 +45,9 @@ export async function diaryDevice({ api, network }) {
   };
 }
 
-export async function twoDevices(standIns) {
-  const person = standIns.addClient();
+export async function twoDevices(server) {
+  const person = server.addClient();
   const phone = await diaryDevice(person);
-  const tablet = await diaryDevice(standIns.anotherDevice(person));
+  const tablet = await diaryDevice(server.anotherDevice(person));
   return { person, phone, tablet };
 }

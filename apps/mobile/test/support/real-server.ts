@@ -3,7 +3,7 @@ import { createSocketTransport } from '@/lib/chat/socket-transport';
 
 import { startTestServer } from '../../../server/test/test-server';
 
-/** The real server, reached through the app's own clients, with the stand-ins' way to run it. */
+/** The real server, reached through the app's own clients, with the fake server's way to run it. */
 export async function startRealServer() {
   const server = await startTestServer();
   const { url, operator } = server;

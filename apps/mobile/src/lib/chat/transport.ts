@@ -9,7 +9,7 @@ import type {
 
 /**
  * The engine's way to the chat server. It neither reconnects, buffers nor retries: the engine
- * does, so those rules are the same over Socket.IO and over a stand-in.
+ * does, so those rules are the same over Socket.IO and over a fake.
  */
 export interface ChatTransport {
   /** Makes one attempt to connect. The listener is never called before this returns. */

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { afterEach, expect, it, vi } from 'vitest';
 
-import { journalOf } from '../../../test/stand-ins/areas/journal';
-import { backUpDiaries } from '../../../test/stand-ins/changes';
-import { createStandIns } from '../../../test/stand-ins/stand-ins';
+import { journalOf } from '../../../test/fakes/areas/journal';
+import { backUpDiaries } from '../../../test/fakes/changes';
+import { createFakeServer } from '../../../test/fakes/fake-server';
 import { twoDevices } from '../../../test/support/diary-device';
 import { Unreachable } from '../api/api';
 
@@ -30,13 +30,13 @@ afterEach(() => vi.useRealTimers());
 
 /** Each edit adds a word of its own, so that any text that is lost can be named. */
 async function play(steps, skewMs: number) {
-  const standIns = createStandIns();
-  const { person, phone, tablet } = await twoDevices(standIns);
+  const server = createFakeServer();
+  const { person, phone, tablet } = await twoDevices(server);
   const devices = [phone, tablet];
   const owed = new Set<string>();
   let wordCount = 0;
   let now = START;
-  let restore = backUpDiaries(standIns.state);
+  let restore = backUpDiaries(server.state);
 
   const textIn = (draft) =>
     draft?.state.getState().phase === 'open' ? draft.state.getState().text.body : null;
@@ -82,7 +82,7 @@ async function play(steps, skewMs: number) {
       release();
       await syncing;
     },
-    backUp: () => (restore = backUpDiaries(standIns.state)),
+    backUp: () => (restore = backUpDiaries(server.state)),
     async restore() {
       // What no device holds is lost with the server, so each first fetches what is there.
       await settle();
@@ -107,7 +107,7 @@ async function play(steps, skewMs: number) {
 
   const entries = await phone.entries();
   expect(await tablet.entries()).toEqual(entries);
-  const onServer = journalOf(standIns.state, person.id).sort((a, b) => a.id.localeCompare(b.id));
+  const onServer = journalOf(server.state, person.id).sort((a, b) => a.id.localeCompare(b.id));
   expect(onServer).toMatchObject(entries);
   expect([await phone.hasUnsentEntries(), await tablet.hasUnsentEntries()]).toEqual([false, false]);
   const kept = entries.flatMap(({ body }) => wordsOf(body));

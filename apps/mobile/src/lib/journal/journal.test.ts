@@ -1,20 +1,20 @@
 import { Refusal, TEXT_LIMITS } from '@therapist-finder/contract';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { journalOf } from '../../../test/stand-ins/areas/journal';
-import { backUpDiaries } from '../../../test/stand-ins/changes';
-import { createStandIns } from '../../../test/stand-ins/stand-ins';
+import { journalOf } from '../../../test/fakes/areas/journal';
+import { backUpDiaries } from '../../../test/fakes/changes';
+import { createFakeServer } from '../../../test/fakes/fake-server';
 import { twoDevices } from '../../../test/support/diary-device';
 import { listEntries } from './entries';
 
-let standIns, person, phone, tablet;
+let server, person, phone, tablet;
 beforeEach(async () => {
-  standIns = createStandIns();
-  ({ person, phone, tablet } = await twoDevices(standIns));
+  server = createFakeServer();
+  ({ person, phone, tablet } = await twoDevices(server));
 });
 
 const onServer = () =>
-  journalOf(standIns.state, person.id)
+  journalOf(server.state, person.id)
     .map(({ body }) => body)
     .sort();
 
@@ -137,7 +137,7 @@ describe('syncing', () => {
     const edited = await phone.write('Draft');
     const deleted = await phone.write('Regretted');
     await syncBoth();
-    const restore = backUpDiaries(standIns.state);
+    const restore = backUpDiaries(server.state);
     await phone.write('Second draft', edited);
     await phone.write('Regretted more', deleted);
     await phone.write('New');

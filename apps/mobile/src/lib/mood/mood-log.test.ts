@@ -1,17 +1,17 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { moodsOf } from '../../../test/stand-ins/areas/mood';
-import { backUpDiaries } from '../../../test/stand-ins/changes';
-import { createStandIns } from '../../../test/stand-ins/stand-ins';
+import { moodsOf } from '../../../test/fakes/areas/mood';
+import { backUpDiaries } from '../../../test/fakes/changes';
+import { createFakeServer } from '../../../test/fakes/fake-server';
 import { twoDevices } from '../../../test/support/diary-device';
 import { listMoods, logMood } from './mood-log';
 
 const DAY = '2030-01-15';
 
-let standIns, person, phone, tablet;
+let server, person, phone, tablet;
 beforeEach(async () => {
-  standIns = createStandIns();
-  ({ person, phone, tablet } = await twoDevices(standIns));
+  server = createFakeServer();
+  ({ person, phone, tablet } = await twoDevices(server));
   vi.useFakeTimers({ toFake: ['Date'] });
   return () => vi.useRealTimers();
 });
@@ -22,7 +22,7 @@ function log(device, score: number | null, { day = DAY, note = '' } = {}) {
 }
 
 const scoresIn = (moods) => moods.map(({ score }) => score).sort();
-const onServer = () => scoresIn(moodsOf(standIns.state, person.id));
+const onServer = () => scoresIn(moodsOf(server.state, person.id));
 
 async function expectEverywhere(scores: number[]) {
   for (const device of [phone, tablet, phone]) await device.syncMoods();
@@ -82,7 +82,7 @@ describe('the mood log', () => {
     await log(phone, 1);
     await log(phone, 2, { day: '2030-01-16' });
     await expectEverywhere([1, 2]);
-    const restore = backUpDiaries(standIns.state);
+    const restore = backUpDiaries(server.state);
     await log(phone, 4);
     await log(phone, null, { day: '2030-01-16' });
     await log(tablet, 5, { day: '2030-01-17' });

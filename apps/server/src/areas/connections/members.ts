@@ -30,7 +30,7 @@ export function theOneFound<Row>([row]: Row[]): Row {
 const byId = (tx: Queryable, id: string) =>
   tx.select().from(connections).where(eq(connections.id, id));
 
-/** Call it inside `asUser`, where row rules make someone else's connection not found. */
+/** Call it inside `asUser`, where row-level security makes someone else's connection not found. */
 export async function findConnection(tx: Queryable, id: string): Promise<ConnectionRow> {
   return theOneFound(await byId(tx, id));
 }

@@ -109,7 +109,7 @@ it.each([
   const { items } = await again.call('listMessages', { query: { connection_id: id, before: 2 } });
   expect(items[0].body).toBe(AWKWARD);
 
-  // The directory follows a sequence, and row rules need their roles.
+  // The directory follows a sequence, and row-level security needs its roles.
   const newcomer = await after.listedTherapist();
   const listed = (await again.call('listTherapists')).items.map((found) => found.id);
   expect(listed.sort()).toEqual([therapist.id, newcomer.id].sort());

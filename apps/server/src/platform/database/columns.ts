@@ -19,7 +19,7 @@ export const ACTING_USER = sql`nullif(current_setting('app.user_id', true), ''):
 /** The same, or everyone that `append_messages` acts for: the senders of one batch. */
 export const ACTING_USERS = sql`(select string_to_array(current_setting('app.user_id', true), ',')::uuid[])`;
 
-/** The row rule of a table whose rows only their owner may read or write. */
+/** The security policy of a table whose rows only their owner may read or write. */
 export function ownerOnly(name: string, owner: AnyPgColumn) {
   const isOwner = sql`${owner} = ${ACTING_USER}`;
   return pgPolicy(name, { for: 'all', using: isOwner, withCheck: isOwner });

@@ -106,13 +106,13 @@ export async function openDatabase(settings: Settings, holder: Holder, log: Log)
     /** This process's embedded engine, if it runs one. */
     engine: embedded?.engine ?? null,
 
-    /** Single statements as the tables' owner, whom row rules do not bind. */
+    /** Single statements as the tables' owner, whom row-level security does not apply to. */
     owner: drizzle(pool) as Queryable,
 
     /** A transaction as the owner. Inside any transaction, use only `tx`. */
     transaction: <Result>(work: Work<Result>) => runTransaction(pool, 'begin', work),
 
-    /** A transaction under the role that row rules bind, on behalf of one person. */
+    /** A transaction under the role that row-level security applies to, on behalf of one person. */
     asUser: <Result>(userId: string, work: Work<Result>) =>
       runTransaction(
         pool,

@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-/** What `db.asUser` may touch. Row rules narrow it to the user's own rows. */
+/** What `db.asUser` may touch. Row-level security narrows it to the user's own rows. */
 const APP_GRANTS = [
   'select (id, role, display_name, suspended_at) on profiles',
   'select on therapist_profiles, server_state',

@@ -5,13 +5,13 @@ export const LOST = Symbol('lost');
 
 const SERVER_ERROR = new Refusal('internal', 'Something went wrong on our side. Try again.');
 
-/** Copies as the wire does, so that the app never shares an object with the stand-ins' state. */
+/** Copies as the wire does, so that the app never shares an object with the fake server's state. */
 function overTheWire(value) {
   return value === undefined ? undefined : JSON.parse(JSON.stringify(value));
 }
 
 /**
- * One device's way to the stand-ins, with switches to spoil it. A switch names what it catches: a
+ * One device's way to the fake server, with switches to spoil it. A switch names what it catches: a
  * route (`listMessages`), an event that the app sends (`message:send`), one that it is sent
  * (`push message:new`), the socket's handshake (`connect`), or everything (`*`). It lasts until
  * it has caught `times` calls, or until the function that it returns is called.

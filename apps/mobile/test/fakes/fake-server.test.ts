@@ -6,11 +6,11 @@ import { LinkLost, NoAnswer } from '@/lib/chat/transport';
 
 import { eventually, expectRefusal, openSocket } from '../contract/people';
 import { areas } from './areas';
-import { createStandIns } from './stand-ins';
+import { createFakeServer } from './fake-server';
 import { createState } from './state';
 
 async function scene() {
-  const server = createStandIns();
+  const server = createFakeServer();
   const [client, therapist] = [server.addClient(), server.addTherapist()];
   const connection = server.addConnection(client, therapist);
   const socket = await openSocket(client.transport);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { Refusal } from '@therapist-finder/contract';
 
-/** What the stand-ins hold in place of a database. An area adds its own tables to it. */
+/** What the fake server holds in place of a database. An area adds its own tables to it. */
 export function createState({ rateLimitScale = 1, contactEmail = 'clinic@example.org' } = {}) {
   const uses = new Map<string, number[]>();
 

@@ -11,7 +11,7 @@ import { createState } from './state';
  * A server in memory: the API and the chat socket on one state. `network` is the way there of the
  * app under test. Each seeded person has a device with a network of its own.
  */
-export function createStandIns({ timeoutMs, ...settings } = {}) {
+export function createFakeServer({ timeoutMs, ...settings } = {}) {
   const state = createState(settings);
   const built = areas.map((area) => area(state));
   const merge = (part: string) => Object.assign({}, ...built.map((area) => area[part]));
