@@ -19,7 +19,7 @@ export function App() {
           <ThemeScope scheme={scheme}>
             <StatusBar style="auto" />
             <View className="flex-1 items-center bg-page">
-              <View role="main" className="w-full max-w-column flex-1 border-hairline sm:border-x">
+              <View role="main" className="w-full max-w-column flex-1 border-divider sm:border-x">
                 <CrashBoundary>
                   <Root />
                 </CrashBoundary>

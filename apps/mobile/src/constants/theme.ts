@@ -1,9 +1,9 @@
-// Every colour, once. Each name is also a class: `bg-card`, `text-quiet`, `border-hairline`.
+// Every colour, once. Each name is also a class: `bg-card`, `text-quiet`, `border-divider`.
 const light = {
   page: '#FAFAF8',
   card: '#FFFFFF',
   raised: '#F0F2F5',
-  hairline: '#E8E6E1',
+  divider: '#E8E6E1',
   outline: '#D6D4CE',
   main: '#1F2421',
   second: '#4A5568',
@@ -34,7 +34,7 @@ const dark: Palette = {
   page: '#141816',
   card: '#1E2320',
   raised: '#2A302C',
-  hairline: '#2A302C',
+  divider: '#2A302C',
   outline: '#3E4742',
   main: '#F5F5F3',
   second: '#C4C7C5',

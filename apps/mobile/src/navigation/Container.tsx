@@ -33,7 +33,7 @@ export function Container({
       background: palette.page,
       card: palette.card,
       text: palette.main,
-      border: palette.hairline,
+      border: palette.divider,
       notification: palette.action,
     },
   };

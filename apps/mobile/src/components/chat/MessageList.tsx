@@ -45,7 +45,7 @@ function JumpToLatest({ unread, onPress }: { unread: number; onPress(): void }) 
   return (
     <Touchable
       aria-label={unread > 0 ? `${unread} new, jump to latest` : 'Jump to latest'}
-      className="absolute bottom-2 right-4 min-h-11 min-w-11 flex-row items-center justify-center gap-1 rounded-full border border-hairline bg-card px-3"
+      className="absolute bottom-2 right-4 min-h-11 min-w-11 flex-row items-center justify-center gap-1 rounded-full border border-divider bg-card px-3"
       style={SHADOWS.floating}
       onPress={onPress}
     >

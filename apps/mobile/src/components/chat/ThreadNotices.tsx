@@ -113,7 +113,7 @@ export function ThreadNotices({ connection }: { connection: Connection }) {
       role="region"
       aria-label="Notices"
       tabIndex={0}
-      className="max-h-[28%] shrink-0 grow-0 border-t border-hairline"
+      className="max-h-[28%] shrink-0 grow-0 border-t border-divider"
       contentContainerClassName="gap-2 px-4 pb-1 pt-2"
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"

@@ -13,7 +13,7 @@ export function AlertsOffer({ reason }: { reason: string }) {
   const { mutate } = useMutation({ mutationFn: chooseAlerts });
   if (!due) return null;
   return (
-    <View className="flex-row flex-wrap items-center justify-end rounded-md border border-hairline bg-card pl-3">
+    <View className="flex-row flex-wrap items-center justify-end rounded-md border border-divider bg-card pl-3">
       <View className="shrink grow basis-[7rem] flex-row items-center gap-2 py-2">
         <Icon name="notifications-outline" size={18} color="sage" />
         <Text variant="small" tone="second" className="flex-1">

@@ -7,7 +7,7 @@ import { CharacterCounter } from '@/components/ui/TextField';
 import { describeHeld } from '@/constants/wording';
 import { usePalette } from '@/hooks/usePalette';
 
-const FIELD = 'border-hairline px-0 text-main web:outline-none';
+const FIELD = 'border-divider px-0 text-main web:outline-none';
 
 function Problem({ id, message }: { id: string; message?: string }) {
   if (!message) return null;

@@ -68,7 +68,7 @@ export function TrendLine({ trend }: { trend: Trend }) {
             dataPointsColor={palette.action}
             dataPointsRadius={isDense ? 2.5 : 4}
             rulesType="solid"
-            rulesColor={palette.hairline}
+            rulesColor={palette.divider}
             xAxisThickness={0}
             yAxisThickness={0}
             hideOrigin

@@ -14,7 +14,7 @@ interface Props extends ViewProps {
 export function Card({ onPress, flush, className, style, ...props }: Props) {
   const surface = {
     className: clsx(
-      'rounded-lg border border-hairline bg-card',
+      'rounded-lg border border-divider bg-card',
       flush ? 'overflow-hidden' : 'p-4 web:-outline-offset-2',
       className,
     ),

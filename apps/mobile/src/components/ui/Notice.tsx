@@ -12,7 +12,7 @@ import { Text } from './Text';
 
 const LOOKS = {
   info: {
-    surface: 'border border-hairline bg-card',
+    surface: 'border border-divider bg-card',
     tone: 'second',
     icon: 'information-circle-outline',
   },

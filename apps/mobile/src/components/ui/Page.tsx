@@ -50,7 +50,7 @@ export function PageFooter({
 }) {
   return (
     <View
-      className="gap-2 border-t border-hairline bg-card px-6 pt-3"
+      className="gap-2 border-t border-divider bg-card px-6 pt-3"
       style={{ paddingBottom: bottomInset + 12 }}
     >
       {children}

@@ -9,9 +9,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const ROW =
-  'min-h-14 flex-row items-center gap-3 border-t border-hairline px-3 py-2.5 web:-outline-offset-4 web:focus-visible:rounded-lg';
+  'min-h-14 flex-row items-center gap-3 border-t border-divider px-3 py-2.5 web:-outline-offset-4 web:focus-visible:rounded-lg';
 
-/** Rows in one card, with hairlines between them. */
+/** Rows in one card, with dividers between them. */
 export function RowGroup({ title, children }: { title?: string; children: ReactNode }) {
   const card = (
     <Card flush>

@@ -81,7 +81,7 @@ function Frame({
             fadeIn,
           ]}
         >
-          <View className="h-16 justify-center border-b border-hairline bg-page px-6">
+          <View className="h-16 justify-center border-b border-divider bg-page px-6">
             <Text variant="heading" numberOfLines={1}>
               {title}
             </Text>
