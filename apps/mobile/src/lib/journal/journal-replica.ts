@@ -9,7 +9,7 @@ import {
 import { inArray } from 'drizzle-orm';
 
 import type { Queries } from '../database/device-database';
-import type { Link, Replica } from '../sync/replica';
+import type { Replica, SyncContext } from '../sync/replica';
 import { findEntryRow, NO_TEXT, patchEntryRow, putEntryRows, textColumns } from './entries';
 import { journalEntries, type JournalRow, type SentWrite } from './table';
 
@@ -72,7 +72,7 @@ async function takeAnswer(tx: Queries, write: SentWrite, standing: JournalChange
   });
 }
 
-async function sendWrite({ api, db }: Link, write: SentWrite) {
+async function sendWrite({ api, db }: SyncContext, write: SentWrite) {
   try {
     const standing = await api.putJournalEntry({ body: write });
     await db.transact((tx) => takeAnswer(tx, write, standing));
@@ -84,7 +84,7 @@ async function sendWrite({ api, db }: Link, write: SentWrite) {
   }
 }
 
-async function sendRemoval({ api, db }: Link, { id, baseUpdatedAt, baseEpoch }: JournalRow) {
+async function sendRemoval({ api, db }: SyncContext, { id, baseUpdatedAt, baseEpoch }: JournalRow) {
   await api.deleteJournalEntry({
     params: { id },
     query: {
@@ -113,16 +113,16 @@ export const journalReplica: Replica<JournalChange> = {
     );
   },
 
-  async send(link, id) {
-    const earlier = (await findEntryRow(link.db, id))?.unanswered;
-    if (earlier) await sendWrite(link, earlier);
+  async send(context, id) {
+    const earlier = (await findEntryRow(context.db, id))?.unanswered;
+    if (earlier) await sendWrite(context, earlier);
 
-    const row = await link.db.transact(async (tx) => {
+    const row = await context.db.transact(async (tx) => {
       const latest = await findEntryRow(tx, id);
       if (latest?.syncState !== 'pending') return undefined;
       if (!latest.deleted) await patchEntryRow(tx, id, { unanswered: toWrite(latest) });
       return latest;
     });
-    if (row) await (row.deleted ? sendRemoval(link, row) : sendWrite(link, toWrite(row)));
+    if (row) await (row.deleted ? sendRemoval(context, row) : sendWrite(context, toWrite(row)));
   },
 };

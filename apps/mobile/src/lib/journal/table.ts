@@ -1,7 +1,7 @@
 import type { JournalText, RouteInput } from '@therapist-finder/contract';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { syncStateColumn } from '../sync/replica';
+import { syncStateColumn } from '../sync/sync-state';
 
 export type SentWrite = RouteInput<'putJournalEntry'>['body'] & JournalText;
 

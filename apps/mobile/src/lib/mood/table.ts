@@ -1,6 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { syncStateColumn } from '../sync/replica';
+import { syncStateColumn } from '../sync/sync-state';
 
 export const moodDays = sqliteTable('mood_days', {
   day: text().primaryKey(),

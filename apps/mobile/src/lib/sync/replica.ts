@@ -1,17 +1,13 @@
 import { Refusal, type ChangePage } from '@therapist-finder/contract';
 import { eq, ne } from 'drizzle-orm';
-import { text, type SQLiteColumn, type SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Account } from '../account/account';
 import type { Api } from '../api/api';
 import type { Queries } from '../database/device-database';
 import { storedValue } from '../database/stored-value';
 
-/** `held` is writing that the server would refuse. It waits on the device until it is put right. */
-export const syncStateColumn = () =>
-  text('sync_state', { enum: ['synced', 'pending', 'held'] }).notNull();
-
-export type Link = Pick<Account, 'api' | 'db'>;
+export type SyncContext = Pick<Account, 'api' | 'db'>;
 
 /** A table that is written on the device first, and kept in step with the server's copy. */
 export interface Replica<Change> {
@@ -22,7 +18,7 @@ export interface Replica<Change> {
   /** Takes in a page of the server's changes, never at the cost of unsent writing. */
   absorb(tx: Queries, page: ChangePage<Change>): Promise<void>;
   /** Sends one pending row, and takes in the answer. */
-  send(link: Link, key: string): Promise<void>;
+  send(context: SyncContext, key: string): Promise<void>;
 }
 
 interface Position {
@@ -43,7 +39,11 @@ export async function hasUnsentRows<Change>(db: Queries, { table, key }: Replica
 }
 
 /** Returns whether the server turned out to have been restored from a backup. */
-async function pull<Change>({ api, db }: Link, replica: Replica<Change>, onChange: () => void) {
+async function pull<Change>(
+  { api, db }: SyncContext,
+  replica: Replica<Change>,
+  onChange: () => void,
+) {
   const position = positionOf(replica);
   let known = await position.read(db);
   let wasRestored = false;
@@ -73,13 +73,13 @@ async function pull<Change>({ api, db }: Link, replica: Replica<Change>, onChang
 }
 
 /** Returns the refusals that concern one row each. They must not hold up the other rows. */
-async function push<Change>(link: Link, replica: Replica<Change>, onChange: () => void) {
+async function push<Change>(context: SyncContext, replica: Replica<Change>, onChange: () => void) {
   const { table, key } = replica;
-  const rows = await link.db.select({ key }).from(table).where(eq(table.syncState, 'pending'));
+  const rows = await context.db.select({ key }).from(table).where(eq(table.syncState, 'pending'));
   const refusals: Refusal[] = [];
   for (const row of rows) {
     try {
-      await replica.send(link, row.key as string);
+      await replica.send(context, row.key as string);
       onChange();
     } catch (error) {
       if (!(error instanceof Refusal && [404, 413, 422].includes(error.status))) throw error;
@@ -91,14 +91,14 @@ async function push<Change>(link: Link, replica: Replica<Change>, onChange: () =
 
 /** Sends what is pending and fetches what is new. It can be cut off anywhere, and run again. */
 export async function syncReplica<Change>(
-  link: Link,
+  context: SyncContext,
   replica: Replica<Change>,
   onChange = () => {},
 ) {
-  if (!(await hasCaughtUp(link.db, replica))) await pull(link, replica, onChange);
+  if (!(await hasCaughtUp(context.db, replica))) await pull(context, replica, onChange);
   let refusals: Refusal[];
   do {
-    refusals = await push(link, replica, onChange);
-  } while (await pull(link, replica, onChange));
+    refusals = await push(context, replica, onChange);
+  } while (await pull(context, replica, onChange));
   if (refusals[0]) throw refusals[0];
 }
