@@ -13,6 +13,7 @@ export * from './messages';
 export * from './mood';
 export * from './privacy';
 export * from './profiles';
+export * from './regions';
 export * from './routes';
 export * from './sync';
 export * from './text';

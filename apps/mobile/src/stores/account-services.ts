@@ -5,6 +5,7 @@ import { dataExportService } from './data-export';
 import { journalDiary, moodDiary } from './diaries';
 import { formDraftsService } from './form-drafts';
 import { profileService } from './profile';
+import { regionService } from './region';
 import { reminderService } from './reminder';
 import { serverReadsService } from './server-reads';
 import { wellbeingService } from './wellbeing';
@@ -14,6 +15,7 @@ export const accountServices: AccountService[] = [
   profileService,
   serverReadsService,
   formDraftsService,
+  regionService,
   chatService,
   wellbeingService,
   moodDiary.service,

@@ -21,6 +21,7 @@ jest.mock('expo-audio', () => require('../support/fake-expo-audio').expoAudio);
 jest.mock('expo-secure-store', () => require('./phone').secureStore);
 jest.mock('expo-notifications', () => require('./fake-notifications'));
 jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'US' }] }));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
