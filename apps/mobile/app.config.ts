@@ -5,6 +5,8 @@ import { version } from './package.json';
 /** A clinic that publishes the app sets its own. */
 const appId = process.env.APP_ID ?? 'org.example.therapistfinder';
 
+const faceIDPermission = 'Open the app lock with Face ID instead of your PIN.';
+
 export default {
   name: 'Therapist Finder',
   slug: 'therapist-finder',
@@ -20,6 +22,7 @@ export default {
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'com.google.android.c2dm.permission.RECEIVE',
@@ -51,7 +54,9 @@ export default {
       'expo-notifications',
       { icon: './assets/notification.png', color: '#4A7860', enableRemoteNotifications: false },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // Both plugins write this text, and `false` on either would remove it.
+    ['expo-secure-store', { faceIDPermission }],
+    ['expo-local-authentication', { faceIDPermission }],
     [
       'expo-image-picker',
       {

@@ -32,11 +32,11 @@ function permissionsOfLibraries(): string[] {
   );
 }
 
-test('iOS keeps audio going in the background, and asks only for photos', () => {
+test('iOS keeps audio going in the background, and asks only for Face ID and photos', () => {
   expect(ios.infoPlist.UIBackgroundModes).toEqual(['audio']);
-  expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([
-    'NSPhotoLibraryUsageDescription',
-  ]);
+  const usages = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  expect(usages.sort()).toEqual(['NSFaceIDUsageDescription', 'NSPhotoLibraryUsageDescription']);
+  expect(ios.infoPlist.NSFaceIDUsageDescription).toContain('app lock');
   expect(ios.entitlements).toEqual({});
 });
 
@@ -57,6 +57,8 @@ test('Android holds no permission that the app doesn’t use', () => {
   }
   expect([...held].map((name) => name.replace('android.permission.', '')).sort()).toEqual([
     'ACCESS_NETWORK_STATE',
+    // From Android 14, the library that hides the app in Recents crashes at start without it.
+    'DETECT_SCREEN_CAPTURE',
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
     'INTERNET',
@@ -64,6 +66,8 @@ test('Android holds no permission that the app doesn’t use', () => {
     'POST_NOTIFICATIONS',
     // Puts the daily reminder back after a restart.
     'RECEIVE_BOOT_COMPLETED',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
     'VIBRATE',
   ]);
 });
