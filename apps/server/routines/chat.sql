@@ -49,11 +49,7 @@ begin
     update connections set
       last_seq = last_seq + occurrences(senders, client_id) + occurrences(senders, therapist_id),
       client_unread = client_unread + occurrences(senders, therapist_id),
-      therapist_unread = therapist_unread + occurrences(senders, client_id),
-      client_unseen_since = coalesce(client_unseen_since,
-        case when therapist_id = any (senders) then now() end),
-      therapist_unseen_since = coalesce(therapist_unseen_since,
-        case when client_id = any (senders) then now() end)
+      therapist_unread = therapist_unread + occurrences(senders, client_id)
     from (
       select connection_id, array_agg(sender_id) as senders, array_agg(turn) as turns
       from fresh group by connection_id

@@ -12,13 +12,7 @@ begin
   -- Everything that locks several connections does so in this order.
   perform from connections where person in (client_id, therapist_id) order by id for update;
   return query
-    update connections set
-      status = 'ended',
-      updated_at = later_than(updated_at),
-      -- A request stops waiting for the therapist, and its end is the client's answer.
-      therapist_unseen_since = case when status = 'active' then therapist_unseen_since end,
-      client_unseen_since = case when status = 'active' then client_unseen_since
-        when person = therapist_id then now() end
+    update connections set status = 'ended', updated_at = later_than(updated_at)
     where person in (client_id, therapist_id) and status = any(statuses)
     returning id;
 end $$;

@@ -13,7 +13,6 @@ import { and, eq, inArray, isNull, notExists, sql } from 'drizzle-orm';
 import { recordLook } from '../alerts/queries';
 import { deleted, suspended, type Caller } from '../auth/sessions';
 import type { Cipher } from '../../platform/cipher';
-import { NOW } from '../../platform/database/columns';
 import type { Queryable } from '../../platform/database/database';
 import { notFound } from '../../platform/http/refusals';
 import { enqueueJob } from '../../platform/jobs/queries';
@@ -78,7 +77,6 @@ export async function requestConnection(
     client_id: client.id,
     therapist_id,
     request_message: request_message && cipher.encrypt(request_message, requestContext(id)),
-    therapist_unseen_since: NOW,
   });
   return id;
 }
@@ -108,7 +106,6 @@ export async function changeStatus(
   }
   if (!canTransition(connection.status, status, caller.role)) throw refusalOf(connection, status);
 
-  const wasRequest = connection.status === 'pending';
   await tx
     .update(connections)
     .set({
@@ -116,9 +113,6 @@ export async function changeStatus(
       updated_at: LATER,
       ...(status === 'active' && { accepted_at: LATER }),
       ...(status === 'ended' && { ended_by: caller.role }),
-      // Answered or withdrawn, a request no longer waits for the therapist. An answer is news.
-      ...(wasRequest && { therapist_unseen_since: null, therapist_emailed: false }),
-      ...(wasRequest && caller.role === 'therapist' && { client_unseen_since: NOW }),
     })
     .where(eq(connections.id, connection.id));
   await recordLook(tx, caller, connection.id);
