@@ -19,7 +19,7 @@ function sortCells(list: Element) {
 
 type Props = ViewProps & { index: number; ref: Ref<unknown> };
 
-export function ListCell({ index, ref, ...props }: Props) {
+export function ListCell({ index, ref, onLayout, ...props }: Props) {
   const cell = useRef<Element>(null);
   useImperativeHandle(ref, () => cell.current, []);
   useLayoutEffect(() => {
@@ -28,7 +28,12 @@ export function ListCell({ index, ref, ...props }: Props) {
     // By then the other cells that moved have their ranks too.
     queueMicrotask(() => sortCells(list));
   }, [index]);
-  return <View ref={cell as Ref<never>} {...props} />;
+  // A browser reports a size a moment late. If the cell has been given another row by then, the old
+  // one may be past the end of the list, and FlashList throws.
+  const onLayoutOfSameRow: Props['onLayout'] = (event) => {
+    if (ranks.get(cell.current!) === index) onLayout?.(event);
+  };
+  return <View ref={cell as Ref<never>} onLayout={onLayoutOfSameRow} {...props} />;
 }
 
 export function InvertedListCell({ index, ...props }: Props) {
