@@ -22,7 +22,7 @@ export const PRIVACY_SECTIONS: readonly { heading: string; paragraphs: readonly 
   {
     heading: 'How it is protected',
     paragraphs: [
-      'Messages, requests, journal entries and mood notes are encrypted in the server’s database. Mood scores and tags, dates, and who is connected to whom are not. Emails and notifications never include what you wrote.',
+      'Messages, requests, reports, moods and journal entries are encrypted in the server’s database. Names, email addresses, dates, and who is connected to whom are not. Emails and notifications never include what you wrote.',
       'The server holds the key. The operator’s tools do not show your private writing, but someone who controls both the server and its key could read it.',
       'A copy stays on your device so that the app works offline. Anyone who can unlock the device can open it, so sign out of one that you share. Signing out erases that copy.',
     ],
@@ -31,7 +31,8 @@ export const PRIVACY_SECTIONS: readonly { heading: string; paragraphs: readonly 
     heading: 'Your choices',
     paragraphs: [
       'In Settings you can export your data, or delete your account.',
-      `Deleting removes your profile, email address, moods and journal at once, and ends your connections. Messages you sent stay with the other person under “${DELETED_USER_NAME}”, until they delete their account too. A report you sent stays with the operator, without your name, and one about you stays until the operator has dealt with it. Backups made earlier keep your data until the operator discards them.`,
+      `Deleting removes your profile, email address, moods and journal from the app, and ends your connections. Messages you sent stay with the other person under “${DELETED_USER_NAME}”, until they delete their account too. A report you sent stays with the operator, without your name, and one about you stays until the operator has dealt with it.`,
+      'Deleted data is not wiped from the server’s disk straight away. Someone with that disk could still find it, your email address included, until the space is used again. Backups made earlier keep it until the operator discards them.',
     ],
   },
 ];

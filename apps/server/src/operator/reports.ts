@@ -5,6 +5,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { NOW } from '../platform/database/columns';
 import { OperatorError } from '../platform/operator-error';
 import { profiles } from '../areas/profiles/schema';
+import { reasonContext } from '../areas/safety/report-reason';
 import { reports } from '../areas/safety/schema';
 import { parseArgument, type Command } from '../platform/commands/command';
 import { counted, formatRecords } from '../platform/commands/terminal';
@@ -20,7 +21,7 @@ export const reportsCommand: Command = {
   usage: '',
   summary: 'List the open reports',
   takes: [0, 0],
-  async run({ db, print }) {
+  async run({ db, cipher, print }) {
     const open = await db.owner
       .select({
         id: reports.id,
@@ -34,6 +35,9 @@ export const reportsCommand: Command = {
       .leftJoin(reported, eq(reported.id, reports.reported_id))
       .where(isNull(reports.resolved_at))
       .orderBy(reports.created_at);
+    for (const report of open) {
+      report.reason = cipher.decrypt(report.reason, reasonContext(report.id));
+    }
     if (open.length > 0) print(`${formatRecords(open)}\n`);
     print(counted(open.length, 'open report'));
   },

@@ -71,8 +71,8 @@ describe('moods and journals in the database', () => {
     expect(await left('select title, body from journal_entries')).toEqual([
       { title: null, body: '' },
     ]);
-    expect(await left('select score, note from mood_entries')).toEqual([
-      { score: null, note: null },
+    expect(await left('select rating, note from mood_entries')).toEqual([
+      { rating: null, note: null },
     ]);
   });
 });

@@ -13,6 +13,7 @@ import { journalOf } from '../journal/queries';
 import { moodsOf } from '../mood/queries';
 import { readProfile } from '../profiles/queries';
 import { photos } from '../profiles/schema';
+import { reasonContext } from '../safety/report-reason';
 import { reports } from '../safety/schema';
 import type { Store } from '../../platform/system/store';
 
@@ -37,6 +38,18 @@ async function allMessages(tx: Queryable, cipher: Cipher, caller: Caller) {
   return rows.map((row) => decryptMessage(cipher, row));
 }
 
+async function allReports(tx: Queryable, cipher: Cipher, caller: Caller) {
+  const rows = await tx
+    .select()
+    .from(reports)
+    .where(eq(reports.reporter_id, caller.id))
+    .orderBy(reports.created_at);
+  return rows.map(({ id, reason, created_at }) => ({
+    reason: cipher.decrypt(reason, reasonContext(id)),
+    created_at,
+  }));
+}
+
 export async function exportAccount({ db, cipher }: Store, caller: Caller): Promise<DataExport> {
   const [photo] = await db.owner.select().from(photos).where(eq(photos.user_id, caller.id));
   return {
@@ -44,11 +57,7 @@ export async function exportAccount({ db, cipher }: Store, caller: Caller): Prom
     exported_at: new Date().toISOString(),
     profile: await readProfile(db.owner, caller.id),
     photo: photo ? `data:image/jpeg;base64,${photo.jpeg.toString('base64')}` : null,
-    reports: await db.owner
-      .select({ reason: reports.reason, created_at: reports.created_at })
-      .from(reports)
-      .where(eq(reports.reporter_id, caller.id))
-      .orderBy(reports.created_at),
+    reports: await allReports(db.owner, cipher, caller),
     ...(await db.asUser(caller.id, async (tx) => ({
       connections: await allConnections(tx, cipher, caller),
       messages: await allMessages(tx, cipher, caller),

@@ -7,17 +7,30 @@ import { lockDiariesToWrite, nextChangeNumber, readChanges } from '../../platfor
 import { moodEntries } from './schema';
 
 type MoodRow = typeof moodEntries.$inferSelect;
-type Wording = Pick<MoodRow, 'score' | 'tags' | 'note'>;
+type Rating = Pick<MoodEntry, 'score' | 'tags'>;
+type Mood = Rating & Pick<MoodEntry, 'note'>;
+
+/** Ratings are padded to this length, so that the length of one does not give its tags away. */
+const RATING_LENGTH = 128;
 
 /** One person's moods. `tx` acts as that person. */
 export function moodsOf(tx: Queryable, cipher: Cipher, user_id: string) {
   const isOwn = eq(moodEntries.user_id, user_id);
-  const noteContext = (day: string) => `mood note:${user_id}:${day}`;
+  const contextOf = (column: 'rating' | 'note', day: string) => `mood ${column}:${user_id}:${day}`;
 
-  function toChange({ id, day, score, tags, note, updated_at }: MoodRow): MoodChange {
-    if (score === null) return { day, deleted: true, updated_at };
-    const plainNote = note && cipher.decrypt(note, noteContext(day));
+  function toChange({ id, day, rating, note, updated_at }: MoodRow): MoodChange {
+    if (rating === null) return { day, deleted: true, updated_at };
+    const { score, tags } = JSON.parse(cipher.decrypt(rating, contextOf('rating', day))) as Rating;
+    const plainNote = note && cipher.decrypt(note, contextOf('note', day));
     return { id, user_id, day, score, tags, note: plainNote, updated_at };
+  }
+
+  function encrypt(day: string, { score, tags, note }: Mood) {
+    const rating = JSON.stringify({ score, tags }).padEnd(RATING_LENGTH);
+    return {
+      rating: cipher.encrypt(rating, contextOf('rating', day)),
+      note: note && cipher.encrypt(note, contextOf('note', day)),
+    };
   }
 
   return {
@@ -29,7 +42,7 @@ export function moodsOf(tx: Queryable, cipher: Cipher, user_id: string) {
         .where(
           and(
             isOwn,
-            isNotNull(moodEntries.score),
+            isNotNull(moodEntries.rating),
             from ? gte(moodEntries.day, from) : undefined,
             to ? lte(moodEntries.day, to) : undefined,
           ),
@@ -41,8 +54,8 @@ export function moodsOf(tx: Queryable, cipher: Cipher, user_id: string) {
     changes: (cursor?: string) =>
       readChanges(tx, moodEntries, { userId: user_id, cursor }, toChange),
 
-    /** Writes a day unless something newer is there, and returns what then stands. */
-    async set(day: string, { score, tags, note }: Wording, stamp?: string): Promise<MoodChange> {
+    /** Writes a day, or deletes it given null, unless something newer is there. Returns what stands. */
+    async set(day: string, mood: Mood | null, stamp?: string): Promise<MoodChange> {
       await lockDiariesToWrite(tx, user_id);
       const [standing] = await tx
         .select()
@@ -52,9 +65,7 @@ export function moodsOf(tx: Queryable, cipher: Cipher, user_id: string) {
       if (!updated_at) return toChange(standing!);
 
       const columns = {
-        score,
-        tags,
-        note: note && cipher.encrypt(note, noteContext(day)),
+        ...(mood ? encrypt(day, mood) : { rating: null, note: null }),
         updated_at,
         change_number: await nextChangeNumber(tx, moodEntries, user_id),
       };

@@ -23,7 +23,6 @@ export function moodRoutes(api: Api, { db, cipher }: Services): void {
   );
 
   api.handle('deleteMood', async ({ caller, params, query }) => {
-    const nothing = { score: null, tags: [], note: null };
-    await withMoods(caller, (moods) => moods.set(params.day, nothing, query.updated_at));
+    await withMoods(caller, (moods) => moods.set(params.day, null, query.updated_at));
   });
 }

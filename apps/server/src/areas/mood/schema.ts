@@ -1,5 +1,4 @@
-import { sql } from 'drizzle-orm';
-import { check, date, pgTable, smallint, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { date, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, ownerOnly } from '../../platform/database/columns';
 import { ownedBy } from '../profiles/schema';
@@ -11,9 +10,11 @@ export const moodEntries = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     user_id: ownedBy(),
     day: date().notNull(),
-    /** Null once deleted. The emptied row tells other devices, and outranks older writes. */
-    score: smallint(),
-    tags: text().array().notNull(),
+    /**
+     * The score and tags, as encrypted JSON. Null once deleted: the emptied row tells other
+     * devices, and outranks older writes.
+     */
+    rating: text(),
     /** Encrypted. */
     note: text(),
     updated_at: instant().notNull(),
@@ -22,7 +23,6 @@ export const moodEntries = pgTable(
   (table) => [
     unique('one_mood_a_day').on(table.user_id, table.day),
     unique('mood_changes').on(table.user_id, table.change_number),
-    check('mood_score_range', sql`${table.score} between 1 and 5`),
     ownerOnly('only_the_owner', table.user_id),
   ],
 );

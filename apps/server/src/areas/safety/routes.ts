@@ -15,6 +15,7 @@ import type { Services } from '../../platform/services';
 import { personalLimit } from '../../platform/system/limits';
 import { addBlock, between } from './blocking';
 import { blockBy } from './queries';
+import { reasonContext } from './report-reason';
 import { blocks, reports } from './schema';
 
 /** Returns the peer's id, once neither of the two can be deleted or send a request meanwhile. */
@@ -68,7 +69,8 @@ export function safetyRoutes(api: Api, services: Services): void {
       const id = randomUUID();
       const reported_id = await holdPeer(tx, caller, members);
       await reportLimit(caller.id).spend(tx);
-      await tx.insert(reports).values({ id, reporter_id: caller.id, reported_id, ...body });
+      const reason = cipher.encrypt(body.reason, reasonContext(id));
+      await tx.insert(reports).values({ id, reporter_id: caller.id, reported_id, reason });
       await enqueueJob(tx, 'mail_report', id);
     });
   });

@@ -27,7 +27,7 @@ export const reports = pgTable(
     reporter_id: uuid().references(() => profiles.id, { onDelete: 'set null' }),
     /** Nor can the person it is about erase it by leaving. It then goes once it is resolved. */
     reported_id: uuid().references(() => profiles.id, { onDelete: 'set null' }),
-    /** Written for the operator, so not encrypted. */
+    /** Encrypted. */
     reason: text().notNull(),
     created_at: instant().notNull().default(NOW),
     resolved_at: instant(),

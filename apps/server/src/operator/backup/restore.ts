@@ -12,6 +12,7 @@ import {
   type Database,
   type Queryable,
 } from '../../platform/database/database';
+import { encryptWaitingText } from '../../platform/database/waiting-text';
 import { createLog } from '../../platform/log';
 import { OperatorError } from '../../platform/operator-error';
 import type { StandaloneCommand } from '../../platform/commands/command';
@@ -88,6 +89,7 @@ async function replaceData(db: Database, backup: Backup, dataDir: string, mayRep
     const decisions = await readDecisions(tx);
     try {
       await rebuildDatabase(tx, db.roles, backup.manifest, () => load(tx));
+      await encryptWaitingText(tx, backup.cipher);
       notes.add(
         isReplacing
           ? `Kept from the data that was replaced: ${await reapplyDecisions(tx, decisions)}.`

@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { createCipher, type Cipher } from '../cipher';
 import { openDatabase, type Database, type Queryable } from '../database/database';
 import type { Holder } from '../database/embedded/folder-lock';
+import { encryptWaitingText } from '../database/waiting-text';
 import type { Log } from '../log';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
@@ -82,7 +83,9 @@ export async function openStore(settings: Settings, holder: Holder, log: Log): P
   await prepareDataDir(settings.dataDir);
   const db = await openDatabase(settings, holder, log);
   try {
-    return { db, cipher: await unlock(db, settings) };
+    const cipher = await unlock(db, settings);
+    await db.transaction((tx) => encryptWaitingText(tx, cipher));
+    return { db, cipher };
   } catch (error) {
     await db.close();
     throw error;

@@ -1,0 +1,1 @@
+export const reasonContext = (reportId: string) => `report reason:${reportId}`;
