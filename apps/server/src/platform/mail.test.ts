@@ -2,21 +2,23 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 
 import { SMTPServer } from 'smtp-server';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, afterEach, expect, test } from 'vitest';
 
 import { soon } from '../../test/soon';
 import { newEmail, startTestServer } from '../../test/test-server';
 
 const received: string[] = [];
 let isUp = true;
+/** What the mail server answers to every recipient, as in `550 Relaying denied`. */
+let refusal: string | undefined;
 const failure = (responseCode: number, message: string) =>
   Object.assign(new Error(message), { responseCode });
 const smtp = new SMTPServer({
   disabledCommands: ['AUTH', 'STARTTLS'],
   disableReverseLookup: true,
   onConnect: (_session, done) => done(isUp ? null : failure(421, 'Down')),
-  onRcptTo: ({ address }, _session, done) =>
-    done(address.startsWith('unknown') ? failure(550, `No mailbox ${address}`) : null),
+  onRcptTo: (_address, _session, done) =>
+    done(refusal ? failure(Number(refusal.slice(0, 3)), refusal.slice(4)) : null),
   onData: (stream, _session, done) => text(stream).then((mail) => received.push(mail) && done()),
 });
 const listener = smtp.listen(0, '127.0.0.1');
@@ -25,6 +27,7 @@ await once(listener, 'listening');
 const SMTP_URL = `smtp://127.0.0.1:${listener.address().port}`;
 const server = await startTestServer({ SMTP_URL, RATE_LIMIT_SCALE: '1' });
 afterAll(() => server.close().then(() => smtp.close()));
+afterEach(() => void (refusal = undefined));
 
 const ask = (email: string) => server.stranger.attempt('requestCode', { body: { email } });
 
@@ -37,23 +40,43 @@ test('while mail is down a code request can be retried, without using up the add
   expect(received.at(-1)).toMatch(/Your code is \d{6}/);
 });
 
-test('an address that the mail server refuses is named to the caller, and not in the log', async () => {
-  expect((await ask('unknown@example.org')).body.error.fields).toHaveProperty('email');
+test.each([
+  '550 5.1.1 <sender@example.org>: Recipient address rejected: User unknown',
+  '550 No mailbox relay@example.org',
+  '553 5.1.3 Bad address syntax',
+])('"%s" is put down to the address, which stays out of the log', async (reply) => {
+  refusal = reply;
+  expect((await ask(newEmail())).body.error.fields).toHaveProperty('email');
   expect(server.logLines.at(-1)).toContain('EENVELOPE');
   expect(server.logLines.join()).not.toContain('example.org');
 });
 
-test('an email that cannot be sent waits, through a restart, until it can', async () => {
+test.each([
+  '550 5.7.1 <user@example.org>: Recipient address rejected',
+  '553 5.1.8 Sender address rejected: Domain not found',
+  '550 5.1.7 Bad address',
+  '553 sorry, that address is not in my list of hosts (#5.7.1)',
+  '550 Relaying to this recipient is not permitted',
+  '550 No',
+])('"%s" is not blamed on the spelling', async (reply) => {
+  refusal = reply;
+  expect((await ask(newEmail())).body.error.code).toBe('unavailable');
+});
+
+test.each([
+  ['is down', () => (isUp = false)],
+  ['refuses to relay', () => (refusal = '550 5.7.1 Relaying denied')],
+])('while the mail server %s an email waits, through a restart', async (_how, breakMail) => {
   const email = newEmail();
   await ask(email);
   const code = received.at(-1).match(/is (\d{6})/)[1];
   await server.stranger.call('signIn', {
     body: { email, code, role: 'therapist', display_name: 'A' },
   });
-  isUp = false;
+  breakMail();
   await server.operator('verify', email);
   await server.settle();
   await server.restart();
-  isUp = true;
+  [isUp, refusal] = [true, undefined];
   await soon(() => expect(received.at(-1)).toContain('Your profile is verified'));
 });

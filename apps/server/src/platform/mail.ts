@@ -12,10 +12,23 @@ export type SendMail = (mail: Mail) => Promise<void>;
 
 const TIMEOUT_MS = 8000;
 
-/** The mail server will never take mail for this address, so trying again is no use. */
+// RFC 3463: no such mailbox or domain, bad syntax, moved away, takes no mail, and disabled.
+const BAD_RECIPIENT_STATUSES = ['5.1.1', '5.1.2', '5.1.3', '5.1.6', '5.1.10', '5.2.1'];
+
+/**
+ * The mail server will never take mail for this address, so trying again is no use. It answers a
+ * refused relay or sender with the same 550, and that passes once the operator fixes the settings.
+ */
 export function isRefusedAddress(error: unknown): boolean {
-  const { command, responseCode } = error as { command?: string; responseCode?: number };
-  return command === 'RCPT TO' && [501, 550, 551, 553].includes(responseCode ?? 0);
+  const { command, response = '' } = error as { command?: string; response?: string };
+  if (command !== 'RCPT TO' || !/^(501|55[013])/.test(response)) return false;
+  const reason = response.replace(/\S+@\S+/g, '');
+  const status = /(?<![\d.])5\.\d\.\d+(?!\.?\d)/.exec(reason)?.[0];
+  if (status) return BAD_RECIPIENT_STATUSES.includes(status);
+  return (
+    /user|mailbox|recipient|address/i.test(reason) &&
+    !/relay|sender|auth|denied|polic|block|spam/i.test(reason)
+  );
 }
 
 export function createMailer({ smtpUrl, mailFrom }: Settings): SendMail {
