@@ -74,6 +74,23 @@ test('a name is one line, with nothing that reorders the text around it', () => 
   expect(displayNameSchema.safeParse('\u200b ').success).toBe(false);
 });
 
+test.each([
+  '\u3164',
+  '\u2800 \u2800',
+  '\u200d\ufe0f\u00ad',
+  '\uffa0\u0301',
+  'Deleted user',
+  ' DELETED  USER. ',
+  '[Dele\u200dted\u3164user]',
+  'Ｄｅｌｅｔｅｄ\u2800usér',
+])('%j is refused as a name', (name) => {
+  expect(displayNameSchema.safeParse(name).success).toBe(false);
+});
+
+test.each(['김', 'می\u200cنا', 'प्रिया', '👩\u200d🚀', 'J.'])('%j is a name', (name) => {
+  expect(displayNameSchema.parse(name)).toBe(name);
+});
+
 test('filters match however they are cased or spaced', () => {
   const typed = {
     specialty: 'self esteem',

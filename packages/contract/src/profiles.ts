@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { epochSchema, idSchema, timestampSchema } from './common';
 import { TEXT_LIMITS } from './limits';
-import { lineOfText, trimmedText } from './text';
+import { foldForSearch, lineOfText, trimmedText } from './text';
 import {
   choiceOf,
   choicesOf,
@@ -16,7 +16,18 @@ import {
 
 export const DELETED_USER_NAME = 'Deleted user';
 
-export const displayNameSchema = lineOfText(TEXT_LIMITS.displayName).min(1, 'Enter a name.');
+// Spaces, format codes, lone accents, Hangul fillers, the blank Braille cell and other blanks.
+const INVISIBLE = /[\s\p{C}\p{M}\u115f\u1160\u2800\u3164\uffa0\ufffc\u{1d159}]/gu;
+
+const lettersOf = (name: string) =>
+  foldForSearch(name.replace(INVISIBLE, '')).replace(/[^\p{L}\p{N}]/gu, '');
+
+export const displayNameSchema = lineOfText(TEXT_LIMITS.displayName)
+  .refine((name) => name.replace(INVISIBLE, '') !== '', 'Enter a name.')
+  .refine(
+    (name) => lettersOf(name) !== lettersOf(DELETED_USER_NAME),
+    'That name marks a deleted account. Choose another.',
+  );
 
 /** What anyone who can see a therapist sees. Unfilled text is the empty string. */
 export const therapistDetailsSchema = z.object({
