@@ -20,16 +20,36 @@ import { updateProfile } from '@/stores/profile';
 
 const nameSchema = newAccountSchema.pick({ display_name: true });
 
+/** Holds the form, so that closing the sheet drops what was typed. */
+function NameSheet({ onClose }: { onClose(): void }) {
+  const { display_name } = useProfile();
+  const form = useForm({ resolver: zodResolver(nameSchema), defaultValues: { display_name } });
+  const { submit, busy, error } = useSubmit(form, (edits) => updateProfile(edits).then(onClose));
+  return (
+    <Sheet
+      title="Your profile"
+      onClose={onClose}
+      footer={<Button label="Save" busy={busy} onPress={submit} />}
+    >
+      <FormField
+        control={form.control}
+        name="display_name"
+        label="Your name"
+        hint="Nobody else sees your email address."
+        limit={TEXT_LIMITS.displayName}
+        autoCapitalize="words"
+        onSubmitEditing={submit}
+      />
+      <ErrorNotice error={error} onRetry={submit} />
+    </Sheet>
+  );
+}
+
 export function ProfileCard() {
   const { display_name, email, therapist } = useProfile();
   const openTab = useOpenTab();
   const largeText = useLargeText();
   const [renaming, setRenaming] = useState(false);
-  const form = useForm({ resolver: zodResolver(nameSchema), values: { display_name } });
-  const { submit, busy, error } = useSubmit(form, async (edits) => {
-    await updateProfile(edits);
-    setRenaming(false);
-  });
 
   // A therapist's name is part of what is verified, so it is changed in their editor.
   const edit = () => (therapist ? openTab('Profile') : setRenaming(true));
@@ -50,24 +70,7 @@ export function ProfileCard() {
         </View>
         <Icon name="create-outline" size={22} color="sage" />
       </Card>
-      {renaming && (
-        <Sheet
-          title="Your profile"
-          onClose={() => setRenaming(false)}
-          footer={<Button label="Save" busy={busy} onPress={submit} />}
-        >
-          <FormField
-            control={form.control}
-            name="display_name"
-            label="Your name"
-            hint="Nobody else sees your email address."
-            limit={TEXT_LIMITS.displayName}
-            autoCapitalize="words"
-            onSubmitEditing={submit}
-          />
-          <ErrorNotice error={error} onRetry={submit} />
-        </Sheet>
-      )}
+      {renaming && <NameSheet onClose={() => setRenaming(false)} />}
     </>
   );
 }

@@ -2,19 +2,11 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { mediaUrl } from '@/lib/api/media-url';
+import { initialsOf } from '@/lib/initials';
 
 import { Text } from './Text';
 
 const TINTS = ['bg-mood-1', 'bg-mood-2', 'bg-mood-3', 'bg-mood-4', 'bg-mood-5'];
-
-function initialsOf(name: string): string {
-  const words = name.replace(/\(.*?\)|,.*/g, '').match(/\p{L}[^\s]*/gu) ?? [name];
-  const ends = words.length > 1 ? [words[0], words.at(-1)] : words;
-  return ends
-    .map((word = '') => Array.from(word)[0])
-    .join('')
-    .toUpperCase();
-}
 
 interface Props {
   name: string;
