@@ -12,8 +12,8 @@ export type Api = {
   [Name in RouteName]: (input?: RouteInput<Name>) => Promise<RouteReply<Name>>;
 };
 
-export function apiOf(serverUrl: string, token?: string): Api {
-  const { attempt } = apiClient(() => serverUrl, token);
+export function apiOf(server: { url: string }, token?: string): Api {
+  const { attempt } = apiClient(() => server.url, token);
   const methodFor = (name: RouteName) => async (input?: Input) => {
     const { status, body } = await attempt(name, input);
     if (status >= 400) throw new Error(`${name}: ${status} ${JSON.stringify(body)}`);

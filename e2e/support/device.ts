@@ -5,6 +5,7 @@ import { watchForFaults } from './guard';
 import { startLine } from './network';
 import type { Person } from './people';
 import type { Server } from './server';
+import { paceTaps } from './taps';
 
 export function launchOptions(): LaunchOptions {
   return {
@@ -26,7 +27,7 @@ export async function openDevice(
   person?: Pick<Person, 'token'>,
   { path = '/', ...options }: DeviceOptions = {},
 ) {
-  const line = await startLine(server.port);
+  const line = await startLine(() => server.port);
   const localStorage = person ? [{ name: 'session-token', value: person.token }] : [];
   const context = await browser.newContext({
     baseURL: line.url,
@@ -38,6 +39,7 @@ export async function openDevice(
   });
   context.on('close', line.close);
   const faults = await watchForFaults(context, line.url);
+  await paceTaps(context);
   const page = await context.newPage();
   if (path !== null) await page.goto(path);
 

@@ -63,4 +63,5 @@ export { expect };
 export { expectAccessible, screenshot } from './looks';
 export { OPERATOR_EMAIL } from './server';
 export { signIn } from './sign-in';
+export { doubleTap } from './taps';
 export type { Device, Person };

@@ -5,12 +5,13 @@ import { expect, type Page } from '@playwright/test';
 
 import { CACHE } from '../../scripts/lib/paths';
 
+const PAGE_COLOUR = { light: '#FAFAF8', dark: '#141816' };
+
 async function inBothThemes(page: Page, look: (theme: string) => Promise<unknown>) {
   const wasDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
   for (const colorScheme of wasDark ? (['light', 'dark'] as const) : (['dark', 'light'] as const)) {
     await page.emulateMedia({ colorScheme });
-    // The app redraws on an event that the browser sends with its next frame.
-    await page.waitForTimeout(200);
+    await expect(page.locator('main').first()).toHaveCSS('--page', PAGE_COLOUR[colorScheme]);
     await look(colorScheme);
   }
 }

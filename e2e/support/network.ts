@@ -5,13 +5,13 @@ import net, { type AddressInfo } from 'node:net';
  * One device's line to the server: a relay that can be cut. The browser's own offline mode leaves
  * open sockets and the service worker connected, so a test could pass without being offline.
  */
-export async function startLine(serverPort: number) {
+export async function startLine(serverPort: () => number) {
   const open = new Set<net.Socket>();
   let isCut = false;
 
   const relay = net.createServer({ noDelay: true }, (device) => {
     if (isCut) return void device.destroy();
-    const server = net.connect({ host: '127.0.0.1', port: serverPort, noDelay: true });
+    const server = net.connect({ host: '127.0.0.1', port: serverPort(), noDelay: true });
     open.add(device);
     device.pipe(server).pipe(device);
     server.on('error', () => device.destroy());

@@ -36,13 +36,13 @@ const COMPLETE_PROFILE: Partial<TherapistEdits> = {
 /** Sets people up the way the app does: through the API, the socket and the operator's commands. */
 export function peopleOf(server: Server) {
   async function signUp(role: Role, name: string, email = `${randomUUID()}@example.org`) {
-    const anyone = apiOf(server.url);
+    const anyone = apiOf(server);
     await anyone.requestCode({ body: { email } });
     const code = await server.mailbox.code(email);
     const { token, profile } = await anyone.signIn({
       body: { email, code, role, display_name: name },
     });
-    return { id: profile.id, name, email, token, api: apiOf(server.url, token) };
+    return { id: profile.id, name, email, token, api: apiOf(server, token) };
   }
 
   const people = {

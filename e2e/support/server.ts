@@ -1,16 +1,16 @@
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { execa } from 'execa';
-import getPort from 'get-port';
 
 import { SERVER_BUNDLE } from '../../scripts/lib/paths';
 import { withoutServerSettings } from '../../scripts/lib/settings';
 import { startMailbox } from './mailbox';
 
 export const OPERATOR_EMAIL = 'operator@example.org';
+
+const RUNNING_AT = /^Therapist Finder is running at (\S+)\n/m;
 
 export interface ServerOptions {
   /** Environment variables, over the defaults below. */
@@ -29,7 +29,7 @@ export async function startServer(options: ServerOptions = {}) {
   const env = {
     ...withoutServerSettings(process.env),
     HOST: '127.0.0.1',
-    PORT: String(await getPort({ host: '127.0.0.1' })),
+    PORT: '0',
     DATA_DIR: path.join(folder, 'data'),
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'app@example.org',
@@ -39,21 +39,19 @@ export async function startServer(options: ServerOptions = {}) {
   };
   if (options.template) await cp(options.template, env.DATA_DIR, { recursive: true });
 
-  const url = `http://${env.HOST}:${env.PORT}`;
   const launch = execa({ cwd: folder, env, extendEnv: false, stdin: 'ignore' });
   const spawn = () => launch(program, args, { all: true, buffer: false, reject: false });
   let child: ReturnType<typeof spawn>;
   let log = '';
-
-  const isHealthy = () =>
-    fetch(`${url}/health`).then(
-      ({ ok }) => ok,
-      () => false,
-    );
+  let url: string;
 
   const server = {
-    url,
-    port: Number(env.PORT),
+    get url() {
+      return url;
+    },
+    get port() {
+      return Number(new URL(url).port);
+    },
     dataDir: env.DATA_DIR,
     mailbox,
     pid: () => child.pid!,
@@ -65,16 +63,18 @@ export async function startServer(options: ServerOptions = {}) {
       return (await launch(program, [...args, 'operator', ...words])).stdout;
     },
 
-    /** Starts it again after `stop`, on the same port and data. */
+    /** Starts it again after `stop`, on the same data. Devices and people follow its new port. */
     async start() {
       child = spawn();
-      child.all.on('data', (text) => (log += text));
-      while (!(await isHealthy())) {
-        if (child.exitCode !== null || child.signalCode) {
-          throw new Error(`The server stopped while starting:\n${log}`);
-        }
-        await sleep(25);
-      }
+      const from = log.length;
+      url = await new Promise((resolve, reject) => {
+        child.all.on('data', (text) => {
+          log += text;
+          const address = RUNNING_AT.exec(log.slice(from))?.[1];
+          if (address) resolve(address);
+        });
+        void child.then(() => reject(new Error(`The server stopped while starting:\n${log}`)));
+      });
     },
 
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
