@@ -1,5 +1,6 @@
 import {
   createBottomTabNavigator,
+  type BottomTabBarButtonProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
@@ -8,6 +9,7 @@ import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import type { TabParams } from '@/constants/routes';
 import { usePalette } from '@/hooks/usePalette';
 import { badgeText } from '@/lib/chat/selectors';
@@ -51,10 +53,23 @@ export const tabLayout = Platform.select({
   web: (scene: { children: ReactNode }) => <TabScene>{scene.children}</TabScene>,
 });
 
+function TabButton({
+  onPress,
+  href,
+  hoverEffect,
+  pressOpacity,
+  android_ripple,
+  ref,
+  ...props
+}: BottomTabBarButtonProps) {
+  return <Touchable {...props} className="web:-outline-offset-2" onPress={onPress as () => void} />;
+}
+
 export function useTabBarOptions(): BottomTabNavigationOptions {
   const palette = usePalette();
   return {
     headerShown: false,
+    tabBarButton: (props) => <TabButton {...props} />,
     tabBarActiveTintColor: palette.action,
     tabBarInactiveTintColor: palette.quiet,
     tabBarLabelPosition: 'below-icon',

@@ -26,6 +26,7 @@ function Skip({ back }: { back?: boolean }) {
   return (
     <Touchable
       aria-label={`${back ? 'Back' : 'Forward'} ${SKIP_SECONDS} seconds`}
+      repeatable
       className="h-14 w-14 items-center justify-center rounded-full"
       onPress={() => playback.skip(back ? -SKIP_SECONDS : SKIP_SECONDS)}
     >

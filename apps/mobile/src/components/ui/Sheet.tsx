@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SchemeContext } from '@/hooks/usePalette';
+import { isSecondTap } from '@/lib/double-tap';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -40,7 +41,7 @@ export function Sheet({ title, onClose, children, footer }: Props) {
               aria-hidden
               className="absolute inset-0"
               onStartShouldSetResponder={() => true}
-              onResponderRelease={onClose}
+              onResponderRelease={(event) => !isSecondTap(event) && onClose()}
             />
             <View
               className="w-full max-w-column shrink self-center rounded-t-xl bg-page"

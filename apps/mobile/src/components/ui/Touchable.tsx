@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
+import { isSecondTap } from '@/lib/double-tap';
 import { tapHaptic } from '@/lib/haptics';
 
 const SPRING = { stiffness: 700, damping: 40, mass: 1 };
@@ -16,12 +17,15 @@ const SpringPressable = Animated.createAnimatedComponent((props: PressableProps)
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): void;
+  /** People tap it several times in a row on purpose. Other controls ignore a double tap's end. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Everything that can be tapped is one of these. */
 export function Touchable({
   onPress,
+  repeatable,
   style,
   className,
   role = 'button',
@@ -55,7 +59,8 @@ export function Touchable({
       style={[style, pressed]}
       onPressIn={() => show(true)}
       onPressOut={() => show(false)}
-      onPress={() => {
+      onPress={(event) => {
+        if (isSecondTap(event, repeatable)) return;
         tapHaptic();
         onPress();
       }}
