@@ -6,7 +6,7 @@ import { eventually, expectRefusal, freshEmail } from './people';
 const NEW_CLIENT = { role: 'client', display_name: 'Sample Client' };
 const otherThan = (code) => (code === '000000' ? '111111' : '000000');
 
-export function accounts(backend, people) {
+export function accounts(backend, people, itOnRealServer) {
   const signIn = (body) => backend.connectApi().signIn({ body });
 
   it('asks a new address for a role and a name, and then takes the code once', async () => {
@@ -32,7 +32,7 @@ export function accounts(backend, people) {
     expect((await api.listConnections({ query: {} })).epoch).toBe(epoch);
   });
 
-  it('spoils a code after too many guesses', async () => {
+  itOnRealServer('spoils a code after too many guesses', async () => {
     const email = freshEmail();
     const code = await people.mailedCode(email);
     for (let guess = 0; guess < SIGN_IN_LIMITS.guessesPerCode; guess++) {
@@ -54,7 +54,7 @@ export function accounts(backend, people) {
     expect((await tablet.api.getMe()).id).toBe(phone.id);
   });
 
-  it('ends a suspended person’s connection and stops their sign-in', async () => {
+  itOnRealServer('ends a suspended person’s connection and stops their sign-in', async () => {
     const { client, therapist, id } = await people.activePair();
     await backend.suspend(therapist);
 

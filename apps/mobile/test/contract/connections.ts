@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import { eventually, expectRefusal } from './people';
 
-export function connections(backend, people) {
+export function connections(backend, people, itOnRealServer) {
   it('tells both members of a request and of each change, from their own side', async () => {
     const [client, therapist] = [await people.client(), await people.therapist()];
     const sockets = [await client.connect(), await therapist.connect()];
@@ -65,34 +65,40 @@ export function connections(backend, people) {
     await expectRefusal(ask(full, await people.therapist()), 'wrong_role');
   });
 
-  it('closes the requests of a rejected therapist, whom their client can still see', async () => {
-    const { client, therapist, change, params } = await people.pendingPair();
-    await backend.reject(therapist, 'The licence has lapsed.');
-    await expectRefusal(change(therapist, 'active'), 'not_verified');
-    const closed = await client.api.getConnection({ params });
-    expect(closed).toMatchObject({ status: 'ended', ended_by: null });
+  itOnRealServer(
+    'closes the requests of a rejected therapist, whom their client can still see',
+    async () => {
+      const { client, therapist, change, params } = await people.pendingPair();
+      await backend.reject(therapist, 'The licence has lapsed.');
+      await expectRefusal(change(therapist, 'active'), 'not_verified');
+      const closed = await client.api.getConnection({ params });
+      expect(closed).toMatchObject({ status: 'ended', ended_by: null });
 
-    const seen = await client.api.getTherapist({ params: { id: therapist.id } });
-    expect(seen.id).toBe(therapist.id);
-    expect(seen).not.toHaveProperty('rejection_reason');
-  });
+      const seen = await client.api.getTherapist({ params: { id: therapist.id } });
+      expect(seen.id).toBe(therapist.id);
+      expect(seen).not.toHaveProperty('rejection_reason');
+    },
+  );
 
-  it('ends a connection on a block, without telling the other, until it is lifted', async () => {
-    const { client, therapist, id, request } = await people.activePair();
-    const params = { id };
-    await therapist.api.reportPeer({ params, body: { reason: 'Threats' } });
-    expect(await therapist.api.blockPeer({ params })).toMatchObject({
-      status: 'ended',
-      blocked: true,
-    });
-    expect((await client.api.getConnection({ params })).blocked).toBe(false);
-    await expectRefusal(request(), 'not_accepting');
+  itOnRealServer(
+    'ends a connection on a block, without telling the other, until it is lifted',
+    async () => {
+      const { client, therapist, id, request } = await people.activePair();
+      const params = { id };
+      await therapist.api.reportPeer({ params, body: { reason: 'Threats' } });
+      expect(await therapist.api.blockPeer({ params })).toMatchObject({
+        status: 'ended',
+        blocked: true,
+      });
+      expect((await client.api.getConnection({ params })).blocked).toBe(false);
+      await expectRefusal(request(), 'not_accepting');
 
-    expect((await therapist.api.unblockPeer({ params })).blocked).toBe(false);
-    expect((await request()).status).toBe('pending');
-  });
+      expect((await therapist.api.unblockPeer({ params })).blocked).toBe(false);
+      expect((await request()).status).toBe('pending');
+    },
+  );
 
-  it('makes a therapist’s block look like a decline and a full list', async () => {
+  itOnRealServer('makes a therapist’s block look like a decline and a full list', async () => {
     const display_name = 'Sample Blocker';
     const [client, therapist] = [await people.client(), await people.therapist({ display_name })];
     const { id } = await client.api.requestConnection({ body: { therapist_id: therapist.id } });
@@ -107,7 +113,7 @@ export function connections(backend, people) {
     expect(await seenBy(await people.client())).toEqual({ listed: 1, accepting: true });
   });
 
-  it('lets a client still see a therapist who was suspended', async () => {
+  itOnRealServer('lets a client still see a therapist who was suspended', async () => {
     const { client, therapist } = await people.activePair();
     await backend.suspend(therapist);
     const params = { id: therapist.id };
@@ -115,18 +121,24 @@ export function connections(backend, people) {
     await expectRefusal((await people.client()).api.getTherapist({ params }), 'not_found');
   });
 
-  it('keeps no unanswered request or block of a deleted account, and takes no report', async () => {
-    const [client, therapist] = [await people.client(), await people.therapist()];
-    const body = { therapist_id: therapist.id, request_message: 'Private' };
-    const params = { id: (await client.api.requestConnection({ body })).id };
-    await therapist.api.blockPeer({ params });
-    await client.api.deleteMe();
+  itOnRealServer(
+    'keeps no unanswered request or block of a deleted account, and takes no report',
+    async () => {
+      const [client, therapist] = [await people.client(), await people.therapist()];
+      const body = { therapist_id: therapist.id, request_message: 'Private' };
+      const params = { id: (await client.api.requestConnection({ body })).id };
+      await therapist.api.blockPeer({ params });
+      await client.api.deleteMe();
 
-    const left = await therapist.api.getConnection({ params });
-    expect(left).toMatchObject({ request_message: null, blocked: false });
-    await expectRefusal(therapist.api.blockPeer({ params }), 'wrong_state');
-    await expectRefusal(therapist.api.reportPeer({ params, body: { reason: 'A' } }), 'wrong_state');
-  });
+      const left = await therapist.api.getConnection({ params });
+      expect(left).toMatchObject({ request_message: null, blocked: false });
+      await expectRefusal(therapist.api.blockPeer({ params }), 'wrong_state');
+      await expectRefusal(
+        therapist.api.reportPeer({ params, body: { reason: 'A' } }),
+        'wrong_state',
+      );
+    },
+  );
 
   it('shows the client a change to the therapist’s away note at once', async () => {
     const { client, therapist } = await people.activePair();

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe } from 'vitest';
+import { afterAll, beforeAll, describe, it } from 'vitest';
 
 import { createFakeServer } from '../fakes/fake-server';
 import { startRealServer } from '../support/real-server';
@@ -26,11 +26,15 @@ const AREAS = {
 };
 const BACKENDS = { 'the fake server': createFakeServer, 'the real server': startRealServer };
 
-// Whatever the app may rely on holds for the fake server and for the real server alike.
+// Whatever the app relies on is tested on the real server, and on the fake one too where that has
+// the route. An area declares the other tests with `itOnRealServer`.
 describe.each(Object.keys(BACKENDS))('%s', (name) => {
   const backend = {};
   beforeAll(async () => void Object.assign(backend, await BACKENDS[name]()));
   afterAll(() => backend.stop?.());
+  const itOnRealServer = name === 'the real server' ? it : () => {};
 
-  describe.each(Object.keys(AREAS))('%s', (area) => AREAS[area](backend, peopleOf(backend)));
+  describe.each(Object.keys(AREAS))('%s', (area) =>
+    AREAS[area](backend, peopleOf(backend), itOnRealServer),
+  );
 });

@@ -42,6 +42,14 @@ export function messages(_backend, people) {
     expect((await history(client)).items.map(({ body }) => body)).toEqual(['Hello', 'Hi']);
   });
 
+  it('does not push a retry of a message that it has pushed', async () => {
+    const { clientSocket, therapistSocket, send } = await thread();
+    for (const body of ['a', 'a', 'b']) await send(clientSocket, body);
+    await eventually(() =>
+      expect(therapistSocket.heard['message:new'].map(({ seq }) => seq)).toEqual([1, 2]),
+    );
+  });
+
   it('counts a body in code points, and keeps strangers out', async () => {
     const { connection_id, clientSocket, send, history } = await thread();
     expect((await send(clientSocket, '🌙'.repeat(4000), 'a')).body).toHaveLength(8000);

@@ -7,7 +7,7 @@ import { eventually, expectRefusal } from './people';
 
 const STAMP = '2030-01-15T10:00:00.000Z';
 
-export function ownData(_backend, people) {
+export function ownData(_backend, people, itOnRealServer) {
   async function pairWithHistory() {
     const pair = await people.activePair();
     const { api } = pair.client;
@@ -17,29 +17,32 @@ export function ownData(_backend, people) {
     await api.putJournalEntry({
       body: { id: randomUUID(), body: 'An entry', created_at: STAMP, updated_at: STAMP },
     });
-    await api.reportPeer({ params: { id: pair.id }, body: { reason: 'A report' } });
     return { ...pair, socket };
   }
 
-  it('exports all of the caller’s data, and nothing private of their peer’s', async () => {
-    const { client, therapist, id } = await pairWithHistory();
-    expect(dataExportSchema.parse(await client.api.exportMe())).toMatchObject({
-      profile: { email: client.email },
-      connections: [{ id }],
-      messages: [{ body: 'Hello' }],
-      reports: [{ reason: 'A report' }],
-      mood: [{ score: 2, note: 'A note' }],
-      journal: [{ body: 'An entry' }],
-    });
-    const theirs = await therapist.api.exportMe();
-    expect(theirs).toMatchObject({
-      messages: [{ body: 'Hello' }],
-      reports: [],
-      mood: [],
-      journal: [],
-    });
-    expect(JSON.stringify(theirs)).not.toContain(client.email);
-  });
+  itOnRealServer(
+    'exports all of the caller’s data, and nothing private of their peer’s',
+    async () => {
+      const { client, therapist, id } = await pairWithHistory();
+      await client.api.reportPeer({ params: { id }, body: { reason: 'A report' } });
+      expect(dataExportSchema.parse(await client.api.exportMe())).toMatchObject({
+        profile: { email: client.email },
+        connections: [{ id }],
+        messages: [{ body: 'Hello' }],
+        reports: [{ reason: 'A report' }],
+        mood: [{ score: 2, note: 'A note' }],
+        journal: [{ body: 'An entry' }],
+      });
+      const theirs = await therapist.api.exportMe();
+      expect(theirs).toMatchObject({
+        messages: [{ body: 'Hello' }],
+        reports: [],
+        mood: [],
+        journal: [],
+      });
+      expect(JSON.stringify(theirs)).not.toContain(client.email);
+    },
+  );
 
   it('on deletion, cuts off every device and tells the other member live', async () => {
     const { client, therapist, id, socket } = await pairWithHistory();
@@ -59,7 +62,7 @@ export function ownData(_backend, people) {
     expect(items).toMatchObject([{ body: 'Hello' }]);
   });
 
-  it('gives a deleted account’s address a fresh start', async () => {
+  itOnRealServer('gives a deleted account’s address a fresh start', async () => {
     const { client } = await pairWithHistory();
     await client.api.deleteMe();
     const { api } = await people.signIn(client.email, { role: 'client', display_name: 'Again' });

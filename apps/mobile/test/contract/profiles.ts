@@ -4,7 +4,7 @@ import { expect, it } from 'vitest';
 
 import { expectRefusal, freshEmail } from './people';
 
-export function profiles(backend, people) {
+export function profiles(backend, people, itOnRealServer) {
   it('starts a therapist pending, with an empty application', async () => {
     const { therapist } = await people.signIn(freshEmail(), {
       role: 'therapist',
@@ -48,7 +48,7 @@ export function profiles(backend, people) {
     expect(await verificationAfter({ title: 'Psychiatrist' })).toBe('pending');
   });
 
-  it('shows the reason for a rejection, and takes one resubmission', async () => {
+  itOnRealServer('shows the reason for a rejection, and takes one resubmission', async () => {
     const applicant = await people.applicant();
     await backend.reject(applicant, 'The licence has lapsed.');
     expect((await applicant.api.getMe()).therapist).toMatchObject({
@@ -61,7 +61,7 @@ export function profiles(backend, people) {
     });
   });
 
-  it('sets and removes a photo, for therapists only', async () => {
+  itOnRealServer('sets and removes a photo, for therapists only', async () => {
     const create = { width: 300, height: 300, channels: 3, background: 'teal' };
     const body = new Uint8Array(await sharp({ create }).png().toBuffer()).buffer;
     const { api } = await people.therapist();

@@ -4,8 +4,8 @@ import { createFakeServer } from './fake-server';
 let server = createFakeServer();
 
 /** Gives the app an empty server, and returns it for seeding and for its switches. */
-export function resetBackend(settings?) {
-  server = createFakeServer(settings);
+export function resetBackend() {
+  server = createFakeServer();
   return server;
 }
 

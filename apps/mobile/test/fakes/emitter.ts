@@ -28,7 +28,7 @@ export function createEmitter(
             if (sent !== LOST && phase === 'open') listener.events[event](sent);
           });
         },
-        cut() {
+        disconnect() {
           state.sockets.delete(socket);
           void deliveries.then(() => lose());
         },

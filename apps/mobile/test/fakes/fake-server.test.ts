@@ -1,13 +1,10 @@
-import { routes } from '@therapist-finder/contract';
 import { describe, expect, it, vi } from 'vitest';
 
 import { Unreachable } from '@/lib/api/api';
 import { LinkLost, NoAnswer } from '@/lib/chat/transport';
 
 import { eventually, expectRefusal, openSocket } from '../contract/people';
-import { areas } from './areas';
 import { createFakeServer } from './fake-server';
-import { createState } from './state';
 
 async function scene() {
   const server = createFakeServer();
@@ -23,10 +20,14 @@ async function scene() {
   };
 }
 
-it('has a handler for every route of the contract', () => {
-  const state = createState();
-  const handled = areas.flatMap((area) => Object.keys(area(state).routes));
-  expect(handled.sort()).toEqual(Object.keys(routes).sort());
+it('answers a route that it lacks from a stub, whose reply must fit the contract', async () => {
+  const server = createFakeServer();
+  const api = server.connectApi();
+  await expectRefusal(api.health(), 'not_found');
+  server.stub('health', { status: 'ok' });
+  expect(await api.health()).toEqual({ status: 'ok' });
+  server.stub('health', () => ({ status: 42 }));
+  await expect(api.health()).rejects.toThrow(/status/);
 });
 
 describe('the switches', () => {

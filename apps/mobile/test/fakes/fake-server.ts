@@ -8,11 +8,11 @@ import { createSeeds } from './seed';
 import { createState } from './state';
 
 /**
- * A server in memory: the API and the chat socket on one state. `network` is the way there of the
- * app under test. Each seeded person has a device with a network of its own.
+ * A server in memory: the API's main calls and the chat socket. `network` connects the app under
+ * test to it. Each seeded person has a device with a network of its own.
  */
-export function createFakeServer({ timeoutMs, ...settings } = {}) {
-  const state = createState(settings);
+export function createFakeServer({ timeoutMs } = {}) {
+  const state = createState();
   const built = areas.map((area) => area(state));
   const merge = (part: string) => Object.assign({}, ...built.map((area) => area[part]));
   const server = { state, handlers: merge('routes'), events: merge('events') };
@@ -31,6 +31,10 @@ export function createFakeServer({ timeoutMs, ...settings } = {}) {
 
   return {
     state,
+    /** Answers a route with `reply`, or with what `reply({caller, params, query, body})` returns. */
+    stub(route: string, reply?) {
+      server.handlers[route] = typeof reply === 'function' ? reply : () => reply;
+    },
     ...reachedBy(createNetwork()),
     ...createSeeds(state, deviceFor),
   };

@@ -16,6 +16,7 @@ export function createMemoryApi({ state, handlers, network }, credentials?: Cred
       const given = part === 'query' ? (input.query ?? {}) : input[part];
       request[part] = route[part] ? parseOrRefuse(route[part], given) : given;
     }
+    if (!handlers[name]) throw new Refusal('not_found', `Answer ${name} with server.stub().`);
     const reply = await handlers[name](request);
     return route.reply?.parse(reply);
   }

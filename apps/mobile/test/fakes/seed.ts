@@ -1,7 +1,7 @@
 import { createAccount, issueToken } from './areas/accounts';
-import { addConnection, endConnectionsOf, setStatus } from './areas/connections';
+import { addConnection, setStatus } from './areas/connections';
 import { appendToThread, moveReadPosition } from './areas/messages';
-import { cutRevokedSockets } from './state';
+import { closeRevokedSockets } from './state';
 
 const LISTED_THERAPIST = {
   title: 'Clinical psychologist',
@@ -15,7 +15,7 @@ const LISTED_THERAPIST = {
   verification: 'verified',
 };
 
-/** Shortcuts that set a scene. They skip validation and limits, but open sockets do hear of them. */
+/** Shortcuts that set up a test. They skip validation, but do push events to open sockets. */
 export function createSeeds(state, deviceFor) {
   let people = 0;
   const stored = ({ id }) => state.connections.find((connection) => connection.id === id);
@@ -62,26 +62,13 @@ export function createSeeds(state, deviceFor) {
     lastCode: (email?: string): string | undefined =>
       state.codes.findLast((sent) => !email || sent.email === email)?.code,
 
-    // What the operator can do.
-    verify({ id }) {
-      const decision = { verification: 'verified', rejection_reason: null };
-      Object.assign(state.profiles.get(id).therapist, decision);
-    },
-    reject({ id }, reason: string) {
-      const decision = { verification: 'rejected', rejection_reason: reason };
-      Object.assign(state.profiles.get(id).therapist, decision);
-      endConnectionsOf(state, id, ({ status }) => status === 'pending');
-    },
-    suspend({ id }) {
-      state.suspended.add(id);
-      endConnectionsOf(state, id);
-      cutRevokedSockets(state);
-    },
+    /** As the operator's `verify` command. */
+    verify: ({ id }) => void (state.profiles.get(id).therapist.verification = 'verified'),
 
     /** Every device of this person meets a 401. */
     expireTokens({ id }) {
       for (const [token, owner] of state.tokens) if (owner === id) state.tokens.delete(token);
-      cutRevokedSockets(state);
+      closeRevokedSockets(state);
     },
   };
 }

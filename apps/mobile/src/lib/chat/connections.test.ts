@@ -40,6 +40,10 @@ describe('connections', () => {
 
     server.markRead(connection, therapist);
     say(therapist, 'theirs');
+    server.stub('blockPeer', () => {
+      connection.blocked = true;
+      return client.api.changeConnection({ params: { id }, body: { status: 'ended' } });
+    });
     await phone.engine.setBlocked(id, true);
     const now = { status: 'ended', blocked: true, therapist_read_seq: 1, unread_count: 1 };
     await eventually(phone.connection).toMatchObject(now);

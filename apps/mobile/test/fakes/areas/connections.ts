@@ -6,7 +6,6 @@ import {
   isListed,
   isOpen,
   PAGE_LIMITS,
-  RATE_LIMITS,
   Refusal,
 } from '@therapist-finder/contract';
 
@@ -17,12 +16,6 @@ export const peerOf = (connection, accountId) =>
   membersOf(connection).find((id) => id !== accountId);
 export const readSeqKey = (connection, accountId) =>
   accountId === connection.client_id ? 'client_read_seq' : 'therapist_read_seq';
-
-const blockKey = (blockerId, blockedId) => `${blockerId} ${blockedId}`;
-export const hasBlocked = (state, blockerId, blockedId) =>
-  state.blocks.has(blockKey(blockerId, blockedId));
-export const blockBetween = (state, one, other) =>
-  hasBlocked(state, one, other) || hasBlocked(state, other, one);
 
 export function connectionsOf(state, accountId) {
   return state.connections.filter((connection) => membersOf(connection).includes(accountId));
@@ -42,7 +35,6 @@ export function connectionView(state, connection, viewerId) {
   const unread = messages.slice(connection[readSeqKey(connection, viewerId)]);
   return {
     ...fields,
-    blocked: !!peer && hasBlocked(state, viewerId, peerId),
     peer: {
       id: peerId,
       display_name: peer?.display_name ?? DELETED_USER_NAME,
@@ -79,6 +71,7 @@ export function addConnection(state, { client_id, therapist_id, request_message 
     updated_at: now(),
     accepted_at: null,
     ended_by: null,
+    blocked: false,
     client_read_seq: 0,
     therapist_read_seq: 0,
     messages: [],
@@ -98,16 +91,9 @@ export function setStatus(state, connection, status, by = null) {
   announce(state, connection);
 }
 
-/** For a suspension, a deletion or a rejection. */
-export function endConnectionsOf(state, accountId, which = isOpen) {
-  for (const open of connectionsOf(state, accountId).filter(which)) setStatus(state, open, 'ended');
-}
-
 export function connections(state) {
   /** Newest first, each holding its `messages`. */
   state.connections = [];
-  state.blocks = new Set();
-  state.reports = [];
 
   /** A route that acts on the caller's connection `:id` and replies with it. */
   const onConnection = (act) => (request) => {
@@ -116,28 +102,17 @@ export function connections(state) {
     return connectionView(state, connection, request.caller.id);
   };
 
-  function livingPeer(connection, caller) {
-    const peerId = peerOf(connection, caller.id);
-    if (state.profiles.has(peerId)) return peerId;
-    throw new Refusal('wrong_state', 'This person has deleted their account.');
-  }
-
-  const sharedWith = (caller, peerId) =>
-    connectionsOf(state, caller.id).filter((shared) => peerOf(shared, caller.id) === peerId);
-
   function checkRequest(client, therapistId) {
     requireRole(client, 'client');
     const therapist = state.profiles.get(therapistId)?.therapist;
-    if (!therapist || !isListed(therapist) || state.suspended.has(therapistId)) throw notFound();
+    if (!therapist || !isListed(therapist)) throw notFound();
 
     const open = connectionsOf(state, client.id).find(isOpen);
     if (open?.status === 'active')
       throw new Refusal('already_connected', 'You’re already connected');
     if (open) throw new Refusal('request_pending', 'Request pending');
 
-    if (blockBetween(state, client.id, therapistId) || !therapist.accepting) {
-      throw new Refusal('not_accepting', 'Not taking new clients');
-    }
+    if (!therapist.accepting) throw new Refusal('not_accepting', 'Not taking new clients');
   }
 
   return {
@@ -150,53 +125,18 @@ export function connections(state) {
       },
 
       getConnection: onConnection(),
-      markConnectionSeen: onConnection(),
 
       requestConnection({ caller, body }) {
         checkRequest(caller, body.therapist_id);
-        state.spend(`requests of ${caller.id}`, RATE_LIMITS.connectionRequests);
         const connection = addConnection(state, { client_id: caller.id, ...body });
         return connectionView(state, connection, caller.id);
       },
 
       changeConnection: onConnection((connection, { caller, body: { status } }) => {
-        if (
-          status === 'active' &&
-          caller.therapist &&
-          caller.therapist.verification !== 'verified'
-        ) {
-          throw new Refusal('not_verified', 'You can accept requests once you are verified.');
-        }
         if (!canTransition(connection.status, status, caller.role)) {
           throw new Refusal('wrong_state', `This connection is ${connection.status}.`);
         }
         setStatus(state, connection, status, caller.role);
-      }),
-
-      reportPeer: onConnection((connection, { caller, body: { reason } }) => {
-        livingPeer(connection, caller);
-        state.reports.push({
-          connection_id: connection.id,
-          reporter_id: caller.id,
-          reason,
-          created_at: now(),
-        });
-      }),
-
-      blockPeer: onConnection((connection, { caller }) => {
-        const peerId = livingPeer(connection, caller);
-        state.blocks.add(blockKey(caller.id, peerId));
-        for (const shared of sharedWith(caller, peerId)) {
-          const status = canTransition(shared.status, 'ended', caller.role) ? 'ended' : 'declined';
-          if (isOpen(shared)) setStatus(state, shared, status, caller.role);
-          else announce(state, shared, [caller.id]);
-        }
-      }),
-
-      unblockPeer: onConnection((connection, { caller }) => {
-        const peerId = peerOf(connection, caller.id);
-        state.blocks.delete(blockKey(caller.id, peerId));
-        for (const shared of sharedWith(caller, peerId)) announce(state, shared, [caller.id]);
       }),
     },
   };

@@ -1,18 +1,16 @@
 import { foldForSearch, isListed, PAGE_LIMITS } from '@therapist-finder/contract';
 
 import { notFound, pageByOffset } from '../state';
-import { blockBetween, hasBlocked } from './connections';
 
 export function directory(state) {
   const therapists = () =>
     [...state.profiles.values()]
       .filter(({ therapist }) => therapist)
       .map(({ id, display_name, therapist }) => ({ ...therapist, id, display_name }));
-  const isInFind = (therapist) => isListed(therapist) && !state.suspended.has(therapist.id);
 
   return {
     routes: {
-      listTherapists({ caller, query }) {
+      listTherapists({ query }) {
         const { specialty = [], language, format, accepting, q = '', cursor } = query;
         const words = foldForSearch(q).split(' ');
         const name = (therapist) => foldForSearch(therapist.display_name);
@@ -22,8 +20,7 @@ export function directory(state) {
         const matches = therapists()
           .filter(
             (therapist) =>
-              isInFind(therapist) &&
-              !blockBetween(state, caller.id, therapist.id) &&
+              isListed(therapist) &&
               (specialty.length === 0 || overlap(therapist) > 0) &&
               (!language || therapist.languages.includes(language)) &&
               (!format || therapist.format.includes(format)) &&
@@ -39,11 +36,8 @@ export function directory(state) {
         const isKnown = state.connections.some(
           ({ client_id, therapist_id }) => client_id === caller.id && therapist_id === id,
         );
-        if (!therapist || !(isInFind(therapist) || isKnown)) throw notFound();
-        return {
-          ...therapist,
-          accepting: therapist.accepting && !hasBlocked(state, id, caller.id),
-        };
+        if (!therapist || !(isListed(therapist) || isKnown)) throw notFound();
+        return therapist;
       },
     },
   };

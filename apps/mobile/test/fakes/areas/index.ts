@@ -5,21 +5,10 @@ import { directory } from './directory';
 import { journal } from './journal';
 import { messages } from './messages';
 import { mood } from './mood';
-import { ownData } from './own-data';
 import { profiles } from './profiles';
 
 /**
  * An area takes the shared state, adds its tables to it, and returns `routes` (a handler for each
  * route name, given `{caller, token, params, query, body}`), and `events` if it has any.
  */
-export const areas = [
-  accounts,
-  profiles,
-  directory,
-  connections,
-  messages,
-  content,
-  mood,
-  journal,
-  ownData,
-];
+export const areas = [accounts, profiles, directory, connections, messages, content, mood, journal];

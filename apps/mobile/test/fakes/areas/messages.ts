@@ -4,7 +4,6 @@ import {
   outgoingMessageSchema,
   PAGE_LIMITS,
   parseOrRefuse,
-  RATE_LIMITS,
   readPositionSchema,
   Refusal,
   typingSchema,
@@ -82,7 +81,6 @@ export function messages(state) {
         if (connection.status !== 'active') {
           throw new Refusal('not_active', 'This connection isn’t active.');
         }
-        state.spend(`messages of ${caller.id}`, RATE_LIMITS.messages);
         return appendToThread(state, connection, { ...input, sender_id: caller.id }, socket);
       }),
 

@@ -1,20 +1,11 @@
-import { randomUUID } from 'node:crypto';
+import { changesCredentials, isOpen } from '@therapist-finder/contract';
 
-import { BYTE_LIMITS, changesCredentials, Refusal } from '@therapist-finder/contract';
-
-import { requireRole } from '../state';
-import { announceToPeers } from './connections';
+import { closeRevokedSockets, requireRole } from '../state';
+import { announceToPeers, connectionsOf, setStatus } from './connections';
 
 const BACK_TO_REVIEW = { verification: 'pending', rejection_reason: null };
 
 export function profiles(state) {
-  function changeTherapist(caller, changes) {
-    requireRole(caller, 'therapist');
-    Object.assign(caller.therapist, changes);
-    announceToPeers(state, caller.id);
-    return caller;
-  }
-
   return {
     routes: {
       getMe: ({ caller }) => caller,
@@ -30,21 +21,11 @@ export function profiles(state) {
         return caller;
       },
 
-      setPhoto({ caller, body }) {
-        if (body.byteLength > BYTE_LIMITS.photo) {
-          throw new Refusal('too_large', 'Choose a photo of 10 MB or less.');
-        }
-        return changeTherapist(caller, { photo_url: `/media/photos/${randomUUID()}.webp` });
-      },
-
-      removePhoto: ({ caller }) => changeTherapist(caller, { photo_url: null }),
-
-      resubmit({ caller }) {
-        requireRole(caller, 'therapist');
-        if (caller.therapist.verification !== 'rejected') {
-          throw new Refusal('wrong_state', 'Only a rejected application can be sent again.');
-        }
-        return changeTherapist(caller, BACK_TO_REVIEW);
+      deleteMe({ caller: { id } }) {
+        for (const open of connectionsOf(state, id).filter(isOpen)) setStatus(state, open, 'ended');
+        state.profiles.delete(id);
+        closeRevokedSockets(state);
+        announceToPeers(state, id);
       },
     },
   };
