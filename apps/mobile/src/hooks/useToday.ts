@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { localDay } from '@/lib/mood/days';
+import { localDay } from '@/lib/dates';
 
 import { useForeground } from './useConditions';
 

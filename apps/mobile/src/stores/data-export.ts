@@ -1,6 +1,6 @@
 import type { Account, AccountService } from '@/lib/account/account';
+import { localDay } from '@/lib/dates';
 import { discardOfferedFiles, offerFile } from '@/lib/export/export-file';
-import { localDay } from '@/lib/mood/days';
 
 import { journalDiary, moodDiary } from './diaries';
 

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useLargeText } from '@/hooks/useLargeText';
-import { timeOf } from '@/lib/chat/moments';
 import type { BubbleRow } from '@/lib/chat/thread-rows';
+import { formatTime } from '@/lib/dates';
 
 import { MessageText } from './MessageText';
 
@@ -43,7 +43,7 @@ export const Bubble = memo(function Bubble(props: Props) {
       {endsGroup && (
         <View className="flex-row items-center gap-1 pb-1.5 pt-1">
           <Text variant="small" tone="quiet">
-            {delivery === 'sending' ? 'Sending…' : timeOf(createdAt)}
+            {delivery === 'sending' ? 'Sending…' : formatTime(createdAt)}
           </Text>
           {delivery === 'sent' && <Icon name="checkmark" size={14} color="quiet" label="Sent" />}
           {delivery === 'read' && (

@@ -2,12 +2,12 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useMinute } from '@/hooks/useMinute';
-import { dayOf } from '@/lib/chat/moments';
+import { formatDay } from '@/lib/dates';
 
 export function DayMarker({ at }: { at: string }) {
   return (
     <Text variant="small" tone="quiet" className="pb-1.5 pt-3 text-center">
-      {dayOf(at, useMinute())}
+      {formatDay(at, useMinute())}
     </Text>
   );
 }

@@ -7,9 +7,9 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useMinute } from '@/hooks/useMinute';
-import { timeOrDayOf } from '@/lib/chat/moments';
 import { badgeText, lastActivity } from '@/lib/chat/selectors';
 import { hasFailed, type ChatState } from '@/lib/chat/state';
+import { formatTimeOrDay } from '@/lib/dates';
 import { useChat } from '@/stores/chat';
 
 const NOT_SENT = 'Not sent: ';
@@ -36,7 +36,7 @@ export function ConversationCard({ connection }: { connection: Connection }) {
   const failed = useChat(({ outbox }) =>
     outbox.some((unsent) => unsent.connection_id === id && hasFailed(unsent)),
   );
-  const when = timeOrDayOf(lastActivity(connection), useMinute());
+  const when = formatTimeOrDay(lastActivity(connection), useMinute());
   const largeText = useLargeText();
   const unread = unread_count > 0;
 

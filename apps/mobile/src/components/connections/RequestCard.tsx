@@ -11,7 +11,7 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useMinute } from '@/hooks/useMinute';
 import { useMarkSeen } from '@/hooks/useOnScreen';
-import { timeSince } from '@/lib/chat/moments';
+import { formatTimeAgo } from '@/lib/dates';
 import { chat } from '@/stores/chat';
 
 import { PeerLine } from './PeerLine';
@@ -36,7 +36,7 @@ export function RequestCard({ request, inView, canAccept, onAccepted }: Props) {
 
   return (
     <Card role="group" aria-label={`Request from ${peer.display_name}`} className="gap-3">
-      <PeerLine request={request} detail={`Asked ${timeSince(created_at, now)}`} />
+      <PeerLine request={request} detail={`Asked ${formatTimeAgo(created_at, now)}`} />
       {request_message ? (
         <MessageText body={request_message} />
       ) : (

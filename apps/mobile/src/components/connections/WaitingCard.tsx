@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { describeReplyTime } from '@/constants/wording';
 import { useTherapist } from '@/hooks/useDirectory';
 import { useMinute } from '@/hooks/useMinute';
-import { timeSince } from '@/lib/chat/moments';
+import { formatTimeAgo } from '@/lib/dates';
 
 import { PeerLine } from './PeerLine';
 import { endingQuestion } from './questions';
@@ -25,7 +25,7 @@ export function WaitingCard({ request }: { request: Connection }) {
   const cannotAccept = therapist && therapist.verification !== 'verified';
   return (
     <Card className="gap-3">
-      <PeerLine request={request} detail={`Sent ${timeSince(created_at, useMinute())}`} />
+      <PeerLine request={request} detail={`Sent ${formatTimeAgo(created_at, useMinute())}`} />
       <View className="flex-row">
         <Tag icon="time-outline" label="Waiting for an answer" />
       </View>

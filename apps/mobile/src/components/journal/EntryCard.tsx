@@ -5,9 +5,8 @@ import { HeldMark } from '@/components/diary/HeldMark';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { timeOf } from '@/lib/chat/moments';
+import { formatDay, formatTime } from '@/lib/dates';
 import type { EntrySummary } from '@/lib/journal/entries';
-import { localDay, nameOfDay } from '@/lib/mood/days';
 
 export function EntryCard({ entry, today }: { entry: EntrySummary; today: string }) {
   const navigation = useNavigation();
@@ -17,7 +16,7 @@ export function EntryCard({ entry, today }: { entry: EntrySummary; today: string
     <Card className="gap-1" onPress={() => navigation.navigate('JournalEntry', { entryId: id })}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="caption" tone="quiet" className="shrink">
-          {`${nameOfDay(localDay(new Date(createdAt)), today)} · ${timeOf(createdAt)}`}
+          {`${formatDay(createdAt, today, 'long')} · ${formatTime(createdAt)}`}
         </Text>
         {recovered && <Tag icon="git-branch-outline" label="Recovered" />}
       </View>

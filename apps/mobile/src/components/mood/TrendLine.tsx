@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { MOOD_SCORES } from '@/constants/mood';
 import { useLargeText } from '@/hooks/useLargeText';
 import { usePalette } from '@/hooks/usePalette';
-import { formatDay } from '@/lib/mood/days';
+import { formatDate } from '@/lib/dates';
 import { describeTrend, type Trend } from '@/lib/mood/trend';
 
 const STEP_HEIGHT = 26;
@@ -15,7 +15,7 @@ const SCALE_WIDTH = 20;
 /** A week names each day. A longer period names its first, middle and last. */
 function DayLabels({ days }: Trend) {
   const isWeek = days.length <= 7;
-  const weekday = useLargeText() ? 'EEEEE' : 'EEE';
+  const weekday = useLargeText() ? 'weekdayInitial' : 'shortWeekday';
   const named = isWeek ? days : [days[0]!, days[days.length >> 1]!, days.at(-1)!];
   return (
     <View className="flex-row justify-between" style={{ marginLeft: SCALE_WIDTH }}>
@@ -27,7 +27,7 @@ function DayLabels({ days }: Trend) {
           numberOfLines={1}
           className={isWeek ? 'flex-1 text-center' : 'shrink'}
         >
-          {formatDay(day, isWeek ? weekday : 'MMM d')}
+          {formatDate(day, isWeek ? weekday : 'date')}
         </Text>
       ))}
     </View>

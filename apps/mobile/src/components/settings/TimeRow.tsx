@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { use, useState } from 'react';
 import { Platform } from 'react-native';
@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { SchemeContext } from '@/hooks/usePalette';
+import { formatTime } from '@/lib/dates';
 
 interface Props {
   /** `HH:MM` */
@@ -24,7 +25,7 @@ export function TimeRow({ time, onChange }: Props) {
 
   function choose(chosen: Date) {
     setOnWheel(undefined);
-    onChange(format(chosen, 'HH:mm'));
+    onChange(lightFormat(chosen, 'HH:mm'));
   }
 
   function open() {
@@ -34,12 +35,7 @@ export function TimeRow({ time, onChange }: Props) {
 
   return (
     <>
-      <Row
-        icon="time-outline"
-        label="Time"
-        detail={value.toLocaleTimeString([], { timeStyle: 'short' })}
-        onPress={open}
-      />
+      <Row icon="time-outline" label="Time" detail={formatTime(value)} onPress={open} />
       {onWheel && (
         <Sheet
           title="Remind me at"

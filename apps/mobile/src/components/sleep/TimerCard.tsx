@@ -6,13 +6,13 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useListening, usePlayback } from '@/hooks/usePlayback';
 import { TIMER_MINUTES } from '@/lib/audio/sleep-timer';
-import { timeOf } from '@/lib/chat/moments';
+import { formatTime } from '@/lib/dates';
 import { playback } from '@/stores/wellbeing';
 
 function useTimerNote(isSet: boolean): string {
   const stopsAt = usePlayback((state) => state.stopsAt);
   const stoppedByTimer = usePlayback((state) => state.stoppedByTimer);
-  if (stopsAt) return `Stops at ${timeOf(stopsAt)}`;
+  if (stopsAt) return `Stops at ${formatTime(stopsAt)}`;
   if (!isSet) return '';
   return stoppedByTimer ? 'Stopped by the timer' : 'Starts when you play';
 }

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
-import { localDay, nameOfDay } from './days';
+import { formatDay, localDay } from '../dates';
 import { describeTrend, trendOf } from './trend';
 
 afterEach(() => vi.unstubAllEnvs());
@@ -38,7 +38,7 @@ describe('the mood trend', () => {
     const day = localDay(new Date('2030-01-15T01:37:00+02:00'));
     vi.stubEnv('TZ', 'America/Los_Angeles');
     expect(day).toBe('2030-01-15');
-    expect(nameOfDay(day, '2030-01-20')).toBe('Tuesday, Jan 15');
+    expect(formatDay(day, '2030-01-20', 'long')).toBe('Tuesday, Jan 15');
     expect(trendOf([{ day, score: 2 }], '2030-01-20', 7).days[1]).toEqual({ day, score: 2 });
   });
 });

@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 
-import { formatDay, localDay } from './days';
+import { formatDate, localDay } from '../dates';
 
 export interface TrendDay {
   day: string;
@@ -35,6 +35,6 @@ export function describeTrend({ days, average }: Trend): string {
   const period = `Mood over the last ${days.length} days`;
   if (!average) return `${period}: nothing logged.`;
   const count = logged.length === 1 ? '1 day' : `${logged.length} days`;
-  const points = logged.map(({ day, score }) => `${formatDay(day, 'MMMM d')}: ${score}`);
+  const points = logged.map(({ day, score }) => `${formatDate(day, 'longDate')}: ${score}`);
   return `${period}: ${count} logged, average ${average} out of 5. ${points.join('. ')}.`;
 }

@@ -15,8 +15,8 @@ import { Text } from '@/components/ui/Text';
 import { NEW_ENTRY, type ScreenProps } from '@/constants/routes';
 import { useJournalDraft } from '@/hooks/useJournalDraft';
 import { useToday } from '@/hooks/useToday';
+import { formatDay } from '@/lib/dates';
 import type { DraftState } from '@/lib/journal/draft';
-import { localDay, nameOfDay } from '@/lib/mood/days';
 
 const RECOVERED =
   'This text was changed or deleted on another device at the same time, so it was kept as an entry of its own.';
@@ -59,13 +59,7 @@ export function EntryScreen({ route: { params } }: ScreenProps<'JournalEntry'>) 
 
   return (
     <StackScreen
-      title={
-        saved
-          ? nameOfDay(localDay(new Date(saved.createdAt)), today)
-          : isOpen
-            ? 'New entry'
-            : 'Journal'
-      }
+      title={saved ? formatDay(saved.createdAt, today, 'long') : isOpen ? 'New entry' : 'Journal'}
       action={isOpen && saved && deleteButton}
       scroll={false}
     >

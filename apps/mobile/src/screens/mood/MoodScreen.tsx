@@ -13,7 +13,7 @@ import { TabList } from '@/components/ui/TabScreen';
 import { ONLY_FOR_YOU } from '@/constants/wording';
 import { useDiaryRead, useSyncOnFocus } from '@/hooks/useDiary';
 import { useToday } from '@/hooks/useToday';
-import { nameOfDay } from '@/lib/mood/days';
+import { formatDay } from '@/lib/dates';
 import { listMoods } from '@/lib/mood/mood-log';
 import { moodDiary } from '@/stores/diaries';
 
@@ -51,7 +51,7 @@ export function MoodScreen() {
         renderItem={({ item }) => (
           <PastMood
             mood={item}
-            dayName={nameOfDay(item.day, today)}
+            dayName={formatDay(item.day, today, 'long')}
             onPress={() => setEditedDay(item.day)}
           />
         )}
@@ -60,7 +60,7 @@ export function MoodScreen() {
       {editedDay && (
         <EditMoodSheet
           day={editedDay}
-          dayName={nameOfDay(editedDay, today)}
+          dayName={formatDay(editedDay, today, 'long')}
           onClose={() => setEditedDay(undefined)}
         />
       )}

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { localDay } from '@/lib/mood/days';
+import { localDay } from '@/lib/dates';
 import { currentAccount } from '@/stores/session';
 
 import { openTab, press, renderApp, server, setOnline, type } from '../../../test/jest/render-app';
