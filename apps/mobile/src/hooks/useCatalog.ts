@@ -5,7 +5,8 @@ import type { ShelfName } from '@/constants/shelves';
 import { hasAudio, type AudioItem } from '@/lib/audio/layer';
 import type { CatalogState } from '@/lib/catalog/catalog';
 import { shelfOf } from '@/lib/catalog/shelves';
-import { catalog, listening } from '@/stores/wellbeing';
+import { catalog } from '@/stores/catalog';
+import { listening } from '@/stores/listening';
 
 export function useCatalog(): CatalogState {
   return useStore(catalog);

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { downloads } from '@/stores/wellbeing';
+import { downloads } from '@/stores/downloads';
 
 import { useOnline } from './useConditions';
 

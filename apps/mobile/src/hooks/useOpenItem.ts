@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ContentItem } from '@therapist-finder/contract';
 
 import { hasAudio } from '@/lib/audio/layer';
-import { playback } from '@/stores/wellbeing';
+import { playback } from '@/stores/playback';
 
 /** Audio starts on the tap itself, so that bedtime takes one. */
 export function useOpenItem(): (item: ContentItem) => void {

@@ -3,7 +3,8 @@ import { useStore } from 'zustand';
 
 import type { Listening } from '@/lib/audio/listening';
 import type { PlaybackState } from '@/lib/audio/playback-state';
-import { listening, playback } from '@/stores/wellbeing';
+import { listening } from '@/stores/listening';
+import { playback } from '@/stores/playback';
 
 export const usePlayback = <Part>(select: (state: PlaybackState) => Part) =>
   useStore(playback.state, select);

@@ -16,7 +16,7 @@ import {
 } from '@/lib/notifications/permission';
 
 import { currentAccount } from './session';
-import { isAudioPlaying } from './wellbeing';
+import { isAudioPlaying } from './playback';
 
 // Anyone can read a lock screen, so an alert names nobody and quotes nothing.
 const WORDING: Record<NewsKind, { title: string; body: string }> = {

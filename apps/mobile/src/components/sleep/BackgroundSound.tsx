@@ -12,7 +12,7 @@ import { useShelf } from '@/hooks/useCatalog';
 import { useNeedsNetwork } from '@/hooks/useDownloads';
 import { useListening, usePlayback } from '@/hooks/usePlayback';
 import { hasAudio, type AudioItem } from '@/lib/audio/layer';
-import { playback } from '@/stores/wellbeing';
+import { playback } from '@/stores/playback';
 
 import { PlayerLink } from './PlayerLink';
 import { Slider } from './Slider';

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useDownload } from '@/hooks/useDownloads';
 import { usePalette } from '@/hooks/usePalette';
 import type { AudioItem } from '@/lib/audio/layer';
-import { downloads } from '@/stores/wellbeing';
+import { downloads } from '@/stores/downloads';
 
 const RING = { cx: 13, cy: 13, r: 11, strokeWidth: 2.5, fill: 'none' };
 const AROUND = 2 * Math.PI * RING.r;

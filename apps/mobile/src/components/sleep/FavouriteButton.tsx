@@ -1,7 +1,7 @@
 import { IconButton } from '@/components/ui/IconButton';
 import { useListening } from '@/hooks/usePlayback';
 import { toggleFavourite } from '@/lib/audio/listening';
-import { listening } from '@/stores/wellbeing';
+import { listening } from '@/stores/listening';
 
 export function FavouriteButton({ id }: { id: string }) {
   const isFavourite = useListening(({ favouriteIds }) => favouriteIds.includes(id));

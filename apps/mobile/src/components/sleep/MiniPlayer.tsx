@@ -11,7 +11,7 @@ import { SHADOWS } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useMinutesUntil, usePlayback } from '@/hooks/usePlayback';
 import type { PlaybackState } from '@/lib/audio/playback-state';
-import { playback } from '@/stores/wellbeing';
+import { playback } from '@/stores/playback';
 
 function StopsIn({ time }: { time: number }) {
   return `Stops in ${useMinutesUntil(time)} min`;

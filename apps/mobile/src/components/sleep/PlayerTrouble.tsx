@@ -3,7 +3,8 @@ import { OFFLINE_AUDIO } from '@/constants/wording';
 import { useDownload, useNeedsNetwork } from '@/hooks/useDownloads';
 import { usePlayback } from '@/hooks/usePlayback';
 import type { AudioItem } from '@/lib/audio/layer';
-import { downloads, playback } from '@/stores/wellbeing';
+import { downloads } from '@/stores/downloads';
+import { playback } from '@/stores/playback';
 
 /** The most pressing thing that has gone wrong, if anything has. */
 export function PlayerTrouble({ item }: { item: AudioItem }) {

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useProgress } from '@/hooks/usePlayback';
 import { SKIP_SECONDS } from '@/lib/audio/deck';
 import { clockLabel } from '@/lib/catalog/labels';
-import { playback } from '@/stores/wellbeing';
+import { playback } from '@/stores/playback';
 
 import { Slider } from './Slider';
 

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useListening, usePlayback } from '@/hooks/usePlayback';
 import { TIMER_MINUTES } from '@/lib/audio/sleep-timer';
 import { formatTime } from '@/lib/dates';
-import { playback } from '@/stores/wellbeing';
+import { playback } from '@/stores/playback';
 
 function useTimerNote(isSet: boolean): string {
   const stopsAt = usePlayback((state) => state.stopsAt);

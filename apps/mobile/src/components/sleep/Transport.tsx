@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { usePalette } from '@/hooks/usePalette';
 import { usePlayback } from '@/hooks/usePlayback';
 import { SKIP_SECONDS } from '@/lib/audio/deck';
-import { playback } from '@/stores/wellbeing';
+import { playback } from '@/stores/playback';
 
 // Most waits are over before this, and a flash of spinner is no way to wind down.
 const AFTER_A_MOMENT = FadeIn.delay(400);

@@ -1,6 +1,6 @@
 import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
 import { useCatalog } from '@/hooks/useCatalog';
-import { refreshCatalog } from '@/stores/wellbeing';
+import { refreshCatalog } from '@/stores/catalog';
 
 import { LoadingShelves } from './LoadingShelves';
 

@@ -4,7 +4,7 @@ import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
 import { LoadingCards } from '@/components/ui/LoadingCards';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useCatalog } from '@/hooks/useCatalog';
-import { refreshCatalog } from '@/stores/wellbeing';
+import { refreshCatalog } from '@/stores/catalog';
 
 /** The screen of an item that is still loading, failed to load, or is no longer published. */
 export function MissingItem() {

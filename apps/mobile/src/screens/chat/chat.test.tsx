@@ -5,7 +5,7 @@ import { AccessibilityInfo, Linking } from 'react-native';
 
 import { deviceConditions } from '@/lib/conditions/device-conditions';
 import { hasUnsentWork } from '@/stores/session-lifecycle';
-import { playback } from '@/stores/wellbeing';
+import { playback } from '@/stores/playback';
 
 import { notifications } from '../../../test/jest/fake-notifications';
 import { openTab, press, renderApp, server, setOnline, type } from '../../../test/jest/render-app';

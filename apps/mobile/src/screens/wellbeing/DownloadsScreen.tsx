@@ -17,7 +17,7 @@ import { useOpenTab } from '@/hooks/useOpenTab';
 import { hasAudio } from '@/lib/audio/layer';
 import { sizeLabel } from '@/lib/catalog/labels';
 import { PLAYED_BUDGET_BYTES } from '@/lib/downloads/downloads';
-import { downloads } from '@/stores/wellbeing';
+import { downloads } from '@/stores/downloads';
 
 function KeptList({ title, pinned, note }: { title: string; pinned: boolean; note: string }) {
   const kept = useKeptFiles();

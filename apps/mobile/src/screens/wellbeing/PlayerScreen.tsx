@@ -24,7 +24,7 @@ import { useOpenTab } from '@/hooks/useOpenTab';
 import { usePlayback } from '@/hooks/usePlayback';
 import type { AudioItem } from '@/lib/audio/layer';
 import { takesBackground } from '@/lib/catalog/shelves';
-import { playback } from '@/stores/wellbeing';
+import { playback } from '@/stores/playback';
 
 const { night, page } = PALETTES.dark;
 // What the header, title, controls and timer take. The cover gets the rest, within limits.

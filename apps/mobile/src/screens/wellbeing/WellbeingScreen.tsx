@@ -11,7 +11,7 @@ import { Shelf } from '@/components/wellbeing/Shelf';
 import { useCardGrid } from '@/components/wellbeing/useCardGrid';
 import { SHELF_TITLES } from '@/constants/shelves';
 import { useCatalog, useShelf } from '@/hooks/useCatalog';
-import { refreshCatalog } from '@/stores/wellbeing';
+import { refreshCatalog } from '@/stores/catalog';
 
 const SECTIONS = ['sleep', 'meditation', 'breathing', 'exercises'] as const;
 
