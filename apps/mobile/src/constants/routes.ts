@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import type { ShelfName } from './shelves';
+import type { CollectionName } from './collections';
 
 /** Both roles' tabs. Each role is shown its own. */
 export type TabParams = {
@@ -26,7 +26,7 @@ export type StackParams = {
   Conversation: { connectionId: string };
   PastConversations: undefined;
   Report: { connectionId: string };
-  Shelf: { shelf: ShelfName };
+  Collection: { collection: CollectionName };
   Player: undefined;
   Downloads: undefined;
   Breathing: { itemId: string };

@@ -1,10 +1,10 @@
 import type { ContentItem } from '@therapist-finder/contract';
 import { useStore } from 'zustand';
 
-import type { ShelfName } from '@/constants/shelves';
+import type { CollectionName } from '@/constants/collections';
 import { hasAudio, type AudioItem } from '@/lib/audio/layer';
 import type { CatalogState } from '@/lib/catalog/catalog';
-import { shelfOf } from '@/lib/catalog/shelves';
+import { collectionOf } from '@/lib/catalog/collections';
 import { catalog } from '@/stores/catalog';
 import { listening } from '@/stores/listening';
 
@@ -17,11 +17,13 @@ export function useCatalogItem(id: string | null): ContentItem | undefined {
   return useStore(catalog, ({ items }) => items?.find((item) => item.id === id));
 }
 
-export function useShelf(shelf: ShelfName): ContentItem[] {
+export function useCollection(collection: CollectionName): ContentItem[] {
   const items = useStore(catalog, (state) => state.items) ?? [];
-  const ids = useStore(listening, (state) => (shelf === 'favourites' ? state.favouriteIds : null));
+  const ids = useStore(listening, (state) =>
+    collection === 'favourites' ? state.favouriteIds : null,
+  );
   if (ids) return ids.flatMap((id) => items.find((item) => item.id === id) ?? []);
-  return items.filter((item) => shelfOf(item) === shelf);
+  return items.filter((item) => collectionOf(item) === collection);
 }
 
 /** What was last heard and not finished, newest first. */

@@ -10,7 +10,7 @@ import { BreathingScreen } from '@/screens/wellbeing/BreathingScreen';
 import { DownloadsScreen } from '@/screens/wellbeing/DownloadsScreen';
 import { ExerciseScreen } from '@/screens/wellbeing/ExerciseScreen';
 import { PlayerScreen } from '@/screens/wellbeing/PlayerScreen';
-import { ShelfScreen } from '@/screens/wellbeing/ShelfScreen';
+import { CollectionScreen } from '@/screens/wellbeing/CollectionScreen';
 
 import { ClientTabs } from './ClientTabs';
 import { Container, Stack } from './Container';
@@ -31,7 +31,7 @@ export function SignedInStack() {
         {isClient && (
           <Stack.Group>
             <Stack.Screen name="TherapistProfile" component={TherapistProfileScreen} />
-            <Stack.Screen name="Shelf" component={ShelfScreen} />
+            <Stack.Screen name="Collection" component={CollectionScreen} />
             <Stack.Screen
               name="Player"
               component={PlayerScreen}

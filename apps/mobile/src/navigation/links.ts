@@ -1,13 +1,13 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
 import type { StackParams, TabParams } from '@/constants/routes';
-import { SHELF_TITLES } from '@/constants/shelves';
+import { COLLECTION_TITLES } from '@/constants/collections';
 
 const prefixes = ['therapist-finder://'];
 
 /** Where Back leads from a screen that was opened by its address, if not to the first tab. */
 const HOME_TABS: Partial<Record<string, keyof TabParams>> = {
-  Shelf: 'Wellbeing',
+  Collection: 'Wellbeing',
   Player: 'Wellbeing',
   Breathing: 'Wellbeing',
   Exercise: 'Wellbeing',
@@ -43,7 +43,7 @@ export const SIGNED_IN_LINKS: LinkingOptions<StackParams> = {
       },
       Settings: 'app/settings',
       Privacy: 'app/privacy',
-      Shelf: `app/wellbeing/:shelf(${Object.keys(SHELF_TITLES).join('|')})`,
+      Collection: `app/wellbeing/:collection(${Object.keys(COLLECTION_TITLES).join('|')})`,
       Player: 'app/player',
       Downloads: 'app/downloads',
       Breathing: 'app/breathing/:itemId',

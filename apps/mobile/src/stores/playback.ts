@@ -1,5 +1,5 @@
 import { hasAudio } from '@/lib/audio/layer';
-import { openDeck } from '@/lib/audio/open-deck';
+import { createPlayer } from '@/lib/audio/create-player';
 import { Playback } from '@/lib/audio/playback';
 
 import { catalog } from './catalog';
@@ -7,7 +7,7 @@ import { downloads } from './downloads';
 import { listening } from './listening';
 
 export const playback = new Playback({
-  openDeck,
+  createPlayer,
   sources: downloads,
   listening,
   findAudio: (id) =>

@@ -1,5 +1,5 @@
 import type { AccountService } from '@/lib/account/account';
-import { allowBackgroundAudio } from '@/lib/audio/expo-deck';
+import { allowBackgroundAudio } from '@/lib/audio/expo-player';
 
 import { catalog, startCatalog, stopCatalog } from './catalog';
 import { downloads, startDownloads, stopDownloads } from './downloads';

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { Cover } from '@/components/wellbeing/Cover';
 import { OFFLINE_AUDIO } from '@/constants/wording';
-import { useShelf } from '@/hooks/useCatalog';
+import { useCollection } from '@/hooks/useCatalog';
 import { useNeedsNetwork } from '@/hooks/useDownloads';
 import { useListening, usePlayback } from '@/hooks/usePlayback';
 import { hasAudio, type AudioItem } from '@/lib/audio/layer';
@@ -78,7 +78,7 @@ export function BackgroundSound() {
   const [isChoosing, setChoosing] = useState(false);
   const [shown, setShown] = useState(PAGE);
   const background = usePlayback((state) => state.background);
-  const sounds = useShelf('sounds').filter(hasAudio);
+  const sounds = useCollection('sounds').filter(hasAudio);
   return (
     <>
       <PlayerLink

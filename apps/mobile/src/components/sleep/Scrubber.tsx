@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useProgress } from '@/hooks/usePlayback';
-import { SKIP_SECONDS } from '@/lib/audio/deck';
+import { SKIP_SECONDS } from '@/lib/audio/media-player';
 import { clockLabel } from '@/lib/catalog/labels';
 import { playback } from '@/stores/playback';
 

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePalette } from '@/hooks/usePalette';
 import { usePlayback } from '@/hooks/usePlayback';
-import { SKIP_SECONDS } from '@/lib/audio/deck';
+import { SKIP_SECONDS } from '@/lib/audio/media-player';
 import { playback } from '@/stores/playback';
 
 // Most waits are over before this, and a flash of spinner is no way to wind down.

@@ -5,8 +5,8 @@ import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { SHELF_TITLES, type ShelfName } from '@/constants/shelves';
-import { useShelf } from '@/hooks/useCatalog';
+import { COLLECTION_TITLES, type CollectionName } from '@/constants/collections';
+import { useCollection } from '@/hooks/useCatalog';
 import { useLargeText } from '@/hooks/useLargeText';
 
 import { ItemCard } from './ItemCard';
@@ -39,10 +39,10 @@ export function ShelfRow(props: { title: string; action?: ReactNode; children: R
   );
 }
 
-export function Shelf({ shelf }: { shelf: ShelfName }) {
+export function Shelf({ collection }: { collection: CollectionName }) {
   const navigation = useNavigation();
-  const items = useShelf(shelf);
-  const title = SHELF_TITLES[shelf];
+  const items = useCollection(collection);
+  const title = COLLECTION_TITLES[collection];
   const largeText = useLargeText();
   if (items.length === 0) return null;
   return (
@@ -52,7 +52,7 @@ export function Shelf({ shelf }: { shelf: ShelfName }) {
         <Touchable
           aria-label={`See all: ${title}`}
           className="min-h-11 flex-row items-center gap-0.5 pl-2"
-          onPress={() => navigation.navigate('Shelf', { shelf })}
+          onPress={() => navigation.navigate('Collection', { collection })}
         >
           <Text variant="caption" tone="sage">
             See all

@@ -1,6 +1,6 @@
 import type { ContentItem } from '@therapist-finder/contract';
 
-import type { Deck, DeckState, DeckStatus, OpenDeck } from './deck';
+import type { MediaPlayer, PlayerState, PlayerStatus, CreatePlayer } from './media-player';
 
 /** A recording on the device, held open for a player. */
 export interface OpenCopy {
@@ -15,7 +15,7 @@ export interface AudioSources {
   /** Fetches it to the device, and says whether it is there now. Never rejects. */
   keep(path: string): Promise<boolean>;
   /** The copy on the device would not play. */
-  distrust(path: string): void;
+  markDamaged(path: string): void;
   streamUrl(path: string): string;
 }
 
@@ -28,11 +28,11 @@ export function hasAudio(item: ContentItem): item is AudioItem {
 // A loop is fetched before it starts, so that it is fetched once. On a slow line it streams meanwhile.
 const LOOP_FETCH_WAIT_MS = 1500;
 
-/** One item on one deck. It plays from the device when it can, and moves there when a stream falters. */
+/** One item on one player. It plays from the device when it can, and moves there when a stream falters. */
 export class Layer {
-  state: DeckState = 'waiting';
+  state: PlayerState = 'waiting';
   duration: number;
-  readonly deck: Deck;
+  readonly player: MediaPlayer;
 
   private source: 'none' | 'stream' | 'device' = 'none';
   private copy: OpenCopy | null = null;
@@ -40,17 +40,17 @@ export class Layer {
   private heard = false;
   private wanted = true;
   private released = false;
-  private patience?: ReturnType<typeof setTimeout>;
+  private streamTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
     readonly item: AudioItem,
     public position: number,
-    openDeck: OpenDeck,
+    createPlayer: CreatePlayer,
     private readonly sources: AudioSources,
-    private readonly onStatus: (layer: Layer, previous: DeckState) => void,
+    private readonly onStatus: (layer: Layer, previous: PlayerState) => void,
   ) {
     this.duration = item.duration_sec;
-    this.deck = openDeck((status) => this.receive(status));
+    this.player = createPlayer((status) => this.receive(status));
   }
 
   /** A stream that ran dry comes back whenever the network does, however much later that is. */
@@ -62,7 +62,7 @@ export class Layer {
     if (this.sources.has(this.item.audio_url)) {
       void this.moveToDevice();
     } else if (this.item.loop) {
-      this.patience = setTimeout(() => this.stream(), LOOP_FETCH_WAIT_MS);
+      this.streamTimer = setTimeout(() => this.stream(), LOOP_FETCH_WAIT_MS);
       void this.keep();
     } else {
       this.stream();
@@ -71,24 +71,24 @@ export class Layer {
 
   play(): void {
     this.wanted = true;
-    if (this.source !== 'none') this.deck.play();
+    if (this.source !== 'none') this.player.play();
   }
 
   pause(): void {
     this.wanted = false;
     // On Android, pausing a player that a call has already paused would cancel its return.
-    if (!this.deck.isPaused()) this.deck.pause();
+    if (!this.player.isPaused()) this.player.pause();
   }
 
   seek(position: number): void {
     this.position = position;
-    if (this.source !== 'none') this.deck.seek(position);
+    if (this.source !== 'none') this.player.seek(position);
   }
 
   release(): void {
     this.released = true;
-    clearTimeout(this.patience);
-    this.deck.release();
+    clearTimeout(this.streamTimer);
+    this.player.release();
     this.copy?.close();
   }
 
@@ -116,11 +116,11 @@ export class Layer {
 
   private load(source: 'stream' | 'device', uri: string): void {
     this.source = source;
-    this.deck.load({ uri, loop: this.item.loop, startAt: this.position });
-    if (this.wanted) this.deck.play();
+    this.player.load({ uri, loop: this.item.loop, startAt: this.position });
+    if (this.wanted) this.player.play();
   }
 
-  private receive(status: DeckStatus): void {
+  private receive(status: PlayerStatus): void {
     if (this.source === 'none') return;
     const path = this.item.audio_url;
     let { state } = status;
@@ -131,7 +131,7 @@ export class Layer {
     if (state === 'playing' || state === 'paused') this.wanted = state === 'playing';
 
     if (this.source === 'device') {
-      if (state === 'failed') this.sources.distrust(path);
+      if (state === 'failed') this.sources.markDamaged(path);
     } else if (state === 'playing') {
       // A streamed loop is fetched again at every repeat. Anything else moves only if it has to.
       if (this.item.loop && this.sources.has(path)) void this.moveToDevice();

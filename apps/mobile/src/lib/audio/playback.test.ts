@@ -2,7 +2,7 @@ import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 import { describe, expect, test, vi } from 'vitest';
 
-import { bedside, playerOf, settled } from '../../../test/support/bedside';
+import { setUpPlayback, playerOf, settled } from '../../../test/support/playback-setup';
 import { phone } from '../../../test/support/fake-expo-audio';
 import { sampleContent } from '../../../test/support/sample-content';
 
@@ -15,7 +15,7 @@ const { story, rain, surf, meditation } = sampleContent;
 
 describe.each(['android', 'ios'] as const)('on %s', (os) => {
   async function storyOverRain() {
-    const night = bedside(os);
+    const night = setUpPlayback(os);
     night.listening.setState({ backgroundId: rain.id });
     night.playback.play(story);
     await night.pass(5);
@@ -24,7 +24,7 @@ describe.each(['android', 'ios'] as const)('on %s', (os) => {
   }
 
   test('a story resumes where it was left, and nothing starts after its end', async () => {
-    const { playback, pass, now, listening } = bedside(os);
+    const { playback, pass, now, listening } = setUpPlayback(os);
     playback.play(story);
     await pass(100);
     expect(phone.lockScreenOwner()?.lockScreen).toMatchObject({
@@ -47,7 +47,7 @@ describe.each(['android', 'ios'] as const)('on %s', (os) => {
   });
 
   test('a story that has ended shows no time left, whatever its exact length', async () => {
-    const { playback, pass } = bedside(os);
+    const { playback, pass } = setUpPlayback(os);
     phone.durationOf = () => 9.9;
     playback.play(story);
     await pass(11);
@@ -55,7 +55,7 @@ describe.each(['android', 'ios'] as const)('on %s', (os) => {
   });
 
   test('skips stay within the recording, and leave a pause paused', async () => {
-    const { playback, pass } = bedside(os);
+    const { playback, pass } = setUpPlayback(os);
     playback.play(story);
     await pass(5);
     phone.pressOnLockScreen('pause');
@@ -126,7 +126,7 @@ describe.each(['android', 'ios'] as const)('on %s', (os) => {
   });
 
   test('a background sound that can’t be had leaves the story playing', async () => {
-    const { playback, listening, files, now } = bedside(os);
+    const { playback, listening, files, now } = setUpPlayback(os);
     files.broken = true;
     phone.unplayable = (uri) => uri === rain.audio_url;
     listening.setState({ backgroundId: rain.id });
@@ -138,7 +138,7 @@ describe.each(['android', 'ios'] as const)('on %s', (os) => {
   });
 
   test('a loop is fetched once, and plays from the device', async () => {
-    const { playback, files, pass } = bedside(os);
+    const { playback, files, pass } = setUpPlayback(os);
     playback.play(rain);
     await pass(300);
     playback.stop();
@@ -149,7 +149,7 @@ describe.each(['android', 'ios'] as const)('on %s', (os) => {
   });
 
   test('on a slow line a loop streams until its copy arrives', async () => {
-    const { playback, files, pass } = bedside(os);
+    const { playback, files, pass } = setUpPlayback(os);
     const arrive = files.hold();
     playback.play(rain);
     await vi.advanceTimersByTimeAsync(2000);
@@ -165,7 +165,7 @@ describe.each(['android', 'ios'] as const)('on %s', (os) => {
   });
 
   test('a loop that could not be kept at first is kept at its next repeat', async () => {
-    const { playback, files, pass } = bedside(os);
+    const { playback, files, pass } = setUpPlayback(os);
     files.broken = true;
     playback.play(rain);
     await pass(30);
@@ -175,7 +175,7 @@ describe.each(['android', 'ios'] as const)('on %s', (os) => {
   });
 
   test('a streamed story carries on from its copy when the network goes', async () => {
-    const { playback, pass } = bedside(os);
+    const { playback, pass } = setUpPlayback(os);
     playback.play(story);
     await pass(200);
     playerOf(story).emit({ error: 'Source error' });
@@ -189,7 +189,7 @@ describe.each(['android', 'ios'] as const)('on %s', (os) => {
   });
 
   test('a failure waits for a retry, which keeps the place and replaces a damaged copy', async () => {
-    const { playback, downloads, files, pass, now } = bedside(os);
+    const { playback, downloads, files, pass, now } = setUpPlayback(os);
     downloads.download(story.audio_url);
     await settled();
     playback.play(story);
@@ -217,7 +217,7 @@ describe.each(['android', 'ios'] as const)('on %s', (os) => {
 });
 
 test('a play that Android declines during a call is shown as paused', async () => {
-  const { playback, pass, now } = bedside('android');
+  const { playback, pass, now } = setUpPlayback('android');
   playback.play(rain);
   await pass(1);
   playback.pause();
@@ -232,7 +232,7 @@ test('memory stays flat over eight hours', async () => {
   setFlagsFromString('--expose-gc');
   const collect = runInNewContext('gc');
   const heap = () => (collect(), process.memoryUsage().heapUsed);
-  const { playback, listening, pass } = bedside('android');
+  const { playback, listening, pass } = setUpPlayback('android');
   listening.setState({ backgroundId: rain.id });
   playback.play(story);
   await pass(3600);

@@ -1,8 +1,8 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
 
-import { takesBackground } from '../catalog/shelves';
-import type { DeckState, OpenDeck } from './deck';
+import { takesBackground } from '../catalog/collections';
+import type { PlayerState, CreatePlayer } from './media-player';
 import { Layer, type AudioItem, type AudioSources } from './layer';
 import { forgetPosition, rememberPosition, resumePosition, type ListeningStore } from './listening';
 import { IDLE, NO_PROGRESS, type PlaybackState, type Progress } from './playback-state';
@@ -11,7 +11,7 @@ import { SleepTimer, type TimerMinutes } from './sleep-timer';
 const REMEMBER_EVERY = 10;
 
 export interface PlaybackParts {
-  openDeck: OpenDeck;
+  createPlayer: CreatePlayer;
   sources: AudioSources;
   listening: ListeningStore;
   findAudio(id: string): AudioItem | undefined;
@@ -27,7 +27,7 @@ export class Playback {
   private under: Layer | null = null;
   private lockScreenOwner: Layer | null = null;
   private lockScreenItem: AudioItem | null = null;
-  private tidyUp?: ReturnType<typeof setTimeout>;
+  private deadlineTimer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly parts: PlaybackParts) {}
 
@@ -56,13 +56,13 @@ export class Playback {
     this.update({ playing: true, stoppedByTimer: false });
     if (needsMain) this.openMain(item);
     this.openBackground();
-    this.settle();
+    this.refresh();
     for (const layer of this.layers) layer.play();
   }
 
   pause(): void {
     this.update({ playing: false });
-    this.settle();
+    this.refresh();
     for (const layer of this.layers) layer.pause();
     this.remember();
   }
@@ -100,7 +100,7 @@ export class Playback {
     this.parts.listening.setState({ timerMinutes });
     // With nothing open the choice waits, and its time starts with the next play.
     this.armTimer(this.layers.length > 0 ? timerMinutes : null);
-    this.settle();
+    this.refresh();
   }
 
   setBackground(sound: AudioItem | null): void {
@@ -110,12 +110,12 @@ export class Playback {
     this.update({ background: sound, backgroundFailed: false });
     if (playing) this.openBackground();
     else if (this.under?.item.id !== sound?.id) this.dropBackground();
-    this.settle();
+    this.refresh();
   }
 
   setBackgroundLevel(backgroundLevel: number): void {
     this.parts.listening.setState({ backgroundLevel });
-    this.settle();
+    this.refresh();
   }
 
   private get layers(): Layer[] {
@@ -133,8 +133,10 @@ export class Playback {
   }
 
   private openLayer(item: AudioItem, startAt: number): Layer {
-    const { openDeck, sources } = this.parts;
-    const layer = new Layer(item, startAt, openDeck, sources, (...status) => this.hear(...status));
+    const { createPlayer, sources } = this.parts;
+    const layer = new Layer(item, startAt, createPlayer, sources, (...status) =>
+      this.handleStatus(...status),
+    );
     layer.start();
     return layer;
   }
@@ -174,9 +176,9 @@ export class Playback {
 
   private armTimer(minutes: TimerMinutes | null): void {
     this.timer.set(minutes);
-    clearTimeout(this.tidyUp);
+    clearTimeout(this.deadlineTimer);
     // A paused player sends no status. It is silent already, so this only closes it, if timers run.
-    if (minutes) this.tidyUp = setTimeout(() => this.expireIfUp(), this.timer.msLeft + 100);
+    if (minutes) this.deadlineTimer = setTimeout(() => this.expireIfUp(), this.timer.msLeft + 100);
   }
 
   private silence(): void {
@@ -196,7 +198,7 @@ export class Playback {
   }
 
   /** Runs on every status from either layer. It is all that runs on a locked phone. */
-  private hear(layer: Layer, previous: DeckState): void {
+  private handleStatus(layer: Layer, previous: PlayerState): void {
     if (this.expireIfUp()) return;
     const { playing } = this.state.getState();
     const { state } = layer;
@@ -214,7 +216,7 @@ export class Playback {
       const saved = resumePosition(this.parts.listening.getState(), layer.item);
       if (state !== previous || Math.abs(layer.position - saved) >= REMEMBER_EVERY) this.remember();
     }
-    this.settle();
+    this.refresh();
   }
 
   private finish(layer: Layer, outcome: 'ended' | 'failed'): void {
@@ -230,7 +232,7 @@ export class Playback {
   }
 
   /** Brings volumes, the lock screen and what screens show into line with the layers. */
-  private settle(): void {
+  private refresh(): void {
     const playing = this.state.getState().playing && this.layers.length > 0;
     const { stopsAt, gain } = this.timer;
     const { backgroundLevel } = this.parts.listening.getState();
@@ -238,7 +240,7 @@ export class Playback {
       // What the system may restart by itself waits in silence, in case that is after the deadline.
       const held = stopsAt !== null && (!playing || layer.isStalled);
       const level = layer === this.under ? backgroundLevel ** 2 : 1;
-      layer.deck.setVolume(held ? 0 : gain * level);
+      layer.player.setVolume(held ? 0 : gain * level);
     }
     this.claimLockScreen();
     const buffering = playing && (this.main ?? this.under)?.state === 'waiting';
@@ -251,11 +253,11 @@ export class Playback {
     const { item } = this.state.getState();
     if (!owner || !item || (owner === this.lockScreenOwner && item === this.lockScreenItem)) return;
     if (this.lockScreenOwner === this.main && owner !== this.main) {
-      this.main?.deck.showOnLockScreen(null);
+      this.main?.player.showOnLockScreen(null);
     }
     this.lockScreenOwner = owner;
     this.lockScreenItem = item;
-    owner.deck.showOnLockScreen({
+    owner.player.showOnLockScreen({
       title: item.title,
       subtitle: this.under ? `With ${this.under.item.title}` : item.category,
       coverUrl: item.cover_url ? this.parts.sources.streamUrl(item.cover_url) : undefined,

@@ -1,6 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 
-import { bedside, playerOf, settled } from '../../../test/support/bedside';
+import { setUpPlayback, playerOf, settled } from '../../../test/support/playback-setup';
 import { phone } from '../../../test/support/fake-expo-audio';
 import { sampleContent } from '../../../test/support/sample-content';
 
@@ -14,7 +14,7 @@ const MINUTE = 60;
 
 describe.each(['android', 'ios'] as const)('on %s, with JavaScript timers frozen', (os) => {
   async function rainFor15Minutes() {
-    const night = bedside(os);
+    const night = setUpPlayback(os);
     night.playback.play(rain);
     await settled();
     night.playback.setTimer(15);
@@ -67,7 +67,7 @@ describe.each(['android', 'ios'] as const)('on %s, with JavaScript timers frozen
   });
 
   test('a stream that stalls past the deadline stays silent when the network returns', async () => {
-    const { playback, files, pass } = bedside(os);
+    const { playback, files, pass } = setUpPlayback(os);
     files.broken = true;
     playback.setTimer(15);
     playback.play(story);
@@ -136,7 +136,7 @@ describe.each(['android', 'ios'] as const)('on %s, with JavaScript timers frozen
 });
 
 test('where timers do run, a paused player is closed at the deadline', async () => {
-  const { playback, now } = bedside('ios');
+  const { playback, now } = setUpPlayback('ios');
   playback.setTimer(15);
   playback.play(rain);
   await settled();

@@ -36,7 +36,7 @@ export class Downloads implements AudioSources {
   readonly state = createStore<DownloadsState>(() => NO_DOWNLOADS);
 
   private readonly transfers = new Map<string, { stop: AbortController; done: Promise<boolean> }>();
-  private readonly distrusted = new Set<string>();
+  private readonly damaged = new Set<string>();
   /** How many players hold each open. */
   private readonly inUse = new Map<string, number>();
   private namesMade = 0;
@@ -57,11 +57,11 @@ export class Downloads implements AudioSources {
 
   has(path: string): boolean {
     // A copy that once failed to play is still worth a try when there is no other.
-    return !!this.fileOf(path) && !(this.distrusted.has(path) && this.parts.isOnline());
+    return !!this.fileOf(path) && !(this.damaged.has(path) && this.parts.isOnline());
   }
 
-  distrust(path: string): void {
-    this.distrusted.add(path);
+  markDamaged(path: string): void {
+    this.damaged.add(path);
   }
 
   async open(path: string): Promise<OpenCopy | null> {
@@ -132,7 +132,7 @@ export class Downloads implements AudioSources {
   close(): void {
     for (const { stop } of this.transfers.values()) stop.abort();
     this.transfers.clear();
-    this.distrusted.clear();
+    this.damaged.clear();
     this.state.setState(NO_DOWNLOADS);
   }
 
@@ -193,7 +193,7 @@ export class Downloads implements AudioSources {
   private forget(path: string): void {
     const file = this.fileOf(path);
     if (!file) return;
-    this.distrusted.delete(path);
+    this.damaged.delete(path);
     this.state.setState(({ kept }) => ({ kept: without(kept, path) }));
     this.removeFile(path, file);
   }

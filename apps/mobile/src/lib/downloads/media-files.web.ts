@@ -1,7 +1,7 @@
 import type { MediaFiles } from './media-files.types';
 
 const CACHE = 'audio';
-const shelf = () => caches.open(CACHE);
+const openCache = () => caches.open(CACHE);
 const addressOf = (name: string) => `/kept-audio/${name}`;
 
 export const mediaFiles: MediaFiles = {
@@ -22,7 +22,7 @@ export const mediaFiles: MediaFiles = {
       if (announced) onProgress(size / announced);
     }
     if (!size || size < announced) throw new Error('The download was cut short.');
-    await (await shelf()).put(addressOf(name), new Response(new Blob(chunks, { type })));
+    await (await openCache()).put(addressOf(name), new Response(new Blob(chunks, { type })));
     return size;
   },
   async open(name) {
@@ -31,6 +31,6 @@ export const mediaFiles: MediaFiles = {
     const uri = URL.createObjectURL(await response.blob());
     return { uri, close: () => URL.revokeObjectURL(uri) };
   },
-  names: async () => (await (await shelf()).keys()).map(({ url }) => url.split('/').pop()!),
-  remove: async (name) => void (await (await shelf()).delete(addressOf(name))),
+  names: async () => (await (await openCache()).keys()).map(({ url }) => url.split('/').pop()!),
+  remove: async (name) => void (await (await openCache()).delete(addressOf(name))),
 };

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackgroundSound } from '@/components/sleep/BackgroundSound';
 import { DownloadButton } from '@/components/sleep/DownloadButton';
 import { FavouriteButton } from '@/components/sleep/FavouriteButton';
-import { PlayerTrouble } from '@/components/sleep/PlayerTrouble';
+import { PlaybackNotice } from '@/components/sleep/PlaybackNotice';
 import { Scrubber } from '@/components/sleep/Scrubber';
 import { TimerCard } from '@/components/sleep/TimerCard';
 import { Transcript } from '@/components/sleep/Transcript';
@@ -23,7 +23,7 @@ import { useRecentAudio } from '@/hooks/useCatalog';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { usePlayback } from '@/hooks/usePlayback';
 import type { AudioItem } from '@/lib/audio/layer';
-import { takesBackground } from '@/lib/catalog/shelves';
+import { takesBackground } from '@/lib/catalog/collections';
 import { playback } from '@/stores/playback';
 
 const { night, page } = PALETTES.dark;
@@ -59,7 +59,7 @@ function NowPlaying({ item }: { item: AudioItem }) {
           {notes.filter(Boolean).join(' · ')}
         </Text>
       </View>
-      <PlayerTrouble item={item} />
+      <PlaybackNotice item={item} />
       <View className="mb-1 gap-2">
         {!item.loop && <Scrubber />}
         <Transport seekable={!item.loop} />

@@ -9,8 +9,8 @@ import { CatalogPlaceholder } from '@/components/wellbeing/CatalogPlaceholder';
 import { ContinueListening } from '@/components/wellbeing/ContinueListening';
 import { Shelf } from '@/components/wellbeing/Shelf';
 import { useCardGrid } from '@/components/wellbeing/useCardGrid';
-import { SHELF_TITLES } from '@/constants/shelves';
-import { useCatalog, useShelf } from '@/hooks/useCatalog';
+import { COLLECTION_TITLES } from '@/constants/collections';
+import { useCatalog, useCollection } from '@/hooks/useCatalog';
 import { refreshCatalog } from '@/stores/catalog';
 
 const SECTIONS = ['sleep', 'meditation', 'breathing', 'exercises'] as const;
@@ -23,10 +23,10 @@ function SleepShelves() {
   return (
     <View className="-mt-3 gap-1">
       <ContinueListening />
-      <Shelf shelf="favourites" />
-      <Shelf shelf="stories" />
-      <Shelf shelf="sounds" />
-      <Shelf shelf="music" />
+      <Shelf collection="favourites" />
+      <Shelf collection="stories" />
+      <Shelf collection="sounds" />
+      <Shelf collection="music" />
     </View>
   );
 }
@@ -35,7 +35,7 @@ const refreshOnFocus = () => void refreshCatalog();
 
 export function WellbeingScreen() {
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('sleep');
-  const items = useShelf(section === 'sleep' ? 'stories' : section);
+  const items = useCollection(section === 'sleep' ? 'stories' : section);
   useFocusEffect(refreshOnFocus);
 
   return (
@@ -58,7 +58,7 @@ export function WellbeingScreen() {
               <Chip
                 key={name}
                 role="radio"
-                label={name === 'sleep' ? 'Sleep' : SHELF_TITLES[name]}
+                label={name === 'sleep' ? 'Sleep' : COLLECTION_TITLES[name]}
                 selected={name === section}
                 onPress={() => setSection(name)}
               />

@@ -16,13 +16,13 @@ jest.mock('expo-keep-awake', () => ({
 
 afterEach(() => jest.useRealTimers());
 
-async function openItem(shelf: string, fields: object) {
+async function openItem(collection: string, fields: object) {
   server.state.content = [
     { ...sampleContent.meditation, audio_url: null, title: 'Sample', ...fields },
   ];
   await renderApp(server.addClient());
   await openTab('Wellbeing');
-  await press(shelf, 'radio');
+  await press(collection, 'radio');
   await press(/^Sample/);
 }
 

@@ -6,20 +6,21 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { CatalogPlaceholder } from '@/components/wellbeing/CatalogPlaceholder';
 import { useCardGrid } from '@/components/wellbeing/useCardGrid';
 import type { ScreenProps } from '@/constants/routes';
-import { SHELF_TITLES } from '@/constants/shelves';
+import { COLLECTION_TITLES } from '@/constants/collections';
 import { PAGE_MARGIN } from '@/constants/theme';
-import { useShelf } from '@/hooks/useCatalog';
+import { useCollection } from '@/hooks/useCatalog';
 
-export function ShelfScreen({ route }: ScreenProps<'Shelf'>) {
-  const { shelf } = route.params;
+export function CollectionScreen({ route }: ScreenProps<'Collection'>) {
+  const { collection } = route.params;
   const { bottom } = useSafeAreaInsets();
-  const hint = shelf === 'favourites' ? 'Tap the heart in the player to keep one here.' : undefined;
+  const hint =
+    collection === 'favourites' ? 'Tap the heart in the player to keep one here.' : undefined;
   return (
-    <StackScreen title={SHELF_TITLES[shelf]} scroll={false}>
+    <StackScreen title={COLLECTION_TITLES[collection]} scroll={false}>
       <FlashList
         {...useCardGrid()}
         CellRendererComponent={ListCell}
-        data={useShelf(shelf)}
+        data={useCollection(collection)}
         ListEmptyComponent={<CatalogPlaceholder text={hint} />}
         contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: bottom + 12 }}
       />

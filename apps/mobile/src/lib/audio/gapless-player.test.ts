@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 
-import { openExpoDeck } from './expo-deck';
-import { withGaplessLoops } from './gapless-deck';
+import { createExpoPlayer } from './expo-player';
+import { withGaplessLoops } from './gapless-player';
 import { phone } from '../../../test/support/fake-expo-audio';
 
 vi.mock(
@@ -18,30 +18,30 @@ async function tick() {
 async function beginHandover(unplayable = (_uri: string) => false) {
   phone.reset({ os: 'ios', durationOf: () => 90, unplayable });
   const copy = { uri: 'blob:unrolled', close: vi.fn() };
-  const openDeck = withGaplessLoops(
-    (report) => openExpoDeck(report, 1),
+  const createPlayer = withGaplessLoops(
+    (report) => createExpoPlayer(report, 1),
     async () => copy,
   );
   const onStatus = vi.fn();
-  const deck = openDeck(onStatus);
-  deck.setVolume(0.5);
-  deck.showOnLockScreen({ title: 'Rain', subtitle: '', seekable: false });
-  deck.load({ uri: 'blob:original', loop: true, startAt: 0 });
-  deck.play();
+  const player = createPlayer(onStatus);
+  player.setVolume(0.5);
+  player.showOnLockScreen({ title: 'Rain', subtitle: '', seekable: false });
+  player.load({ uri: 'blob:original', loop: true, startAt: 0 });
+  player.play();
   await tick();
   await tick();
-  return { deck, copy, onStatus };
+  return { player, copy, onStatus };
 }
 
 const heard = () => phone.audible().map(({ uri, volume }) => `${uri} ${volume.toFixed(2)}`);
 
 test('the unrolled copy takes over at equal power, with the lock screen', async () => {
-  const { deck, copy } = await beginHandover();
+  const { player, copy } = await beginHandover();
   expect(heard()).toEqual(['blob:original 0.35', 'blob:unrolled 0.35']);
   await tick();
   expect(heard()).toEqual(['blob:unrolled 0.50']);
   expect(phone.lockScreenOwner()?.uri).toBe('blob:unrolled');
-  deck.release();
+  player.release();
   expect(phone.players).toEqual([]);
   expect(copy.close).toHaveBeenCalledOnce();
 });
@@ -56,15 +56,15 @@ test('a pause on the lock screen in mid-handover silences both', async () => {
 test.each(['blob:original', 'blob:unrolled'])(
   'when the system pauses %s in mid-handover, the sound is paused, and resumes whole',
   async (uri) => {
-    const { deck, onStatus } = await beginHandover();
-    // The other deck's progress is on its way already, and so arrives before news of the pause.
+    const { player, onStatus } = await beginHandover();
+    // The other player's progress is on its way already, and so arrives before the pause’s status.
     phone.players.find((player) => player.uri !== uri)!.advance(0.25);
     phone.players.find((player) => player.uri === uri)!.setWantsToPlay(false);
     await tick();
     expect(heard()).toEqual([]);
     expect(onStatus).toHaveBeenLastCalledWith(expect.objectContaining({ state: 'paused' }));
 
-    deck.play();
+    player.play();
     await tick();
     await tick();
     expect(heard()).toEqual(['blob:unrolled 0.50']);

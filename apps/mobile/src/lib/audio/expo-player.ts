@@ -5,7 +5,12 @@ import {
   type AudioStatus,
 } from 'expo-audio';
 
-import { SKIP_SECONDS, type Deck, type DeckState, type DeckStatus } from './deck';
+import {
+  SKIP_SECONDS,
+  type MediaPlayer,
+  type PlayerState,
+  type PlayerStatus,
+} from './media-player';
 
 // iOS can report the stop at the end of a recording before it reports the end.
 const END_MARGIN = 0.5;
@@ -20,7 +25,7 @@ export function allowBackgroundAudio(): Promise<void> {
 }
 
 /** Each platform spells waiting differently, and none may be mistaken for a pause. */
-function stateOf(player: AudioPlayer, status: AudioStatus): DeckState {
+function stateOf(player: AudioPlayer, status: AudioStatus): PlayerState {
   if (status.playbackState === 'ended') return 'ended';
   if (status.playbackState === 'buffering' || !player.isLoaded) return 'waiting';
   if (status.timeControlStatus === 'playing') return 'playing';
@@ -30,7 +35,10 @@ function stateOf(player: AudioPlayer, status: AudioStatus): DeckState {
   return atEnd && !status.loop ? 'ended' : 'paused';
 }
 
-export function openExpoDeck(onStatus: (status: DeckStatus) => void, tickMs: number): Deck {
+export function createExpoPlayer(
+  onStatus: (status: PlayerStatus) => void,
+  tickMs: number,
+): MediaPlayer {
   const player = createAudioPlayer(null, {
     updateInterval: tickMs,
     // A change of source while locked must not give up the audio session: it may not be had back.
@@ -42,15 +50,15 @@ export function openExpoDeck(onStatus: (status: DeckStatus) => void, tickMs: num
   let wanted = false;
   let released = false;
   /** A starting position that is not reached yet. iOS can seek only once it has loaded. */
-  let cue: { position: number; seeking: boolean } | null = null;
+  let pendingSeek: { position: number; seeking: boolean } | null = null;
 
-  function moveToCue() {
-    const target = cue;
+  function seekWhenLoaded() {
+    const target = pendingSeek;
     if (!target || target.seeking || !player.isLoaded) return;
     target.seeking = true;
     void player.seekTo(target.position, 0, 0).then(() => {
-      if (cue !== target) return;
-      cue = null;
+      if (pendingSeek !== target) return;
+      pendingSeek = null;
       if (wanted) player.play();
     });
   }
@@ -59,19 +67,23 @@ export function openExpoDeck(onStatus: (status: DeckStatus) => void, tickMs: num
     if (released) return;
     // Events queue up behind taps, so only what the player says now can be acted on.
     const status = player.currentStatus;
-    let state = cue ? 'waiting' : stateOf(player, status);
+    let state = pendingSeek ? 'waiting' : stateOf(player, status);
     if (event?.error) state = 'failed';
     else if (event?.didJustFinish) state = 'ended';
-    else moveToCue();
+    else seekWhenLoaded();
     if (state === 'playing' || state === 'paused') wanted = state === 'playing';
-    onStatus({ state, position: cue?.position ?? status.currentTime, duration: status.duration });
+    onStatus({
+      state,
+      position: pendingSeek?.position ?? status.currentTime,
+      duration: status.duration,
+    });
   }
 
   const subscription = player.addListener('playbackStatusUpdate', report);
 
   return {
     load({ uri, loop, startAt }) {
-      cue = startAt > 0 ? { position: startAt, seeking: false } : null;
+      pendingSeek = startAt > 0 ? { position: startAt, seeking: false } : null;
       // `replace` would otherwise carry on playing, from the start.
       if (wanted) player.pause();
       wanted = false;
@@ -81,7 +93,7 @@ export function openExpoDeck(onStatus: (status: DeckStatus) => void, tickMs: num
     },
     play() {
       wanted = true;
-      if (cue) return;
+      if (pendingSeek) return;
       player.play();
       // During a call Android declines to play, and sends no event to say so.
       void Promise.resolve().then(() => report());
@@ -91,13 +103,13 @@ export function openExpoDeck(onStatus: (status: DeckStatus) => void, tickMs: num
       player.pause();
     },
     seek(position) {
-      cue = { position, seeking: false };
-      moveToCue();
+      pendingSeek = { position, seeking: false };
+      seekWhenLoaded();
     },
     setVolume(next) {
       if (next !== volume) player.volume = volume = next;
     },
-    isPaused: () => (cue ? !wanted : stateOf(player, player.currentStatus) === 'paused'),
+    isPaused: () => (pendingSeek ? !wanted : stateOf(player, player.currentStatus) === 'paused'),
     showOnLockScreen(card) {
       if (!card) return player.clearLockScreenControls();
       player.setActiveForLockScreen(
@@ -114,7 +126,7 @@ export function openExpoDeck(onStatus: (status: DeckStatus) => void, tickMs: num
     },
     release() {
       released = true;
-      cue = null;
+      pendingSeek = null;
       subscription.remove();
       player.pause();
       player.clearLockScreenControls();

@@ -7,7 +7,7 @@ import { downloads } from '@/stores/downloads';
 import { playback } from '@/stores/playback';
 
 /** The most pressing thing that has gone wrong, if anything has. */
-export function PlayerTrouble({ item }: { item: AudioItem }) {
+export function PlaybackNotice({ item }: { item: AudioItem }) {
   const failed = usePlayback(({ outcome }) => outcome === 'failed');
   const failedBackground = usePlayback((state) => state.backgroundFailed && state.background);
   const buffering = usePlayback((state) => state.buffering);

@@ -1,87 +1,95 @@
-import type { Deck, DeckStatus, LockScreenCard, OpenDeck, Recording } from './deck';
+import type {
+  MediaPlayer,
+  PlayerStatus,
+  LockScreenInfo,
+  CreatePlayer,
+  Recording,
+} from './media-player';
 import type { UnrolledLoop } from './unroll-loop';
 
 // A longer loop would take hundreds of megabytes to decode, and seldom repeats anyway.
 const LONGEST_UNROLLED = 240;
 // How far the unrolled copy must have played to count as heard.
-const UNDER_WAY = 0.05;
+const HANDOVER_SECONDS = 0.05;
 
 /**
  * A browser repeats a file by seeking, which drops a few milliseconds each time. So a loop starts
- * from its own file, at once, and a second deck takes over with an unrolled copy when that is ready.
- * If the copy can't be made or played, the first deck simply carries on.
+ * from its own file, at once, and a second player takes over with an unrolled copy when that is ready.
+ * If the copy can't be made or played, the first player simply carries on.
  */
 export function withGaplessLoops(
-  openDeck: OpenDeck,
+  createPlayer: CreatePlayer,
   unroll: (uri: string) => Promise<UnrolledLoop>,
-): OpenDeck {
+): CreatePlayer {
   return (onStatus) => {
     let volume = 1;
-    let card: LockScreenCard | null = null;
+    let card: LockScreenInfo | null = null;
     let job: { recording: Recording; started: boolean; copy?: UnrolledLoop } | null = null;
-    let relief: { deck: Deck; from: number; isHeard?: true } | null = null;
+    let incoming: { player: MediaPlayer; from: number; isHeard?: true } | null = null;
     let handedOver = false;
     let active = open();
 
-    function open(): Deck {
-      const deck = openDeck((status) => (deck === active ? onActive(status) : onRelief(status)));
-      return deck;
+    function open(): MediaPlayer {
+      const player = createPlayer((status) =>
+        player === active ? onActive(status) : onIncoming(status),
+      );
+      return player;
     }
 
     function applyVolume() {
-      // Two decks at once share the power of one.
-      active.setVolume(relief?.isHeard ? volume * Math.SQRT1_2 : volume);
-      relief?.deck.setVolume(volume * Math.SQRT1_2);
+      // Two players at once share the power of one.
+      active.setVolume(incoming?.isHeard ? volume * Math.SQRT1_2 : volume);
+      incoming?.player.setVolume(volume * Math.SQRT1_2);
     }
 
-    function dismissRelief() {
-      relief?.deck.release();
-      relief = null;
+    function releaseIncoming() {
+      incoming?.player.release();
+      incoming = null;
       applyVolume();
     }
 
     function pause() {
-      dismissRelief();
+      releaseIncoming();
       active.pause();
     }
 
     function abandonJob() {
-      dismissRelief();
+      releaseIncoming();
       job?.copy?.close();
       job = null;
     }
 
-    function onActive(status: DeckStatus) {
-      if (status.state !== 'playing') dismissRelief();
+    function onActive(status: PlayerStatus) {
+      if (status.state !== 'playing') releaseIncoming();
       else if (job && !handedOver) advance(job, status);
       onStatus(status);
     }
 
-    function advance(current: NonNullable<typeof job>, { position, duration }: DeckStatus) {
+    function advance(current: NonNullable<typeof job>, { position, duration }: PlayerStatus) {
       if (!current.started && duration > 0 && duration <= LONGEST_UNROLLED) {
         current.started = true;
         unroll(current.recording.uri).then(
           (copy) => (job === current ? (current.copy = copy) : copy.close()),
           () => undefined,
         );
-      } else if (current.copy && !relief) {
-        relief = { deck: open(), from: position };
+      } else if (current.copy && !incoming) {
+        incoming = { player: open(), from: position };
         applyVolume();
-        relief.deck.load({ uri: current.copy.uri, loop: true, startAt: position });
-        relief.deck.play();
+        incoming.player.load({ uri: current.copy.uri, loop: true, startAt: position });
+        incoming.player.play();
       }
     }
 
-    function onRelief({ state, position }: DeckStatus) {
+    function onIncoming({ state, position }: PlayerStatus) {
       if (state === 'failed') return abandonJob();
-      // The system may pause either deck, and news of it can come after the other's progress.
+      // The system may pause either player, and its status can come after the other's progress.
       if (state === 'paused' || active.isPaused()) return pause();
-      if (!relief || state !== 'playing') return;
-      relief.isHeard = true;
-      if (position < relief.from + UNDER_WAY) return applyVolume();
+      if (!incoming || state !== 'playing') return;
+      incoming.isHeard = true;
+      if (position < incoming.from + HANDOVER_SECONDS) return applyVolume();
       active.release();
-      active = relief.deck;
-      relief = null;
+      active = incoming.player;
+      incoming = null;
       handedOver = true;
       applyVolume();
       active.showOnLockScreen(card);

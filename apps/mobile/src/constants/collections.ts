@@ -1,4 +1,4 @@
-export const SHELF_TITLES = {
+export const COLLECTION_TITLES = {
   favourites: 'Favourites',
   stories: 'Bedtime stories',
   sounds: 'Sleep sounds',
@@ -8,4 +8,4 @@ export const SHELF_TITLES = {
   exercises: 'Exercises',
 } as const;
 
-export type ShelfName = keyof typeof SHELF_TITLES;
+export type CollectionName = keyof typeof COLLECTION_TITLES;

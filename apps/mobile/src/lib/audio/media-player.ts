@@ -1,8 +1,8 @@
 /** `waiting` means it should be heard, but has nothing to play yet. */
-export type DeckState = 'waiting' | 'playing' | 'paused' | 'ended' | 'failed';
+export type PlayerState = 'waiting' | 'playing' | 'paused' | 'ended' | 'failed';
 
-export interface DeckStatus {
-  state: DeckState;
+export interface PlayerStatus {
+  state: PlayerState;
   /** In seconds, like every time in this folder that isn't marked otherwise. */
   position: number;
   /** 0 until it is known. */
@@ -15,7 +15,7 @@ export interface Recording {
   startAt: number;
 }
 
-export interface LockScreenCard {
+export interface LockScreenInfo {
   title: string;
   subtitle: string;
   coverUrl?: string;
@@ -23,7 +23,7 @@ export interface LockScreenCard {
 }
 
 /** One of the platform's players. */
-export interface Deck {
+export interface MediaPlayer {
   /** Replaces what is loaded, keeping the volume and the lock screen. It then needs a `play`. */
   load(recording: Recording): void;
   play(): void;
@@ -32,12 +32,12 @@ export interface Deck {
   setVolume(volume: number): void;
   /** Asked of the player itself, so it can be ahead of the last status. */
   isPaused(): boolean;
-  showOnLockScreen(card: LockScreenCard | null): void;
+  showOnLockScreen(card: LockScreenInfo | null): void;
   /** For good: afterwards nothing, the operating system included, can make it sound. */
   release(): void;
 }
 
 /** `onStatus` is called from native code on each change, and steadily while playing. */
-export type OpenDeck = (onStatus: (status: DeckStatus) => void) => Deck;
+export type CreatePlayer = (onStatus: (status: PlayerStatus) => void) => MediaPlayer;
 
 export const SKIP_SECONDS = 15;

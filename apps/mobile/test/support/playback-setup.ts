@@ -3,7 +3,7 @@
 import { onTestFinished, vi } from 'vitest';
 
 import { createListeningStore } from '../../src/lib/audio/listening';
-import { openDeck } from '../../src/lib/audio/open-deck';
+import { createPlayer } from '../../src/lib/audio/create-player';
 import { Playback } from '../../src/lib/audio/playback';
 import { Downloads } from '../../src/lib/downloads/downloads';
 import { phone } from './fake-expo-audio';
@@ -18,7 +18,7 @@ export async function settled() {
   for (let turn = 0; turn < 40; turn++) await Promise.resolve();
 }
 
-export function bedside(os: 'android' | 'ios') {
+export function setUpPlayback(os: 'android' | 'ios') {
   vi.useFakeTimers({ now: new Date('2030-01-31T22:00:00Z') });
   onTestFinished(() => void vi.useRealTimers());
   phone.reset({
@@ -30,7 +30,7 @@ export function bedside(os: 'android' | 'ios') {
   const listening = createListeningStore();
   const downloads = new Downloads({ files, urlOf: (path) => path, isOnline: () => network.online });
   const findAudio = (id: string) => items.find((item) => item.id === id);
-  const playback = new Playback({ openDeck, sources: downloads, listening, findAudio });
+  const playback = new Playback({ createPlayer, sources: downloads, listening, findAudio });
 
   /** Moves the clock without running any timer. Only the players' own events arrive. */
   async function pass(seconds: number, onTick?: () => void) {

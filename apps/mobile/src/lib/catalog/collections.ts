@@ -1,8 +1,11 @@
 import { MUSIC_CATEGORY, type ContentItem } from '@therapist-finder/contract';
 
-import type { ShelfName } from '@/constants/shelves';
+import type { CollectionName } from '@/constants/collections';
 
-export function shelfOf({ kind, category }: ContentItem): Exclude<ShelfName, 'favourites'> {
+export function collectionOf({
+  kind,
+  category,
+}: ContentItem): Exclude<CollectionName, 'favourites'> {
   if (kind === 'sleep_sound') return category === MUSIC_CATEGORY ? 'music' : 'sounds';
   if (kind === 'story') return 'stories';
   return kind === 'exercise' ? 'exercises' : kind;
@@ -10,5 +13,5 @@ export function shelfOf({ kind, category }: ContentItem): Exclude<ShelfName, 'fa
 
 /** Whether a looping sound can play under it. */
 export function takesBackground(item: ContentItem): boolean {
-  return shelfOf(item) === 'stories' || shelfOf(item) === 'music';
+  return collectionOf(item) === 'stories' || collectionOf(item) === 'music';
 }
