@@ -1,3 +1,4 @@
+import type { ContentItem } from '@therapist-finder/contract';
 import { useStore } from 'zustand';
 
 import { downloads } from '@/stores/downloads';
@@ -14,7 +15,8 @@ export function useDownload(path: string | null): 'none' | 'done' | 'failed' | n
   });
 }
 
-export function useNeedsNetwork(path: string | null): boolean {
+export function useNeedsNetwork(item: ContentItem | null | undefined): boolean {
+  const path = item?.audio_url ?? null;
   const isMissing = useStore(downloads.state, ({ kept }) => path !== null && !kept[path]);
   return !useOnline() && isMissing;
 }

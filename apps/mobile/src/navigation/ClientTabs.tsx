@@ -1,6 +1,3 @@
-import { BottomTabBar, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-
-import { MiniPlayer } from '@/components/sleep/MiniPlayer';
 import { useAlertTaps, useUnreadBadge } from '@/hooks/useChatTabs';
 import { useReminderTaps } from '@/hooks/useReminderTaps';
 import { ChatScreen } from '@/screens/chat/ChatScreen';
@@ -9,14 +6,7 @@ import { JournalScreen } from '@/screens/journal/JournalScreen';
 import { MoodScreen } from '@/screens/mood/MoodScreen';
 import { WellbeingScreen } from '@/screens/wellbeing/WellbeingScreen';
 
-import { tabLayout, tabOptions, Tabs, useTabBarOptions } from './tabs';
-
-const tabBar = (props: BottomTabBarProps) => (
-  <>
-    <MiniPlayer />
-    <BottomTabBar {...props} />
-  </>
-);
+import { tabBar, tabLayout, tabOptions, Tabs, useTabBarOptions } from './tabs';
 
 export function ClientTabs() {
   useReminderTaps();

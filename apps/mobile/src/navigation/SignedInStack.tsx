@@ -28,19 +28,19 @@ export function SignedInStack() {
         <Stack.Screen name="Conversation" component={ConversationScreen} />
         <Stack.Screen name="PastConversations" component={PastConversationsScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen
+          name="Player"
+          component={PlayerScreen}
+          // From iOS 26 a drag to the right anywhere means Back, and scrubbing is one.
+          options={{ animation: 'slide_from_bottom', fullScreenGestureEnabled: false }}
+        />
+        <Stack.Screen name="Downloads" component={DownloadsScreen} />
+        <Stack.Screen name="Breathing" component={BreathingScreen} />
+        <Stack.Screen name="Exercise" component={ExerciseScreen} />
         {isClient && (
           <Stack.Group>
             <Stack.Screen name="TherapistProfile" component={TherapistProfileScreen} />
             <Stack.Screen name="Collection" component={CollectionScreen} />
-            <Stack.Screen
-              name="Player"
-              component={PlayerScreen}
-              // From iOS 26 a drag to the right anywhere means Back, and scrubbing is one.
-              options={{ animation: 'slide_from_bottom', fullScreenGestureEnabled: false }}
-            />
-            <Stack.Screen name="Downloads" component={DownloadsScreen} />
-            <Stack.Screen name="Breathing" component={BreathingScreen} />
-            <Stack.Screen name="Exercise" component={ExerciseScreen} />
             <Stack.Screen name="JournalEntry" component={EntryScreen} />
           </Stack.Group>
         )}

@@ -1,6 +1,8 @@
 import {
+  BottomTabBar,
   createBottomTabNavigator,
   type BottomTabBarButtonProps,
+  type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
@@ -8,6 +10,7 @@ import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MiniPlayer } from '@/components/sleep/MiniPlayer';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import type { TabParams } from '@/constants/routes';
@@ -38,6 +41,13 @@ export function tabOptions(
     tabBarAccessibilityLabel: waiting ? `${name}, ${waiting} new` : name,
   };
 }
+
+export const tabBar = (props: BottomTabBarProps) => (
+  <>
+    <MiniPlayer />
+    <BottomTabBar {...props} />
+  </>
+);
 
 function TabScene({ children }: { children: ReactNode }) {
   const inert = !useIsFocused();

@@ -8,7 +8,6 @@ import { playback } from './playback';
 
 export const wellbeingService: AccountService = {
   start(account) {
-    if (account.role !== 'client') return () => undefined;
     void allowBackgroundAudio();
     // The catalog comes last, so that nothing can be played before the device's data is read.
     Promise.all([startListening(account), startDownloads(account)]).then(

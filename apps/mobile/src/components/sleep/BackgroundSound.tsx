@@ -21,7 +21,7 @@ const PAGE = 30;
 
 function Choice({ sound }: { sound: AudioItem | null }) {
   const isChosen = usePlayback(({ background }) => background?.id === sound?.id);
-  const needsNetwork = useNeedsNetwork(sound?.audio_url ?? null);
+  const needsNetwork = useNeedsNetwork(sound);
   return (
     <Touchable
       role="radio"

@@ -11,7 +11,7 @@ export function PlaybackNotice({ item }: { item: AudioItem }) {
   const failed = usePlayback(({ outcome }) => outcome === 'failed');
   const failedBackground = usePlayback((state) => state.backgroundFailed && state.background);
   const buffering = usePlayback((state) => state.buffering);
-  const needsNetwork = useNeedsNetwork(item.audio_url);
+  const needsNetwork = useNeedsNetwork(item);
   const download = useDownload(item.audio_url);
   const resume = () => playback.resume();
 

@@ -8,7 +8,7 @@ import { sizeLabel } from '@/lib/catalog/labels';
 export function StorageSection() {
   const navigation = useNavigation();
   const bytes = Object.values(useKeptFiles()).reduce((sum, file) => sum + file.bytes, 0);
-  if (useAccount().role !== 'client') return null;
+  if (useAccount().role !== 'client' && bytes === 0) return null;
   return (
     <RowGroup title="Storage">
       <Row

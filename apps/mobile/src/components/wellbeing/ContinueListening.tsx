@@ -17,7 +17,7 @@ const MOST_SHOWN = 6;
 
 function RecentCard({ item, position }: { item: AudioItem; position: number }) {
   const open = useOpenItem();
-  const needsNetwork = useNeedsNetwork(item.audio_url);
+  const needsNetwork = useNeedsNetwork(item);
   const summary = item.loop
     ? itemSummary(item)
     : `${lengthLabel(Math.max(1, item.duration_sec - position))} left · ${item.category}`;

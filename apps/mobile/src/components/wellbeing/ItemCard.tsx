@@ -13,7 +13,7 @@ import { Cover } from './Cover';
 
 export function ItemCard({ item, className }: { item: ContentItem; className?: string }) {
   const open = useOpenItem();
-  const needsNetwork = useNeedsNetwork(item.audio_url);
+  const needsNetwork = useNeedsNetwork(item);
   const isDownloaded = useDownload(item.audio_url) === 'done';
   return (
     <Card flush className={className} onPress={needsNetwork ? undefined : () => open(item)}>

@@ -11,9 +11,9 @@ import { Section } from '@/components/ui/Section';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
 import { Cover } from '@/components/wellbeing/Cover';
+import { useBrowseWellbeing } from '@/hooks/useBrowseWellbeing';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useKeptFiles } from '@/hooks/useDownloads';
-import { useOpenTab } from '@/hooks/useOpenTab';
 import { hasAudio } from '@/lib/audio/layer';
 import { sizeLabel } from '@/lib/catalog/labels';
 import { PLAYED_BUDGET_BYTES } from '@/lib/downloads/downloads';
@@ -53,7 +53,7 @@ function KeptList({ title, pinned, note }: { title: string; pinned: boolean; not
 }
 
 export function DownloadsScreen() {
-  const openTab = useOpenTab();
+  const browse = useBrowseWellbeing();
   const isEmpty = Object.keys(useKeptFiles()).length === 0;
   // The catalog is opened after the list of files, and gives them their names.
   const { items, error } = useCatalog();
@@ -73,10 +73,7 @@ export function DownloadsScreen() {
           icon="arrow-down-circle-outline"
           title="No audio on this device"
           text="What you play or download is kept here, so it works offline."
-          action={{
-            label: 'Browse Wellbeing',
-            onPress: () => openTab('Wellbeing'),
-          }}
+          action={browse}
         />
       ) : (
         <Button label="Remove all" variant="danger" onPress={() => setConfirming(true)} />

@@ -19,8 +19,8 @@ import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { Cover } from '@/components/wellbeing/Cover';
 import { PAGE_MARGIN, PALETTES } from '@/constants/theme';
+import { useBrowseWellbeing } from '@/hooks/useBrowseWellbeing';
 import { useRecentAudio } from '@/hooks/useCatalog';
-import { useOpenTab } from '@/hooks/useOpenTab';
 import { usePlayback } from '@/hooks/usePlayback';
 import type { AudioItem } from '@/lib/audio/layer';
 import { takesBackground } from '@/lib/catalog/collections';
@@ -78,19 +78,10 @@ function NowPlaying({ item }: { item: AudioItem }) {
 
 /** Reached by a link or a reload. The last thing heard is made ready, and waits for a tap. */
 function NothingPlaying() {
-  const openTab = useOpenTab();
+  const browse = useBrowseWellbeing();
   const last = useRecentAudio()[0]?.item;
   useEffect(() => last && playback.cue(last), [last]);
-  return (
-    <EmptyState
-      icon="moon-outline"
-      title="Nothing is playing"
-      action={{
-        label: 'Choose something',
-        onPress: () => openTab('Wellbeing'),
-      }}
-    />
-  );
+  return <EmptyState icon="moon-outline" title="Nothing is playing" action={browse} />;
 }
 
 export function PlayerScreen() {
