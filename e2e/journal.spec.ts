@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createLog } from '../apps/server/src/platform/log';
 import { readSettings } from '../apps/server/src/platform/settings';
-import { openStore } from '../apps/server/src/platform/system/store';
+import { openStore } from '../apps/server/src/platform/store/store';
 import { expect, expectAccessible, test, type Person } from './support';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });

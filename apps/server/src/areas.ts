@@ -1,4 +1,5 @@
 import { accountRoutes } from './areas/account/routes';
+import { alertJobs } from './areas/alerts/jobs';
 import { authRoutes } from './areas/auth/routes';
 import { contentRoutes } from './areas/content/routes';
 import { chatRoutes } from './areas/chat/routes';
@@ -12,16 +13,16 @@ import { privacyRoutes } from './areas/privacy/routes';
 import { profileRoutes } from './areas/profiles/routes';
 import { safetyRoutes } from './areas/safety/routes';
 import type { Services } from './platform/services';
-import { systemRoutes } from './platform/system/routes';
+import { statusRoutes } from './areas/status/routes';
 import { browserApp } from './areas/web/browser-app';
 import { securityHeaders } from './areas/web/security-headers';
 
-/** Each area adds its routes, in this order, before the server starts to listen. */
+/** Each area registers its routes, events and jobs, in this order, before the server listens. */
 export const AREAS: ((api: Api, services: Services) => void | Promise<void>)[] = [
   securityHeaders,
   browserApp,
   openApiRoutes,
-  systemRoutes,
+  statusRoutes,
   authRoutes,
   profileRoutes,
   contentRoutes,
@@ -33,4 +34,5 @@ export const AREAS: ((api: Api, services: Services) => void | Promise<void>)[] =
   journalRoutes,
   accountRoutes,
   privacyRoutes,
+  alertJobs,
 ];

@@ -4,11 +4,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 
 import { AREAS } from './areas';
+import { authenticate } from './areas/auth/sessions';
+import type { Authenticate } from './platform/caller';
 import { createApi } from './platform/http/api';
 import { createApp } from './platform/http/app';
 import { createRefusalFor } from './platform/http/refusals';
 import { createBackground } from './platform/jobs/background';
-import { createLive } from './platform/sockets/live';
+import { createEvents } from './platform/sockets/events';
 import { NO_RELAY, openRelay } from './platform/sockets/relay';
 import { createSockets } from './platform/sockets/sockets';
 import { createLog } from './platform/log';
@@ -16,14 +18,14 @@ import { createMailer } from './platform/mail';
 import { OperatorError } from './platform/operator-error';
 import type { Services } from './platform/services';
 import type { Settings } from './platform/settings';
-import { openStore } from './platform/system/store';
+import { openStore } from './platform/store/store';
 
 const DRAIN_MS = 5000;
 
 export interface RunningServer {
   url: string;
   services: Services;
-  /** Finishes the work in hand, then lets go of everything. */
+  /** Finishes the requests in flight, then closes everything. */
   close(): Promise<void>;
 }
 
@@ -54,33 +56,31 @@ export async function startServer(
   const app = await createApp(settings, refusalFor);
   const store = await openStore(settings, 'server', log);
   const { db } = store;
-  const sockets = createSockets(app.server, db, refusalFor);
+  const identify: Authenticate = (token) => authenticate(db.owner, token);
+  const sockets = createSockets(app.server, identify, refusalFor);
   const relay = db.isEmbedded ? NO_RELAY : await openRelay(db, sockets, log);
+  const background = createBackground(db, log);
   const services: Services = {
     ...store,
     settings,
     log,
     sendMail,
     sockets,
-    live: createLive(store, sockets, relay, log),
-    get background() {
-      return background;
-    },
+    events: createEvents(sockets, relay, log),
+    background,
   };
-  const background = createBackground(services);
-  const routines = Object.values(background);
 
   const close = async () => {
     await Promise.all([drain(app), sockets.close()]);
-    await Promise.all(routines.map((routine) => routine.stop()));
+    await background.stopAll();
     await relay.close();
     await db.close();
   };
   try {
-    const api = createApi(app, services);
+    const api = createApi(app, services, identify);
     for (const addArea of AREAS) await addArea(api, services);
     const url = await listen(app, settings);
-    for (const routine of routines) routine.start();
+    background.startAll();
     return { url, services, close };
   } catch (error) {
     await close();

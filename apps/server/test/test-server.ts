@@ -123,8 +123,8 @@ export async function startTestServer(env: Environment = {}, shared?: TestData) 
 
     /** Does now whatever announcing and emailing is due. */
     async settle() {
-      const { announcements, unseen, emails } = running.services.background;
-      for (const routine of [announcements, unseen, emails]) await routine.runNow();
+      const { background } = running.services;
+      for (const name of ['announcements', 'unseen', 'emails']) await background.runNow(name);
     },
 
     /** Runs an operator command and returns what it printed. A failure is thrown. */

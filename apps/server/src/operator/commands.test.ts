@@ -111,7 +111,7 @@ test('a report reaches the operator, who suspends, resolves and reinstates', asy
 test('a report outlives the account that it is about, until it is resolved', async () => {
   const { client, therapist, params } = await server.activePair();
   const reportsKept = async () => {
-    await server.services.background.upkeep.runNow();
+    await server.services.background.runNow('upkeep');
     return (await client.call('exportMe')).reports;
   };
   await client.call('reportPeer', { params, body: { reason: 'Threats' } });

@@ -1,7 +1,8 @@
 import { createLog } from '../platform/log';
 import { OperatorError } from '../platform/operator-error';
 import type { Settings } from '../platform/settings';
-import { openStore, requireExistingData } from '../platform/system/store';
+import { requireExistingData } from '../platform/store/data-dir';
+import { openStore } from '../platform/store/store';
 import { COMMANDS } from './commands';
 import { forTerminal } from '../platform/commands/terminal';
 

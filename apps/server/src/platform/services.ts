@@ -1,10 +1,10 @@
 import type { Background } from './jobs/background';
-import type { Live } from './sockets/live';
+import type { Events } from './sockets/events';
 import type { Sockets } from './sockets/sockets';
 import type { Log } from './log';
 import type { SendMail } from './mail';
 import type { Settings } from './settings';
-import type { Store } from './system/store';
+import type { Store } from './store/store';
 
 /** What every area of a running server works with. */
 export interface Services extends Store {
@@ -12,6 +12,6 @@ export interface Services extends Store {
   log: Log;
   sendMail: SendMail;
   sockets: Sockets;
-  live: Live;
+  events: Events;
   background: Background;
 }

@@ -121,7 +121,7 @@ describe('deleting an account', () => {
       `update sessions set last_used_at = now() - interval '31 days' where user_id = $1`,
       oldPhone.id,
     );
-    await server.services.background.upkeep.runNow();
+    await server.services.background.runNow('upkeep');
     await (await server.signUp('client', oldPhone)).call('deleteMe');
     expect((await oldPhone.attempt('getMe')).body.error.code).toBe('account_deleted');
   });

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { leaveConnections } from '../connections/lifecycle';
 import type { Queryable } from '../../platform/database/database';
 import { profiles } from '../profiles/schema';
-import { lockDiaries } from '../../platform/sync/changes';
+import { lockDiaries } from '../diaries/changes';
 
 /**
  * Call it in a transaction as the owner. Moods, journal, photo and blocks go with the profile, and

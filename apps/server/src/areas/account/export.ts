@@ -1,7 +1,7 @@
 import type { Connection, DataExport } from '@therapist-finder/contract';
 import { eq, inArray } from 'drizzle-orm';
 
-import type { Caller } from '../auth/sessions';
+import type { Caller } from '../../platform/caller';
 import { messages } from '../chat/schema';
 import { decryptMessage } from '../chat/stored-message';
 import type { Cipher } from '../../platform/cipher';
@@ -15,7 +15,7 @@ import { readProfile } from '../profiles/queries';
 import { photos } from '../profiles/schema';
 import { reasonContext } from '../safety/report-reason';
 import { reports } from '../safety/schema';
-import type { Store } from '../../platform/system/store';
+import type { Store } from '../../platform/store/store';
 
 async function allConnections(tx: Queryable, cipher: Cipher, caller: Caller) {
   const all: Connection[] = [];

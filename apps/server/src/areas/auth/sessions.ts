@@ -3,16 +3,11 @@ import { createHash, randomBytes } from 'node:crypto';
 import { Refusal, SIGN_IN_LIMITS, type Role } from '@therapist-finder/contract';
 import { eq } from 'drizzle-orm';
 
+import type { Caller } from '../../platform/caller';
 import { NOW } from '../../platform/database/columns';
 import type { Queryable } from '../../platform/database/database';
 import { profiles } from '../profiles/schema';
 import { sessions } from './schema';
-
-export interface Caller {
-  id: string;
-  role: Role;
-  tokenHash: string;
-}
 
 /** Use is recorded this often at most, to keep reads from becoming writes. */
 const TOUCH_AFTER_MS = 3_600_000;

@@ -15,7 +15,7 @@ import type { Queryable } from '../../platform/database/database';
 import { isRefusedAddress } from '../../platform/mail';
 import { createAccount, findAccount, readProfile } from '../profiles/queries';
 import type { Services } from '../../platform/services';
-import { scaled, storedLimit } from '../../platform/system/limits';
+import { scaled, storedLimit } from '../../platform/limits/limits';
 import { signInCodes } from './schema';
 import { startSession, suspended } from './sessions';
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Refusal, type Message, type OutgoingMessage } from '@therapist-finder/contract';
 
 import { notFound } from '../../platform/http/refusals';
-import type { Store } from '../../platform/system/store';
+import type { Store } from '../../platform/store/store';
 import type { MessageRow } from './schema';
 import { decryptMessage, encryptMessage } from './stored-message';
 

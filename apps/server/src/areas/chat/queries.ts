@@ -3,7 +3,7 @@ import { and, asc, desc, eq, gt, lt, lte, ne, sql } from 'drizzle-orm';
 import * as z from 'zod';
 
 import { recordLook } from '../alerts/queries';
-import type { Caller } from '../auth/sessions';
+import type { Caller } from '../../platform/caller';
 import type { Cipher } from '../../platform/cipher';
 import { findConnection, lockConnection, peerOf } from '../connections/members';
 import { connections } from '../connections/schema';

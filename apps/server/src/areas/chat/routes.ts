@@ -9,13 +9,15 @@ import {
 import { findConnection, peerOf } from '../connections/members';
 import type { Api } from '../../platform/http/api';
 import type { Services } from '../../platform/services';
-import { memoryLimit, scaled } from '../../platform/system/limits';
+import { memoryLimit, scaled } from '../../platform/limits/limits';
+import { createMessagePusher } from './events';
 import { createMessageWriter } from './message-writer';
 import { markRead, readHistory } from './queries';
 
 export function chatRoutes(api: Api, services: Services): void {
-  const { db, cipher, settings, sockets, live } = services;
+  const { db, cipher, settings, sockets, events } = services;
   const write = createMessageWriter(services);
+  const pushMessage = createMessagePusher(services);
   const limitSends = memoryLimit('messages', scaled(RATE_LIMITS.messages, settings));
   const limitReads = memoryLimit('requests', scaled(RATE_LIMITS.chatSignals, settings));
   const limitTyping = memoryLimit('requests', scaled(RATE_LIMITS.chatSignals, settings));
@@ -29,7 +31,7 @@ export function chatRoutes(api: Api, services: Services): void {
     const { message, peerId } = await write(caller.id, parseOrRefuse(outgoingMessageSchema, input));
     // A retry is passed on too: the process that stored it may have died before telling anyone.
     // It waits a turn, so that every sender in a batch is acknowledged first.
-    if (!message.read_at) setImmediate(live.messageStored, message, peerId, origin);
+    if (!message.read_at) setImmediate(pushMessage, message, peerId, origin);
     return message;
   });
 
@@ -40,7 +42,8 @@ export function chatRoutes(api: Api, services: Services): void {
       markRead(tx, caller, asked),
     );
     const position = { connection_id: asked.connection_id, up_to: upTo };
-    if (hasMoved) live.positionMoved({ ...position, reader_id: caller.id }, peerId, origin);
+    const relayed = { ...position, reader_id: caller.id };
+    if (hasMoved) events.emit([peerId, caller.id], ['message:read', relayed], origin);
     return position;
   });
 
@@ -48,7 +51,9 @@ export function chatRoutes(api: Api, services: Services): void {
     limitTyping(caller.id);
     const typing = parseOrRefuse(typingSchema, input);
     const connection = await db.asUser(caller.id, (tx) => findConnection(tx, typing.connection_id));
-    if (connection.status === 'active') live.typing(typing, peerOf(connection, caller.id));
+    if (connection.status === 'active') {
+      events.emit([peerOf(connection, caller.id)], ['message:typing', typing]);
+    }
     return typing;
   });
 }

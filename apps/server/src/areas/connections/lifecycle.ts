@@ -11,7 +11,8 @@ import {
 import { and, eq, inArray, isNull, notExists, sql } from 'drizzle-orm';
 
 import { recordLook } from '../alerts/queries';
-import { deleted, suspended, type Caller } from '../auth/sessions';
+import { deleted, suspended } from '../auth/sessions';
+import type { Caller } from '../../platform/caller';
 import type { Cipher } from '../../platform/cipher';
 import type { Queryable } from '../../platform/database/database';
 import { notFound } from '../../platform/http/refusals';

@@ -4,15 +4,21 @@ import { recordLook } from '../alerts/queries';
 import { requireRole } from '../auth/sessions';
 import type { Api } from '../../platform/http/api';
 import type { Services } from '../../platform/services';
-import { personalLimit } from '../../platform/system/limits';
-import { readEpoch } from '../../platform/system/store';
+import { personalLimit } from '../../platform/limits/limits';
+import { readEpoch } from '../../platform/store/server-state';
+import { pushConnection, registerAnnouncements } from './announcements';
 import { changeStatus, requestConnection } from './lifecycle';
 import { lockConnection } from './members';
 import { viewConnection, viewConnections } from './views';
 
 export function connectionRoutes(api: Api, services: Services): void {
-  const { db, cipher, live } = services;
-  const requestLimit = personalLimit(services, 'requests', RATE_LIMITS.connectionRequests);
+  const { db, cipher } = services;
+  const requestLimit = personalLimit(
+    services,
+    { key: 'requests', wording: 'requests' },
+    RATE_LIMITS.connectionRequests,
+  );
+  registerAnnouncements(services);
 
   api.handle('listConnections', ({ caller, query }) =>
     db.asUser(caller.id, async (tx) => ({
@@ -32,7 +38,7 @@ export function connectionRoutes(api: Api, services: Services): void {
       await requestLimit(caller.id).spend(tx);
       return viewConnection(tx, cipher, caller, id);
     });
-    await live.connectionChanged(connection.id, [caller.id, connection.peer.id]);
+    await pushConnection(services, connection.id, [caller.id, connection.peer.id]);
     return connection;
   });
 
@@ -41,7 +47,7 @@ export function connectionRoutes(api: Api, services: Services): void {
       await changeStatus(tx, caller, await lockConnection(tx, params.id), body.status);
       return viewConnection(tx, cipher, caller, params.id);
     });
-    await live.connectionChanged(connection.id, [caller.id, connection.peer.id]);
+    await pushConnection(services, connection.id, [caller.id, connection.peer.id]);
     return connection;
   });
 

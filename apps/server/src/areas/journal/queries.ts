@@ -12,8 +12,8 @@ import { v5 as uuidFromName } from 'uuid';
 
 import type { Cipher } from '../../platform/cipher';
 import type { Queryable } from '../../platform/database/database';
-import { lockDiariesToWrite, nextChangeNumber, readChanges } from '../../platform/sync/changes';
-import { readEpoch } from '../../platform/system/store';
+import { lockDiariesToWrite, nextChangeNumber, readChanges } from '../diaries/changes';
+import { readEpoch } from '../../platform/store/server-state';
 import { journalEntries } from './schema';
 
 type JournalRow = typeof journalEntries.$inferSelect;

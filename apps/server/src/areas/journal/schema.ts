@@ -2,7 +2,7 @@ import { boolean, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, ownerOnly } from '../../platform/database/columns';
 import { ownedBy } from '../profiles/schema';
-import { changeNumber } from '../../platform/sync/changes';
+import { changeNumber } from '../diaries/changes';
 
 /** Each row is a `JournalRecord` of the contract. */
 export const journalEntries = pgTable(

@@ -3,7 +3,7 @@ import { and, eq, gte, isNotNull, lte } from 'drizzle-orm';
 
 import type { Cipher } from '../../platform/cipher';
 import type { Queryable } from '../../platform/database/database';
-import { lockDiariesToWrite, nextChangeNumber, readChanges } from '../../platform/sync/changes';
+import { lockDiariesToWrite, nextChangeNumber, readChanges } from '../diaries/changes';
 import { moodEntries } from './schema';
 
 type MoodRow = typeof moodEntries.$inferSelect;

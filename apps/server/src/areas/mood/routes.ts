@@ -1,4 +1,4 @@
-import type { Caller } from '../auth/sessions';
+import type { Caller } from '../../platform/caller';
 import type { Api } from '../../platform/http/api';
 import type { Services } from '../../platform/services';
 import { moodsOf } from './queries';

@@ -2,7 +2,7 @@ import { date, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, ownerOnly } from '../../platform/database/columns';
 import { ownedBy } from '../profiles/schema';
-import { changeNumber } from '../../platform/sync/changes';
+import { changeNumber } from '../diaries/changes';
 
 export const moodEntries = pgTable(
   'mood_entries',

@@ -9,7 +9,7 @@ import { eq, getTableColumns } from 'drizzle-orm';
 
 import { deleted } from '../auth/sessions';
 import type { Queryable } from '../../platform/database/database';
-import { serverState } from '../../platform/system/schema';
+import { serverState } from '../../platform/store/schema';
 import { profiles, therapistProfiles } from './schema';
 
 const { user_id, revision, rejection_reason, ...details } = getTableColumns(therapistProfiles);

@@ -5,18 +5,22 @@ import type { Queryable } from '../../platform/database/database';
 import type { Api } from '../../platform/http/api';
 import { notFound } from '../../platform/http/refusals';
 import type { Services } from '../../platform/services';
-import { personalLimit } from '../../platform/system/limits';
+import { personalLimit } from '../../platform/limits/limits';
 import { findPhoto, PHOTO_PATH, reencodePhoto, savePhoto } from './photo';
 import { editProfile, readProfile, resubmit } from './queries';
 
 export function profileRoutes(api: Api, services: Services): void {
   const { db } = services;
-  const photoLimit = personalLimit(services, 'photos', RATE_LIMITS.photos);
+  const photoLimit = personalLimit(
+    services,
+    { key: 'photos', wording: 'photos' },
+    RATE_LIMITS.photos,
+  );
 
   /** Triggers queue the word to the person's peers. This sends it without waiting for the poll. */
   async function change(work: (tx: Queryable) => Promise<Profile>): Promise<Profile> {
     const profile = await db.transaction(work);
-    void services.background.announcements.runNow();
+    void services.background.runNow('announcements');
     return profile;
   }
 

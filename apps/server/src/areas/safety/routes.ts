@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { RATE_LIMITS, Refusal } from '@therapist-finder/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 
-import type { Caller } from '../auth/sessions';
+import type { Caller } from '../../platform/caller';
+import { pushConnection } from '../connections/announcements';
 import { findConnection, lockPeople, peerOf, type Members } from '../connections/members';
 import { connections } from '../connections/schema';
 import { viewConnection } from '../connections/views';
@@ -12,14 +13,14 @@ import type { Api } from '../../platform/http/api';
 import { enqueueJob } from '../../platform/jobs/queries';
 import { profiles } from '../profiles/schema';
 import type { Services } from '../../platform/services';
-import { personalLimit } from '../../platform/system/limits';
+import { personalLimit } from '../../platform/limits/limits';
 import { addBlock, between } from './blocking';
 import { blockBy } from './queries';
 import { reasonContext } from './report-reason';
 import { blocks, reports } from './schema';
 
 /** Returns the peer's id, once neither of the two can be deleted or send a request meanwhile. */
-async function holdPeer(tx: Queryable, caller: Caller, members: Members): Promise<string> {
+async function lockPeer(tx: Queryable, caller: Caller, members: Members): Promise<string> {
   const peerId = peerOf(members, caller.id);
   await lockPeople(tx, caller.id, peerId);
   if ((await tx.$count(profiles, eq(profiles.id, peerId))) === 0) {
@@ -30,7 +31,7 @@ async function holdPeer(tx: Queryable, caller: Caller, members: Members): Promis
 
 /** Returns the id of the connection that the block closed, if one was open. */
 async function block(tx: Queryable, caller: Caller, members: Members) {
-  return (await addBlock(tx, caller, await holdPeer(tx, caller, members))).closedId;
+  return (await addBlock(tx, caller, await lockPeer(tx, caller, members))).closedId;
 }
 
 async function unblock(tx: Queryable, caller: Caller, members: Members) {
@@ -39,8 +40,19 @@ async function unblock(tx: Queryable, caller: Caller, members: Members) {
 }
 
 export function safetyRoutes(api: Api, services: Services): void {
-  const { db, cipher, live } = services;
-  const reportLimit = personalLimit(services, 'reports', RATE_LIMITS.reports);
+  const { db, cipher, background } = services;
+  const reportLimit = personalLimit(
+    services,
+    { key: 'reports', wording: 'reports' },
+    RATE_LIMITS.reports,
+  );
+
+  // A report's words may name the person who has deleted their account.
+  background.addUpkeep(() =>
+    db.owner
+      .delete(reports)
+      .where(and(isNull(reports.reported_id), isNotNull(reports.resolved_at))),
+  );
 
   async function changeBlock(caller: Caller, id: string, change: typeof block) {
     const { view, closedId, shared } = await db.asUser(caller.id, async (tx) => {
@@ -55,7 +67,7 @@ export function safetyRoutes(api: Api, services: Services): void {
       };
     });
     for (const { id } of shared) {
-      await live.connectionChanged(id, id === closedId ? [caller.id, view.peer.id] : [caller.id]);
+      await pushConnection(services, id, id === closedId ? [caller.id, view.peer.id] : [caller.id]);
     }
     return view;
   }
@@ -67,7 +79,7 @@ export function safetyRoutes(api: Api, services: Services): void {
     const members = await db.asUser(caller.id, (tx) => findConnection(tx, params.id));
     await db.transaction(async (tx) => {
       const id = randomUUID();
-      const reported_id = await holdPeer(tx, caller, members);
+      const reported_id = await lockPeer(tx, caller, members);
       await reportLimit(caller.id).spend(tx);
       const reason = cipher.encrypt(body.reason, reasonContext(id));
       await tx.insert(reports).values({ id, reporter_id: caller.id, reported_id, reason });

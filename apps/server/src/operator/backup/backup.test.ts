@@ -13,7 +13,7 @@ import { createLog } from '../../platform/log';
 import { runOperator } from '../run';
 import { paths } from '../../platform/paths';
 import { readSettings } from '../../platform/settings';
-import { openStore } from '../../platform/system/store';
+import { openStore } from '../../platform/store/store';
 import { listTables } from './tables';
 
 // Each test starts the embedded database several times.

@@ -2,7 +2,7 @@ import type * as z from 'zod';
 
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
-import type { Store } from '../system/store';
+import type { Store } from '../store/store';
 
 export interface CommandContext extends Store {
   settings: Settings;

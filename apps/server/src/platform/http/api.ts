@@ -12,9 +12,9 @@ import {
 } from '@therapist-finder/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
-import { authenticate, type Caller } from '../../areas/auth/sessions';
+import type { Authenticate, Caller } from '../caller';
 import type { Services } from '../services';
-import { scaled } from '../system/limits';
+import { scaled } from '../limits/limits';
 
 /** A call that has passed its route's checks. */
 export type Call<Name extends RouteName> = RouteRequest<Name> & {
@@ -50,7 +50,11 @@ function validatedParts(route: Route, request: FastifyRequest) {
   };
 }
 
-export function createApi(app: FastifyInstance, { db, settings }: Services) {
+export function createApi(
+  app: FastifyInstance,
+  { settings }: Services,
+  authenticate: Authenticate,
+) {
   const callers = new WeakMap<FastifyRequest, Caller>();
   const { max, windowMs } = scaled(RATE_LIMITS.requestsPerNetwork, settings);
   const limitNetwork = app.rateLimit({ max, timeWindow: windowMs });
@@ -58,7 +62,7 @@ export function createApi(app: FastifyInstance, { db, settings }: Services) {
   // It runs before the body is read, so a stranger cannot make the server take an upload.
   async function identify(request: FastifyRequest): Promise<void> {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    callers.set(request, await authenticate(db.owner, token));
+    callers.set(request, await authenticate(token));
   }
 
   return {

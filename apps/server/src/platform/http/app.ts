@@ -10,7 +10,7 @@ import Fastify, {
 } from 'fastify';
 
 import type { Settings } from '../settings';
-import { tooMany } from '../system/limits';
+import { tooMany } from '../limits/limits';
 import { notFound, type RefusalFor } from './refusals';
 
 const REQUEST_TIMEOUT_MS = 120_000;

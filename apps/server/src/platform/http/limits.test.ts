@@ -1,7 +1,7 @@
 import { afterAll, expect, test, vi } from 'vitest';
 
 import { startTestServer } from '../../../test/test-server';
-import { memoryLimit } from '../system/limits';
+import { memoryLimit } from '../limits/limits';
 
 const server = await startTestServer({ RATE_LIMIT_SCALE: '1' });
 afterAll(server.close);

@@ -1,40 +1,25 @@
-import {
-  applicationEmail,
-  decisionEmail,
-  reportEmail,
-  unseenEmail,
-  type Compose,
-} from '../../areas/alerts/emails';
-import { queueUnseenEmails } from '../../areas/alerts/queries';
-import { announceConnection, announcePerson } from '../../areas/connections/announcements';
+import type { Database } from '../database/database';
+import { vacuumAndCheckpoint } from '../database/embedded/vacuum';
+import { deleteExpiredHits } from '../limits/limits';
+import type { Log } from '../log';
 import { isRefusedAddress } from '../mail';
-import type { Services } from '../services';
 import { claimJob, finishJob, postponeJob } from './queries';
-import { repeat, type Routine } from './repeat';
-import type { JobKind } from './schema';
-import { upkeep } from './upkeep';
+import { createRepeatingTask, type RepeatingTask } from './repeating-task';
 
-type Handlers = Partial<Record<JobKind, (services: Services, subjectId: string) => Promise<void>>>;
+type Handlers = Map<string, (subjectId: string) => Promise<void>>;
 
 const POLL_MS = 1000;
-const UNSEEN_SWEEP_MS = 5000;
 const UPKEEP_MS = 600_000;
 // The wait doubles up to ten minutes, so the last attempt comes after about three days.
 const LONGEST_RETRY_MS = 600_000;
 const MOST_ATTEMPTS = 450;
 
-const mailing = (compose: Compose) => async (services: Services, subjectId: string) => {
-  const mail = await compose(services, subjectId);
-  if (mail) await services.sendMail(mail);
-};
-
-async function runJobs(services: Services, handlers: Handlers, stopped: AbortSignal) {
-  const { db, log } = services;
+async function runJobs(db: Database, log: Log, handlers: Handlers, stopped: AbortSignal) {
   while (!stopped.aborted) {
-    const job = await claimJob(db.owner, Object.keys(handlers) as JobKind[]);
+    const job = await claimJob(db.owner, [...handlers.keys()]);
     if (!job) return;
     try {
-      await handlers[job.kind]!(services, job.subject_id);
+      await handlers.get(job.kind)!(job.subject_id);
     } catch (error) {
       log.failure(`job ${job.kind}`, error);
       if (job.attempts < MOST_ATTEMPTS && !isRefusedAddress(error)) {
@@ -45,27 +30,46 @@ async function runJobs(services: Services, handlers: Handlers, stopped: AbortSig
   }
 }
 
-/** What the server does unasked. Every process runs all of it, and each job is taken by one. */
-export type Background = Record<'announcements' | 'unseen' | 'emails' | 'upkeep', Routine>;
+/** Job queues and timed tasks. Every process runs all of them, and each job is taken by one. */
+export function createBackground(db: Database, log: Log) {
+  const tasks = new Map<string, RepeatingTask>();
+  const queues = new Map<string, Handlers>();
+  const upkeep: (() => Promise<unknown>)[] = [() => deleteExpiredHits(db.owner)];
 
-export function createBackground(services: Services): Background {
-  const { db, log } = services;
-  const worker = (name: string, handlers: Handlers) =>
-    repeat(name, POLL_MS, log, (stopped) => runJobs(services, handlers, stopped));
+  /** Runs a task repeatedly, the first time `intervalMs` after the server starts. */
+  function every(
+    name: string,
+    intervalMs: number,
+    task: (stopped: AbortSignal) => Promise<unknown>,
+  ) {
+    tasks.set(name, createRepeatingTask(name, intervalMs, log, task));
+  }
+
+  every('upkeep', UPKEEP_MS, async () => {
+    for (const task of upkeep) await task();
+    if (db.isEmbedded) await vacuumAndCheckpoint(db.owner);
+  });
+
   return {
-    // Apart from the emails, so that a slow mail server delays no suspension.
-    announcements: worker('announcements', {
-      announce_person: announcePerson,
-      announce_connection: announceConnection,
-    }),
-    unseen: repeat('unseen news', UNSEEN_SWEEP_MS, log, () => db.transaction(queueUnseenEmails)),
-    emails: worker('emails', {
-      mail_application: mailing(applicationEmail),
-      mail_decision: mailing(decisionEmail),
-      mail_report: mailing(reportEmail),
-      mail_unseen_client: mailing(unseenEmail('client')),
-      mail_unseen_therapist: mailing(unseenEmail('therapist')),
-    }),
-    upkeep: repeat('upkeep', UPKEEP_MS, log, () => upkeep(db)),
+    every,
+
+    /** Handles the jobs of one kind. A slow job delays only the others in its queue. */
+    handle(queue: string, kind: string, handler: (subjectId: string) => Promise<void>): void {
+      const handlers: Handlers = queues.get(queue) ?? new Map();
+      queues.set(queue, handlers.set(kind, handler));
+      every(queue, POLL_MS, (stopped) => runJobs(db, log, handlers, stopped));
+    },
+
+    /** Adds to the clean-up that runs every ten minutes. */
+    addUpkeep: (task: () => Promise<unknown>) => void upkeep.push(task),
+
+    /** Runs a queue or task without waiting for its timer. Never rejects. */
+    runNow: (name: string) => tasks.get(name)!.runNow(),
+    stop: (name: string) => tasks.get(name)!.stop(),
+
+    startAll: () => tasks.forEach((task) => task.start()),
+    stopAll: () => Promise.all([...tasks.values()].map((task) => task.stop())),
   };
 }
+
+export type Background = ReturnType<typeof createBackground>;

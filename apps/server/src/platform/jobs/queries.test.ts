@@ -10,7 +10,7 @@ afterAll(server.close);
 
 test('a job goes to one worker, and to another only once the first has gone silent', async () => {
   const { db, background } = server.services;
-  await background.emails.stop();
+  await background.stop('emails');
   await enqueueJob(db.owner, 'mail_report', randomUUID());
   const claims = async () => {
     const workers = Array.from({ length: 4 }, () => claimJob(db.owner, ['mail_report']));

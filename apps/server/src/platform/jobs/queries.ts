@@ -2,18 +2,18 @@ import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 
 import { fromNow, NOW } from '../database/columns';
 import type { Queryable } from '../database/database';
-import { jobs, type JobKind } from './schema';
+import { jobs } from './schema';
 
 export type Job = typeof jobs.$inferSelect;
 
 /** After this long, a job whose process died is taken by another. */
 const LEASE_MS = 120_000;
 
-export async function enqueueJob(tx: Queryable, kind: JobKind, subjectId: string): Promise<void> {
+export async function enqueueJob(tx: Queryable, kind: string, subjectId: string): Promise<void> {
   await tx.execute(sql`select enqueue_job(${kind}, ${subjectId})`);
 }
 
-export async function claimJob(tx: Queryable, kinds: JobKind[]): Promise<Job | undefined> {
+export async function claimJob(tx: Queryable, kinds: string[]): Promise<Job | undefined> {
   const next = tx
     .select({ id: jobs.id })
     .from(jobs)

@@ -3,24 +3,12 @@ import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg
 
 import { instant, NOW } from '../database/columns';
 
-export type JobKind =
-  // The subject is a person.
-  | 'announce_person'
-  | 'mail_application'
-  | 'mail_decision'
-  // The subject is a report.
-  | 'mail_report'
-  // The subject is a connection.
-  | 'announce_connection'
-  | 'mail_unseen_client'
-  | 'mail_unseen_therapist';
-
 /** Work that follows from a change, saved in the same transaction as that change. */
 export const jobs = pgTable(
   'jobs',
   {
     id: uuid().primaryKey().defaultRandom(),
-    kind: text().$type<JobKind>().notNull(),
+    kind: text().notNull(),
     subject_id: uuid().notNull(),
     run_at: instant().notNull().default(NOW),
     attempts: integer().notNull().default(0),

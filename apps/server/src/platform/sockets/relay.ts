@@ -6,16 +6,15 @@ import pg from 'pg';
 
 import type { Database } from '../database/database';
 import type { Log } from '../log';
-import { packNews, sizeOfNews, type News, type PackedNews } from './news';
-import type { Sockets } from './sockets';
+import type { RelayedEvent, Sockets } from './sockets';
 
 /** A NOTIFY holds 8,000 bytes. Past that the adapter goes through a table, and loses the order. */
 const BATCH_BYTES = 7500;
-/** News that follows other news waits this long for company. */
-const GATHER_MS = 20;
+/** Batch events for this long. A lone event goes at once. */
+const BATCH_MS = 20;
 
 export interface Relay {
-  publish(news: News): void;
+  publish(event: RelayedEvent): void;
   close(): Promise<void>;
 }
 
@@ -29,10 +28,10 @@ export const NO_RELAY: Relay = { publish() {}, async close() {} };
 function poolForAdapter(db: Database, log: Log, onListening: () => void) {
   let listener: pg.Client | undefined;
   let isClosed = false;
-  const turns = new Mutex();
+  const mutex = new Mutex();
   const pool = {
     query: (text: string, values?: unknown[]) =>
-      turns.runExclusive(() => db.owner.$client.query(text, values)),
+      mutex.runExclusive(() => db.owner.$client.query(text, values)),
     async connect() {
       // The adapter has no way to call off a reconnection, except for it never to finish.
       if (isClosed) return new Promise(() => {});
@@ -49,7 +48,7 @@ function poolForAdapter(db: Database, log: Log, onListening: () => void) {
   return {
     pool: pool as unknown as pg.Pool,
     /** Resolves once everything published so far has gone out. */
-    sent: () => turns.waitForUnlock(),
+    sent: () => mutex.waitForUnlock(),
     close() {
       isClosed = true;
       void listener?.end();
@@ -57,46 +56,50 @@ function poolForAdapter(db: Database, log: Log, onListening: () => void) {
   };
 }
 
-/** Carries news between the processes that share a PostgreSQL database. */
+/** Carries events between the processes that share a PostgreSQL database. */
 export async function openRelay(db: Database, sockets: Sockets, log: Log): Promise<Relay> {
   const { io } = sockets;
-  const queue: PackedNews[] = [];
+  const queue: RelayedEvent[] = [];
   let sending: Promise<void> | undefined;
 
   let onFirstListening: () => void;
   const listening = new Promise<void>((resolve) => (onFirstListening = resolve));
-  const link = poolForAdapter(db, log, () => {
+  const adapterPool = poolForAdapter(db, log, () => {
     onFirstListening();
-    // Whatever was said while this process was not listening is gone, sign-outs included.
+    // Whatever was published while this process was not listening is gone, sign-outs included.
     sockets.resync();
   });
-  io.adapter(createAdapter(link.pool, { errorHandler: (error) => log.failure('relay', error) }));
+  io.adapter(
+    createAdapter(adapterPool.pool, { errorHandler: (error) => log.failure('relay', error) }),
+  );
   await listening;
 
-  function takeBatch(): PackedNews[] {
+  function takeBatch(): RelayedEvent[] {
     let bytes = 0;
-    const overflow = queue.findIndex((news) => (bytes += sizeOfNews(news)) > BATCH_BYTES);
+    const overflow = queue.findIndex(
+      (event) => (bytes += JSON.stringify(event).length + 1) > BATCH_BYTES,
+    );
     return queue.splice(0, overflow < 0 ? queue.length : overflow);
   }
 
   async function send(): Promise<void> {
     while (queue.length > 0) {
-      while (queue.length > 0) io.serverSideEmit('news', takeBatch());
-      await Promise.all([link.sent(), sleep(GATHER_MS)]);
+      while (queue.length > 0) io.serverSideEmit('events', takeBatch());
+      await Promise.all([adapterPool.sent(), sleep(BATCH_MS)]);
     }
     sending = undefined;
   }
 
   return {
-    publish(news) {
-      queue.push(packNews(news));
+    publish(event) {
+      queue.push(event);
       sending ??= send();
     },
     async close() {
       await sending;
       await io.sockets.adapter.close();
-      await link.sent();
-      link.close();
+      await adapterPool.sent();
+      adapterPool.close();
     },
   };
 }

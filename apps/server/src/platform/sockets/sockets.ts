@@ -8,16 +8,26 @@ import {
 } from '@therapist-finder/contract';
 import { Server, type Socket } from 'socket.io';
 
-import { authenticate, type Caller } from '../../areas/auth/sessions';
-import type { Database } from '../database/database';
+import type { Authenticate, Caller } from '../caller';
 import type { RefusalFor } from '../http/refusals';
-import type { PackedNews } from './news';
 
 type UncheckedEvents = Record<keyof ClientEvents, (...args: unknown[]) => void>;
-type ProcessEvents = { news: (batch: PackedNews[]) => void };
+type ProcessEvents = { events: (batch: RelayedEvent[]) => void };
+
+/** What one process tells the others, for the people in `to`. It carries ids, and never text. */
+export interface RelayedEvent<Data = unknown> {
+  kind: string;
+  to: string[];
+  data: Data;
+}
 
 export type Io = Server<UncheckedEvents, ServerEvents, ProcessEvents, Caller>;
 export type Device = Socket<UncheckedEvents, ServerEvents, ProcessEvents, Caller>;
+
+/** A socket event's name, followed by its payload. */
+export type Emission = {
+  [Name in keyof ServerEvents]: [Name, ...Parameters<ServerEvents[Name]>];
+}[keyof ServerEvents];
 
 /** Its result is the acknowledgement. It throws a `Refusal` to say no. */
 type Handler = (caller: Caller, input: unknown, origin: Device) => Promise<unknown>;
@@ -25,14 +35,18 @@ type Handler = (caller: Caller, input: unknown, origin: Device) => Promise<unkno
 const NONE: readonly Device[] = [];
 
 /** The devices that are connected to this process. */
-export function createSockets(http: HttpServer, db: Database, refusalFor: RefusalFor) {
+export function createSockets(
+  http: HttpServer,
+  authenticate: Authenticate,
+  refusalFor: RefusalFor,
+) {
   const io: Io = new Server(http, {
     serveClient: false,
     maxHttpBufferSize: BYTE_LIMITS.socketFrame,
   });
   const handlers = new Map<keyof ClientEvents, Handler>();
   const devicesByUser = new Map<string, readonly Device[]>();
-  const inHand = new Set<Promise<void>>();
+  const inFlight = new Set<Promise<void>>();
   let signOuts = 0;
   let isClosing = false;
 
@@ -43,7 +57,7 @@ export function createSockets(http: HttpServer, db: Database, refusalFor: Refusa
       // A sign-out during the check could have missed this device, so the check is repeated.
       for (let checkedAt = -1; checkedAt !== signOuts;) {
         checkedAt = signOuts;
-        device.data = await authenticate(db.owner, device.handshake.auth.token);
+        device.data = await authenticate(device.handshake.auth.token);
       }
       next();
     } catch (error) {
@@ -74,13 +88,13 @@ export function createSockets(http: HttpServer, db: Database, refusalFor: Refusa
     });
     for (const event of handlers.keys()) {
       device.on(event, (...args) => {
-        const work = answer(device, event, args).then(() => void inHand.delete(work));
-        inHand.add(work);
+        const work = answer(device, event, args).then(() => void inFlight.delete(work));
+        inFlight.add(work);
       });
     }
   });
 
-  /** Drops the link underneath, after which a device reconnects by itself and catches up. */
+  /** Drops the transport, after which a device reconnects by itself and catches up. */
   function resync(devices: Iterable<Device> = io.sockets.sockets.values()): void {
     for (const device of devices) device.conn.close();
   }
@@ -91,6 +105,14 @@ export function createSockets(http: HttpServer, db: Database, refusalFor: Refusa
     resync,
     handle: (event: keyof ClientEvents, handler: Handler) => void handlers.set(event, handler),
     handledEvents: () => [...handlers.keys()],
+
+    emit(to: string[], [name, payload]: Emission, except?: Device): void {
+      for (const userId of to) {
+        for (const device of devicesOf(userId)) {
+          if (device !== except) device.emit(name, payload as never);
+        }
+      }
+    },
 
     /** Closes the sockets of one token, or all of the person's. */
     disconnect(userId: string, tokenHash?: string): void {
@@ -103,7 +125,7 @@ export function createSockets(http: HttpServer, db: Database, refusalFor: Refusa
     /** Answers what has already arrived, then sends every device off to reconnect. */
     async close(): Promise<void> {
       isClosing = true;
-      await Promise.all(inHand);
+      await Promise.all(inFlight);
       resync();
       await new Promise(setImmediate);
       io.engine.close();

@@ -84,6 +84,6 @@ test('upkeep vacuums, which PGlite never does by itself', async () => {
      select 'old', now() - interval '1 day' from generate_series(1, 5000)`,
   );
   const before = await deadSpace();
-  await server.services.background.upkeep.runNow();
+  await server.services.background.runNow('upkeep');
   expect(await deadSpace()).toBeLessThan(before / 4);
 });

@@ -1,10 +1,10 @@
 import { Refusal } from '@therapist-finder/contract';
-import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, sql } from 'drizzle-orm';
 
 import { fromNow, NOW } from '../database/columns';
 import { lockNames, type Queryable } from '../database/database';
-import type { Services } from '../services';
 import type { Settings } from '../settings';
+import type { Store } from '../store/store';
 import { limitHits } from './schema';
 
 export interface Limit {
@@ -23,15 +23,15 @@ function inWords(seconds: number): string {
   return relative.format(seconds, 'second');
 }
 
-export function tooMany(what: string, waitMs: number): Refusal {
+export function tooMany(wording: string, waitMs: number): Refusal {
   const seconds = Math.max(1, Math.ceil(waitMs / 1000));
-  return new Refusal('rate_limited', `Too many ${what}. Try again ${inWords(seconds)}.`, {
+  return new Refusal('rate_limited', `Too many ${wording}. Try again ${inWords(seconds)}.`, {
     retry_after: seconds,
   });
 }
 
 /** A limit that is counted in the database, and so holds across processes and restarts. */
-export function storedLimit(what: string, key: string, { max, windowMs }: Limit) {
+export function storedLimit(wording: string, key: string, { max, windowMs }: Limit) {
   /** Refuses if the limit is reached. Others then wait on this limit until the transaction ends. */
   async function check(tx: Queryable): Promise<void> {
     await lockNames(tx, key);
@@ -42,7 +42,7 @@ export function storedLimit(what: string, key: string, { max, windowMs }: Limit)
       .orderBy(desc(limitHits.expires_at))
       .offset(max - 1)
       .limit(1);
-    if (blocking) throw tooMany(what, Number(blocking.waitMs));
+    if (blocking) throw tooMany(wording, Number(blocking.waitMs));
   }
 
   async function count(tx: Queryable): Promise<void> {
@@ -69,14 +69,22 @@ export function storedLimit(what: string, key: string, { max, windowMs }: Limit)
   };
 }
 
-/** A stored limit on what one person does. */
-export function personalLimit({ cipher, settings }: Services, what: string, limit: Limit) {
+/** A stored limit on what one person does. Changing its `key` resets everyone's count. */
+export function personalLimit(
+  { cipher, settings }: Store & { settings: Settings },
+  { key, wording }: { key: string; wording: string },
+  limit: Limit,
+) {
   return (userId: string) =>
-    storedLimit(what, cipher.keyedHash(what, userId), scaled(limit, settings));
+    storedLimit(wording, cipher.keyedHash(key, userId), scaled(limit, settings));
+}
+
+export async function deleteExpiredHits(tx: Queryable): Promise<void> {
+  await tx.delete(limitHits).where(lt(limitHits.expires_at, NOW));
 }
 
 /** A limit that each process counts for itself, for what is too frequent to store. */
-export function memoryLimit(what: string, { max, windowMs }: Limit): (key: string) => void {
+export function memoryLimit(wording: string, { max, windowMs }: Limit): (key: string) => void {
   // Oldest first, since every window is equally long.
   const windows = new Map<string, { endsAt: number; used: number }>();
   return (key) => {
@@ -90,6 +98,6 @@ export function memoryLimit(what: string, { max, windowMs }: Limit): (key: strin
       window = { endsAt: now + windowMs, used: 0 };
       windows.set(key, window);
     }
-    if (++window.used > max) throw tooMany(what, window.endsAt - now);
+    if (++window.used > max) throw tooMany(wording, window.endsAt - now);
   };
 }

@@ -2,10 +2,10 @@ import { CHANGES_PER_PAGE, type ChangePage } from '@therapist-finder/contract';
 import { and, eq, gt, max } from 'drizzle-orm';
 import { bigint, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 
-import { deleted } from '../../areas/auth/sessions';
-import { lockNames, type Queryable } from '../database/database';
-import { profiles } from '../../areas/profiles/schema';
-import { readEpoch } from '../system/store';
+import { deleted } from '../auth/sessions';
+import { lockNames, type Queryable } from '../../platform/database/database';
+import { profiles } from '../profiles/schema';
+import { readEpoch } from '../../platform/store/server-state';
 
 /** A row's place among its owner's changes. Rows are only ever emptied, so the count never falls. */
 export const changeNumber = () => bigint({ mode: 'number' }).notNull();

@@ -2,27 +2,27 @@ import { Mutex } from 'async-mutex';
 
 import type { Log } from '../log';
 
-export interface Routine {
+export interface RepeatingTask {
   /** Runs it once more, after any run under way. Never rejects. */
   runNow(): Promise<void>;
   start(): void;
   stop(): Promise<void>;
 }
 
-/** Runs `task` again and again, resting in between. A run of failures is logged once. */
-export function repeat(
+/** Runs `task` with `intervalMs` between runs. A run of failures is logged once. */
+export function createRepeatingTask(
   name: string,
-  restMs: number,
+  intervalMs: number,
   log: Log,
   task: (stopped: AbortSignal) => Promise<unknown>,
-): Routine {
-  const turns = new Mutex();
+): RepeatingTask {
+  const mutex = new Mutex();
   const stopping = new AbortController();
   let timer: NodeJS.Timeout | undefined;
   let isFailing = false;
 
   const runNow = () =>
-    turns.runExclusive(async () => {
+    mutex.runExclusive(async () => {
       if (stopping.signal.aborted) return;
       try {
         await task(stopping.signal);
@@ -34,7 +34,7 @@ export function repeat(
     });
 
   function start(): void {
-    if (!stopping.signal.aborted) timer = setTimeout(() => runNow().then(start), restMs);
+    if (!stopping.signal.aborted) timer = setTimeout(() => runNow().then(start), intervalMs);
   }
 
   return {

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 
-import type { Api } from '../http/api';
-import type { Services } from '../services';
+import type { Api } from '../../platform/http/api';
+import type { Services } from '../../platform/services';
 
-export function systemRoutes(api: Api, { db, settings }: Services): void {
+export function statusRoutes(api: Api, { db, settings }: Services): void {
   api.handle('health', async () => {
     await db.owner.execute(sql`select`);
     return { status: 'ok' as const };

@@ -1,0 +1,26 @@
+import type { Api } from '../../platform/http/api';
+import type { Services } from '../../platform/services';
+import { applicationEmail, decisionEmail, reportEmail, unseenEmail, type Compose } from './emails';
+import { queueUnseenEmails } from './queries';
+
+const UNSEEN_SWEEP_MS = 5000;
+
+/** By the kind of job. Its subject is a therapist, a report or a connection. */
+const EMAILS: Record<string, Compose> = {
+  mail_application: applicationEmail,
+  mail_decision: decisionEmail,
+  mail_report: reportEmail,
+  mail_unseen_client: unseenEmail('client'),
+  mail_unseen_therapist: unseenEmail('therapist'),
+};
+
+export function alertJobs(_api: Api, services: Services): void {
+  const { db, background, sendMail } = services;
+  background.every('unseen', UNSEEN_SWEEP_MS, () => db.transaction(queueUnseenEmails));
+  for (const [kind, compose] of Object.entries(EMAILS)) {
+    background.handle('emails', kind, async (subjectId) => {
+      const mail = await compose(services, subjectId);
+      if (mail) await sendMail(mail);
+    });
+  }
+}

@@ -1,0 +1,49 @@
+import type { Message } from '@therapist-finder/contract';
+
+import type { Services } from '../../platform/services';
+import type { Device } from '../../platform/sockets/sockets';
+import { readMessagesAt, type MessagePlace } from './queries';
+
+const REMEMBERED_PUSHES = 20_000;
+
+const keyOf = ({ connection_id, seq }: MessagePlace) => `${connection_id} ${seq}`;
+
+/** Returns a test that passes only the first time it sees a key, for as long as it remembers. */
+function createDuplicateFilter(): (key: string) => boolean {
+  let recent = new Set<string>();
+  let older = new Set<string>();
+  return (key) => {
+    if (recent.has(key) || older.has(key)) return false;
+    if (recent.size === REMEMBERED_PUSHES) [older, recent] = [recent, new Set()];
+    recent.add(key);
+    return true;
+  };
+}
+
+/** Other processes get a message's place only, and read it if they have a device to push it to. */
+export function createMessagePusher({ db, cipher, sockets, events }: Services) {
+  const isFirstPush = createDuplicateFilter();
+
+  function pushHere(message: Message, to: string[], origin?: Device): void {
+    if (isFirstPush(message.id)) sockets.emit(to, ['message:new', message], origin);
+  }
+
+  events.on<MessagePlace>('message', async (batch) => {
+    const wanted = batch.filter(({ to }) => to.some((id) => sockets.devicesOf(id).length > 0));
+    if (wanted.length === 0) return;
+    const places = wanted.map(({ data }) => data);
+    const found = await readMessagesAt(db.owner, cipher, places);
+    const messages = new Map(found.map((message) => [keyOf(message), message]));
+    for (const { to, data } of wanted) {
+      const message = messages.get(keyOf(data));
+      if (message) pushHere(message, to);
+    }
+  });
+
+  return function pushMessage(message: Message, peerId: string, origin: Device): void {
+    const { connection_id, seq, sender_id } = message;
+    const to = [peerId, sender_id];
+    pushHere(message, to, origin);
+    events.publish({ kind: 'message', to, data: { connection_id, seq } });
+  };
+}
