@@ -2,9 +2,27 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
-// The app's layers, top first. A layer may import only from those after it.
-const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'stores', 'lib', 'constants'];
 const APP = 'apps/mobile/src';
+const SERVER = 'apps/server/src';
+
+/** Layers are listed top first. A file may import only from its own layer and those after it. */
+function layered(root, layers) {
+  const zones = layers.map((layer, index) => ({
+    target: `${root}/${layer}`,
+    from: root,
+    except: layers.slice(index),
+    message: `Imports point down only: ${layers.join(' > ')}.`,
+  }));
+  return {
+    files: [`${root}/**`],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+      // The search for strongly connected components would parse every dependency.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
+    },
+  };
+}
 
 export default defineConfig([
   globalIgnores(['**/dist', '**/.cache', '**/.expo', 'data*', 'test-results', 'playwright-report']),
@@ -30,23 +48,8 @@ export default defineConfig([
     files: ['**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
-  {
-    files: [`${APP}/**`],
-    ignores: ['**/*.test.*'],
-    rules: {
-      'import/no-restricted-paths': [
-        'error',
-        {
-          basePath: import.meta.dirname,
-          zones: LAYERS.slice(1).map((layer, index) => ({
-            target: `${APP}/${layer}`,
-            from: LAYERS.slice(0, index + 1).map((above) => `${APP}/${above}`),
-            message: `Imports point down only: ${LAYERS.join(' > ')}.`,
-          })),
-        },
-      ],
-    },
-  },
+  layered(APP, ['navigation', 'screens', 'components', 'hooks', 'stores', 'lib', 'constants']),
+  layered(SERVER, ['operator', 'areas', 'platform']),
   {
     files: [`${APP}/lib/**`],
     ignores: ['**/*.test.*'],
