@@ -7,7 +7,7 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createTestData } from '../../../test/databases';
 import { startTestServer } from '../../../test/test-server';
 import { readSettings } from '../settings';
-import { prepareDataDir } from './store';
+import { prepareDataDir } from './data-dir';
 
 test.each([
   [{ PORT: 'http' }, /PORT: Use a port/],
