@@ -1,19 +1,16 @@
 -- What follows from a change to a profile, whether the app made it or the operator's plain SQL.
 
-create or replace function stamp_therapist() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+create or replace function clear_rejection_reason() returns trigger
+language plpgsql as $$
 begin
-  -- Held until commit, so revisions become visible in the order they were given out.
-  perform pg_advisory_xact_lock(hashtextextended('directory revisions', 0));
-  new.revision := nextval('directory_revisions');
   if new.verification <> 'rejected' then
     new.rejection_reason := null;
   end if;
   return new;
 end $$;
 
-create or replace trigger stamp before insert or update on therapist_profiles
-for each row execute function stamp_therapist();
+create or replace trigger clear_reason before insert or update on therapist_profiles
+for each row execute function clear_rejection_reason();
 
 create or replace function awaits_review(therapist therapist_profiles) returns boolean
 language sql immutable as $$
@@ -47,7 +44,6 @@ for each row execute function follow_therapist_change();
 create or replace function follow_profile_change() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  update therapist_profiles set revision = revision where user_id = new.id;
   perform enqueue_job('announce_person', new.id);
   return null;
 end $$;

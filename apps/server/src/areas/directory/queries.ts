@@ -1,96 +1,100 @@
 import {
+  foldForSearch,
+  idSchema,
   PAGE_LIMITS,
+  type DirectoryFilters,
   type DirectoryQuery,
-  type RouteReply,
-  type Therapist,
 } from '@therapist-finder/contract';
-import { Mutex } from 'async-mutex';
-import { and, eq, exists, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, arrayOverlaps, eq, exists, notExists, or, sql } from 'drizzle-orm';
 import * as z from 'zod';
 
-import { involving } from '../connections/members';
-import { connections } from '../connections/schema';
 import type { Queryable } from '../../platform/database/database';
 import { cursorOf, pageFrom } from '../../platform/http/cursor';
 import { notFound } from '../../platform/http/refusals';
+import { involving } from '../connections/members';
+import { connections } from '../connections/schema';
 import { therapistDetailColumns } from '../profiles/queries';
 import { profiles, therapistProfiles } from '../profiles/schema';
-import { blockedWith, hasBlocked } from '../safety/queries';
-import { Roster } from './roster';
+import { hasBlocked } from '../safety/queries';
+import { blocks } from '../safety/schema';
+import { listings } from './schema';
 
-const IS_LISTED = sql<boolean>`(${therapistProfiles.verification} = 'verified'
-  and cardinality(${therapistProfiles.specialties}) > 0 and ${profiles.suspended_at} is null)`;
-const WITH_PROFILE = eq(profiles.id, therapistProfiles.user_id);
-const IDENTITY = { id: profiles.id, display_name: profiles.display_name };
+const THERAPIST = {
+  id: profiles.id,
+  display_name: profiles.display_name,
+  ...therapistDetailColumns,
+};
 
-const cursors = cursorOf(z.object({ overlap: z.int().min(0), name: z.string(), id: z.string() }));
-
-function readTherapists(tx: Queryable, where: SQL | undefined): Promise<Therapist[]> {
-  return tx
-    .select({ ...IDENTITY, ...therapistDetailColumns })
-    .from(therapistProfiles)
-    .innerJoin(profiles, WITH_PROFILE)
-    .where(where);
-}
+const cursors = cursorOf(z.tuple([z.int32(), z.string().regex(/^[^\0]*$/), idSchema]));
 
 /** A listed therapist, or one who has left the directory but has a connection with the viewer. */
 export async function readTherapist(tx: Queryable, viewerId: string, id: string) {
+  const listing = tx.select().from(listings).where(eq(listings.user_id, id));
   const shared = tx
     .select({ id: connections.id })
     .from(connections)
     .where(and(eq(connections.therapist_id, id), involving(viewerId)));
-  const [found] = await readTherapists(tx, and(eq(profiles.id, id), or(IS_LISTED, exists(shared))));
+  const [found] = await tx
+    .select(THERAPIST)
+    .from(therapistProfiles)
+    .innerJoin(profiles, eq(profiles.id, therapistProfiles.user_id))
+    .where(and(eq(profiles.id, id), or(exists(listing), exists(shared))));
   if (!found) throw notFound('therapist');
   // It has to agree with the answer that a request would get, or the two would give a block away.
   return { ...found, accepting: found.accepting && !(await hasBlocked(tx, id, viewerId)) };
 }
 
-/** Searches a roster in memory, which every search first brings up to date with the database. */
-export function createDirectory(tx: Queryable) {
-  const roster = new Roster();
-  const turns = new Mutex();
-  let knownRevision = 0;
+function matching({ specialty = [], language, format, accepting, q = '' }: DirectoryFilters) {
+  const words = foldForSearch(q).split(' ').filter(Boolean);
+  return and(
+    specialty[0] && arrayOverlaps(listings.specialties, specialty.map(foldForSearch)),
+    language && arrayContains(listings.languages, [foldForSearch(language)]),
+    format && arrayContains(listings.format, [format]),
+    accepting === undefined ? undefined : eq(listings.accepting, accepting),
+    ...words.map((word) => sql`strpos(${listings.name}, ${word}) > 0`),
+  );
+}
 
-  async function catchUp(): Promise<void> {
-    const { revision, specialties, languages, format, accepting } = therapistProfiles;
-    const changed = await tx
-      .select({ ...IDENTITY, specialties, languages, format, accepting, revision, IS_LISTED })
-      .from(therapistProfiles)
-      .innerJoin(profiles, WITH_PROFILE)
-      .where(gt(revision, knownRevision))
-      .orderBy(revision);
-    if (changed.length === 0) return;
-    roster.update(
-      changed.map(({ id }) => id),
-      changed.filter((row) => row.IS_LISTED),
-    );
-    knownRevision = changed.at(-1)!.revision;
-  }
+/** Lowest first: those with the most of the wanted specialties. */
+function rankFor({ specialty = [] }: DirectoryFilters) {
+  const lacks = specialty.map(
+    (name) => sql`(${foldForSearch(name)} <> all(${listings.specialties}))::int`,
+  );
+  return sql<number>`(${sql.join([sql`0::int`, ...lacks], sql` + `)})`;
+}
 
-  async function search(
-    viewerId: string,
-    query: DirectoryQuery,
-  ): Promise<RouteReply<'listTherapists'>> {
-    const after = cursors.read(query.cursor);
-    const [hidden] = await Promise.all([blockedWith(tx, viewerId), turns.runExclusive(catchUp)]);
-    const places = roster.search(query, { count: PAGE_LIMITS.therapists + 1, after, hidden });
-    if (places.length === 0) return { items: [], next: null };
+export async function searchDirectory(tx: Queryable, viewerId: string, query: DirectoryQuery) {
+  const after = cursors.read(query.cursor);
+  const rank = rankFor(query);
+  const block = (blocker: typeof listings.user_id | string, blocked: typeof blocker) =>
+    tx
+      .select()
+      .from(blocks)
+      .where(and(eq(blocks.blocker_id, blocker), eq(blocks.blocked_id, blocked)));
 
-    const ids = places.map(({ id }) => id);
-    const rows = await readTherapists(tx, and(inArray(profiles.id, ids), IS_LISTED));
-    const byId = new Map(rows.map((row) => [row.id, row]));
-    // A deleted account leaves no revision behind, so this is where the roster learns of it.
-    if (rows.length < ids.length) {
-      await turns.runExclusive(() => dropUnlisted(ids.filter((id) => !byId.has(id))));
-      return search(viewerId, query);
-    }
-    const { items, next } = pageFrom(places, PAGE_LIMITS.therapists, cursors.write);
-    return { items: items.map(({ id }) => byId.get(id)!), next };
-  }
+  const page = tx
+    .select({ rank: rank.as('rank'), name: listings.name, user_id: listings.user_id })
+    .from(listings)
+    .where(
+      and(
+        matching(query),
+        notExists(block(viewerId, listings.user_id)),
+        notExists(block(listings.user_id, viewerId)),
+        after && sql`(${rank}, ${listings.name}, ${listings.user_id}) > ${after}`,
+      ),
+    )
+    .orderBy(({ rank, name, user_id }) => [rank, name, user_id])
+    .limit(PAGE_LIMITS.therapists + 1)
+    .as('page');
+  const rows = await tx
+    .select({ therapist: THERAPIST, rank: page.rank, name: page.name })
+    .from(page)
+    .innerJoin(therapistProfiles, eq(therapistProfiles.user_id, page.user_id))
+    .innerJoin(profiles, eq(profiles.id, page.user_id))
+    .orderBy(page.rank, page.name, page.user_id);
 
-  async function dropUnlisted(ids: string[]): Promise<void> {
-    roster.update(ids, await readTherapists(tx, and(inArray(profiles.id, ids), IS_LISTED)));
-  }
-
-  return { search, catchUp: () => turns.runExclusive(catchUp) };
+  const { items, next } = pageFrom(rows, PAGE_LIMITS.therapists, (last) =>
+    cursors.write([last.rank, last.name, last.therapist.id]),
+  );
+  return { items: items.map(({ therapist }) => therapist), next };
 }

@@ -1,12 +1,9 @@
 import type { Api } from '../../platform/http/api';
 import type { Services } from '../../platform/services';
-import { createDirectory, readTherapist } from './queries';
+import { readTherapist, searchDirectory } from './queries';
 
-export async function directoryRoutes(api: Api, { db }: Services): Promise<void> {
-  const directory = createDirectory(db.owner);
-  await directory.catchUp();
-
-  api.handle('listTherapists', ({ caller, query }) => directory.search(caller.id, query));
+export function directoryRoutes(api: Api, { db }: Services): void {
+  api.handle('listTherapists', ({ caller, query }) => searchDirectory(db.owner, caller.id, query));
 
   api.handle('getTherapist', ({ caller, params }) =>
     db.asUser(caller.id, (tx) => readTherapist(tx, caller.id, params.id)),

@@ -12,7 +12,7 @@ import type { Queryable } from '../../platform/database/database';
 import { serverState } from '../../platform/store/schema';
 import { profiles, therapistProfiles } from './schema';
 
-const { user_id, revision, rejection_reason, ...details } = getTableColumns(therapistProfiles);
+const { user_id, rejection_reason, ...details } = getTableColumns(therapistProfiles);
 const { suspended_at, ...account } = getTableColumns(profiles);
 
 /** What anyone who can see a therapist sees. */

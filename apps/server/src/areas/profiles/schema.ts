@@ -1,17 +1,6 @@
 import { REPLY_TIMES, ROLES, SESSION_FORMATS, VERIFICATIONS } from '@therapist-finder/contract';
 import { sql } from 'drizzle-orm';
-import {
-  bigint,
-  boolean,
-  check,
-  index,
-  pgEnum,
-  pgSequence,
-  pgTable,
-  text,
-  time,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { boolean, check, pgEnum, pgTable, text, time, uuid } from 'drizzle-orm/pg-core';
 
 import { bytes, instant, NOW } from '../../platform/database/columns';
 
@@ -37,8 +26,6 @@ export const ownedBy = () =>
     .notNull()
     .references(() => profiles.id, { onDelete: 'cascade' });
 
-export const directoryRevisions = pgSequence('directory_revisions');
-
 export const therapistProfiles = pgTable(
   'therapist_profiles',
   {
@@ -57,13 +44,8 @@ export const therapistProfiles = pgTable(
     rejection_reason: text(),
     reply_time: replyTimeType(),
     away_note: text().notNull().default(''),
-    /** Set by a trigger on every change, in commit order, so that the directory can follow. */
-    revision: bigint({ mode: 'number' }).notNull().default(0),
   },
-  (table) => [
-    index('therapist_profiles_by_revision').on(table.revision),
-    check('photo_is_on_this_server', sql`${table.photo_url} like '/photos/%'`),
-  ],
+  (table) => [check('photo_is_on_this_server', sql`${table.photo_url} like '/photos/%'`)],
 );
 
 /** Kept in the database, so that every process has them and they go with their account. */

@@ -3,7 +3,7 @@ import pg from 'pg';
 /** What `db.asUser` may touch. Row-level security narrows it to the user's own rows. */
 const APP_GRANTS = [
   'select (id, role, display_name, suspended_at) on profiles',
-  'select on therapist_profiles, server_state',
+  'select on therapist_profiles, listings, server_state',
   'select, insert on connections, messages, limit_hits',
   `update (status, updated_at, accepted_at, ended_by, last_seq,
      client_read_seq, client_unread, client_unseen_since, client_emailed,
