@@ -35,7 +35,7 @@ async function phoneOf(person) {
     chat,
     diary: await diaryDevice({ api }),
     async open(threadId) {
-      await eventually(() => chat.state.link).toBe('live');
+      await eventually(() => chat.state.socket).toBe('live');
       chat.engine.openThread(threadId);
     },
     async signInAgain(newAccount?) {

@@ -99,7 +99,7 @@ async function play(client, therapist, { steps, fates }, midway?: () => Promise<
 
   try {
     await until(() =>
-      expect(players.map(({ device }) => device.state.link)).not.toContain('connecting'),
+      expect(players.map(({ device }) => device.state.socket)).not.toContain('connecting'),
     );
     for (const [index, [player, action]] of steps.entries()) {
       await players[player].actions[action](`message ${index}`);

@@ -13,7 +13,7 @@ import { useChat } from '@/stores/chat';
 /** False until the server has first said which connections there are. */
 export const useConnectionsKnown = () => useChat(({ epoch }) => epoch !== null);
 
-export const useChatOffline = () => useChat(({ link }) => link === 'offline');
+export const useChatOffline = () => useChat(({ socket }) => socket === 'offline');
 
 /** The client's pending or active connection, if any. */
 export function useOpenConnection(): Connection | undefined {

@@ -2,8 +2,8 @@ import { create } from 'zustand';
 
 import type { Account } from '@/lib/account/account';
 import { announce } from '@/lib/announce';
-import type { NewsKind } from '@/lib/chat/connection-rules';
-import type { News } from '@/lib/chat/connections';
+import type { AlertKind } from '@/lib/chat/connection-rules';
+import type { ConnectionAlert } from '@/lib/chat/connections';
 import type { ChatEngine } from '@/lib/chat/engine';
 import { onReturn } from '@/lib/conditions/conditions';
 import { deviceConditions } from '@/lib/conditions/device-conditions';
@@ -15,11 +15,11 @@ import {
   type NotificationPermission,
 } from '@/lib/notifications/permission';
 
-import { currentAccount } from './session';
 import { isAudioPlaying } from './playback';
+import { currentAccount } from './session';
 
 // Anyone can read a lock screen, so an alert names nobody and quotes nothing.
-const WORDING: Record<NewsKind, { title: string; body: string }> = {
+const WORDING: Record<AlertKind, { title: string; body: string }> = {
   message: { title: 'New message', body: 'Open the app to read it.' },
   request: { title: 'New request', body: 'Open the app to answer it.' },
   answer: { title: 'Your request has an answer', body: 'Open the app to see it.' },
@@ -54,7 +54,7 @@ export async function chooseAlerts(choice: Choice): Promise<boolean> {
 // An alert that the system will not show or remove leaves the badges and the email to do the job.
 const ignore = () => undefined;
 
-export function alertAbout({ kind, connectionId }: News): void {
+export function showAlert({ kind, connectionId }: ConnectionAlert): void {
   if (alertsAreOn(useAlertSettings.getState())) {
     showChatAlert({ connectionId, ...WORDING[kind], silent: isAudioPlaying() }).catch(ignore);
   } else if (deviceConditions.getState().foreground) {
@@ -64,7 +64,10 @@ export function alertAbout({ kind, connectionId }: News): void {
 }
 
 /** Follows the permission, and takes an alert away once it has been dealt with on any device. */
-export function tendAlerts({ db, conditions, signal }: Account, { store }: ChatEngine): () => void {
+export function startAlerts(
+  { db, conditions, signal }: Account,
+  { store }: ChatEngine,
+): () => void {
   async function readSettings() {
     const [permission, choice = null] = await Promise.all([
       readNotificationPermission(),

@@ -3,11 +3,11 @@ import { create } from 'zustand';
 
 import type { AccountService } from '@/lib/account/account';
 import { connectChat } from '@/lib/backend';
-import { holdsUnsentWriting } from '@/lib/chat/cache';
+import { hasUnsentText } from '@/lib/chat/cache';
 import { startChatEngine, type ChatEngine } from '@/lib/chat/engine';
 import { EMPTY_CHAT } from '@/lib/chat/state';
 
-import { alertAbout, tendAlerts } from './chat-alerts';
+import { showAlert, startAlerts } from './chat-alerts';
 
 /** The state of the signed-in account's engine, and empty while nobody is signed in. */
 export const useChat = create(() => EMPTY_CHAT);
@@ -26,11 +26,11 @@ export const chatService: AccountService = {
       account,
       transport: connectChat(account.credentials),
       newId: randomUUID,
-      onNews: alertAbout,
+      onAlert: showAlert,
     });
     engine = started;
     const stopMirroring = started.store.subscribe((state) => useChat.setState(state, true));
-    const stopAlerts = tendAlerts(account, started);
+    const stopAlerts = startAlerts(account, started);
     return () => {
       stopAlerts();
       stopMirroring();
@@ -40,5 +40,5 @@ export const chatService: AccountService = {
     };
   },
   flush: async () => void (await engine?.flush()),
-  hasUnsentWork: holdsUnsentWriting,
+  hasUnsentWork: hasUnsentText,
 };

@@ -35,7 +35,7 @@ function enter({ token, profile }: Session): void {
   const life = new AbortController();
   const credentials = {
     token,
-    onRejected: (refusal: Refusal) => void leave(partingFor(refusal), life.signal),
+    onRejected: (refusal: Refusal) => void leave(signOutOptionsFor(refusal), life.signal),
   };
   const account: Account = {
     id: profile.id,
@@ -54,19 +54,19 @@ function enter({ token, profile }: Session): void {
   setSession({ status: 'signed-in', account, profile });
 }
 
-interface Parting {
+interface SignOutOptions {
   erase: boolean;
   notice?: string;
 }
 
 /** A 401 keeps unsent work for the same account's next sign-in, unless the account is gone. */
-function partingFor({ detail }: Refusal): Parting {
+function signOutOptionsFor({ detail }: Refusal): SignOutOptions {
   if (detail.code === 'account_deleted') return { erase: true, notice: DELETED_NOTICE };
   const suspended = detail.code === 'account_suspended';
   return { erase: false, notice: suspended ? detail.message : EXPIRED_NOTICE };
 }
 
-function leave({ erase, notice }: Parting, ended?: AbortSignal): Promise<void> {
+function leave({ erase, notice }: SignOutOptions, ended?: AbortSignal): Promise<void> {
   return transitions.runExclusive(async () => {
     if (ended?.aborted) return;
     try {
@@ -96,7 +96,7 @@ async function resume(): Promise<void> {
     await signIn({ token, profile });
   } catch (error) {
     if (!(error instanceof Refusal && error.endsSession)) throw error;
-    await leave(partingFor(error));
+    await leave(signOutOptionsFor(error));
   }
 }
 

@@ -1,4 +1,4 @@
-import { LinkLost, NoAnswer, type ChatTransport } from '@/lib/chat/transport';
+import { SocketClosed, NoAnswer, type ChatTransport } from '@/lib/chat/transport';
 
 import { LOST } from './network';
 import { authenticate } from './state';
@@ -38,7 +38,7 @@ export function createEmitter(
         phase = 'closed';
         stopWatching();
         state.sockets.delete(socket);
-        for (const reject of waiting) reject(new LinkLost());
+        for (const reject of waiting) reject(new SocketClosed());
       }
 
       function lose(refusal?) {
@@ -57,7 +57,7 @@ export function createEmitter(
       }
 
       function ask(event, input) {
-        if (phase !== 'open') return Promise.reject(new LinkLost());
+        if (phase !== 'open') return Promise.reject(new SocketClosed());
         return new Promise((resolve, reject) => {
           waiting.add(reject);
           emit(event, input)

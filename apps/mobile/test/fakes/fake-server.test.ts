@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { Unreachable } from '@/lib/api/api';
-import { LinkLost, NoAnswer } from '@/lib/chat/transport';
+import { SocketClosed, NoAnswer } from '@/lib/chat/transport';
 
 import { eventually, expectRefusal, openSocket } from '../contract/people';
 import { createFakeServer } from './fake-server';
@@ -76,7 +76,7 @@ describe('the switches', () => {
     const { api, network, transport, closings, send } = await scene();
     const sending = send('a');
     network.setOnline(false);
-    await expect(sending).rejects.toThrow(LinkLost);
+    await expect(sending).rejects.toThrow(SocketClosed);
     await expect(api.getMe()).rejects.toThrow(Unreachable);
     expect([closings, (await openSocket(transport)).closings]).toEqual([[undefined], [undefined]]);
   });

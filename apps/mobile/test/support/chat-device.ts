@@ -18,7 +18,7 @@ export async function startChatDevice({ id, role, api, transport, backoffMs = ()
     conditions: createStore(() => ({ online: true, foreground: true })),
     sqlite,
     statements: [] as string[],
-    news: [],
+    alerts: [],
     rejections: [],
     get state() {
       return device.engine.store.getState();
@@ -47,7 +47,7 @@ export async function startChatDevice({ id, role, api, transport, backoffMs = ()
         transport,
         backoffMs,
         newId: randomUUID,
-        onNews: (news) => device.news.push(news),
+        onAlert: (alert) => device.alerts.push(alert),
       });
       await device.engine.ready;
     },

@@ -34,7 +34,7 @@ export function chatScene({ status = 'active', ...settings } = {}) {
       const { role } = person.profile;
       const device = await startChatDevice({ id: person.id, role, api, transport, ...options });
       onTestFinished(device.kill);
-      const live = () => eventually(() => device.state.link).toBe('live');
+      const live = () => eventually(() => device.state.socket).toBe('live');
       async function openThread() {
         device.engine.openThread(id);
         await eventually(() => device.state.threads[id]).toBeDefined();

@@ -14,9 +14,9 @@ export function Spoken({ text, onlyChanges }: { text: string; onlyChanges?: bool
   const navigation = use(NavigationContext);
   const last = useRef(onlyChanges ? text : '');
   useEffect(() => {
-    const isNews = text !== '' && text !== last.current;
+    const hasChanged = text !== '' && text !== last.current;
     last.current = text;
-    if (isNews && Platform.OS !== 'web' && navigation?.isFocused() !== false) announce(text);
+    if (hasChanged && Platform.OS !== 'web' && navigation?.isFocused() !== false) announce(text);
   }, [navigation, text]);
   return null;
 }

@@ -1,5 +1,5 @@
 import type { Connection } from '@therapist-finder/contract';
-import { and, count, desc, eq, gt, inArray, lt, max, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, lt, max, sql } from 'drizzle-orm';
 
 import type { Queries } from '../database/device-database';
 import { storedValue } from '../database/stored-value';
@@ -10,12 +10,23 @@ export const storedEpoch = storedValue<string>('chat.epoch');
 export const storedUnseenAnswer = storedValue<{ id: string | null }>('chat.unseen-answer');
 
 /** Everything the engine starts with. Messages stay on disk until their thread is opened. */
-export async function readAtStart(db: Queries) {
+export async function readAtStart(db: Queries, accountId: string) {
   const [epoch, answer, connections, outbox, drafts, heads] = await Promise.all([
     storedEpoch.read(db),
     storedUnseenAnswer.read(db),
     db.select().from(cachedConnections),
-    db.select().from(outboxMessages).orderBy(outboxMessages.position),
+    db
+      .select({ row: outboxMessages, seq: cachedMessages.seq })
+      .from(outboxMessages)
+      .leftJoin(
+        cachedMessages,
+        and(
+          eq(cachedMessages.connection_id, outboxMessages.connection_id),
+          eq(cachedMessages.client_temp_id, outboxMessages.client_temp_id),
+          eq(cachedMessages.sender_id, accountId),
+        ),
+      )
+      .orderBy(outboxMessages.position),
     db.select().from(messageDrafts),
     db
       .select({ id: cachedMessages.connection_id, seq: max(cachedMessages.seq) })
@@ -24,15 +35,18 @@ export async function readAtStart(db: Queries) {
   ]);
   return {
     heads: heads.map(({ id, seq }) => [id, seq ?? 0] as const),
-    state: {
-      epoch: epoch ?? null,
-      unseenAnswer: answer?.id ?? null,
-      connections: Object.fromEntries(connections.map((row) => [row.id, row.connection])),
-      outbox: outbox.map(({ position: _position, ...unsent }): Unsent => unsent),
-      drafts: Object.fromEntries(drafts.map((row) => [row.connection_id, row.body])),
-    },
+    epoch: epoch ?? null,
+    unseenAnswer: answer?.id ?? null,
+    connections: connections.map((row) => row.connection),
+    // One has a `seq` if the app stopped between caching the message and clearing the outbox.
+    outbox: outbox.map(({ row: { position: _position, ...unsent }, seq }): Unsent =>
+      seq === null ? unsent : { ...unsent, seq },
+    ),
+    drafts: Object.fromEntries(drafts.map((row) => [row.connection_id, row.body])),
   };
 }
+
+export type SavedChat = Awaited<ReturnType<typeof readAtStart>>;
 
 export async function saveConnections(db: Queries, connections: Connection[]): Promise<void> {
   if (connections.length === 0) return;
@@ -88,8 +102,8 @@ export async function saveOutcome(db: Queries, unsent: Unsent): Promise<void> {
     .where(eq(outboxMessages.client_temp_id, unsent.client_temp_id));
 }
 
-export async function removeUnsent(db: Queries, tempIds: string[]): Promise<void> {
-  await db.delete(outboxMessages).where(inArray(outboxMessages.client_temp_id, tempIds));
+export async function removeUnsent(db: Queries, tempId: string): Promise<void> {
+  await db.delete(outboxMessages).where(eq(outboxMessages.client_temp_id, tempId));
 }
 
 export async function saveDraft(db: Queries, id: string, body: string): Promise<void> {
@@ -101,6 +115,6 @@ export async function saveDraft(db: Queries, id: string, body: string): Promise<
     : db.delete(messageDrafts).where(eq(messageDrafts.connection_id, id)));
 }
 
-export async function holdsUnsentWriting(db: Queries): Promise<boolean> {
+export async function hasUnsentText(db: Queries): Promise<boolean> {
   return (await db.$count(outboxMessages)) + (await db.$count(messageDrafts)) > 0;
 }

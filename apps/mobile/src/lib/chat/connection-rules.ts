@@ -2,7 +2,7 @@ import type { Connection, ConnectionStatus, Message } from '@therapist-finder/co
 
 import { isClientIn } from './selectors';
 
-// News of a connection arrives by push, acknowledgement and HTTP, in any order. Status, `last_seq`
+// Changes to a connection arrive by push, acknowledgement and HTTP, in any order. Status, `last_seq`
 // and read positions only ever grow on the server, so keeping the larger is right in every order.
 
 const STAGE: Record<ConnectionStatus, number> = { pending: 0, active: 1, declined: 2, ended: 2 };
@@ -29,18 +29,18 @@ function withUnread(connection: Connection, estimate: number): Connection {
   return { ...connection, unread_count: Math.min(estimate, unseen) };
 }
 
-/** `overtaken` says that something newer arrived while `incoming` was on its way. */
+/** `isStale` says that a newer copy arrived while `incoming` was in flight. */
 export function mergeConnection(
   known: Connection | undefined,
   incoming: Connection,
-  overtaken = false,
+  isStale = false,
 ): Connection {
   if (!known) return incoming;
   const progress = STAGE[incoming.status] - STAGE[known.status];
   const longer = incoming.last_seq >= known.last_seq ? incoming : known;
   return withUnread(
     {
-      ...(progress > 0 || (progress === 0 && !overtaken) ? incoming : known),
+      ...(progress > 0 || (progress === 0 && !isStale) ? incoming : known),
       last_seq: longer.last_seq,
       last_message: longer.last_message,
       client_read_seq: Math.max(known.client_read_seq, incoming.client_read_seq),
@@ -64,10 +64,10 @@ export function withRead(connection: Connection, readerId: string, upTo: number)
   return withUnread({ ...connection, [field]: upTo }, connection.unread_count);
 }
 
-export type NewsKind = 'message' | 'request' | 'answer';
+export type AlertKind = 'message' | 'request' | 'answer';
 
 /** What the other member did between two states of a connection that deserves an alert. */
-export function newsBetween(before: Connection | undefined, after: Connection): NewsKind | null {
+export function alertKindFor(before: Connection | undefined, after: Connection): AlertKind | null {
   if (
     after.unread_count > (before?.unread_count ?? 0) &&
     after.last_seq > (before?.last_seq ?? 0)

@@ -11,10 +11,10 @@ describe('connections', () => {
 
     const { id } = await phone.engine.request({ therapist_id: therapist.id });
     expect(openConnection(phone.state)).toMatchObject({ id, status: 'pending' });
-    await eventually(() => desk.news).toEqual([{ kind: 'request', connectionId: id }]);
+    await eventually(() => desk.alerts).toEqual([{ kind: 'request', connectionId: id }]);
 
     await desk.engine.setStatus(id, 'active');
-    await eventually(() => phone.news).toEqual([{ kind: 'answer', connectionId: id }]);
+    await eventually(() => phone.alerts).toEqual([{ kind: 'answer', connectionId: id }]);
     await phone.engine.flush();
     await phone.restart();
     expect(phone.state.unseenAnswer).toBe(id);
@@ -26,7 +26,7 @@ describe('connections', () => {
     await phone.engine.setStatus(id, 'ended');
     expect(openConnection(phone.state)).toBeUndefined();
     await eventually(() => desk.state.connections[id].status).toBe('ended');
-    expect(desk.news).toHaveLength(1);
+    expect(desk.alerts).toHaveLength(1);
   });
 
   it('lets no stale reply undo a status, a read position, a count or a block', async () => {
@@ -120,7 +120,7 @@ describe('reading', () => {
     await eventually(() => phone.bodies(id)).toContain('m280');
   });
 
-  it('raises news for a message outside the watched thread only', async () => {
+  it('raises an alert for a message outside the watched thread only', async () => {
     const { deviceOf, client, therapist, say, id } = chatScene();
     say(therapist, 'waiting at launch');
     const phone = await deviceOf(client);
@@ -130,9 +130,9 @@ describe('reading', () => {
     stopWatching();
     say(client, 'from another device');
     await eventually(() => phone.connection().last_seq).toBe(3);
-    expect(phone.news).toEqual([]);
+    expect(phone.alerts).toEqual([]);
 
     say(therapist, 'elsewhere');
-    await eventually(() => phone.news).toEqual([{ kind: 'message', connectionId: id }]);
+    await eventually(() => phone.alerts).toEqual([{ kind: 'message', connectionId: id }]);
   });
 });

@@ -2,25 +2,31 @@ import type { Connection } from '@therapist-finder/contract';
 
 import { createJob } from '../jobs';
 import { countMessagesAfter, saveConnections, storedUnseenAnswer } from './cache';
-import { mergeConnection, newsBetween, ownReadSeq, type NewsKind } from './connection-rules';
-import type { ChatContext } from './state';
+import { mergeConnection, alertKindFor, ownReadSeq, type AlertKind } from './connection-rules';
+import type { OwnerContext } from './state';
 
-export interface News {
-  kind: NewsKind;
+export interface ConnectionAlert {
+  kind: AlertKind;
   connectionId: string;
 }
 
-export type Connections = ReturnType<typeof holdConnections>;
+export type Connections = ReturnType<typeof createConnections>;
+
+const byId = (connections: Connection[]) =>
+  Object.fromEntries(connections.map((it) => [it.id, it]));
 
 /** The one place where connections change: in memory at once, and on the device just after. */
-export function holdConnections(context: ChatContext, onNews: (news: News) => void) {
-  const { store, db, conditions } = context;
+export function createConnections(
+  context: OwnerContext<'connections' | 'unseenAnswer'>,
+  onAlert: (alert: ConnectionAlert) => void,
+) {
+  const { getState, setState, db, conditions } = context;
   const unsaved = new Set<string>();
-  // Counts what the server has told us, so that a slow reply can tell that it was overtaken.
+  // Orders the server's replies and pushes, so that a slow reply can be recognised as stale.
   let clock = 0;
-  const lastHeard = new Map<string, number>();
+  const receivedAt = new Map<string, number>();
 
-  const get = (id: string) => store.getState().connections[id];
+  const get = (id: string) => getState().connections[id];
 
   const save = createJob(context, async () => {
     const ids = [...unsaved];
@@ -37,7 +43,7 @@ export function holdConnections(context: ChatContext, onNews: (news: News) => vo
   });
 
   const saveUnseenAnswer = createJob(context, () =>
-    storedUnseenAnswer.write(db, { id: store.getState().unseenAnswer }),
+    storedUnseenAnswer.write(db, { id: getState().unseenAnswer }),
   );
 
   const recount = createJob(context, async (id) => {
@@ -52,19 +58,19 @@ export function holdConnections(context: ChatContext, onNews: (news: News) => vo
   });
 
   function setUnseenAnswer(id: string | null) {
-    store.setState({ unseenAnswer: id });
+    setState({ unseenAnswer: id });
     void saveUnseenAnswer.request();
   }
 
   /** `live` is false for what was missed, which needs no alert while its badge is on screen. */
   function put(connections: Connection[], live: boolean) {
-    const { connections: before, watched } = store.getState();
+    const { connections: before, watched } = getState();
     const changed = connections.filter(
       (it) => JSON.stringify(it) !== JSON.stringify(before[it.id]),
     );
     if (changed.length === 0) return;
-    store.setState({
-      connections: { ...before, ...Object.fromEntries(changed.map((it) => [it.id, it])) },
+    setState({
+      connections: { ...before, ...byId(changed) },
     });
     void save.request();
 
@@ -72,19 +78,19 @@ export function holdConnections(context: ChatContext, onNews: (news: News) => vo
       const { id } = connection;
       unsaved.add(id);
       if (before[id]) void recount.request(id);
-      const kind = newsBetween(before[id], connection);
+      const kind = alertKindFor(before[id], connection);
       if (kind === 'answer') setUnseenAnswer(id);
       if (kind && watched?.id !== id && (live || !conditions.getState().foreground)) {
-        onNews({ kind, connectionId: id });
+        onAlert({ kind, connectionId: id });
       }
     }
   }
 
   function merge(incoming: Connection[], askedAt: number, live: boolean) {
     const merged = incoming.map((connection) => {
-      const overtaken = (lastHeard.get(connection.id) ?? 0) > askedAt;
-      if (!overtaken) lastHeard.set(connection.id, askedAt);
-      return mergeConnection(get(connection.id), connection, overtaken);
+      const isStale = (receivedAt.get(connection.id) ?? 0) > askedAt;
+      if (!isStale) receivedAt.set(connection.id, askedAt);
+      return mergeConnection(get(connection.id), connection, isStale);
     });
     put(merged, live);
   }
@@ -93,10 +99,13 @@ export function holdConnections(context: ChatContext, onNews: (news: News) => vo
     get,
     recount: recount.request,
     setUnseenAnswer,
+    /** Replaces them all, with no alert and without saving. */
+    load: (connections: Connection[], unseenAnswer = getState().unseenAnswer) =>
+      setState({ connections: byId(connections), unseenAnswer }),
     /** Takes in a push, or the reply to this device's own change. */
-    hear: (connection: Connection) => merge([connection], ++clock, true),
+    receive: (connection: Connection) => merge([connection], ++clock, true),
     /** Call it before asking the server, and pass the reply to the function it returns. */
-    expect() {
+    beginFetch() {
       const askedAt = ++clock;
       return (connections: Connection[]) => merge(connections, askedAt, false);
     },

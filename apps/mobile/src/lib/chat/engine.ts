@@ -1,33 +1,34 @@
 import type {
   Connection,
   ConnectionStatus,
+  Message,
   RouteInput,
   ServerEvents,
 } from '@therapist-finder/contract';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Account } from '../account/account';
 import { onReturn } from '../conditions/conditions';
 import { createJob, jitteredBackoff } from '../jobs';
-import { readAtStart } from './cache';
-import { trackComposing } from './composing';
 import { withRead } from './connection-rules';
-import { holdConnections, type News } from './connections';
-import { keepHistory } from './history';
-import { keepLink } from './link';
-import { keepOutbox } from './outbox';
-import { trackReading } from './reading';
-import { EMPTY_CHAT, type ChatContext, type ChatState } from './state';
+import { createConnections, type ConnectionAlert } from './connections';
+import { createDrafts } from './drafts';
+import { createHistory, type StoredBatch } from './history';
+import { createOutbox } from './outbox';
+import { createReading } from './reading';
+import { createSocketManager } from './socket';
+import type { ChatContext } from './state';
+import { createChatStore } from './store';
 import { createSync } from './sync';
-import { keepThreads } from './threads';
+import { createThreads } from './threads';
 import type { ChatTransport } from './transport';
+import { createTyping } from './typing';
 
 export interface ChatOptions {
   account: Account;
   transport: ChatTransport;
   /** Makes a `client_temp_id`, which must never repeat for this account. */
   newId(): string;
-  onNews?(news: News): void;
+  onAlert?(alert: ConnectionAlert): void;
   backoffMs?: ChatContext['backoffMs'];
 }
 
@@ -35,45 +36,76 @@ export type ChatEngine = ReturnType<typeof startChatEngine>;
 
 /** One account's connections and chat on this device. Screens read `store` and call the rest. */
 export function startChatEngine(options: ChatOptions) {
-  const { account, transport, newId, onNews = () => {}, backoffMs = jitteredBackoff } = options;
-  const { api, db, conditions } = account;
-  const life = new AbortController();
-  const store: StoreApi<ChatState> = createStore(() => EMPTY_CHAT);
-  const context: ChatContext = { ...account, signal: life.signal, store, backoffMs };
+  const { account, transport, newId, onAlert = () => {}, backoffMs = jitteredBackoff } = options;
+  const { api, conditions } = account;
+  const controller = new AbortController();
+  const { signal } = controller;
+  const { store, getState, setState, batch } = createChatStore();
+  const context = { ...account, signal, backoffMs, getState, setState };
 
-  const link = keepLink(context, transport);
-  const connections = holdConnections(context, (news) => life.signal.aborted || onNews(news));
-  const history = keepHistory(context, connections);
-  const threads = keepThreads(context, history);
-  const outbox = keepOutbox(context, link, history, newId);
-  const reading = trackReading(context, link, connections);
-  const composing = trackComposing(context, link);
-  const sync = createSync(context, connections, history, reading);
+  const socket = createSocketManager(context, transport);
+  const connections = createConnections(context, (alert) => signal.aborted || onAlert(alert));
+  const drafts = createDrafts(context);
+  const typing = createTyping(context, socket);
+  const outbox = createOutbox(context, socket, newId, receiveMessage);
+  const history = createHistory(context, connections, {
+    onStored: showStored,
+    onCatchUpEnded: (id, failed) => threads.setCatchUpFailed(id, failed),
+  });
+  const threads = createThreads(context, history);
+  const reading = createReading(context, socket, connections);
+  const sync = createSync(context, { socket, connections, history, reading, batch, onRestored });
 
-  /** An event can be the first this device hears of a connection. */
-  function ensureKnown(id: string) {
-    if (!connections.get(id)) void sync.one(id);
+  // A message passes through the next three functions, in order.
+
+  /** The outbox saves the text on the device, and then sends it. */
+  async function send(id: string, text: string) {
+    await outbox.add(id, text);
+    typing.restart(id);
+    reading.removeDivider();
   }
 
-  function adopt(connection: Connection) {
-    connections.hear(connection);
+  /** The sender gets it back in the acknowledgement, and every other device gets a push. */
+  async function receiveMessage(message: Message) {
+    const id = message.connection_id;
+    // A message can be the first that this device learns of a connection.
+    if (!connections.get(id)) void sync.one(id);
+    await history.receive(message);
+    if (message.sender_id !== account.id) typing.hide(id);
+  }
+
+  /** Once cached, it moves from the outbox to the thread in one step, so it shows exactly once. */
+  function showStored({ id, received, added, head, source }: StoredBatch) {
+    batch(() => {
+      if (source === 'fetched') reading.placeDivider(id, added);
+      threads.append(id, added);
+      outbox.removeDelivered(id, received, head);
+    });
+  }
+
+  function receiveConnection(connection: Connection) {
+    connections.receive(connection);
     history.catchUpIfBehind(connection.id);
   }
 
   const events: ServerEvents = {
-    'connection:updated': adopt,
-    'message:typing': ({ connection_id }) => composing.peerTyped(connection_id),
-    async 'message:new'(message) {
-      ensureKnown(message.connection_id);
-      await history.receive(message);
-      if (message.sender_id !== account.id) composing.peerStopped(message.connection_id);
-    },
+    'connection:updated': receiveConnection,
+    'message:new': receiveMessage,
+    'message:typing': ({ connection_id }) => typing.show(connection_id),
     'message:read'({ connection_id: id, reader_id, up_to }) {
       connections.update(id, (known) => withRead(known, reader_id, up_to));
-      // Someone has read a message that this device never heard of.
+      // Someone has read a message that this device never received.
       if (up_to > (connections.get(id)?.last_seq ?? 0)) void sync.one(id);
     },
   };
+
+  function onRestored() {
+    connections.load([]);
+    history.load([]);
+    threads.clearMessages();
+    outbox.forgetAcknowledgements();
+    reading.removeDivider();
+  }
 
   function catchUp(): Promise<void> {
     outbox.resume();
@@ -82,16 +114,16 @@ export function startChatEngine(options: ChatOptions) {
   }
 
   const start = createJob(context, async () => {
-    if (store.getState().loaded) return;
-    const { heads, state } = await readAtStart(db).catch((failure: unknown) => {
-      store.setState({ failure });
-      throw failure;
+    if (getState().loaded) return;
+    await sync.load((saved) => {
+      connections.load(saved.connections, saved.unseenAnswer);
+      history.load(saved.heads);
+      outbox.load(saved.outbox);
+      drafts.load(saved.drafts);
     });
-    if (life.signal.aborted) return;
-    for (const [id, seq] of heads) history.heads.set(id, seq);
-    store.setState({ ...state, loaded: true, failure: null });
-    link.start({ events, opened: catchUp });
-    life.signal.addEventListener('abort', onReturn(conditions, catchUp));
+    if (signal.aborted) return;
+    socket.start({ events, opened: catchUp });
+    signal.addEventListener('abort', onReturn(conditions, catchUp));
     void sync.all();
   });
   const ready = start.request();
@@ -100,10 +132,10 @@ export function startChatEngine(options: ChatOptions) {
     await ready;
     try {
       const connection = await call();
-      adopt(connection);
+      receiveConnection(connection);
       return connection;
     } catch (error) {
-      // Either this device's copy was out of date, or the change may have gone through unheard.
+      // Either this device's copy was out of date, or the change went through and its reply was lost.
       void sync.all();
       throw error;
     }
@@ -112,9 +144,9 @@ export function startChatEngine(options: ChatOptions) {
   return {
     store,
     ready,
-    stop: () => life.abort(),
-    flush: () => Promise.all([composing.flush(), connections.flush()]),
-    refresh: () => (store.getState().loaded ? catchUp() : start.request()),
+    stop: () => controller.abort(),
+    flush: () => Promise.all([drafts.flush(), outbox.flush(), connections.flush()]),
+    refresh: () => (getState().loaded ? catchUp() : start.request()),
 
     request: (body: RouteInput<'requestConnection'>['body']) =>
       change(() => api.requestConnection({ body })),
@@ -130,14 +162,17 @@ export function startChatEngine(options: ChatOptions) {
     loadOlder: threads.loadOlder,
     watch(id: string): () => void {
       // Brings the peer's name and away note up to date, unless a catch-up is about to.
-      if (store.getState().link === 'live') void sync.one(id);
+      if (getState().socket === 'live') void sync.one(id);
       return reading.watch(id);
     },
     markRead: reading.markRead,
     markSeen: reading.markSeen,
 
-    editDraft: composing.editDraft,
-    sendDraft: (id: string) => composing.takeDraft(id, (text) => outbox.add(id, text)),
+    editDraft(id: string, text: string) {
+      drafts.edit(id, text);
+      if (text.trim()) typing.signal(id);
+    },
+    sendDraft: (id: string) => drafts.take(id, (text) => send(id, text)),
     retry: outbox.retry,
     discard: outbox.discard,
   };

@@ -2,85 +2,67 @@ import { PAGE_LIMITS, type Message } from '@therapist-finder/contract';
 import { Mutex, Semaphore } from 'async-mutex';
 
 import { createJob } from '../jobs';
-import { forgetServerCopy, removeUnsent, saveMessages, storedEpoch } from './cache';
-import { ownReadSeq, withMessage } from './connection-rules';
+import { saveMessages } from './cache';
+import { withMessage } from './connection-rules';
 import type { Connections } from './connections';
-import { isLinked, type ChatContext, type ChatState, type Unsent } from './state';
-import { changeThread, unreadIn, windowSize } from './thread-rules';
+import { isConnected, type ChatContext } from './state';
+import { windowSize } from './thread-rules';
 
 const PARALLEL_CATCH_UPS = 4;
 
-export type History = ReturnType<typeof keepHistory>;
+export interface StoredBatch {
+  id: string;
+  received: Message[];
+  /** Those of `received` that were new and left no hole. */
+  added: Message[];
+  /** The newest `seq` that the device now has. */
+  head: number;
+  source: 'live' | 'fetched';
+}
+
+interface HistoryListener {
+  onStored(batch: StoredBatch): void;
+  onCatchUpEnded(id: string, failed: boolean): void;
+}
+
+export type History = ReturnType<typeof createHistory>;
 
 /**
  * Keeps each thread on the device as one unbroken run of `seq`. A message that would leave a hole
  * is not kept: the hole is fetched, and the message comes again at the end of it.
  */
-export function keepHistory(context: ChatContext, connections: Connections) {
-  const { store, db, api } = context;
+export function createHistory(
+  context: ChatContext,
+  connections: Connections,
+  listener: HistoryListener,
+) {
+  const { getState, db, api } = context;
   /** The newest `seq` on the device, for each connection. */
-  const heads = new Map<string, number>();
+  let heads = new Map<string, number>();
   const headOf = (id: string) => heads.get(id) ?? 0;
-  const turns = new Mutex();
+  const mutex = new Mutex();
   const requests = new Semaphore(PARALLEL_CATCH_UPS);
 
-  function delivered(id: string, batch: Message[], head: number): Unsent[] {
-    const own = batch.filter(({ sender_id }) => sender_id === context.id);
-    return store.getState().outbox.filter((unsent) => {
-      if (unsent.connection_id !== id) return false;
-      const seq = unsent.seq ?? own.find((it) => it.client_temp_id === unsent.client_temp_id)?.seq;
-      return seq !== undefined && seq <= head;
-    });
-  }
-
-  /** What was missed while the thread is on screen gets a divider of its own. */
-  function dividerFor(id: string, missed: Message[]): ChatState['watched'] {
-    const { watched, threads } = store.getState();
-    const connection = connections.get(id);
-    if (watched?.id !== id || !connection) return watched;
-    const allSeen = unreadIn(threads[id]?.messages ?? [], connection) === 0;
-    return allSeen && unreadIn(missed, connection) > 0
-      ? { id, unreadAfter: ownReadSeq(connection) }
-      : watched;
-  }
-
-  async function append(id: string, batch: Message[], source: 'live' | 'fetched') {
+  async function append(id: string, received: Message[], source: StoredBatch['source']) {
     const head = headOf(id);
-    const newer = batch.filter(({ seq }) => seq > head);
+    const newer = received.filter(({ seq }) => seq > head);
     const fits = newer[0]?.seq === head + 1 || (head === 0 && source === 'fetched');
     const added = fits ? newer : [];
-    const newHead = added.at(-1)?.seq ?? head;
-    const settled = delivered(id, batch, newHead).map((unsent) => unsent.client_temp_id);
-    if (added.length === 0 && settled.length === 0) return;
-
-    if (settled.length === 0) await saveMessages(db, added);
-    else {
-      await db.transact(async (tx) => {
-        await saveMessages(tx, added);
-        await removeUnsent(tx, settled);
-      });
-    }
-    heads.set(id, newHead);
-    // One change of state, so that a bubble is never on screen twice or not at all.
-    store.setState((state) => ({
-      ...changeThread(state, id, ({ messages }) => ({ messages: [...messages, ...added] })),
-      ...(settled.length > 0 && {
-        outbox: state.outbox.filter((unsent) => !settled.includes(unsent.client_temp_id)),
-      }),
-      watched: source === 'fetched' ? dividerFor(id, added) : state.watched,
-    }));
+    await saveMessages(db, added);
+    if (added.length > 0) heads.set(id, added.at(-1)!.seq);
+    listener.onStored({ id, received, added, head: headOf(id), source });
     if (source === 'fetched') void connections.recount(id);
   }
 
-  /** Runs `work` in its turn, unless the server's history was replaced since it was asked. */
-  function ifStillIn(epoch: string | null, work: () => Promise<void>) {
-    return turns.runExclusive(async () => {
-      if (epoch === null || epoch === store.getState().epoch) await work();
+  /** Runs `work` while nothing else is stored, unless the server was restored since `epoch`. */
+  function exclusively(work: () => Promise<void>, epoch: string | null = null) {
+    return mutex.runExclusive(async () => {
+      if (epoch === null || epoch === getState().epoch) await work();
     });
   }
 
   async function fetchNextPage(id: string): Promise<boolean> {
-    const { epoch } = store.getState();
+    const { epoch } = getState();
     const connection = connections.get(id);
     const head = headOf(id);
     if (!connection || head >= connection.last_seq) return false;
@@ -91,39 +73,34 @@ export function keepHistory(context: ChatContext, connections: Connections) {
     const { items } = await api.listMessages({ query: { connection_id: id, ...page } });
     const newest = items.at(-1);
     if (!newest) return false;
-    await ifStillIn(epoch, async () => {
+    await exclusively(async () => {
       await append(id, items, 'fetched');
       connections.update(id, (known) => withMessage(known, newest), false);
-    });
+    }, epoch);
     return headOf(id) !== head;
   }
 
-  function setCatchUpFailed(id: string, catchUpFailed: boolean) {
-    if (store.getState().threads[id]?.catchUpFailed !== !catchUpFailed) return;
-    store.setState((state) => changeThread(state, id, () => ({ catchUpFailed })));
-  }
-
-  const catchingUpWith = (fetchPage: typeof fetchNextPage) =>
+  const createCatchUp = (fetchPage: typeof fetchNextPage) =>
     createJob(
       context,
       async (id) => {
         try {
           while (await fetchPage(id));
-          setCatchUpFailed(id, false);
+          listener.onCatchUpEnded(id, false);
         } catch (error) {
-          setCatchUpFailed(id, true);
+          listener.onCatchUpEnded(id, true);
           throw error;
         }
       },
-      () => isLinked(store.getState()),
+      () => isConnected(getState()),
     );
-  // A thread that is opened goes at once, even if it already waits in line with hundreds of others.
-  const atOnce = catchingUpWith(fetchNextPage);
-  const inLine = catchingUpWith((id) => requests.runExclusive(() => fetchNextPage(id)));
+  // A thread that is opened skips the queue, which may hold hundreds of others.
+  const immediate = createCatchUp(fetchNextPage);
+  const queued = createCatchUp((id) => requests.runExclusive(() => fetchNextPage(id)));
 
   /** A past conversation that this device never opened is left on the server. */
   function catchUpIfBehind(id: string) {
-    const { connections: all, threads, outbox } = store.getState();
+    const { connections: all, threads, outbox } = getState();
     const connection = all[id];
     if (!connection || headOf(id) >= connection.last_seq) return;
     const wanted =
@@ -131,39 +108,21 @@ export function keepHistory(context: ChatContext, connections: Connections) {
       heads.has(id) ||
       id in threads ||
       outbox.some((unsent) => unsent.connection_id === id);
-    if (wanted) void (id in threads ? atOnce : inLine).request(id);
+    if (wanted) void (id in threads ? immediate : queued).request(id);
   }
 
   return {
-    heads,
+    headOf,
     catchUpIfBehind,
-    ifStillIn,
+    exclusively,
+    load: (saved: Iterable<readonly [string, number]>) => void (heads = new Map(saved)),
     /** Takes in a push or an acknowledgement. */
     async receive(message: Message) {
       const id = message.connection_id;
       // If it cannot be saved now, it counts as a hole and is fetched later.
-      await turns.runExclusive(() => append(id, [message], 'live')).catch(() => undefined);
+      await exclusively(() => append(id, [message], 'live')).catch(() => undefined);
       connections.update(id, (connection) => withMessage(connection, message));
       catchUpIfBehind(id);
     },
-    /** After a restore the server's counters may have gone back, so no copy can be trusted. */
-    startOver: (epoch: string) =>
-      turns.runExclusive(async () => {
-        await connections.flush();
-        await db.transact(async (tx) => {
-          await forgetServerCopy(tx);
-          await storedEpoch.write(tx, epoch);
-        });
-        heads.clear();
-        store.setState(({ threads, outbox, watched }) => ({
-          epoch,
-          connections: {},
-          threads: Object.fromEntries(
-            Object.entries(threads).map(([id, thread]) => [id, { ...thread, messages: [] }]),
-          ),
-          outbox: outbox.map((unsent) => ({ ...unsent, seq: undefined })),
-          watched: watched && { id: watched.id, unreadAfter: null },
-        }));
-      }),
   };
 }

@@ -2,8 +2,8 @@ import { Refusal } from '@therapist-finder/contract';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { chatScene, eventually, numbered } from '../../../test/support/chat-scene';
-import { holdsUnsentWriting } from './cache';
 import { openDeviceStorage } from '../database/device-database';
+import { hasUnsentText } from './cache';
 import { hasFailed } from './state';
 
 async function writing(settings?) {
@@ -111,7 +111,7 @@ describe('the outbox', () => {
     const leaveTunnel = phone.network.drop('*');
     await phone.write(id, 'patient');
     await eventually(() => phone.calls('connect').length).toBeGreaterThan(5);
-    expect(phone.state).toMatchObject({ link: 'offline', outbox: [{ failures: 0 }] });
+    expect(phone.state).toMatchObject({ socket: 'offline', outbox: [{ failures: 0 }] });
     leaveTunnel();
     await eventually(stored).toEqual(['patient']);
   });
@@ -165,14 +165,14 @@ describe('the outbox', () => {
     const { phone, id } = await writing();
     const db = (await openDeviceStorage(phone.sqlite)).connect();
     phone.setOnline(false);
-    expect(await holdsUnsentWriting(db)).toBe(false);
+    expect(await hasUnsentText(db)).toBe(false);
     phone.engine.editDraft(id, 'half a thought');
     await phone.engine.flush();
-    expect(await holdsUnsentWriting(db)).toBe(true);
+    expect(await hasUnsentText(db)).toBe(true);
     await phone.engine.sendDraft(id);
-    expect(await holdsUnsentWriting(db)).toBe(true);
+    expect(await hasUnsentText(db)).toBe(true);
     phone.setOnline(true);
-    await eventually(() => holdsUnsentWriting(db)).toBe(false);
+    await eventually(() => hasUnsentText(db)).toBe(false);
   });
 });
 

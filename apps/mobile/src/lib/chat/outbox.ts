@@ -1,38 +1,47 @@
-import { messageBodySchema, parseOrRefuse, Refusal } from '@therapist-finder/contract';
+import {
+  messageBodySchema,
+  parseOrRefuse,
+  Refusal,
+  type Message,
+} from '@therapist-finder/contract';
 
 import { retryDelayMs } from '../api/retry-delay';
 import { createJob, pause } from '../jobs';
 import { queueUnsent, removeUnsent, saveDraft, saveOutcome } from './cache';
-import type { History } from './history';
-import type { Link } from './link';
-import { hasFailed, isLinked, type ChatContext, type Unsent } from './state';
-import { LinkLost } from './transport';
+import type { SocketManager } from './socket';
+import { hasFailed, isConnected, type OwnerContext, type Unsent } from './state';
+import { SocketClosed } from './transport';
 
 /**
  * Sends each thread's messages one at a time, in the order they were written. One that fails for
  * good stays in view, marked, and the rest go on.
  */
-export function keepOutbox(
-  context: ChatContext,
-  link: Link,
-  history: History,
+export function createOutbox(
+  context: OwnerContext<'outbox'>,
+  socket: SocketManager,
   newId: () => string,
+  onAcknowledged: (message: Message) => void,
 ) {
-  const { store, db, signal, backoffMs } = context;
+  const { getState, setState, db, signal, backoffMs } = context;
 
-  const find = (tempId: string) =>
-    store.getState().outbox.find((unsent) => unsent.client_temp_id === tempId);
-  const others = (tempId: string) =>
-    store.getState().outbox.filter((unsent) => unsent.client_temp_id !== tempId);
+  const find = (tempId: string) => getState().outbox.find((it) => it.client_temp_id === tempId);
+  const others = (tempId: string) => getState().outbox.filter((it) => it.client_temp_id !== tempId);
+  const deleteRow = createJob(context, (tempId) => removeUnsent(db, tempId));
 
   function replace(changed: Unsent) {
-    store.setState(({ outbox }) => ({
-      outbox: outbox.map((it) => (it.client_temp_id === changed.client_temp_id ? changed : it)),
-    }));
+    const tempId = changed.client_temp_id;
+    setState({
+      outbox: getState().outbox.map((it) => (it.client_temp_id === tempId ? changed : it)),
+    });
+  }
+
+  function remove(delivered: Unsent[]) {
+    setState({ outbox: getState().outbox.filter((it) => !delivered.includes(it)) });
+    for (const { client_temp_id } of delivered) void deleteRow.request(client_temp_id);
   }
 
   async function handleFailure(unsent: Unsent, error: unknown) {
-    if (error instanceof LinkLost) return;
+    if (error instanceof SocketClosed) return;
     const refusal = error instanceof Refusal ? error : undefined;
     if (refusal?.detail.code === 'rate_limited') {
       return pause(retryDelayMs(refusal, backoffMs(0)), signal);
@@ -49,9 +58,11 @@ export function keepOutbox(
   async function deliver(unsent: Unsent) {
     const { connection_id, body, client_temp_id } = unsent;
     try {
-      const stored = await link.call((open) => open.send({ connection_id, body, client_temp_id }));
+      const stored = await socket.call((open) =>
+        open.send({ connection_id, body, client_temp_id }),
+      );
       replace({ ...unsent, seq: stored.seq });
-      void history.receive(stored);
+      onAcknowledged(stored);
     } catch (error) {
       await handleFailure(unsent, error);
     }
@@ -59,14 +70,21 @@ export function keepOutbox(
 
   const drain = createJob(context, async (id) => {
     const isWaiting = (it: Unsent) => it.connection_id === id && !it.seq && !hasFailed(it);
-    while (isLinked(store.getState()) && !signal.aborted) {
-      const next = store.getState().outbox.find(isWaiting);
+    while (isConnected(getState()) && !signal.aborted) {
+      const next = getState().outbox.find(isWaiting);
       if (!next) return;
       await deliver(next);
     }
   });
 
   return {
+    flush: deleteRow.idle,
+
+    load(outbox: Unsent[]) {
+      setState({ outbox });
+      remove(outbox.filter(({ seq }) => seq));
+    },
+
     /** Moves the text from the thread's draft to the outbox. Resolves once it is on the device. */
     async add(connectionId: string, text: string): Promise<void> {
       const unsent: Unsent = {
@@ -81,10 +99,7 @@ export function keepOutbox(
         await queueUnsent(tx, unsent);
         await saveDraft(tx, connectionId, '');
       });
-      store.setState(({ outbox, watched }) => ({
-        outbox: [...outbox, unsent],
-        watched: watched?.unreadAfter == null ? watched : { ...watched, unreadAfter: null },
-      }));
+      setState({ outbox: [...getState().outbox, unsent] });
       void drain.request(connectionId);
     },
 
@@ -94,10 +109,10 @@ export function keepOutbox(
       if (!failed || !hasFailed(failed)) return;
       const fresh = { ...failed, failures: 0, refusal: null };
       await db.transact(async (tx) => {
-        await removeUnsent(tx, [tempId]);
+        await removeUnsent(tx, tempId);
         await queueUnsent(tx, fresh);
       });
-      if (find(tempId) === failed) store.setState({ outbox: [...others(tempId), fresh] });
+      if (find(tempId) === failed) setState({ outbox: [...others(tempId), fresh] });
       void drain.request(failed.connection_id);
     },
 
@@ -105,12 +120,26 @@ export function keepOutbox(
     async discard(tempId: string): Promise<void> {
       const failed = find(tempId);
       if (!failed || !hasFailed(failed)) return;
-      await removeUnsent(db, [tempId]);
-      store.setState({ outbox: others(tempId) });
+      await removeUnsent(db, tempId);
+      setState({ outbox: others(tempId) });
     },
 
+    /** Removes the entries that the thread now has, up to `head`, its newest `seq` on the device. */
+    removeDelivered(id: string, received: Message[], head: number) {
+      const own = received.filter(({ sender_id }) => sender_id === context.id);
+      const delivered = getState().outbox.filter(({ connection_id, client_temp_id, seq }) => {
+        seq ??= own.find((it) => it.client_temp_id === client_temp_id)?.seq;
+        return connection_id === id && seq !== undefined && seq <= head;
+      });
+      if (delivered.length > 0) remove(delivered);
+    },
+
+    /** After a restore, the server may no longer have what it acknowledged. */
+    forgetAcknowledgements: () =>
+      setState({ outbox: getState().outbox.map((it) => ({ ...it, seq: undefined })) }),
+
     resume() {
-      for (const { connection_id } of store.getState().outbox) void drain.request(connection_id);
+      for (const { connection_id } of getState().outbox) void drain.request(connection_id);
     },
   };
 }

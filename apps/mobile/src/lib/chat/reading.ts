@@ -3,24 +3,29 @@ import type { Connection } from '@therapist-finder/contract';
 import { createJob } from '../jobs';
 import { ownReadSeq, withRead } from './connection-rules';
 import type { Connections } from './connections';
-import type { Link } from './link';
-import type { ChatContext } from './state';
+import type { SocketManager } from './socket';
+import type { OwnerContext, ThreadMessage } from './state';
+import { unreadIn } from './thread-rules';
 
-export type Reading = ReturnType<typeof trackReading>;
+export type Reading = ReturnType<typeof createReading>;
 
 /** What the person has really seen. It counts on the device at once, and reaches the server later. */
-export function trackReading(context: ChatContext, link: Link, connections: Connections) {
-  const { store, api, conditions } = context;
+export function createReading(
+  context: OwnerContext<'watched'>,
+  socket: SocketManager,
+  connections: Connections,
+) {
+  const { getState, setState, api, conditions } = context;
   const seen = new Set<string>();
   // Until the epoch has been checked, a position may belong to a history that was replaced.
-  const isLive = () => store.getState().link === 'live';
+  const isLive = () => getState().socket === 'live';
 
   const report = createJob(
     context,
     async (id) => {
       const connection = connections.get(id);
       if (!connection || !isLive()) return;
-      await link.call((open) =>
+      await socket.call((open) =>
         open.markRead({ connection_id: id, up_to: ownReadSeq(connection) }),
       );
     },
@@ -34,15 +39,31 @@ export function trackReading(context: ChatContext, link: Link, connections: Conn
     watch(id: string): () => void {
       const connection = connections.get(id);
       const unreadAfter = connection?.unread_count ? ownReadSeq(connection) : null;
-      store.setState({ watched: { id, unreadAfter } });
+      setState({ watched: { id, unreadAfter } });
       return () => {
-        if (store.getState().watched?.id === id) store.setState({ watched: null });
+        if (getState().watched?.id === id) setState({ watched: null });
       };
+    },
+
+    /** Missed messages that are about to join the thread on screen get a divider of their own. */
+    placeDivider(id: string, missed: ThreadMessage[]) {
+      const { watched, threads } = getState();
+      const connection = connections.get(id);
+      if (watched?.id !== id || !connection) return;
+      const allSeen = unreadIn(threads[id]?.messages ?? [], connection) === 0;
+      if (allSeen && unreadIn(missed, connection) > 0) {
+        setState({ watched: { id, unreadAfter: ownReadSeq(connection) } });
+      }
+    },
+
+    removeDivider() {
+      const { watched } = getState();
+      if (watched?.unreadAfter != null) setState({ watched: { ...watched, unreadAfter: null } });
     },
 
     markRead(id: string, upTo: number) {
       const connection = connections.get(id);
-      const onScreen = store.getState().watched?.id === id && conditions.getState().foreground;
+      const onScreen = getState().watched?.id === id && conditions.getState().foreground;
       if (!connection || !onScreen || upTo <= ownReadSeq(connection)) return;
       connections.update(id, (known) => withRead(known, context.id, upTo));
       void report.request(id);
@@ -50,7 +71,7 @@ export function trackReading(context: ChatContext, link: Link, connections: Conn
 
     /** Says that a request, or the answer to one, is on screen, so no email about it is due. */
     markSeen({ id, status }: Connection) {
-      if (store.getState().unseenAnswer === id) connections.setUnseenAnswer(null);
+      if (getState().unseenAnswer === id) connections.setUnseenAnswer(null);
       if (seen.has(`${id} ${status}`)) return;
       seen.add(`${id} ${status}`);
       void reportSeen.request(id);

@@ -8,7 +8,7 @@ import {
 } from '@therapist-finder/contract';
 import { io, type Socket } from 'socket.io-client';
 
-import { LinkLost, NoAnswer, type ChatTransport } from './transport';
+import { SocketClosed, NoAnswer, type ChatTransport } from './transport';
 
 interface SocketOptions extends SocketAuth {
   url: string;
@@ -29,23 +29,23 @@ export function createSocketTransport(options: SocketOptions): ChatTransport {
       });
 
       // Socket.IO's own timeout covers the WebSocket's opening, but not the answer to the token.
-      const handshake = setTimeout(lose, timeoutMs);
+      const handshake = setTimeout(handleClosed, timeoutMs);
 
       function close() {
         clearTimeout(handshake);
         socket.off().disconnect();
       }
 
-      function lose(refusal?: Refusal) {
+      function handleClosed(refusal?: Refusal) {
         close();
         closed(refusal);
       }
 
       async function ask<Result extends object>(emit: () => Promise<Result | ErrorReply>) {
         // Socket.IO would buffer the call, and the engine would wait out the timeout for nothing.
-        if (!socket.connected) throw new LinkLost();
+        if (!socket.connected) throw new SocketClosed();
         const reply = await emit().catch(() => {
-          throw socket.connected ? new NoAnswer() : new LinkLost();
+          throw socket.connected ? new NoAnswer() : new SocketClosed();
         });
         if ('error' in reply) throw Refusal.from(reply.error);
         return reply;
@@ -58,9 +58,9 @@ export function createSocketTransport(options: SocketOptions): ChatTransport {
         })
         .on('connect_error', (error: Error & { data?: unknown }) => {
           const detail = errorDetailSchema.safeParse(error.data).data;
-          lose(detail && Refusal.from(detail));
+          handleClosed(detail && Refusal.from(detail));
         })
-        .on('disconnect', () => lose())
+        .on('disconnect', () => handleClosed())
         .on('message:new', events['message:new'])
         .on('message:read', events['message:read'])
         .on('message:typing', events['message:typing'])

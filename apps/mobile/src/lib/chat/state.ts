@@ -1,5 +1,4 @@
 import { SEND_ATTEMPTS, type Connection, type Message } from '@therapist-finder/contract';
-import type { StoreApi } from 'zustand/vanilla';
 
 import type { Account } from '../account/account';
 import type { JobContext } from '../jobs';
@@ -29,22 +28,38 @@ export interface Thread {
   catchUpFailed: boolean;
 }
 
+/** Each field is written only by the module that is named above it. */
 export interface ChatState {
+  // sync.ts
   /** The device's copy has been read. */
   loaded: boolean;
   /** Null until the server has listed this account's connections once. */
   epoch: string | null;
   /** Why the connections could not be read or refreshed. */
   failure: unknown;
-  link: 'offline' | 'connecting' | 'catching-up' | 'live';
+
+  // socket.ts
+  socket: 'offline' | 'connecting' | 'catching-up' | 'live';
+
+  // connections.ts
   connections: Record<string, Connection>;
   /** A client's request whose answer they have not looked at. */
   unseenAnswer: string | null;
+
+  // threads.ts
   threads: Record<string, Thread>;
+
+  // reading.ts
   /** The thread on screen in the foreground, and where its unread messages began. */
   watched: { id: string; unreadAfter: number | null } | null;
+
+  // outbox.ts
   outbox: Unsent[];
+
+  // drafts.ts
   drafts: Record<string, string>;
+
+  // typing.ts
   typing: Record<string, true>;
 }
 
@@ -52,7 +67,7 @@ export const EMPTY_CHAT: ChatState = {
   loaded: false,
   epoch: null,
   failure: null,
-  link: 'connecting',
+  socket: 'connecting',
   connections: {},
   unseenAnswer: null,
   threads: {},
@@ -64,13 +79,18 @@ export const EMPTY_CHAT: ChatState = {
 
 /** What every part of the engine shares. Its `signal` aborts when the engine stops. */
 export interface ChatContext extends Account, Required<JobContext> {
-  store: StoreApi<ChatState>;
+  getState(): ChatState;
+}
+
+/** The context of the module that owns `Fields`, which are all that it can write. */
+export interface OwnerContext<Fields extends keyof ChatState> extends ChatContext {
+  setState(change: Partial<Pick<ChatState, Fields>>): void;
 }
 
 export function hasFailed({ failures, refusal }: Unsent): boolean {
   return refusal !== null || failures >= SEND_ATTEMPTS;
 }
 
-export function isLinked({ link }: ChatState): boolean {
-  return link === 'catching-up' || link === 'live';
+export function isConnected({ socket }: ChatState): boolean {
+  return socket === 'catching-up' || socket === 'live';
 }

@@ -1,21 +1,58 @@
 import type { Connection } from '@therapist-finder/contract';
 
 import { createJob } from '../jobs';
-import { storedEpoch } from './cache';
+import { forgetServerCopy, readAtStart, storedEpoch, type SavedChat } from './cache';
 import type { Connections } from './connections';
 import type { History } from './history';
 import type { Reading } from './reading';
-import { isLinked, type ChatContext } from './state';
+import type { SocketManager } from './socket';
+import { isConnected, type OwnerContext } from './state';
 
-/** Asks the server how things stand. Its list of connections says everything that was missed. */
+interface SyncParts {
+  socket: SocketManager;
+  connections: Connections;
+  history: History;
+  reading: Reading;
+  batch(work: () => void): void;
+  onRestored(): void;
+}
+
+/** Loads the device's copy, then compares it with the server's list of connections. */
 export function createSync(
-  context: ChatContext,
-  connections: Connections,
-  history: History,
-  reading: Reading,
+  context: OwnerContext<'loaded' | 'epoch' | 'failure'>,
+  parts: SyncParts,
 ) {
-  const { store, db, api } = context;
-  const whileLinked = () => isLinked(store.getState());
+  const { getState, setState, db, api, signal } = context;
+  const { socket, connections, history, reading, batch } = parts;
+  const whileConnected = () => isConnected(getState());
+
+  function showFailure(failure: unknown): never {
+    setState({ failure });
+    throw failure;
+  }
+
+  async function load(onLoaded: (saved: SavedChat) => void) {
+    const saved = await readAtStart(db, context.id).catch(showFailure);
+    if (signal.aborted) return;
+    batch(() => {
+      onLoaded(saved);
+      setState({ loaded: true, epoch: saved.epoch, failure: null });
+    });
+  }
+
+  /** After a restore the server's counters may have gone back, so no copy can be trusted. */
+  const startOver = (epoch: string) =>
+    history.exclusively(async () => {
+      await connections.flush();
+      await db.transact(async (tx) => {
+        await forgetServerCopy(tx);
+        await storedEpoch.write(tx, epoch);
+      });
+      batch(() => {
+        parts.onRestored();
+        setState({ epoch });
+      });
+    });
 
   // An epoch on the device means that its list of connections is complete.
   const saveEpoch = createJob(context, async (epoch) => {
@@ -40,42 +77,34 @@ export function createSync(
   }
 
   async function refreshAll() {
-    const linkedThroughout = whileLinked();
-    const adopt = connections.expect();
+    const connectedThroughout = whileConnected();
+    const receive = connections.beginFetch();
     const { items, epoch } = await listAll();
-    const known = store.getState().epoch;
+    const known = getState().epoch;
     if (known !== null && known !== epoch) {
-      await history.startOver(epoch);
+      await startOver(epoch);
       // Starting over also dropped any push that came after this list was made.
       void all.request();
     }
-    adopt(items);
+    receive(items);
     if (known === null) void saveEpoch.request(epoch);
-    store.setState({ epoch, failure: null });
-    if (linkedThroughout && whileLinked()) store.setState({ link: 'live' });
+    setState({ epoch, failure: null });
+    if (connectedThroughout && whileConnected()) socket.markCaughtUp();
     items.forEach(follow);
   }
 
-  const all = createJob(
-    context,
-    () =>
-      refreshAll().catch((failure: unknown) => {
-        store.setState({ failure });
-        throw failure;
-      }),
-    whileLinked,
-  );
+  const all = createJob(context, () => refreshAll().catch(showFailure), whileConnected);
 
   const one = createJob(
     context,
     async (id) => {
-      const adopt = connections.expect();
+      const receive = connections.beginFetch();
       const connection = await api.getConnection({ params: { id } });
-      adopt([connection]);
+      receive([connection]);
       follow(connection);
     },
-    whileLinked,
+    whileConnected,
   );
 
-  return { all: () => all.request(), one: one.request };
+  return { load, all: () => all.request(), one: one.request };
 }

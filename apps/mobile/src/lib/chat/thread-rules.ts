@@ -1,7 +1,7 @@
 import { PAGE_LIMITS, type Connection } from '@therapist-finder/contract';
 
 import { ownReadSeq } from './connection-rules';
-import type { ChatState, Thread, ThreadMessage } from './state';
+import type { Thread, ThreadMessage } from './state';
 
 const CONTEXT_BEFORE_UNREAD = 10;
 
@@ -21,14 +21,4 @@ export function unreadIn(messages: ThreadMessage[], connection: Connection): num
 
 export function hasOlder({ messages }: Thread): boolean {
   return (messages[0]?.seq ?? 1) > 1;
-}
-
-/** The change of state that alters a thread, if it is open. */
-export function changeThread(
-  { threads }: ChatState,
-  id: string,
-  change: (thread: Thread) => Partial<Thread>,
-): Partial<ChatState> {
-  const thread = threads[id];
-  return thread ? { threads: { ...threads, [id]: { ...thread, ...change(thread) } } } : {};
 }

@@ -4,22 +4,25 @@ import { createJob } from '../jobs';
 import { without } from '../without';
 import { readMessagesBefore, saveMessages } from './cache';
 import type { History } from './history';
-import type { ChatContext, Thread, ThreadMessage } from './state';
-import { changeThread, hasOlder, windowSize } from './thread-rules';
+import type { OwnerContext, Thread, ThreadMessage } from './state';
+import { hasOlder, windowSize } from './thread-rules';
 
 /** Brings part of a thread into memory for as long as a screen shows it. */
-export function keepThreads(context: ChatContext, history: History) {
-  const { store, db, api } = context;
+export function createThreads(context: OwnerContext<'threads'>, history: History) {
+  const { getState, setState, db, api } = context;
   const screens = new Map<string, number>();
 
-  const change = (id: string, to: (thread: Thread) => Partial<Thread>) =>
-    store.setState((state) => changeThread(state, id, to));
+  function change(id: string, to: (thread: Thread) => Partial<Thread>) {
+    const { threads } = getState();
+    if (threads[id])
+      setState({ threads: { ...threads, [id]: { ...threads[id], ...to(threads[id]) } } });
+  }
 
   const load = createJob(context, async (id) => {
-    await history.ifStillIn(null, async () => {
-      const { connections, threads } = store.getState();
+    await history.exclusively(async () => {
+      const { connections, threads } = getState();
       if (threads[id]) return;
-      const head = history.heads.get(id) ?? 0;
+      const head = history.headOf(id);
       const messages = await readMessagesBefore(
         db,
         id,
@@ -28,22 +31,22 @@ export function keepThreads(context: ChatContext, history: History) {
       );
       if (!screens.get(id)) return;
       const thread: Thread = { messages, older: 'idle', catchUpFailed: false };
-      store.setState((state) => ({ threads: { ...state.threads, [id]: thread } }));
+      setState({ threads: { ...getState().threads, [id]: thread } });
     });
     history.catchUpIfBehind(id);
   });
 
   async function pageBefore(id: string, before: number): Promise<ThreadMessage[]> {
-    const { epoch } = store.getState();
+    const { epoch } = getState();
     const cached = await readMessagesBefore(db, id, before, PAGE_LIMITS.messages);
     if (cached.length > 0) return cached;
     const { items } = await api.listMessages({ query: { connection_id: id, before } });
-    await history.ifStillIn(epoch, () => saveMessages(db, items));
+    await history.exclusively(() => saveMessages(db, items), epoch);
     return items;
   }
 
   async function loadOlder(id: string): Promise<void> {
-    const thread = store.getState().threads[id];
+    const thread = getState().threads[id];
     if (!thread || thread.older === 'loading' || !hasOlder(thread)) return;
     const oldest = thread.messages[0]!;
     change(id, () => ({ older: 'loading' }));
@@ -67,12 +70,22 @@ export function keepThreads(context: ChatContext, history: History) {
       void load.request(id);
       return () => {
         screens.set(id, screens.get(id)! - 1);
-        if (!screens.get(id)) store.setState(({ threads }) => ({ threads: without(threads, id) }));
+        if (!screens.get(id)) setState({ threads: without(getState().threads, id) });
       };
+    },
+    append(id: string, added: ThreadMessage[]) {
+      if (added.length > 0) change(id, ({ messages }) => ({ messages: [...messages, ...added] }));
+    },
+    setCatchUpFailed(id: string, catchUpFailed: boolean) {
+      if (getState().threads[id]?.catchUpFailed !== catchUpFailed)
+        change(id, () => ({ catchUpFailed }));
+    },
+    clearMessages() {
+      for (const id of Object.keys(getState().threads)) change(id, () => ({ messages: [] }));
     },
     /** Tries again whatever history failed to load. */
     resume() {
-      for (const [id, { older }] of Object.entries(store.getState().threads)) {
+      for (const [id, { older }] of Object.entries(getState().threads)) {
         if (older === 'failed') void loadOlder(id);
       }
     },

@@ -1,0 +1,28 @@
+import { createStore } from 'zustand/vanilla';
+
+import { EMPTY_CHAT, type ChatState } from './state';
+
+/** The engine's state. Subscribers see the changes that are made inside `batch` as one. */
+export function createChatStore() {
+  const store = createStore(() => EMPTY_CHAT);
+  let batched: ChatState | undefined;
+
+  return {
+    store,
+    getState: () => batched ?? store.getState(),
+    setState(change: Partial<ChatState>) {
+      if (batched) batched = { ...batched, ...change };
+      else store.setState(change);
+    },
+    batch(work: () => void) {
+      batched = store.getState();
+      try {
+        work();
+      } finally {
+        const next = batched;
+        batched = undefined;
+        store.setState(next, true);
+      }
+    },
+  };
+}
