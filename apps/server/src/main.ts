@@ -1,3 +1,5 @@
+import { constants } from 'node:os';
+
 import { isOutage } from './platform/database/database';
 import { createLog } from './platform/log';
 import { OperatorError } from './platform/operator-error';
@@ -25,6 +27,10 @@ async function main([mode, ...args]: string[]): Promise<void> {
   if (mode === undefined) return serve(readSettings(process.env));
   if (['help', '--help', '-h'].includes(mode)) return console.log(USAGE);
   if (mode !== 'operator') throw new OperatorError(USAGE);
+  // Exiting runs the handlers that remove half-made files. Dying of the signal would not.
+  for (const signal of ['SIGINT', 'SIGTERM'] as const) {
+    process.on(signal, () => process.exit(128 + constants.signals[signal]));
+  }
   const { runOperator } = await import('./operator/run');
   await runOperator(readSettings(process.env), args);
 }

@@ -1,11 +1,22 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { afterAll, expect, test } from 'vitest';
 
 import { startTestServer } from '../../test/test-server';
+import { openDatabase } from '../platform/database/database';
+import { createLog } from '../platform/log';
+import { ROW_LIMIT, runInSandbox } from './sql-sandbox';
 
 const server = await startTestServer();
 afterAll(server.close);
 const therapist = await server.signUp('therapist');
 const sql = (statement: string) => server.operator('sql', statement);
+const db = await openDatabase(server.settings, 'command', createLog());
+afterAll(db.close);
+/** Straight on the live database, where a statement that got out would do harm. */
+const sandboxed = (statement: string) =>
+  db.transaction((tx) => runInSandbox(tx, db.roles.operator, statement));
 
 test('it reads and changes profiles while the server runs', async () => {
   expect(await sql(`update therapist_profiles set verification = 'verified';`)).toBe(
@@ -35,7 +46,7 @@ test.each([
   `update profiles set display_name = 'Changed'; select 1`,
   'selct 1',
 ])('it refuses: %s', async (statement) => {
-  await expect(sql(statement)).rejects.toThrow('Nothing was changed');
+  await expect(sandboxed(statement)).rejects.toThrow('Nothing was changed');
   expect(await therapist.call('getMe')).toMatchObject({
     email: therapist.email,
     display_name: 'Sample therapist',
@@ -49,8 +60,8 @@ test('columns that share a name, large numbers and nulls are all shown', async (
 });
 
 test('nothing a statement sets up outlasts it', async () => {
-  await sql('set search_path = pg_catalog');
-  await sql('declare later cursor with hold for select 1 / (random() * 0)::int');
+  await sandboxed('set search_path = pg_catalog');
+  await sandboxed('declare later cursor with hold for select 1 / (random() * 0)::int');
   expect((await therapist.attempt('getMe')).status).toBe(200);
   expect(await server.query(`select from pg_namespace where nspname like 'operator%'`)).toEqual([]);
 });
@@ -60,4 +71,21 @@ test('text cannot steer the terminal or pass for another field', async () => {
   expect(await sql('select bio from therapist_profiles')).toContain(
     'bio  a\\u001b[2J\\u000db\n   | bio  c\\u202e',
   );
+});
+
+test('rows past the limit are left out, and it says so', async () => {
+  const upTo = (last: number) => sql(`select n from generate_series(1, ${last}) n`);
+  expect(await upTo(ROW_LIMIT)).toMatch(/\nn {2}10000\n\n10000 rows$/);
+  expect(await upTo(52_500)).toMatch(/\nn {2}10000\n\nOnly the first 10000 rows are shown/);
+});
+
+test('an endless statement is stopped, changes nothing, and holds up no request', async () => {
+  const endless = `with recursive n (i) as (select 1 union all select i from n)
+    update profiles set display_name = 'Changed' where (select count(*) from n) > 0`;
+  await expect(sql(endless)).rejects.toThrow(
+    'Nothing was changed. The statement was stopped after 5',
+  );
+  // Had it reached the embedded database, that would never answer again.
+  expect((await therapist.call('getMe')).display_name).toBe('Sample therapist');
+  expect(existsSync(join(server.settings.dataDir, 'copy/database'))).toBe(false);
 });

@@ -1,72 +1,48 @@
-import { randomBytes } from 'node:crypto';
+import { sql } from 'drizzle-orm';
 
-import pg from 'pg';
+import type { Command, CommandContext } from '../platform/commands/command';
+import { counted, formatRows } from '../platform/commands/terminal';
+import type { Queryable } from '../platform/database/database';
+import { withCopy } from '../platform/database/embedded/copy';
+import { ROW_LIMIT, runInSandbox, TIME_LIMIT_MS, tookTooLong, type Outcome } from './sql-sandbox';
 
-import { OperatorError } from '../platform/operator-error';
-import type { Command } from '../platform/commands/command';
-import { counted, formatRows, type Field } from '../platform/commands/terminal';
+async function hasChangedRows(tx: Queryable): Promise<boolean> {
+  const { rowCount } = await tx.execute(
+    sql`select from pg_stat_xact_user_tables where n_tup_ins + n_tup_upd + n_tup_del > 0`,
+  );
+  return Boolean(rowCount);
+}
 
-// SET ROLE alone would not hold a statement, which could simply set it back. Inside a security
-// definer function PostgreSQL forbids that. A role can alter a function it owns, so each statement
-// gets a new one, which is gone before the transaction ends.
-const sandbox = (schema: string, role: string) => `
-  create schema ${schema};
-  create function ${schema}.run(statement text, out result json, out affected bigint)
-  language plpgsql security definer set search_path = public as $run$
-  declare
-    rows refcursor;
-    found_row record;
-    found_rows json[] := '{}';
-  begin
-    begin
-      open rows for execute statement;
-    exception when invalid_cursor_definition then
-      if sqlerrm like '%multi%' then raise 'Give one statement at a time.'; end if;
-      rows := null;
-    end;
-    if rows is null then
-      execute statement;
-      get diagnostics affected = row_count;
-    else
-      loop
-        fetch rows into found_row;
-        exit when not found;
-        -- As pairs of text, since columns can share a name and a number can outgrow JavaScript's.
-        found_rows := found_rows || (
-          select coalesce(json_agg(array[key, value]), '[]') from json_each_text(to_json(found_row))
-        );
-      end loop;
-      result := to_json(found_rows);
-    end if;
-    -- A held cursor would run at commit, outside this function.
-    execute 'close all';
-  end $run$;
-  grant create on schema ${schema} to ${role};
-  alter function ${schema}.run owner to ${role};
-  revoke create on schema ${schema} from ${role};`;
+/**
+ * Nothing can interrupt the embedded database, so beside a server a statement runs on a copy first.
+ * Only one that changes rows, and has proved quick, goes on to the live database.
+ */
+async function runStatement({ db, settings }: CommandContext, statement: string): Promise<Outcome> {
+  const run = (tx: Queryable) => runInSandbox(tx, db.roles.operator, statement);
+  if (!db.hasSharedSession) return db.transaction(run);
 
-interface Outcome {
-  result: Field[][] | null;
-  affected: string | null;
+  const limit = new AbortController();
+  async function rehearse(tx: Queryable) {
+    setTimeout(() => limit.abort(tookTooLong()), TIME_LIMIT_MS).unref();
+    return { outcome: await run(tx), isChange: await hasChangedRows(tx) };
+  }
+  const { outcome, isChange } = await withCopy(db.owner, settings.dataDir, rehearse, limit.signal);
+  return isChange ? db.transaction(run) : outcome;
+}
+
+function describe(outcome: Outcome): string {
+  if (typeof outcome === 'number') return `${counted(outcome, 'row')} changed`;
+  const total =
+    outcome.length > ROW_LIMIT
+      ? `Only the first ${ROW_LIMIT} rows are shown. For the rest, use "order by" and "offset".`
+      : counted(outcome.length, 'row');
+  return [formatRows(outcome.slice(0, ROW_LIMIT)), total].filter(Boolean).join('\n\n');
 }
 
 export const sqlCommand: Command = {
   usage: '"STATEMENT"',
   summary: 'Run one SQL statement on profiles, the catalog or reports',
   takes: [1, 1],
-  async run({ db, print }, statement) {
-    const schema = `operator_${randomBytes(8).toString('hex')}`;
-    const { result, affected } = await db.transaction(async ({ $client: client }) => {
-      await client.query(sandbox(schema, pg.escapeIdentifier(db.roles.operator)));
-      const { rows } = await client
-        .query<Outcome>(`select * from ${schema}.run($1)`, [statement])
-        .catch((cause: Error) => {
-          throw new OperatorError(`Nothing was changed. ${cause.message}`, { cause });
-        });
-      await client.query(`drop schema ${schema} cascade`);
-      return rows[0]!;
-    });
-    if (result?.length) print(`${formatRows(result)}\n`);
-    print(result ? counted(result.length, 'row') : `${counted(Number(affected), 'row')} changed`);
-  },
+  run: async (context, statement) =>
+    context.print(describe(await runStatement(context, statement))),
 };

@@ -13,6 +13,7 @@ export const paths = {
   migrations: join(root, 'apps/server/migrations'),
   routines: join(root, 'apps/server/routines'),
   databaseWorker: join(root, 'apps/server/src/platform/database/embedded/engine-thread.js'),
+  databaseCopyWorker: join(root, 'apps/server/src/platform/database/embedded/copy-thread.js'),
   web: join(root, 'dist/web'),
   content: join(root, 'content'),
   defaultData: isCheckout ? join(root, 'data') : join(homedir(), '.therapist-finder'),

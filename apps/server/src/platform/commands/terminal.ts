@@ -26,3 +26,9 @@ export function formatRows(rows: Field[][]): string {
 export const formatRecords = (records: object[]) => formatRows(records.map(Object.entries));
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** As in "41 MB" or "1.5 GB". */
+export function formatBytes(bytes: number): string {
+  const [size, unit] = bytes < 1e6 ? [1e3, 'KB'] : bytes < 1e9 ? [1e6, 'MB'] : [1e9, 'GB'];
+  return `${Number((bytes / size).toPrecision(3))} ${unit}`;
+}

@@ -105,6 +105,8 @@ export async function openDatabase(settings: Settings, holder: Holder, log: Log)
     isEmbedded: embedded !== null,
     /** This process's embedded engine, if it runs one. */
     engine: embedded?.engine ?? null,
+    /** Whether a server's requests wait for each transaction made here. See `withCopy`. */
+    hasSharedSession: embedded !== null && (holder === 'server' || !embedded.engine),
 
     /** Single statements as the tables' owner, whom row-level security does not apply to. */
     owner: drizzle(pool) as Queryable,

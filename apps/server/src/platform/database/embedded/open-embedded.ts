@@ -9,7 +9,7 @@ import { claimFolder, type Holder } from './folder-lock';
 import { createSessionGate } from './session-gate';
 
 /** Settings that take pg to the folder's socket, whatever PG* variables the environment holds. */
-function connectionTo(socketPath: string): PoolConfig {
+export function connectionTo(socketPath: string): PoolConfig {
   return {
     user: 'postgres',
     ssl: false,
