@@ -73,10 +73,13 @@ const environmentSchema = z.object({
 
 type Name = keyof z.infer<typeof environmentSchema>;
 
-const COMPANIONS: [given: Name, needs: Name[]][] = [
+const REQUIRED_WITH: [given: Name, needs: Name[]][] = [
   ['DATABASE_URL', ['DATA_KEY']],
-  ['PUBLIC_URL', ['SMTP_URL', 'CONTACT_EMAIL', 'TRUST_PROXY']],
+  ['PUBLIC_URL', ['SMTP_URL', 'CONTACT_EMAIL', 'TRUST_PROXY', 'DATA_KEY']],
 ];
+
+const KEY_HINT =
+  ' If DATA_DIR holds a data.key, use its text. For new data, use: openssl rand -base64 32';
 
 export type Environment = Record<string, string | undefined>;
 
@@ -88,8 +91,10 @@ export function readSettings(environment: Environment) {
   const { data, error } = environmentSchema.safeParse(given);
   const problems = [
     ...(error?.issues ?? []).map(({ path, message }) => `${String(path[0])}: ${message}`),
-    ...COMPANIONS.filter(([name]) => given[name]).flatMap(([name, needs]) =>
-      needs.filter((need) => !given[need]).map((need) => `${need}: Required with ${name}.`),
+    ...REQUIRED_WITH.filter(([name]) => given[name]).flatMap(([name, needs]) =>
+      needs
+        .filter((need) => !given[need])
+        .map((need) => `${need}: Required with ${name}.${need === 'DATA_KEY' ? KEY_HINT : ''}`),
     ),
   ];
   if (!data || problems.length > 0) {

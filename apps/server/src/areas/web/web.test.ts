@@ -126,6 +126,7 @@ describe('security headers', () => {
       SMTP_URL: 'smtp://127.0.0.1',
       CONTACT_EMAIL: 'clinic@example.org',
       TRUST_PROXY: 'off',
+      DATA_KEY: 'x'.repeat(32),
     });
     expect((await getDeployed('/')).headers['strict-transport-security']).toBe('max-age=31536000');
   });

@@ -11,8 +11,10 @@ import { serverState } from './schema';
 
 export const keyFileIn = (dataDir: string) => join(dataDir, 'data.key');
 
+const readKey = async (file: string) => (await readFile(file, 'utf8')).trim();
+
 async function readOrMakeKey(file: string, isFirstUse: boolean): Promise<string> {
-  if (existsSync(file)) return (await readFile(file, 'utf8')).trim();
+  if (existsSync(file)) return readKey(file);
   if (!isFirstUse) {
     throw new OperatorError(`The key to this data is missing. Put ${file} back, or set DATA_KEY.`);
   }
@@ -22,15 +24,29 @@ async function readOrMakeKey(file: string, isFirstUse: boolean): Promise<string>
   return key;
 }
 
-export async function loadCipher({ owner }: Database, settings: Settings): Promise<Cipher> {
-  const storedKeyId = async () => (await owner.select().from(serverState))[0]?.key_id;
-  const isFirstUse = !(await storedKeyId());
+export async function loadCipher(
+  { owner }: Database,
+  settings: Settings,
+  isFirstUse: boolean,
+): Promise<Cipher> {
   const file = keyFileIn(settings.dataDir);
   const cipher = createCipher(settings.dataKey ?? (await readOrMakeKey(file, isFirstUse)));
   await owner.insert(serverState).values({ key_id: cipher.keyId }).onConflictDoNothing();
-  if ((await storedKeyId()) !== cipher.keyId) {
+  const [state] = await owner.select().from(serverState);
+  if (state?.key_id !== cipher.keyId) {
     const source = settings.dataKey ? 'DATA_KEY' : file;
     throw new OperatorError(`${source} is not the key that this data was encrypted with.`);
   }
   return cipher;
+}
+
+/** In a real deployment, a copy of DATA_DIR must not be enough to read the data. */
+export async function refuseKeyBesideData({ publicUrl, dataDir, dataKey }: Settings) {
+  const file = keyFileIn(dataDir);
+  if (publicUrl && existsSync(file) && (await readKey(file)) === dataKey) {
+    throw new OperatorError(
+      `DATA_KEY is right, but ${file} still holds the key beside the data. ` +
+        'Move that file off this server, keep it safe, and start again.',
+    );
+  }
 }

@@ -1,4 +1,5 @@
-import { chmod, mkdir, mkdtemp, rm, stat } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { chmod, cp, mkdir, mkdtemp, readFile, rename, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -14,6 +15,7 @@ test.each([
   [{ DATABASE_URL: 'postgres://localhost/app' }, /DATA_KEY: Required/],
   [{ DATA_KEY: 'short' }, /DATA_KEY: Use at least/],
   [{ PUBLIC_URL: 'http://example.org' }, /PUBLIC_URL.*SMTP_URL.*CONTACT_EMAIL.*TRUST_PROXY/s],
+  [{ PUBLIC_URL: 'https://example.org' }, /DATA_KEY: Required with PUBLIC_URL.*data\.key/],
   [{ TRUST_PROXY: 'true' }, /TRUST_PROXY: Use "off"/],
   [{ RATE_LIMIT_SCALE: '0' }, /RATE_LIMIT_SCALE/],
   [{ HOST: 'http://127.0.0.1' }, /HOST: Use a name/],
@@ -70,6 +72,52 @@ test('a wrong key stops the start', async () => {
   await server.restart(() =>
     expect(startTestServer({ DATA_KEY: 'x'.repeat(32) }, data)).rejects.toThrow('is not the key'),
   );
+});
+
+test('an empty database in place of the data stops the start', async () => {
+  const empty = await createTestData();
+  onTestFinished(empty.remove);
+  await cp(join(data.env.DATA_DIR, 'in-use'), join(empty.env.DATA_DIR, 'in-use'));
+  await expect(startTestServer({}, empty)).rejects.toThrow('has been used before');
+});
+
+test.each([
+  ['a key file', {}],
+  ['DATA_KEY', { DATA_KEY: 'x'.repeat(32) }],
+])('with %s, a missing database folder stops the start until it is back', async (_, env) => {
+  const own = await createTestData(null);
+  const clinic = await startTestServer(env, own);
+  onTestFinished(() => clinic.close().then(own.remove));
+  const client = await clinic.signUp('client');
+  const folder = join(own.env.DATA_DIR, 'database');
+
+  await clinic.restart(async () => {
+    // An earlier release left no marker, only its key.
+    if (!clinic.settings.dataKey) await rm(join(own.env.DATA_DIR, 'in-use'));
+    await rename(folder, `${folder}.aside`);
+    await expect(startTestServer(env, own)).rejects.toThrow(/missing.*operator restore/s);
+    expect(existsSync(folder)).toBe(false);
+    await rename(`${folder}.aside`, folder);
+  });
+  expect((await client.call('getMe')).id).toBe(client.id);
+});
+
+test('a real deployment starts once its key has moved from the data folder to DATA_KEY', async () => {
+  const own = await createTestData(null);
+  onTestFinished(own.remove);
+  await (await startTestServer({}, own)).close();
+  const file = join(own.env.DATA_DIR, 'data.key');
+  const env = {
+    PUBLIC_URL: 'https://app.example.org',
+    SMTP_URL: 'smtp://127.0.0.1:1',
+    CONTACT_EMAIL: 'clinic@example.org',
+    TRUST_PROXY: 'off',
+    DATA_KEY: await readFile(file, 'utf8'),
+  };
+
+  await expect(startTestServer(env, own)).rejects.toThrow('still holds the key');
+  await rm(file);
+  await (await startTestServer(env, own)).close();
 });
 
 test('a database from a newer release stops the start', async () => {
