@@ -45,9 +45,9 @@ export default {
       'expo-splash-screen',
       {
         imageWidth: 180,
-        image: './assets/splash-light.png',
-        backgroundColor: '#FAFAF8',
-        dark: { image: './assets/splash-dark.png', backgroundColor: '#141816' },
+        // Always dark: the system draws it before the app can say which theme was chosen.
+        image: './assets/splash.png',
+        backgroundColor: '#141816',
       },
     ],
     [

@@ -25,8 +25,7 @@ const ICONS: Icon[] = [
   { file: 'assets/adaptive-monochrome.png', pixels: 1024, colour: '#000000', scale: 0.4 },
   { file: 'assets/notification.png', pixels: 96, colour: '#FFFFFF', scale: 0.88 },
   // Android cuts the splash image to a circle, which the bubble's corner has to stay inside.
-  { file: 'assets/splash-light.png', pixels: 768, colour: '#4A7860', scale: 0.62 },
-  { file: 'assets/splash-dark.png', pixels: 768, colour: '#7BA393', scale: 0.62 },
+  { file: 'assets/splash.png', pixels: 768, colour: '#7BA393', scale: 0.62 },
   { file: 'public/favicon.png', pixels: 64, colour: '#5B8A72', scale: 1 },
   { file: 'public/icon-192.png', pixels: 192, colour: CREAM, scale: 0.58, ground: true },
   { file: 'public/icon-512.png', pixels: 512, colour: CREAM, scale: 0.58, ground: true },

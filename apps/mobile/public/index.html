@@ -23,9 +23,16 @@
         background: #fafaf8;
       }
       @media (prefers-color-scheme: dark) {
-        html {
+        html:not([data-theme='light']) {
           background: #141816;
         }
+      }
+      html[data-theme='light'] {
+        color-scheme: light;
+      }
+      html[data-theme='dark'] {
+        background: #141816;
+        color-scheme: dark;
       }
       html,
       body,
@@ -45,6 +52,7 @@
         background: url('/favicon.png') center / 48px no-repeat;
       }
     </style>
+    <script src="/theme.js"></script>
     <script src="/register-sw.js" defer></script>
   </head>
   <body>

@@ -1,23 +1,24 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ThemeScope } from '@/components/ui/ThemeScope';
+import { useScheme } from '@/hooks/useScheme';
 import { Root } from '@/navigation/Root';
 import { CrashBoundary } from '@/screens/start/CrashBoundary';
 import { serverReads } from '@/stores/server-reads';
 
 export function App() {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useScheme();
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <KeyboardProvider>
         <QueryClientProvider client={serverReads}>
           <ThemeScope scheme={scheme}>
-            <StatusBar style="auto" />
+            <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
             <View className="flex-1 items-center bg-page">
               <View role="main" className="w-full max-w-column flex-1 border-divider sm:border-x">
                 <CrashBoundary>

@@ -61,6 +61,9 @@ const dark: Palette = {
 export const PALETTES = { light, dark };
 export type Scheme = keyof typeof PALETTES;
 
+export const THEME_CHOICES = ['light', 'dark', 'system'] as const;
+export type ThemeChoice = (typeof THEME_CHOICES)[number];
+
 export const SHADOWS = {
   card: { boxShadow: '0 1px 3px rgba(31, 36, 33, 0.05)' },
   floating: { boxShadow: '0 4px 12px rgba(31, 36, 33, 0.12)' },

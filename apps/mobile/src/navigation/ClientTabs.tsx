@@ -6,14 +6,14 @@ import { JournalScreen } from '@/screens/journal/JournalScreen';
 import { MoodScreen } from '@/screens/mood/MoodScreen';
 import { WellbeingScreen } from '@/screens/wellbeing/WellbeingScreen';
 
-import { tabBar, tabLayout, tabOptions, Tabs, useTabBarOptions } from './tabs';
+import { tabOptions, Tabs, useTabNavigator } from './tabs';
 
 export function ClientTabs() {
   useReminderTaps();
   const unread = useUnreadBadge();
   useAlertTaps();
   return (
-    <Tabs.Navigator tabBar={tabBar} screenLayout={tabLayout} screenOptions={useTabBarOptions()}>
+    <Tabs.Navigator {...useTabNavigator(['Find', 'Chat', 'Wellbeing', 'Mood', 'Journal'])}>
       <Tabs.Screen name="Find" component={FindScreen} options={tabOptions('Find', 'search')} />
       <Tabs.Screen
         name="Chat"

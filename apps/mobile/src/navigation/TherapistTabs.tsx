@@ -4,7 +4,7 @@ import { ClientsScreen } from '@/screens/chat/ClientsScreen';
 import { RequestsScreen } from '@/screens/chat/RequestsScreen';
 import { ProfileEditorScreen } from '@/screens/therapist/ProfileEditorScreen';
 
-import { tabBar, tabLayout, tabOptions, Tabs, useTabBarOptions } from './tabs';
+import { tabOptions, Tabs, useTabNavigator } from './tabs';
 
 export function TherapistTabs() {
   const verified = useProfile().therapist?.verification === 'verified';
@@ -13,10 +13,8 @@ export function TherapistTabs() {
   useAlertTaps();
   return (
     <Tabs.Navigator
-      tabBar={tabBar}
-      screenLayout={tabLayout}
-      screenOptions={useTabBarOptions()}
-      initialRouteName={verified ? undefined : 'Profile'}
+      {...useTabNavigator(['Requests', 'Clients', 'Profile'])}
+      {...(!verified && { initialRouteName: 'Profile' })}
     >
       <Tabs.Screen
         name="Requests"

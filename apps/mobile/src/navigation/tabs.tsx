@@ -6,7 +6,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +16,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { TabParams } from '@/constants/routes';
 import { usePalette } from '@/hooks/usePalette';
 import { badgeText } from '@/lib/chat/selectors';
+import { lastTab, rememberTab } from '@/stores/last-tab';
 
 export const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -42,7 +43,7 @@ export function tabOptions(
   };
 }
 
-export const tabBar = (props: BottomTabBarProps) => (
+const tabBar = (props: BottomTabBarProps) => (
   <>
     <MiniPlayer />
     <BottomTabBar {...props} />
@@ -59,7 +60,7 @@ function TabScene({ children }: { children: ReactNode }) {
 }
 
 /** A browser keeps the other tabs behind the one in front, where Tab would still reach them. */
-export const tabLayout = Platform.select({
+const tabLayout = Platform.select({
   web: (scene: { children: ReactNode }) => <TabScene>{scene.children}</TabScene>,
 });
 
@@ -75,7 +76,7 @@ function TabButton({
   return <Touchable {...props} className="web:-outline-offset-2" onPress={onPress as () => void} />;
 }
 
-export function useTabBarOptions(): BottomTabNavigationOptions {
+function useTabBarOptions(): BottomTabNavigationOptions {
   const palette = usePalette();
   return {
     headerShown: false,
@@ -87,5 +88,21 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
     tabBarLabelStyle: { fontSize: 12, lineHeight: 16, marginHorizontal: -5, maxWidth: 80 },
     tabBarBadgeStyle: { color: palette['on-action'], fontWeight: '600' },
     tabBarStyle: { height: BAR_HEIGHT + useSafeAreaInsets().bottom, paddingTop: 2 },
+  };
+}
+
+const rememberFocusedTab = ({ route }: { route: { name: string } }) => ({
+  focus: () => rememberTab(route.name),
+});
+
+/** What both roles' navigators share. They open on the tab that the app was left on. */
+export function useTabNavigator(tabs: (keyof TabParams)[]) {
+  const [initialRouteName] = useState(() => lastTab(tabs));
+  return {
+    initialRouteName,
+    tabBar,
+    screenLayout: tabLayout,
+    screenListeners: rememberFocusedTab,
+    screenOptions: useTabBarOptions(),
   };
 }

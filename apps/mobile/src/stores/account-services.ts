@@ -4,6 +4,7 @@ import { chatService } from './chat';
 import { dataExportService } from './data-export';
 import { journalDiary, moodDiary } from './diaries';
 import { formDraftsService } from './form-drafts';
+import { lastTabService } from './last-tab';
 import { profileService } from './profile';
 import { regionService } from './region';
 import { reminderService } from './reminder';
@@ -22,4 +23,5 @@ export const accountServices: AccountService[] = [
   journalDiary.service,
   reminderService,
   dataExportService,
+  lastTabService,
 ];

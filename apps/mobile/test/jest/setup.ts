@@ -18,6 +18,7 @@ jest.mock('@/lib/database/sql-driver', () => ({
 }));
 jest.mock('@/lib/downloads/media-files', () => require('../support/memory-media-files'));
 jest.mock('expo-audio', () => require('../support/fake-expo-audio').expoAudio);
+jest.mock('expo-sqlite/kv-store', () => require('./phone').keyValueStore);
 jest.mock('expo-secure-store', () => require('./phone').secureStore);
 jest.mock('expo-notifications', () => require('./fake-notifications'));
 jest.mock('expo-crypto', () => require('node:crypto'));

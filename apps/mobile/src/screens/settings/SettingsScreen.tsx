@@ -1,4 +1,5 @@
 import { AlertSettings, ConnectionSettings } from '@/components/connections/ChatSettings';
+import { AppearanceSection } from '@/components/settings/AppearanceSection';
 import { ContactRow } from '@/components/settings/ContactRow';
 import { DeleteAccountRow } from '@/components/settings/DeleteAccountRow';
 import { ProfileCard } from '@/components/settings/ProfileCard';
@@ -21,6 +22,7 @@ export function SettingsScreen() {
       {isClient && <ConnectionSettings />}
       <AlertSettings />
       {isClient && <ReminderSection />}
+      <AppearanceSection />
       <StorageSection />
       <YourDataSection />
       <RowGroup title="Account">
