@@ -1,19 +1,17 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import fc from 'fast-check';
-import { afterAll, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { createHttpApi } from '@/lib/api/http-api';
-import { createSocketTransport } from '@/lib/chat/socket-transport';
 import { hasFailed, type ChatState } from '@/lib/chat/state';
 
-import { startTestServer } from '../../server/test/test-server';
+import { peopleOf } from './contract/people';
+import { createFakeServer } from './fakes/fake-server';
 import { startChatDevice } from './support/chat-device';
-import { FATES, unreliableNetwork } from './support/unreliable-network';
+import { memorySqlDriver } from './support/memory-sql';
+import { startRealServer } from './support/real-server';
+import { FATES, sleep, unreliableNetwork } from './support/unreliable-network';
 
 const SEED = 20_300_131;
-const SCHEDULES_PER_PAIR = 10;
-const PAIRS = 20;
+const SCHEDULES = 200;
 const ACTIONS = [
   ...Array(5).fill('write'),
   ...['read', 'read', 'wait', 'wait', 'retry', 'restart', 'toggle network', 'toggle foreground'],
@@ -29,8 +27,16 @@ const schedule = fc.record({
   fates: fc.tuple(fates, fates, fates),
 });
 
-const server = await startTestServer();
-afterAll(server.close);
+async function until(check: () => unknown) {
+  for (let triesLeft = 1500; ; triesLeft--) {
+    try {
+      return await check();
+    } catch (error) {
+      if (triesLeft === 0) throw error;
+      await sleep(20);
+    }
+  }
+}
 
 /** What must hold at every moment, not only at the end. */
 function faultsBetween(before: ChatState, now: ChatState, id: string): string[] {
@@ -46,14 +52,19 @@ function faultsBetween(before: ChatState, now: ChatState, id: string): string[] 
   ].filter(Boolean);
 }
 
-async function startPlayer(person, id: string, itsFates: string[], faults: string[]) {
+async function startPlayer(backend, person, id: string, itsFates: string[], faults: string[]) {
   const network = unreliableNetwork(
-    createHttpApi(server.url, { token: person.token, onRejected() {} }),
-    createSocketTransport({ url: server.url, token: person.token }),
+    backend.connectApi(person.credentials),
+    backend.connectChat(person.credentials),
     [...itsFates],
   );
   const backoffMs = (failures: number) => Math.min(2 ** failures, 100);
-  const device = await startChatDevice({ ...person, ...network, backoffMs });
+  const device = await startChatDevice({
+    id: person.id,
+    role: person.role,
+    ...network,
+    backoffMs,
+  });
   const written: string[] = [];
   const everFailed = new Set<string>();
 
@@ -88,14 +99,15 @@ async function startPlayer(person, id: string, itsFates: string[], faults: strin
   return { person, device, network, actions, written, everFailed, setOnline };
 }
 
-async function play(client, therapist, { steps, fates }, midway?: () => Promise<void>) {
-  const { id } = await client.call('requestConnection', { body: { therapist_id: therapist.id } });
-  await therapist.call('changeConnection', { params: { id }, body: { status: 'active' } });
+/** Plays a schedule on a client's two devices and a therapist's one. Returns the thread. */
+async function play(backend, { steps, fates }, midway?: () => Promise<void>) {
+  const { client, therapist, id } = await peopleOf(backend).activePair();
   const faults: string[] = [];
   const players = await Promise.all(
-    [client, client, therapist].map((who, index) => startPlayer(who, id, fates[index], faults)),
+    [client, client, therapist].map((who, index) =>
+      startPlayer(backend, who, id, fates[index], faults),
+    ),
   );
-  const until = (check: () => unknown) => vi.waitFor(check, { interval: 20, timeout: 30_000 });
 
   try {
     await until(() =>
@@ -117,7 +129,7 @@ async function play(client, therapist, { steps, fates }, midway?: () => Promise<
     // A push that was dropped with nothing after it is noticed on returning to the app.
     await Promise.all(players.map(({ device }) => device.engine.refresh()));
 
-    const { items } = await client.call('listMessages', { query: { connection_id: id } });
+    const { items } = await client.api.listMessages({ query: { connection_id: id } });
     const stored = items.map(({ body }) => body);
     expect(stored.toSorted()).toEqual(players.flatMap(({ written }) => written).toSorted());
     for (const { written, everFailed } of players) {
@@ -127,7 +139,7 @@ async function play(client, therapist, { steps, fates }, midway?: () => Promise<
     for (const { person, device } of players) {
       await until(async () => {
         expect(device.bodies(id)).toEqual(stored);
-        const truth = await person.call('getConnection', { params: { id } });
+        const truth = await person.api.getConnection({ params: { id } });
         expect({ ...device.state.connections[id], last_message: null }).toEqual({
           ...truth,
           last_message: null,
@@ -135,30 +147,52 @@ async function play(client, therapist, { steps, fates }, midway?: () => Promise<
       });
     }
     expect(faults).toEqual([]);
+    return items.map(({ body, created_at }) => ({ body, created_at }));
   } finally {
     await Promise.all(players.map(({ device }) => device.kill()));
   }
-  await client.call('changeConnection', { params: { id }, body: { status: 'ended' } });
-}
-
-async function playSchedules(seed: number, numRuns: number, midway?: () => Promise<void>) {
-  const [client, therapist] = await Promise.all([
-    server.signUp('client'),
-    server.listedTherapist(),
-  ]);
-  await fc.assert(
-    fc.asyncProperty(schedule, (next) => play(client, therapist, next, midway)),
-    // Real timing differs from run to run, so shrinking would mislead.
-    { seed, numRuns, endOnFailure: true },
-  );
 }
 
 describe('each message ends up exactly once, in one order on three devices', () => {
-  it.concurrent.each(Array.from({ length: PAIRS }, (_, index) => SEED + index))(
-    'through drops, delays, duplicates and restarts (seed %i)',
-    (seed) => playSchedules(seed, SCHEDULES_PER_PAIR),
-    300_000,
-  );
+  // With the server in memory and a virtual clock, a schedule decides everything that happens.
+  describe('through drops, delays, duplicates and restarts', () => {
+    beforeEach(async () => {
+      // Loading SQLite is the one step that takes real time.
+      await memorySqlDriver();
+      vi.useFakeTimers();
+    });
+    afterEach(() => void vi.useRealTimers());
 
-  it('also when the server restarts', () => playSchedules(SEED - 1, 2, () => server.restart()));
+    async function simulate(next) {
+      vi.clearAllTimers().setSystemTime('2030-01-31');
+      let isOver = false;
+      const playing = play(createFakeServer(), next);
+      void Promise.allSettled([playing]).then(() => (isOver = true));
+      while (!isOver) await vi.advanceTimersToNextTimerAsync();
+      return playing;
+    }
+
+    it(`in ${SCHEDULES} schedules`, async () => {
+      const holds = fc.asyncProperty(schedule, async (next) => void (await simulate(next)));
+      await fc.assert(holds, { seed: SEED, numRuns: SCHEDULES });
+    }, 300_000);
+
+    it('and a schedule replays to the millisecond', async () => {
+      for (const next of fc.sample(schedule, { seed: SEED, numRuns: 10 })) {
+        expect(await simulate(next)).toEqual(await simulate(next));
+      }
+    });
+  });
+
+  it('on the real server, through every kind of fault and a restart of the server', async () => {
+    const backend = await startRealServer();
+    onTestFinished(backend.stop);
+    const steps = ACTIONS.flatMap((action, index) => [
+      [index % 3, action],
+      [(index + 1) % 3, 'write'],
+    ]);
+    const faults = [...FATES, ...FATES].flatMap((fault) => ['fine', fault]);
+    const fates = [faults, faults.slice(1), faults.toReversed()];
+    await play(backend, { steps, fates }, () => backend.server.restart());
+  });
 });

@@ -1,15 +1,16 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { Refusal } from '@therapist-finder/contract';
 
 import { Unreachable, type Api } from '@/lib/api/api';
 import { NoAnswer, type ChatTransport } from '@/lib/chat/transport';
 
+/** On the global timer, which a test can replace with a virtual one. */
+export const sleep = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
+
 export const FATES = ['delayed', 'dropped', 'reply dropped', 'doubled', 'late', 'refused'] as const;
 
-/** Spoils a real API and socket. Each call or push meets the next of `fates`, until they run out. */
+/** Adds faults to an API and a socket. Each call or push meets the next of `fates`, until they run out. */
 export function unreliableNetwork(api: Api, transport: ChatTransport, fates: string[]) {
-  const links = new Set<() => void>();
+  const sockets = new Set<() => void>();
   const stragglers = [];
   let online = true;
   const straggle = (work: Promise<unknown>) => stragglers.push(work.catch(() => undefined));
@@ -21,8 +22,10 @@ export function unreliableNetwork(api: Api, transport: ChatTransport, fates: str
     // It reaches the server after its sender has given up on it.
     if (fate === 'late') straggle(sleep(15).then(call));
     if (fate === 'dropped' || fate === 'late') throw silence();
+    // Uneven latencies let calls overtake each other and the pushes.
+    await sleep(fates.length % 3);
     const reply = await call();
-    if (fate === 'delayed') await sleep(15);
+    await sleep(fate === 'delayed' ? 15 : fates.length % 2);
     if (fate === 'reply dropped') throw silence();
     return reply;
   }
@@ -36,28 +39,28 @@ export function unreliableNetwork(api: Api, transport: ChatTransport, fates: str
       if (fate === undefined || fate === 'fine' || fate === 'doubled') deliver();
     };
     const events = Object.entries(listener.events).map(([name, handle]) => [name, relay(handle)]);
-    const link = online
+    const socket = online
       ? transport.open({ ...listener, events: Object.fromEntries(events), closed: cut })
       : void setTimeout(cut, 5);
 
     function close() {
       closed = true;
-      links.delete(cut);
-      link?.close();
+      sockets.delete(cut);
+      socket?.close();
     }
     function cut(refusal?) {
       if (closed) return;
       close();
       listener.closed(refusal);
     }
-    links.add(cut);
+    sockets.add(cut);
 
     const ask = (method: string) => (input) =>
       carry(
-        () => link[method](input),
+        () => socket[method](input),
         () => new NoAnswer(),
       );
-    return { ...link, send: ask('send'), markRead: ask('markRead'), close };
+    return { ...socket, send: ask('send'), markRead: ask('markRead'), close };
   }
 
   const spoiled = Object.entries(api).map(([name, call]) => [
@@ -74,7 +77,7 @@ export function unreliableNetwork(api: Api, transport: ChatTransport, fates: str
     transport: { open },
     setOnline(value: boolean) {
       online = value;
-      if (!online) for (const cut of links) cut();
+      if (!online) for (const cut of sockets) cut();
     },
     /** Ends all faults, and waits for whatever is still on its way. */
     async mend() {
