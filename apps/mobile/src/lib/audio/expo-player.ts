@@ -5,6 +5,7 @@ import {
   type AudioStatus,
 } from 'expo-audio';
 
+import { runOverdueTimers } from '../timers';
 import {
   SKIP_SECONDS,
   type MediaPlayer,
@@ -65,6 +66,7 @@ export function createExpoPlayer(
 
   function report(event?: AudioStatus) {
     if (released) return;
+    runOverdueTimers();
     // Events queue up behind taps, so only what the player says now can be acted on.
     const status = player.currentStatus;
     let state = pendingSeek ? 'waiting' : stateOf(player, status);

@@ -1,6 +1,8 @@
 import { Refusal, type ServerEvents } from '@therapist-finder/contract';
 
+import { retryDelayMs } from '../api/retry-delay';
 import { hasReturned } from '../conditions/conditions';
+import { startTimer } from '../timers';
 import { isConnected, type OwnerContext } from './state';
 import { SocketClosed, NoAnswer, type ChatSocket, type ChatTransport } from './transport';
 
@@ -20,11 +22,11 @@ export function createSocketManager(context: OwnerContext<'socket'>, transport: 
   let handlers: SocketHandlers;
   let current: ChatSocket | undefined;
   let endAttempt: ((opened: boolean) => void) | undefined;
-  let nextAttempt: ReturnType<typeof setTimeout> | undefined;
+  let cancelRetry: (() => void) | undefined;
   let failures = 0;
 
   function close() {
-    clearTimeout(nextAttempt);
+    cancelRetry?.();
     current?.close();
     current = undefined;
     endAttempt?.(false);
@@ -37,7 +39,8 @@ export function createSocketManager(context: OwnerContext<'socket'>, transport: 
     const { online } = conditions.getState();
     setState({ socket: online && failures === 0 ? 'connecting' : 'offline' });
     if (refusal?.endsSession) return credentials.onRejected(refusal);
-    nextAttempt = setTimeout(connect, online ? backoffMs(failures++) : OFFLINE_PROBE_MS);
+    const waitMs = online ? retryDelayMs(refusal, backoffMs(failures++)) : OFFLINE_PROBE_MS;
+    cancelRetry = startTimer(connect, waitMs);
   }
 
   /** Resolves with whether this attempt reached the server. */
@@ -64,7 +67,10 @@ export function createSocketManager(context: OwnerContext<'socket'>, transport: 
     handlers = socketHandlers;
     const stopListening = conditions.subscribe((now, before) => {
       if (!now.online && before.online) return reconnectLater();
-      if (hasReturned(now, before) && now.online && !isConnected(getState())) void connect();
+      // A move between Wi-Fi and cellular leaves the socket dead, and no event says so.
+      const hasMoved = before.networkType !== undefined && now.networkType !== before.networkType;
+      const isDue = hasMoved || (hasReturned(now, before) && !isConnected(getState()));
+      if (now.online && isDue) void connect();
     });
     signal.addEventListener('abort', () => {
       stopListening();

@@ -1,8 +1,13 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-export interface ConditionsState {
+export interface NetworkState {
   /** The device has a network. The server may still be out of reach. */
   online: boolean;
+  /** Such as `wifi` or `cellular`, once a phone has said. */
+  networkType?: string;
+}
+
+export interface ConditionsState extends NetworkState {
   /** The app is on screen: not in the background, locked, or in a hidden tab. */
   foreground: boolean;
 }

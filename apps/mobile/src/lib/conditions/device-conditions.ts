@@ -9,7 +9,7 @@ export const deviceConditions = createStore<ConditionsState>(() => ({
   foreground: AppState.currentState !== 'background',
 }));
 
-watchNetwork((online) => deviceConditions.setState({ online }));
+watchNetwork((network) => deviceConditions.setState(network));
 AppState.addEventListener('change', (state) =>
   deviceConditions.setState({ foreground: state === 'active' }),
 );
