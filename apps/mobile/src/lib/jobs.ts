@@ -1,5 +1,7 @@
 import { isWorthRetrying } from './api/describe-error';
 import { retryDelayMs } from './api/retry-delay';
+import { reportIfBug } from './bugs';
+import { startTimer } from './timers';
 
 export interface JobContext {
   /** Once it aborts, nothing more is run. */
@@ -23,11 +25,11 @@ export function jitteredBackoff(failures: number): number {
 /** Resolves after `ms`, or as soon as `signal` aborts. */
 export function pause(ms: number, signal: AbortSignal): Promise<void> {
   return new Promise((resolve) => {
-    const timer = setTimeout(end, ms);
+    const cancel = startTimer(end, ms);
     signal.addEventListener('abort', end);
     if (signal.aborted) end();
     function end() {
-      clearTimeout(timer);
+      cancel();
       signal.removeEventListener('abort', end);
       resolve();
     }
@@ -36,7 +38,8 @@ export function pause(ms: number, signal: AbortSignal): Promise<void> {
 
 /**
  * Work that brings something up to date. For each key it runs one at a time, and any number of
- * requests during a run cause one more. A failure is retried with backoff while `worthRetrying`.
+ * requests during a run cause one more. A failure is retried with backoff while `worthRetrying`,
+ * but a programming error is logged instead.
  */
 export function createJob(
   { signal, backoffMs = jitteredBackoff }: JobContext,
@@ -50,7 +53,7 @@ export function createJob(
   async function retryLater(key: string, error: unknown) {
     const count = (failures.get(key) ?? 0) + 1;
     failures.set(key, count);
-    if (!isWorthRetrying(error)) return;
+    if (reportIfBug(error) || !isWorthRetrying(error)) return;
     await pause(retryDelayMs(error, backoffMs(count)), signal);
     // A later run has succeeded, or has failed and is waiting in its turn.
     if (failures.get(key) === count && worthRetrying()) void request(key);

@@ -43,6 +43,8 @@ export function createNetwork() {
     dropReply: (name: string, options?) => addFault(name, { dropsReply: true }, options),
     refuse: (name: string, { refusal = SERVER_ERROR, ...options } = {}) =>
       addFault(name, { refusal }, options),
+    /** Changes each reply after the contract has checked it, as a newer server would. */
+    rewrite: (name: string, rewrite) => addFault(name, { rewrite }),
     delay: (name: string, ms: number, options?) =>
       addFault(name, { before: () => new Promise((done) => setTimeout(done, ms)) }, options),
     /** Keeps calls on their way there, or with `reply` on their way back, until released. */
@@ -75,7 +77,7 @@ export function createNetwork() {
     async carry(name: string, input, handle) {
       const sent = input?.body instanceof ArrayBuffer ? input : overTheWire(input);
       this.calls.push({ name, input: sent });
-      const { dropsCall, dropsReply, refusal, before, after } = takeFaults(name);
+      const { dropsCall, dropsReply, refusal, rewrite, before, after } = takeFaults(name);
 
       await before?.();
       if (dropsCall || !online) return LOST;
@@ -89,7 +91,7 @@ export function createNetwork() {
       await after?.();
       if (dropsReply || !online) return LOST;
       if (answer.error) throw answer.error;
-      return answer.reply;
+      return rewrite ? rewrite(answer.reply) : answer.reply;
     },
   };
 }

@@ -1,16 +1,24 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/Confirmation';
 
+interface Props {
+  text: string;
+  onDiscard(): unknown;
+  /** Further buttons, which come first. */
+  children?: ReactNode;
+}
+
 /** What can be done with writing that was never sent. */
-export function KeptTextActions({ text, onDiscard }: { text: string; onDiscard(): unknown }) {
+export function KeptTextActions({ text, onDiscard, children }: Props) {
   const [copied, setCopied] = useState<string>();
   const [asking, setAsking] = useState(false);
   return (
     <View className="-mr-2 flex-row flex-wrap justify-end">
+      {children}
       <Button
         label={copied === text ? 'Copied' : 'Copy'}
         variant="plain"

@@ -1,13 +1,8 @@
-import {
-  errorReplySchema,
-  Refusal,
-  routes,
-  type Route,
-  type RouteName,
-} from '@therapist-finder/contract';
+import { Refusal, routes, type Route, type RouteName } from '@therapist-finder/contract';
 import { create as createAxios, type AxiosError } from 'axios';
 
 import { Unreachable, type Api } from './api';
+import { readRefusal } from './read-refusal';
 
 const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -24,13 +19,13 @@ interface CallInput {
   body?: unknown;
 }
 
-function toFailure({ response }: AxiosError): Refusal | Unreachable {
+function toFailure({ response }: AxiosError<{ error?: unknown }>): Refusal | Unreachable {
   if (!response) return new Unreachable();
-  const reply = errorReplySchema.safeParse(response.data);
   // Any other body is a proxy's or a captive portal's, and its status says nothing of the account.
-  return reply.success
-    ? Refusal.from(reply.data.error)
-    : new Refusal('unavailable', 'The server isn’t answering right now. Try again in a moment.');
+  return (
+    readRefusal(response.data?.error, response.status) ??
+    new Refusal('unavailable', 'The server isn’t answering right now. Try again in a moment.')
+  );
 }
 
 export function createHttpApi(baseURL: string, credentials?: Credentials): Api {
@@ -40,7 +35,7 @@ export function createHttpApi(baseURL: string, credentials?: Credentials): Api {
     if (credentials) request.headers.Authorization = `Bearer ${credentials.token}`;
     return request;
   });
-  http.interceptors.response.use(undefined, (error: AxiosError) => {
+  http.interceptors.response.use(undefined, (error: AxiosError<{ error?: unknown }>) => {
     const failure = toFailure(error);
     if (failure instanceof Refusal && failure.endsSession) credentials?.onRejected(failure);
     throw failure;

@@ -1,7 +1,8 @@
-import type { ContentItem } from '@therapist-finder/contract';
+import { CONTENT_KINDS, type ContentItem } from '@therapist-finder/contract';
 import { createStore } from 'zustand/vanilla';
 
 import type { Account } from '../account/account';
+import { reportIfBug } from '../bugs';
 import { storedValue } from '../database/stored-value';
 import { createJob } from '../jobs';
 
@@ -32,12 +33,15 @@ export function openCatalog(
   async function refresh() {
     store.setState({ error: null });
     try {
-      const [{ items }] = await Promise.all([api.listContent(), restored]);
+      const [listed] = await Promise.all([api.listContent(), restored]);
+      // A newer server may have kinds that this app has no screen for.
+      const items = listed.items.filter(({ kind }) => CONTENT_KINDS.includes(kind));
       if (signal.aborted || JSON.stringify(items) === JSON.stringify(store.getState().items))
         return;
       store.setState({ items });
       await cached.write(db, { version: 1, items });
     } catch (error) {
+      reportIfBug(error);
       await restored;
       if (!signal.aborted) store.setState({ error });
     }

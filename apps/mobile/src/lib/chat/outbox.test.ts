@@ -151,6 +151,18 @@ describe('the outbox', () => {
     await eventually(stored).toEqual(numbered(5));
   });
 
+  it('says at once that the daily quota is used up, and keeps the text for a retry', async () => {
+    const { phone, id, stored } = await writing();
+    const refusal = new Refusal('rate_limited', 'Too many messages today.', { retry_after: 3600 });
+    phone.network.refuse('message:send', { refusal, times: 1 });
+    await phone.write(id, 'one too many');
+    await eventually(() => phone.state.outbox[0].refusal).toBe('Too many messages today.');
+
+    await phone.restart();
+    await phone.engine.retry(phone.state.outbox[0].client_temp_id);
+    await eventually(stored).toEqual(['one too many']);
+  });
+
   it('ends the session on a 401, and keeps what was unsent', async () => {
     const { phone, id, server, client } = await writing();
     phone.setOnline(false);

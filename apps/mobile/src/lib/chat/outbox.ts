@@ -6,11 +6,15 @@ import {
 } from '@therapist-finder/contract';
 
 import { retryDelayMs } from '../api/retry-delay';
+import { reportIfBug } from '../bugs';
 import { createJob, pause } from '../jobs';
 import { queueUnsent, removeUnsent, saveDraft, saveOutcome } from './cache';
 import type { SocketManager } from './socket';
 import { hasFailed, isConnected, type OwnerContext, type Unsent } from './state';
 import { SocketClosed } from './transport';
+
+/** Asked to wait any longer, as at the daily quota, the outbox says so and not "Sending…". */
+const LONGEST_WAIT_SECONDS = 60;
 
 /**
  * Sends each thread's messages one at a time, in the order they were written. One that fails for
@@ -42,12 +46,14 @@ export function createOutbox(
 
   async function handleFailure(unsent: Unsent, error: unknown) {
     if (error instanceof SocketClosed) return;
+    reportIfBug(error);
     const refusal = error instanceof Refusal ? error : undefined;
-    if (refusal?.detail.code === 'rate_limited') {
+    const waitSeconds = refusal?.detail.retry_after;
+    if (waitSeconds !== undefined && waitSeconds <= LONGEST_WAIT_SECONDS) {
       return pause(retryDelayMs(refusal, backoffMs(0)), signal);
     }
     const failed =
-      refusal && !refusal.isTemporary
+      refusal && (!refusal.isTemporary || waitSeconds !== undefined)
         ? { ...unsent, refusal: refusal.message }
         : { ...unsent, failures: unsent.failures + 1 };
     await saveOutcome(db, failed);

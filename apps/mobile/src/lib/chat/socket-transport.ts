@@ -1,13 +1,14 @@
-import {
-  errorDetailSchema,
+import type {
+  ClientEvents,
+  ErrorReply,
   Refusal,
-  type ClientEvents,
-  type ErrorReply,
-  type ServerEvents,
-  type SocketAuth,
+  ServerEvents,
+  SocketAuth,
 } from '@therapist-finder/contract';
 import { io, type Socket } from 'socket.io-client';
 
+import { readRefusal } from '../api/read-refusal';
+import { startTimer } from '../timers';
 import { SocketClosed, NoAnswer, type ChatTransport } from './transport';
 
 interface SocketOptions extends SocketAuth {
@@ -29,10 +30,10 @@ export function createSocketTransport(options: SocketOptions): ChatTransport {
       });
 
       // Socket.IO's own timeout covers the WebSocket's opening, but not the answer to the token.
-      const handshake = setTimeout(handleClosed, timeoutMs);
+      const cancelTimeout = startTimer(handleClosed, timeoutMs);
 
       function close() {
-        clearTimeout(handshake);
+        cancelTimeout();
         socket.off().disconnect();
       }
 
@@ -47,19 +48,18 @@ export function createSocketTransport(options: SocketOptions): ChatTransport {
         const reply = await emit().catch(() => {
           throw socket.connected ? new NoAnswer() : new SocketClosed();
         });
-        if ('error' in reply) throw Refusal.from(reply.error);
+        if ('error' in reply) throw readRefusal(reply.error) ?? new NoAnswer();
         return reply;
       }
 
       socket
         .on('connect', () => {
-          clearTimeout(handshake);
+          cancelTimeout();
           opened();
         })
-        .on('connect_error', (error: Error & { data?: unknown }) => {
-          const detail = errorDetailSchema.safeParse(error.data).data;
-          handleClosed(detail && Refusal.from(detail));
-        })
+        .on('connect_error', (error: Error & { data?: unknown }) =>
+          handleClosed(readRefusal(error.data)),
+        )
         .on('disconnect', () => handleClosed())
         .on('message:new', events['message:new'])
         .on('message:read', events['message:read'])

@@ -1,5 +1,6 @@
 import { PAGE_LIMITS } from '@therapist-finder/contract';
 
+import { reportIfBug } from '../bugs';
 import { createJob } from '../jobs';
 import { without } from '../without';
 import { readMessagesBefore, saveMessages } from './cache';
@@ -57,7 +58,8 @@ export function createThreads(context: OwnerContext<'threads'>, history: History
         older: 'idle',
         messages: messages[0] === oldest ? [...page, ...messages] : messages,
       }));
-    } catch {
+    } catch (error) {
+      reportIfBug(error);
       change(id, () => ({ older: 'failed' }));
     }
   }
