@@ -10,6 +10,9 @@ const USAGE = `Usage:
   therapist-finder               Start the server
   therapist-finder operator ...  Run an operator command; "operator help" lists them`;
 
+/** Exiting after this long is safe, since whatever was acknowledged is on disk. */
+const SHUTDOWN_MS = 20_000;
+
 async function serve(settings: Settings): Promise<void> {
   const { startServer } = await import('./server');
   const server = await startServer(settings);
@@ -18,6 +21,7 @@ async function serve(settings: Settings): Promise<void> {
   console.log(`Therapist Finder is running at ${server.url}`);
   if (!settings.smtpUrl) console.log('SMTP_URL is not set, so emails and codes are printed here.');
   await stopped;
+  setTimeout(() => crash(new OperatorError('The server did not stop in time.')), SHUTDOWN_MS);
   await server.close();
   // A phone that has lost its signal never finishes closing its socket.
   process.exit(0);

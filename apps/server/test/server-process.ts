@@ -28,6 +28,8 @@ export async function spawnServer(env: Environment) {
     void exited.then(() => reject(new Error(output)));
   });
   return {
+    exited,
+    output: () => output,
     as: ({ token }: { token: string }) => apiClient(() => url, token),
     /** Resolves with the exit code. */
     async stop(signal: NodeJS.Signals): Promise<number | null> {
