@@ -48,9 +48,45 @@ test('a mood logged at 01:37 in UTC+2 keeps its date in UTC-8', async ({ open, p
   await expect(seattle.getByRole('button', { name: /Tuesday, Jan 15/ })).toBeVisible();
   await expect(chart(seattle)).toHaveAccessibleName(/January 15: 5/);
 
-  // Past midnight the form is for a new day, and leaves the last one alone.
+  // Past midnight a form that is in use stays on its day, until it is left.
   await face(seattle, 1).click();
+  await seattle.getByLabel('Note').pressSequentially('Half a wo');
   await seattle.clock.fastForward('15:00');
-  await expect(seattle.getByRole('button', { name: /Yesterday/ })).toBeVisible();
+  await expect(seattle.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
+  await seattle.keyboard.type('rd');
+  await expect
+    .poll(async () => (await onServer(client)).at(-1))
+    .toMatchObject({ day: '2030-01-17', note: 'Half a word' });
+  await seattle.getByRole('tab', { name: 'Journal' }).click();
+  await seattle.getByRole('tab', { name: 'Mood' }).click();
   await expect(face(seattle, 1)).not.toBeChecked();
+
+  await seattle.getByRole('button', { name: 'Log a missed day' }).click();
+  const sheet = seattle.getByRole('dialog');
+  await expect(sheet.getByRole('button', { name: /day, Jan/ })).toHaveCount(5);
+  await sheet.getByRole('button', { name: 'Wednesday, Jan 16' }).click();
+  await sheet.getByRole('radio', { name: '3 of 5' }).click();
+  await expect
+    .poll(() => onServer(client))
+    .toMatchObject([{}, { day: '2030-01-16', score: 3 }, {}]);
+});
+
+test('a face tapped on a device that has not caught up changes only the score', async ({
+  open,
+  people,
+}) => {
+  const client = await people.client();
+  const day = new Date().toISOString().slice(0, 10);
+  const written = { tags: ['Tired'], note: 'Long day' };
+  await client.api.putMood({ params: { day }, body: { score: 2, ...written } });
+  const { page, context } = await open(client, { path: null, serviceWorkers: 'block' });
+  await context.route('**/mood/changes*', (route) => route.abort());
+  await page.goto('/app/mood');
+  await expect(page.getByText('Not synced yet')).toBeVisible();
+  await expect(page.getByText('Log your first mood')).toBeHidden();
+
+  await face(page, 4).click();
+  await context.unrouteAll();
+  await expect.poll(() => onServer(client)).toMatchObject([{ score: 4, ...written }]);
+  await expect(page.getByLabel('Note')).toHaveValue('Long day');
 });

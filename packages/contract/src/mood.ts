@@ -30,6 +30,9 @@ export const moodChangeSchema = z.union([
 
 export const moodStampSchema = z.object({
   updated_at: stampSchema.optional().describe('Now, by default. The newest wins.'),
+  base_updated_at: stampSchema
+    .optional()
+    .describe('The version edited from. If any other stands, nothing changes.'),
 });
 
 export const moodWriteSchema = moodStampSchema.extend({
@@ -52,10 +55,16 @@ export const moodRangeSchema = z
   });
 
 export type MoodEntry = z.infer<typeof moodEntrySchema>;
+export type MoodStamps = z.infer<typeof moodStampSchema>;
 export type MoodChange = z.infer<typeof moodChangeSchema>;
 
-/** The stamp under which a mood's write or deletion stands, or null if a newer one already does. */
-export function winningMoodStamp(standing: string | undefined, given: string | undefined) {
+/** The stamp under which a mood's write or deletion stands, or null if what stands outranks it. */
+export function winningMoodStamp(
+  standing: string | undefined,
+  { updated_at: given, base_updated_at: base }: MoodStamps,
+) {
+  if (base && standing && base !== standing) return null;
+  if (base && given) return stampAfter(standing, given);
   if (!given) return stampAfter(standing, new Date().toISOString());
   return !standing || given > standing ? given : null;
 }

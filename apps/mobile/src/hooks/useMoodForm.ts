@@ -3,20 +3,21 @@ import { moodWriteSchema } from '@therapist-finder/contract';
 import { useCallback, useState } from 'react';
 
 import type { Queries } from '@/lib/database/device-database';
-import { findMoodRow, logMood, NO_MOOD, type Mood } from '@/lib/mood/mood-log';
+import { isSameMood } from '@/lib/mood/merge';
+import { createMoodSaver, findMoodRow, logMood, NO_MOOD, type Mood } from '@/lib/mood/mood-log';
+import type { MoodFields } from '@/lib/mood/table';
 import { moodDiary } from '@/stores/diaries';
 
 import { useAccount } from './useAccount';
 import { useDiaryRead } from './useDiary';
 
-type Entered = Omit<Mood, 'score'> & { score: number | null };
-
 /** One day's mood. Every change is saved at once, from the moment that there is a score. */
-export function useMoodForm(day: string) {
+export function useMoodForm(day: string, onEdit?: () => void) {
   const { db } = useAccount();
   const readDay = useCallback((queries: Queries) => findMoodRow(queries, day), [day]);
   const stored = useDiaryRead(moodDiary, readDay).data;
-  const [entered, setEntered] = useState<Entered>();
+  const [entered, setEntered] = useState<MoodFields>();
+  const [saver] = useState(() => createMoodSaver(db, day));
 
   const {
     mutate,
@@ -24,17 +25,20 @@ export function useMoodForm(day: string) {
     data: savedAt,
     error,
   } = useMutation({
-    mutationFn: (mood: Mood) => logMood(db, day, mood),
+    mutationFn: saver.save,
     onSuccess: moodDiary.noteWrite,
   });
 
-  // What was entered stays on show, trailing space and all, until something newer is stored.
-  const isOvertaken = stored && savedAt !== undefined && stored.updatedAt > savedAt;
-  const { score, tags, note }: Entered = (isOvertaken ? stored : (entered ?? stored)) ?? NO_MOOD;
+  // What was entered stays on show, trailing space and all, until something else is stored.
+  const isOvertaken = stored && savedAt !== undefined && stored.updatedAt >= savedAt;
+  const showsEntered = entered && !(isOvertaken && !isSameMood(stored, entered));
+  const { score, tags, note }: MoodFields = (showsEntered ? entered : stored) ?? NO_MOOD;
 
   function change(fields: Partial<Mood>) {
+    if (!showsEntered) saver.startFrom({ score, tags, note });
     const mood = { score, tags, note, ...fields };
     setEntered(mood);
+    onEdit?.();
     if (mood.score === null) reset();
     else mutate({ ...mood, score: mood.score });
   }

@@ -40,6 +40,16 @@ export function mood(_backend, people) {
     expect(await put(3, at(8))).toMatchObject({ score: 3 });
   });
 
+  it('changes nothing for a write or deletion that started from another version', async () => {
+    const { api } = await people.client();
+    const stamps = (minute, base) => ({ updated_at: at(minute), base_updated_at: at(base) });
+    const put = (score, ...times) => api.putMood({ params, body: { score, ...stamps(...times) } });
+    await put(1, 5, 0);
+    await api.deleteMood({ params, query: stamps(9, 4) });
+    expect(await put(2, 9, 4)).toMatchObject({ score: 1, updated_at: at(5) });
+    expect(await put(3, 1, 5)).toMatchObject({ score: 3, updated_at: '2030-01-15T10:05:00.001Z' });
+  });
+
   it('names each field that it refuses, and counts an emoji as one character', async () => {
     const { api } = await people.client();
     await api.putMood({ params, body: { score: 1, note: '🌧'.repeat(280) } });

@@ -12,8 +12,14 @@ import { FaceScale } from './FaceScale';
 
 const NOTE_HEIGHTS = { empty: 48, written: 96 };
 
-export function MoodForm({ day, title }: { day: string; title?: string }) {
-  const { mood, noteProblem, error, change } = useMoodForm(day);
+interface Props {
+  day: string;
+  title?: string;
+  onEdit?(): void;
+}
+
+export function MoodForm({ day, title, onEdit }: Props) {
+  const { mood, noteProblem, error, change } = useMoodForm(day, onEdit);
   const needsScore = mood.score === null && (mood.tags.length > 0 || mood.note !== '');
   const isSaved = mood.score !== null && !error;
   return (

@@ -4,7 +4,12 @@ import { moodsOf } from '../../../test/fakes/areas/mood';
 import { backUpDiaries } from '../../../test/fakes/changes';
 import { createFakeServer } from '../../../test/fakes/fake-server';
 import { twoDevices } from '../../../test/support/diary-device';
+import { memorySqlDriver } from '../../../test/support/memory-sql';
+import { openDeviceStorage } from '../database/device-database';
+import migrations from '../database/migrations.json';
+import { syncReplica } from '../sync/replica';
 import { listMoods, logMood } from './mood-log';
+import { moodReplica } from './mood-replica';
 
 const DAY = '2030-01-15';
 
@@ -49,6 +54,47 @@ describe('the mood log', () => {
     await log(tablet, earlier);
     await log(phone, later);
     await expectEverywhere(scores);
+  });
+
+  it('changes only the score when a device that is behind taps a face', async () => {
+    await logMood(phone.db, DAY, { score: 2, tags: ['Tired'], note: 'Long day' });
+    await phone.syncMoods();
+    await log(tablet, 4);
+    await expectEverywhere([4]);
+    expect(await listMoods(phone.db)).toMatchObject([{ tags: ['Tired'], note: 'Long day' }]);
+  });
+
+  it('keeps both of two notes, on the device alone if together they are too long', async () => {
+    for (const [day, note] of [
+      [DAY, 'Morning'],
+      ['2030-01-16', 'x'.repeat(280)],
+    ]) {
+      await log(phone, 2, { day, note });
+      await log(tablet, 2, { day, note: 'Evening' });
+    }
+    await expectEverywhere([2, 2]);
+    expect(await listMoods(tablet.db)).toMatchObject([
+      { note: `${'x'.repeat(280)}\nEvening`, syncState: 'held' },
+      { note: 'Morning\nEvening', syncState: 'synced' },
+    ]);
+  });
+
+  it('takes a mood that version 1 had synced as the base of its next edit', async () => {
+    const stamp = new Date().toISOString();
+    const body = { score: 2, tags: ['Tired'], note: 'Long day', updated_at: stamp };
+    await person.api.putMood({ params: { day: DAY }, body });
+    const driver = await memorySqlDriver();
+    for (const statement of [...migrations[0], 'pragma user_version = 1'])
+      await driver(statement, []);
+    await driver(`insert into mood_days values (?, 2, '["Tired"]', 'Long day', ?, 'synced')`, [
+      DAY,
+      stamp,
+    ]);
+
+    const db = (await openDeviceStorage(driver)).connect();
+    await log({ db }, 3, { note: 'Short day' });
+    await syncReplica({ api: person.api, db }, moodReplica);
+    expect(moodsOf(server.state, person.id)).toMatchObject([{ tags: [], note: 'Short day' }]);
   });
 
   it('keeps a change made while the last is in flight', async () => {

@@ -38,3 +38,9 @@ export function describeTrend({ days, average }: Trend): string {
   const points = logged.map(({ day, score }) => `${formatDate(day, 'longDate')}: ${score}`);
   return `${period}: ${count} logged, average ${average} out of 5. ${points.join('. ')}.`;
 }
+
+/** The seven days before today that have no mood, latest first. */
+export function missedDays(moods: Required<TrendDay>[], today: string): string[] {
+  const pastWeek = trendOf(moods, today, 8).days.slice(0, -1).reverse();
+  return pastWeek.filter(({ score }) => !score).map(({ day }) => day);
+}

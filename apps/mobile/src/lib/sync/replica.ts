@@ -72,7 +72,12 @@ async function pull<Change>(
   return wasRestored;
 }
 
-/** Returns the refusals that concern one row each. They must not hold up the other rows. */
+/** Whether the server turned one row down, and stored nothing. That must not hold up other rows. */
+export function isRowRefusal(error: unknown): error is Refusal {
+  return error instanceof Refusal && [404, 413, 422].includes(error.status);
+}
+
+/** Returns the refusals of single rows. */
 async function push<Change>(context: SyncContext, replica: Replica<Change>, onChange: () => void) {
   const { table, key } = replica;
   const rows = await context.db.select({ key }).from(table).where(eq(table.syncState, 'pending'));
@@ -82,7 +87,7 @@ async function push<Change>(context: SyncContext, replica: Replica<Change>, onCh
       await replica.send(context, row.key as string);
       onChange();
     } catch (error) {
-      if (!(error instanceof Refusal && [404, 413, 422].includes(error.status))) throw error;
+      if (!isRowRefusal(error)) throw error;
       refusals.push(error);
     }
   }

@@ -3,30 +3,41 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SyncNotice } from '@/components/diary/SyncNotice';
 import { EditMoodSheet } from '@/components/mood/EditMoodSheet';
+import { MissedDaySheet } from '@/components/mood/MissedDaySheet';
 import { MoodForm } from '@/components/mood/MoodForm';
 import { PastMood } from '@/components/mood/PastMood';
 import { TrendCard } from '@/components/mood/TrendCard';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
 import { LoadingCards } from '@/components/ui/LoadingCards';
 import { TabList } from '@/components/ui/TabScreen';
 import { ONLY_FOR_YOU } from '@/constants/wording';
 import { useDiaryRead, useSyncOnFocus } from '@/hooks/useDiary';
-import { useToday } from '@/hooks/useToday';
+import { useMoodDay } from '@/hooks/useMoodDay';
 import { formatDay } from '@/lib/dates';
 import { listMoods } from '@/lib/mood/mood-log';
+import { missedDays } from '@/lib/mood/trend';
 import { moodDiary } from '@/stores/diaries';
 
 export function MoodScreen() {
-  const today = useToday();
-  const { data: moods, error, isLoading, retry } = useDiaryRead(moodDiary, listMoods);
+  const { today, day, hold, release } = useMoodDay();
+  const { data: moods, error, isLoading, isWhole, retry } = useDiaryRead(moodDiary, listMoods);
   const [editedDay, setEditedDay] = useState<string>();
+  const [isChoosingDay, setChoosingDay] = useState(false);
+  const missed = missedDays(moods ?? [], today);
   useSyncOnFocus(moodDiary);
 
   const inPlaceOfList = error ? (
     <ErrorState error={error} onRetry={retry} />
   ) : isLoading ? (
     <LoadingCards count={2} />
+  ) : !isWhole ? (
+    <EmptyState
+      icon="analytics-outline"
+      title="Not synced yet"
+      text="Moods that you logged before will appear here."
+    />
   ) : (
     <EmptyState icon="analytics-outline" title="Log your first mood to see patterns." />
   );
@@ -39,15 +50,33 @@ export function MoodScreen() {
         header={
           <>
             <Card>
-              <MoodForm key={today} day={today} title="How was today?" />
+              <MoodForm
+                key={day}
+                day={day}
+                title={day === today ? 'How was today?' : formatDay(day, today, 'long')}
+                onEdit={hold}
+              />
             </Card>
+            {day !== today ? (
+              <Button label="Log today" variant="secondary" compact onPress={release} />
+            ) : (
+              moods &&
+              missed.length > 0 && (
+                <Button
+                  label="Log a missed day"
+                  variant="plain"
+                  compact
+                  onPress={() => setChoosingDay(true)}
+                />
+              )
+            )}
             <SyncNotice diary={moodDiary} />
             {moods?.length ? <TrendCard moods={moods} today={today} /> : null}
           </>
         }
         renderScrollComponent={KeyboardAwareScrollView}
         data={moods}
-        keyExtractor={({ day }) => day}
+        keyExtractor={(mood) => mood.day}
         renderItem={({ item }) => (
           <PastMood
             mood={item}
@@ -57,6 +86,9 @@ export function MoodScreen() {
         )}
         ListEmptyComponent={inPlaceOfList}
       />
+      {isChoosingDay && (
+        <MissedDaySheet days={missed} today={today} onClose={() => setChoosingDay(false)} />
+      )}
       {editedDay && (
         <EditMoodSheet
           day={editedDay}

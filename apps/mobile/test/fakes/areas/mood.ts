@@ -13,10 +13,10 @@ export function mood(state) {
   /** By account id and day. */
   state.moods = new Map();
 
-  function set({ id: user_id }, day, fields, stamp) {
+  function set({ id: user_id }, day, fields, stamps) {
     const key = `${user_id} ${day}`;
     const standing = state.moods.get(key);
-    const updated_at = winningMoodStamp(standing?.updated_at, stamp);
+    const updated_at = winningMoodStamp(standing?.updated_at, stamps);
     if (!updated_at) return standing;
     const id = standing?.id ?? randomUUID();
     return record(state.moods, key, { ...fields, id, user_id, day, updated_at });
@@ -31,9 +31,9 @@ export function mood(state) {
         next: null,
       }),
       listMoodChanges: (request) => changesSince(state, state.moods, request),
-      putMood: ({ caller, params, body }) => set(caller, params.day, body, body.updated_at),
-      deleteMood: ({ caller, params, query }) =>
-        set(caller, params.day, { deleted: true }, query.updated_at),
+      putMood: ({ caller, params, body }) =>
+        set(caller, params.day, { score: body.score, tags: body.tags, note: body.note }, body),
+      deleteMood: ({ caller, params, query }) => set(caller, params.day, { deleted: true }, query),
     },
   };
 }

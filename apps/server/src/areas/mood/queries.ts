@@ -1,4 +1,9 @@
-import { winningMoodStamp, type MoodChange, type MoodEntry } from '@therapist-finder/contract';
+import {
+  winningMoodStamp,
+  type MoodChange,
+  type MoodEntry,
+  type MoodStamps,
+} from '@therapist-finder/contract';
 import { and, eq, gte, isNotNull, lte } from 'drizzle-orm';
 
 import type { Cipher } from '../../platform/cipher';
@@ -54,14 +59,14 @@ export function moodsOf(tx: Queryable, cipher: Cipher, user_id: string) {
     changes: (cursor?: string) =>
       readChanges(tx, moodEntries, { userId: user_id, cursor }, toChange),
 
-    /** Writes a day, or deletes it given null, unless something newer is there. Returns what stands. */
-    async set(day: string, mood: Mood | null, stamp?: string): Promise<MoodChange> {
+    /** Writes a day, or deletes it given null, unless what is there outranks it. Returns what stands. */
+    async set(day: string, mood: Mood | null, stamps: MoodStamps): Promise<MoodChange> {
       await lockDiariesToWrite(tx, user_id);
       const [standing] = await tx
         .select()
         .from(moodEntries)
         .where(and(isOwn, eq(moodEntries.day, day)));
-      const updated_at = winningMoodStamp(standing?.updated_at, stamp);
+      const updated_at = winningMoodStamp(standing?.updated_at, stamps);
       if (!updated_at) return toChange(standing!);
 
       const columns = {

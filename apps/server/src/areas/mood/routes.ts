@@ -19,10 +19,10 @@ export function moodRoutes(api: Api, { db, cipher }: Services): void {
   );
 
   api.handle('putMood', ({ caller, params, body }) =>
-    withMoods(caller, (moods) => moods.set(params.day, body, body.updated_at)),
+    withMoods(caller, (moods) => moods.set(params.day, body, body)),
   );
 
   api.handle('deleteMood', async ({ caller, params, query }) => {
-    await withMoods(caller, (moods) => moods.set(params.day, null, query.updated_at));
+    await withMoods(caller, (moods) => moods.set(params.day, null, query));
   });
 }
