@@ -92,7 +92,10 @@ test('of two offline edits the newest stands, and the other is kept and marked',
   await laptop.goOnline();
   await expect(laptop.page.getByText('Saved and synced')).toBeVisible();
   await phone.goOnline();
-  await expect(bodyField(phone.page)).toHaveValue('From the laptop');
+  await expect(phone.page.getByText(/kept as an entry of its own/).first()).toBeVisible();
+  await expect(bodyField(phone.page)).toHaveValue('From the phone');
+  await button(phone.page, 'Back').click();
+  await button(phone.page, /From the laptop/).click();
 
   await bodyField(phone.page).fill('x'.repeat(20_001));
   await expect(phone.page.getByRole('alert')).toContainText('Use 20,000 characters or fewer.');
@@ -102,4 +105,84 @@ test('of two offline edits the newest stands, and the other is kept and marked',
   await expect
     .poll(() => onServer(client))
     .toMatchObject([{ body: 'From the phone', recovered: true }, { deleted: true }]);
+});
+
+async function putEntry({ api }: Person, body: string, over?) {
+  const now = new Date().toISOString();
+  const { id = crypto.randomUUID(), created_at = now, updated_at: base_updated_at } = over ?? {};
+  return api.putJournalEntry({ body: { id, body, created_at, updated_at: now, base_updated_at } });
+}
+
+const texts = async (person: Person) => (await onServer(person)).flatMap(({ body }) => body ?? []);
+
+test('typing on over a slow line, while another device deletes the entry, leaves one copy', async ({
+  open,
+  people,
+}) => {
+  const client = await people.client();
+  const entry = await putEntry(client, 'Start');
+  const { page, context } = await open(client, { path: '/app/journal' });
+  await button(page, /Start/).click();
+  await context.route('**/journal', async (route) => {
+    const response = await route.fetch();
+    // Each reply finds more typing than it answers.
+    if (route.request().method() === 'PUT' && words.length > 0) await typeWord();
+    await route.fulfill({ response });
+  });
+  const words = ['one', 'two', 'three', 'four'];
+  const typeWord = () => page.keyboard.insertText(` ${words.shift()}`);
+
+  await bodyField(page).press('End');
+  await client.api.deleteJournalEntry({ params: { id: entry.id }, query: {} });
+  await typeWord();
+
+  await expect.poll(() => texts(client)).toEqual(['Start one two three four']);
+  await expect(bodyField(page)).toHaveValue('Start one two three four');
+  await expect(page.getByText(/kept as an entry of its own/).first()).toBeVisible();
+});
+
+test('opening an entry fetches its newer text', async ({ open, people }) => {
+  const client = await people.client();
+  const entry = await putEntry(client, 'First');
+  const { page } = await open(client, { path: '/app/journal' });
+  await expect(button(page, /First/)).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await putEntry(client, 'Second', entry);
+  await button(page, /First/).click();
+  await expect(bodyField(page)).toHaveValue('Second');
+});
+
+test('erasing an entry’s text deletes nothing without a question', async ({ open, people }) => {
+  const client = await people.client();
+  await putEntry(client, 'Dear');
+  const { page } = await open(client, { path: '/app/journal' });
+  async function eraseAndLeave() {
+    await button(page, /Dear/).click();
+    for (const text of ['De', 'D', '']) await bodyField(page).fill(text);
+    await expect(page.getByText('Empty, so your earlier text is kept')).toBeVisible();
+    await button(page, 'Back').click();
+  }
+
+  await eraseAndLeave();
+  await expectAccessible(page);
+  await button(page, 'Keep the earlier text').click();
+  await expect.poll(() => texts(client)).toEqual(['Dear']);
+
+  await eraseAndLeave();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(button(page, 'Write your first entry')).toBeVisible();
+  await expect.poll(() => texts(client)).toEqual([]);
+});
+
+test('a new entry is in view in a list that was scrolled', async ({ open, people }) => {
+  const client = await people.client();
+  for (let index = 0; index < 20; index++) await putEntry(client, `Older ${index}`);
+  const { page } = await open(client, { path: '/app/journal' });
+  await button(page, /Older 19/).hover();
+  await page.mouse.wheel(0, 1000);
+  await expect(button(page, /Older 19/)).not.toBeInViewport();
+  await button(page, 'New entry').click();
+  await bodyField(page).fill('Newest');
+  await button(page, 'Back').click();
+  await expect(button(page, /Newest/)).toBeInViewport();
 });

@@ -8,6 +8,7 @@ export * from './events';
 export * from './export';
 export * from './journal';
 export * from './journal-rules';
+export * from './journal-sync';
 export * from './limits';
 export * from './messages';
 export * from './mood';

@@ -29,6 +29,8 @@ export interface JournalOutcome {
   standing: JournalRecord;
   /** Text that would otherwise be lost. Store it unless its id is taken, so that it is kept once. */
   recovered?: JournalRecord;
+  /** A recovered copy of the version that the caller went on from. Delete it, unless it was edited. */
+  outdated?: { id: string; base_updated_at: string };
 }
 
 type Wording = Pick<JournalRecord, 'id' | 'title' | 'body' | 'created_at' | 'updated_at'>;
@@ -37,9 +39,32 @@ function fingerprintOf({ id, updated_at, title, body }: Wording, context: Journa
   return context.fingerprint(JSON.stringify([id, updated_at, title, body]));
 }
 
-function recoveredCopy(loser: Wording, context: JournalContext): JournalRecord {
+/** A version that once stood is copied under an id that its name alone gives. */
+function copyIdOf(
+  version: Pick<JournalRecord, 'id' | 'epoch' | 'updated_at'>,
+  context: JournalContext,
+) {
+  return context.fingerprint(JSON.stringify([version.id, version.epoch, version.updated_at]));
+}
+
+/** Where a write's text is kept if it lost, or if it stood and was then replaced. */
+export function copyIdsOf(write: JournalWrite, context: JournalContext): string[] {
+  return [fingerprintOf(write, context), copyIdOf({ ...write, epoch: context.epoch }, context)];
+}
+
+function copyOfBase(
+  id: string,
+  base: string | null | undefined,
+  epoch: string | undefined,
+  context: JournalContext,
+) {
+  if (!base || !epoch) return undefined;
+  return { id: copyIdOf({ id, epoch, updated_at: base }, context), base_updated_at: base };
+}
+
+function recoveredCopy(id: string, loser: Wording, context: JournalContext): JournalRecord {
   const { title, body, created_at, updated_at } = loser;
-  const copy = { id: fingerprintOf(loser, context), title, body, created_at, updated_at };
+  const copy = { id, title, body, created_at, updated_at };
   const writes = [fingerprintOf(copy, context)];
   return { ...copy, epoch: context.epoch, recovered: true, deleted: false, writes };
 }
@@ -72,9 +97,11 @@ export function settleJournalWrite(
   if (!standing) return { standing: written };
   if (isHandedBack && hasSeen(written, standing.updated_at, standing.epoch)) return { standing };
 
+  const outdated = isHandedBack ? undefined : copyOfBase(write.id, base, baseEpoch, context);
   const loses = () => ({
     standing: { ...standing, writes },
-    recovered: recoveredCopy(write, context),
+    recovered: recoveredCopy(fingerprint, write, context),
+    outdated,
   });
   if (standing.deleted) return loses();
 
@@ -87,9 +114,11 @@ export function settleJournalWrite(
 
   const isNewer = write.updated_at > standing.updated_at;
   if (isSameText(write, standing)) {
-    return { standing: isNewer ? successor : { ...standing, writes } };
+    return { standing: isNewer ? successor : { ...standing, writes }, outdated };
   }
-  return isNewer ? { standing: successor, recovered: recoveredCopy(standing, context) } : loses();
+  if (!isNewer) return loses();
+  const recovered = recoveredCopy(copyIdOf(standing, context), standing, context);
+  return { standing: successor, recovered, outdated };
 }
 
 /** Decides what a deletion does to an entry. Without a base, it takes whatever stands. */
@@ -98,7 +127,8 @@ export function settleJournalRemoval(
   { id, base_updated_at: base, base_epoch: baseEpoch }: JournalRemoval & { id: string },
   context: JournalContext,
 ): JournalOutcome {
-  if (standing?.deleted) return { standing };
+  const outdated = copyOfBase(id, base, baseEpoch, context);
+  if (standing?.deleted) return { standing, outdated };
 
   // With a base, an unknown entry is one that a restore dropped, and another device may hand it back.
   const lastSeen = base ?? standing?.updated_at;
@@ -117,7 +147,10 @@ export function settleJournalRemoval(
       deleted: true,
       writes: standing?.writes ?? [],
     },
-    recovered: hasUnseenText ? recoveredCopy(standing, context) : undefined,
+    recovered: hasUnseenText
+      ? recoveredCopy(copyIdOf(standing, context), standing, context)
+      : undefined,
+    outdated,
   };
 }
 

@@ -16,9 +16,19 @@ export const journalEntrySchema = z.object({
   recovered: z.boolean().describe('Text that lost a conflict and was kept as an entry of its own'),
 });
 
-export const journalChangeSchema = z.union([
-  journalEntrySchema,
-  z.object({ id: idSchema, deleted: z.literal(true) }),
+const journalDeletionSchema = z.object({ id: idSchema, deleted: z.literal(true) });
+
+export const journalChangeSchema = z.union([journalEntrySchema, journalDeletionSchema]);
+
+const recoveredAs = {
+  recovered_as: journalEntrySchema
+    .optional()
+    .describe('If the text written lost a conflict, the entry that keeps it. Go on editing that.'),
+};
+
+export const journalWriteReplySchema = z.union([
+  journalEntrySchema.extend(recoveredAs),
+  journalDeletionSchema.extend(recoveredAs),
 ]);
 
 export const journalTextSchema = z.object({
@@ -52,6 +62,7 @@ export const journalRemovalSchema = z.object({
 
 export type JournalEntry = z.infer<typeof journalEntrySchema>;
 export type JournalChange = z.infer<typeof journalChangeSchema>;
+export type JournalWriteReply = z.infer<typeof journalWriteReplySchema>;
 export type JournalText = z.infer<typeof journalTextSchema>;
 export type JournalWrite = z.infer<typeof journalWriteSchema>;
 export type JournalRemoval = z.infer<typeof journalRemovalSchema>;

@@ -11,7 +11,12 @@ import {
 import { contentItemSchema } from './content';
 import { directoryQuerySchema, therapistSchema } from './directory';
 import { dataExportSchema } from './export';
-import { journalChangeSchema, journalRemovalSchema, journalWriteSchema } from './journal';
+import {
+  journalChangeSchema,
+  journalRemovalSchema,
+  journalWriteReplySchema,
+  journalWriteSchema,
+} from './journal';
 import { historyQuerySchema, messageSchema } from './messages';
 import {
   dayParamsSchema,
@@ -245,7 +250,7 @@ export const routes = {
     path: '/journal',
     summary: 'Write one entry, and get what then stands. A repeat changes nothing.',
     body: journalWriteSchema,
-    reply: journalChangeSchema,
+    reply: journalWriteReplySchema,
   },
   deleteJournalEntry: {
     method: 'DELETE',

@@ -20,10 +20,11 @@ export function useJournalDraft(id: string | undefined) {
       if (now.syncRevision !== before.syncRevision) void draft.refresh();
     });
     void draft.refresh();
+    if (draft.state.getState().phase === 'loading') void journalDiary.sync();
     return () => {
       stopFollowing();
       journalDiary.editors.delete(draft);
-      void draft.close().then(journalDiary.sync);
+      void draft.save().then(journalDiary.sync);
     };
   }, [draft]);
 

@@ -70,6 +70,27 @@ export function journal(_backend, people) {
     expect(await entry.texts()).toEqual(['kept minute 2', 'minute 3']);
   });
 
+  it('says where losing text is kept, each time it is asked', async () => {
+    const entry = entryOf(await people.client());
+    await entry.put('first', 1);
+    await entry.put('newer', 3, 1);
+    const reply = await entry.put('older', 2, 1);
+    expect(reply).toMatchObject({
+      body: 'newer',
+      recovered_as: { body: 'older', recovered: true },
+    });
+    expect(await entry.put('older', 2, 1)).toEqual(reply);
+  });
+
+  it('drops the copy of a version once its writer has gone on from it', async () => {
+    const entry = entryOf(await people.client());
+    const { epoch: base_epoch } = await entry.put('first', 1);
+    await entry.put('a', 2, 1, { base_epoch });
+    await entry.put('b', 3, 1, { base_epoch });
+    await entry.put('a, longer', 4, 2, { base_epoch });
+    expect(await entry.texts()).toEqual(['a, longer', 'deleted', 'kept b']);
+  });
+
   it('never brings a deleted entry back, and keeps an edit that came too late', async () => {
     const entry = entryOf(await people.client());
     await entry.put('first', 1);

@@ -38,7 +38,7 @@ export async function diaryDevice({ api, network }) {
     async write(body: string, id?: string) {
       const draft = await open(id);
       draft.edit({ body });
-      await draft.close();
+      await draft.save();
       return (await entries()).find((entry) => entry.body === body)?.id;
     },
     remove: async (id: string) => (await open(id)).remove(),

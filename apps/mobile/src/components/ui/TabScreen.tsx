@@ -1,7 +1,7 @@
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -132,6 +132,7 @@ type ListProps<Item> = Heading &
   Omit<FlashListProps<Item>, 'ListHeaderComponent'> & {
     /** Between the title and the items. */
     header?: ReactNode;
+    ref?: Ref<FlashListRef<Item>>;
   };
 
 /** The same, around a long list. */

@@ -140,3 +140,27 @@ it('one writing device never gets a spare copy, or its deleted text back', () =>
     }),
     RUNS,
   ));
+
+const TYPING = ['type', 'type', 'typeDuringSync', 'typeDuringSync', 'sync', 'refresh', 'loseReply'];
+const step = (action, device) => ({ action, device, choice: 0, elapsedMs: 1 });
+const OPEN_ON_BOTH = [step('create', 0), step('sync', 0), step('sync', 1), step('open', 1)];
+
+it('typing on after another device has deleted the entry leaves one copy', () =>
+  fc.assert(
+    fc.asyncProperty(stepsOf(TYPING), fc.nat(20), skews, async (steps, removeAt, skewMs) => {
+      const typing = [step('type', 1), ...steps.map((each) => ({ ...each, device: 1 }))];
+      typing.splice(removeAt, 0, step('remove', 0), step('sync', 0));
+      const { entries } = await play([...OPEN_ON_BOTH, ...typing], skewMs);
+      expect(entries).toMatchObject([{ recovered: true }]);
+    }),
+    RUNS,
+  ));
+
+it('typing on two devices at once leaves at most one entry for each', () =>
+  fc.assert(
+    fc.asyncProperty(stepsOf(TYPING.slice(0, -2)), skews, async (steps, skewMs) => {
+      const { entries } = await play([...OPEN_ON_BOTH, ...steps], skewMs);
+      expect(entries.length).toBeLessThanOrEqual(2);
+    }),
+    RUNS,
+  ));

@@ -3,7 +3,15 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import type { DeviceDatabase } from '../database/device-database';
-import { findEntryRow, NO_TEXT, removeEntry, saveEntry, type SeenEntry } from './entries';
+import {
+  findEntryRow,
+  findSeenRow,
+  listCopies,
+  NO_TEXT,
+  removeEntry,
+  saveEntry,
+  type SeenEntry,
+} from './entries';
 import type { JournalRow } from './table';
 
 export interface DraftState {
@@ -13,6 +21,8 @@ export interface DraftState {
   loads: number;
   /** Absent until there is something to save. */
   saved?: Pick<JournalRow, 'id' | 'createdAt' | 'recovered' | 'syncState'>;
+  /** What another device did to the entry while it was open here. */
+  elsewhere?: 'edited' | 'edited-too' | 'deleted';
   /** The device could not store or read the entry. What was typed is still in `text`. */
   failure?: unknown;
 }
@@ -25,7 +35,9 @@ interface DraftSetup {
   onWrite(): void;
 }
 
-const isBlank = ({ title, body }: JournalText) => !title?.trim() && !body.trim();
+export const isBlank = ({ title, body }: JournalText) => !title?.trim() && !body.trim();
+
+const sizeOf = ({ title, body }: JournalText) => (title?.length ?? 0) + body.length;
 
 /** SQLite would not give these back as they went in, and the entry would seem to have changed. */
 const storable = (typed: string) =>
@@ -43,8 +55,17 @@ export function openDraft({ db, id, newId, onWrite }: DraftSetup) {
   }));
   const turns = new Mutex();
   let seen: SeenEntry | undefined;
+  let hasTyped = false;
+  let copyCount = 0;
+  let beforeErasing = NO_TEXT;
 
-  const isUnsaved = () => !isSameText(state.getState().text, seen ?? NO_TEXT);
+  /** Erasing everything is no way to delete: the entry goes back to what it said before. */
+  function textToKeep() {
+    const { text } = state.getState();
+    return isBlank(text) ? beforeErasing : text;
+  }
+
+  const isUnsaved = () => !isSameText(textToKeep(), seen ?? NO_TEXT);
 
   /** Resolves to whether `work` succeeded. */
   const inTurn = (work: () => Promise<void>) =>
@@ -57,13 +78,14 @@ export function openDraft({ db, id, newId, onWrite }: DraftSetup) {
     );
 
   async function write() {
-    const { text, phase, saved, failure } = state.getState();
+    const { phase, failure, elsewhere } = state.getState();
     if (phase !== 'open') return;
-    if (isUnsaved() && !isBlank(text)) {
-      seen = await saveEntry(db, seen, text, newId);
-      const createdAt = saved?.createdAt ?? new Date().toISOString();
+    if (isUnsaved()) {
+      seen = await saveEntry(db, seen, textToKeep(), newId);
+      const { createdAt, recovered } = seen;
       state.setState({
-        saved: { id: seen.id, createdAt, recovered: seen.recovered, syncState: 'pending' },
+        saved: { id: seen.id, createdAt, recovered, syncState: 'pending' },
+        elsewhere: elsewhere === 'edited-too' ? elsewhere : undefined,
       });
       onWrite();
     }
@@ -71,21 +93,32 @@ export function openDraft({ db, id, newId, onWrite }: DraftSetup) {
   }
 
   async function read() {
-    const rowId = seen?.id ?? id;
-    if (!rowId || isUnsaved()) return;
-    const row = await findEntryRow(db, rowId);
+    if (isUnsaved() || !(seen ?? id) || state.getState().phase === 'gone') return;
+    const row = await (seen ? findSeenRow(db, seen) : findEntryRow(db, id!));
+    const copies = row ? await listCopies(db, row) : [];
     if (isUnsaved()) return;
-    if (!row || row.deleted) return state.setState({ phase: 'gone' });
+    if (!row || row.deleted) {
+      // Someone who is writing keeps their text, and can go on with it as a new entry.
+      return state.setState({ elsewhere: 'deleted', phase: hasTyped ? 'open' : 'gone' });
+    }
 
     const { title, body, createdAt, recovered, syncState } = row;
     if (!seen || !isSameText(seen, row)) {
+      const elsewhere = seen && 'edited';
       // Editing a recovered entry shows that it has been noticed, which ends its mark.
-      seen = { id: rowId, title, body, recovered: false };
-      state.setState(({ loads }) => ({ text: { title, body }, loads: loads + 1 }));
+      seen = { id: row.id, title, body, createdAt, recovered: false };
+      beforeErasing = { title, body };
+      state.setState(({ loads }) => ({ text: { title, body }, loads: loads + 1, elsewhere }));
+    } else if (row.id !== seen.id) {
+      seen = { ...seen, id: row.id, recovered: true };
+      state.setState({ elsewhere: undefined });
+    } else if (copies.length > copyCount) {
+      state.setState({ elsewhere: 'edited-too' });
     }
+    copyCount = copies.length;
     state.setState({
       phase: 'open',
-      saved: { id: rowId, createdAt, recovered, syncState },
+      saved: { id: row.id, createdAt, recovered, syncState },
       failure: undefined,
     });
   }
@@ -99,15 +132,17 @@ export function openDraft({ db, id, newId, onWrite }: DraftSetup) {
   return {
     state,
     edit(change: Partial<JournalText>) {
-      const { title, body } = { ...state.getState().text, ...change };
-      state.setState({ text: { title: storable(title ?? '') || null, body: storable(body) } });
+      const before = state.getState().text;
+      const { title, body } = { ...before, ...change };
+      const text = { title: storable(title ?? '') || null, body: storable(body) };
+      if (!isBlank(text) && sizeOf(text) >= sizeOf(before)) beforeErasing = text;
+      hasTyped = true;
+      state.setState({ text });
       void inTurn(write);
     },
     save: () => inTurn(write),
     /** Shows what a sync brought, unless there is typing that it would replace. */
     refresh: () => inTurn(read),
     remove: () => inTurn(remove),
-    /** Saves the last of the typing. An entry that was left empty is not kept. */
-    close: () => inTurn(() => (seen && isBlank(state.getState().text) ? remove() : write())),
   };
 }

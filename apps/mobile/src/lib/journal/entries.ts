@@ -6,7 +6,7 @@ import {
   stampAfter,
   type JournalText,
 } from '@therapist-finder/contract';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, ne, sql } from 'drizzle-orm';
 
 import type { DeviceDatabase, Queries } from '../database/device-database';
 import { replacing } from '../sync/replacing';
@@ -74,7 +74,27 @@ export type EntrySummary = Awaited<ReturnType<typeof listEntries>>[number];
 /** An entry as an editor last read or saved it. A sync may have changed the row since. */
 export interface SeenEntry extends JournalText {
   id: string;
+  createdAt: string;
   recovered: boolean;
+}
+
+/** The recovered entries that conflicts over this one have left. They share its date. */
+export function listCopies(db: Queries, { id, createdAt }: Pick<SeenEntry, 'id' | 'createdAt'>) {
+  const entry = journalEntries;
+  const isCopy = and(
+    eq(entry.deleted, false),
+    eq(entry.createdAt, createdAt),
+    eq(entry.recovered, true),
+    ne(entry.id, id),
+  );
+  return db.select().from(entry).where(isCopy);
+}
+
+/** The entry's row, or the recovered copy to which a conflict has moved the text that was seen. */
+export async function findSeenRow(db: Queries, seen: SeenEntry): Promise<JournalRow | undefined> {
+  const row = await findEntryRow(db, seen.id);
+  if (row && !row.deleted && isSameText(row, seen)) return row;
+  return (await listCopies(db, seen)).find((copy) => isSameText(copy, seen)) ?? row;
 }
 
 /** Someone who has not seen the row's text must not claim its version, or that text would be lost. */
@@ -93,27 +113,28 @@ export function saveEntry(
   const columns = { ...textColumns(text), syncState } as const;
   return db.transact(async (tx) => {
     const now = new Date().toISOString();
-    const row = seen && (await findEntryRow(tx, seen.id));
+    const row = seen && (await findSeenRow(tx, seen));
     if (row && !row.deleted && (row.syncState === 'synced' || isSameText(row, seen))) {
+      const recovered = seen.recovered || row.id !== seen.id;
       await patchEntryRow(tx, row.id, {
         ...columns,
-        recovered: seen.recovered,
+        recovered,
         updatedAt: stampAfter(row.updatedAt, now),
         baseUpdatedAt: baseFor(row, seen),
       });
-      return { ...seen, ...text };
+      return { ...seen, ...text, id: row.id, recovered };
     }
-    const entry = { id: newId(), recovered: seen !== undefined };
+    const entry = { id: newId(), createdAt: seen?.createdAt ?? now, recovered: seen !== undefined };
     await tx
       .insert(journalEntries)
-      .values({ ...entry, ...columns, deleted: false, createdAt: now, updatedAt: now });
+      .values({ ...entry, ...columns, deleted: false, updatedAt: now });
     return { ...entry, ...text };
   });
 }
 
 export function removeEntry(db: DeviceDatabase, seen: SeenEntry): Promise<void> {
   return db.transact(async (tx) => {
-    const row = await findEntryRow(tx, seen.id);
+    const row = await findSeenRow(tx, seen);
     if (!row || row.deleted) return;
     if (row.baseUpdatedAt === null && !row.unanswered) {
       await tx.delete(journalEntries).where(eq(journalEntries.id, row.id));

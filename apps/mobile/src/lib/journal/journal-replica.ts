@@ -2,14 +2,15 @@ import {
   BEGINNING_OF_TIME,
   END_OF_TIME,
   isSameText,
-  Refusal,
   stampAfter,
   type JournalChange,
+  type JournalEntry,
+  type JournalWriteReply,
 } from '@therapist-finder/contract';
 import { inArray } from 'drizzle-orm';
 
 import type { Queries } from '../database/device-database';
-import type { Replica, SyncContext } from '../sync/replica';
+import { isRowRefusal, type Replica, type SyncContext } from '../sync/replica';
 import { findEntryRow, NO_TEXT, patchEntryRow, putEntryRows, textColumns } from './entries';
 import { journalEntries, type JournalRow, type SentWrite } from './table';
 
@@ -53,31 +54,43 @@ function toWrite(row: JournalRow): SentWrite {
   };
 }
 
-async function takeAnswer(tx: Queries, write: SentWrite, standing: JournalChange) {
-  const row = (await findEntryRow(tx, write.id))!;
-  if (!row.deleted && row.updatedAt === write.updated_at) {
-    return putEntryRows(tx, [toRow(standing, row.baseEpoch)]);
-  }
-  // The person went on typing, or deleted the entry. That follows the write only if the write stands.
-  const stands = !('deleted' in standing) && isSameText(standing, write);
-  await patchEntryRow(tx, row.id, {
+/** The row's later typing, or its deletion, as an edit of the entry that holds what was sent. */
+function continuing(row: JournalRow, holder: JournalEntry): JournalRow {
+  return {
+    ...row,
+    id: holder.id,
+    recovered: row.recovered || holder.id !== row.id,
+    baseUpdatedAt: holder.updated_at,
+    baseEpoch: holder.epoch,
+    updatedAt: stampAfter(holder.updated_at, row.updatedAt),
     unanswered: null,
-    ...(stands
-      ? {
-          baseUpdatedAt: standing.updated_at,
-          baseEpoch: standing.epoch,
-          updatedAt: stampAfter(standing.updated_at, row.updatedAt),
-        }
-      : { baseUpdatedAt: BEGINNING_OF_TIME }),
-  });
+  };
+}
+
+/** Resolves to the id of the row that has whatever the person did after the write. */
+async function takeAnswer(tx: Queries, write: SentWrite, answer: JournalWriteReply) {
+  const row = (await findEntryRow(tx, write.id))!;
+  const standing = toRow(answer, row.baseEpoch);
+  const isLatest = !row.deleted && row.updatedAt === write.updated_at;
+  const copy = answer.recovered_as;
+
+  if (copy && canAdopt(await findEntryRow(tx, copy.id), copy)) {
+    await putEntryRows(tx, [standing, isLatest ? toRow(copy, null) : continuing(row, copy)]);
+    return copy.id;
+  }
+  if (isLatest) await putEntryRows(tx, [standing]);
+  else if (!('deleted' in answer) && isSameText(answer, write)) {
+    await putEntryRows(tx, [continuing(row, answer)]);
+  } else await patchEntryRow(tx, row.id, { unanswered: null, baseUpdatedAt: BEGINNING_OF_TIME });
+  return row.id;
 }
 
 async function sendWrite({ api, db }: SyncContext, write: SentWrite) {
   try {
-    const standing = await api.putJournalEntry({ body: write });
-    await db.transact((tx) => takeAnswer(tx, write, standing));
+    const answer = await api.putJournalEntry({ body: write });
+    return await db.transact((tx) => takeAnswer(tx, write, answer));
   } catch (error) {
-    if (error instanceof Refusal && [413, 422].includes(error.status)) {
+    if (isRowRefusal(error)) {
       await patchEntryRow(db, write.id, { unanswered: null });
     }
     throw error;
@@ -113,9 +126,9 @@ export const journalReplica: Replica<JournalChange> = {
     );
   },
 
-  async send(context, id) {
-    const earlier = (await findEntryRow(context.db, id))?.unanswered;
-    if (earlier) await sendWrite(context, earlier);
+  async send(context, key) {
+    const earlier = (await findEntryRow(context.db, key))?.unanswered;
+    const id = earlier ? await sendWrite(context, earlier) : key;
 
     const row = await context.db.transact(async (tx) => {
       const latest = await findEntryRow(tx, id);

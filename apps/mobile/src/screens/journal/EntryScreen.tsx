@@ -5,25 +5,41 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EntryFields } from '@/components/journal/EntryFields';
-import { UnsavedGuard } from '@/components/journal/UnsavedGuard';
-import { ConfirmSheet } from '@/components/ui/Confirmation';
+import { LeaveGuard } from '@/components/journal/LeaveGuard';
+import { Confirmation, ConfirmSheet } from '@/components/ui/Confirmation';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
 import { NEW_ENTRY, type ScreenProps } from '@/constants/routes';
 import { useJournalDraft } from '@/hooks/useJournalDraft';
 import { useToday } from '@/hooks/useToday';
 import { formatDay } from '@/lib/dates';
-import type { DraftState } from '@/lib/journal/draft';
+import { isBlank, type DraftState } from '@/lib/journal/draft';
 
 const RECOVERED =
   'This text was changed or deleted on another device at the same time, so it was kept as an entry of its own.';
 
-function describeSaving({ saved, failure }: Pick<DraftState, 'saved' | 'failure'>): string {
-  if (failure) return 'Not saved';
+const ELSEWHERE = {
+  edited: 'This now shows the changes made on another device.',
+  'edited-too':
+    'This was also edited on another device. That text is in your journal, marked Recovered.',
+  deleted: 'This was deleted on another device. If you go on writing, it is kept as a new entry.',
+};
+
+const DELETING = {
+  title: 'Delete this entry?',
+  text: 'It will be removed from all your devices. This can’t be undone.',
+  confirmLabel: 'Delete',
+  danger: true,
+};
+
+function describeSaving({ saved, failure, elsewhere, text }: DraftState): string {
+  if (failure || elsewhere === 'deleted') return 'Not saved';
   if (!saved) return 'Saves as you write';
+  if (isBlank(text)) return 'Empty, so your earlier text is kept';
   return saved.syncState === 'synced' ? 'Saved and synced' : 'Saved on this device';
 }
 
@@ -31,9 +47,10 @@ export function EntryScreen({ route: { params } }: ScreenProps<'JournalEntry'>) 
   const navigation = useNavigation();
   const today = useToday();
   const { bottom } = useSafeAreaInsets();
-  const { draft, phase, text, loads, saved, failure } = useJournalDraft(
+  const { draft, ...state } = useJournalDraft(
     params.entryId === NEW_ENTRY ? undefined : params.entryId,
   );
+  const { phase, text, loads, saved, failure, elsewhere } = state;
   const [isDeleting, setDeleting] = useState(false);
 
   // So that reloading the browser comes back to what was written.
@@ -42,12 +59,13 @@ export function EntryScreen({ route: { params } }: ScreenProps<'JournalEntry'>) 
     if (entryId) navigation.setParams({ entryId } as never);
   }, [navigation, entryId]);
 
-  async function deleteAndLeave() {
+  async function deleteEntry() {
     if (!(await draft.remove())) throw draft.state.getState().failure;
-    navigation.goBack();
   }
 
   const isOpen = phase === 'open';
+  const notice = elsewhere ? ELSEWHERE[elsewhere] : saved?.recovered && RECOVERED;
+  const isErased = isBlank(text) && saved && elsewhere !== 'deleted';
   const deleteButton = (
     <IconButton
       icon="trash-outline"
@@ -68,15 +86,14 @@ export function EntryScreen({ route: { params } }: ScreenProps<'JournalEntry'>) 
           <ErrorNotice error={failure} onRetry={isOpen ? draft.save : draft.refresh} />
           {isOpen && (
             <>
-              {saved?.recovered && <Notice icon="git-branch-outline" text={RECOVERED} />}
+              {notice && <Notice role="status" icon="git-branch-outline" text={notice} />}
               <EntryFields key={loads} text={text} onChange={draft.edit} />
               <Text variant="small" tone={failure ? 'error' : 'quiet'} className="text-center">
-                {describeSaving({ saved, failure })}
+                {describeSaving(state)}
               </Text>
-              {failure !== undefined && <UnsavedGuard />}
             </>
           )}
-          {phase === 'gone' && !isDeleting && (
+          {phase === 'gone' && !isDeleting && !isErased && (
             <EmptyState
               icon="book-outline"
               title="This entry isn’t here"
@@ -88,13 +105,37 @@ export function EntryScreen({ route: { params } }: ScreenProps<'JournalEntry'>) 
       </KeyboardAvoidingView>
       {isDeleting && (
         <ConfirmSheet
-          title="Delete this entry?"
-          text="It will be removed from all your devices. This can’t be undone."
-          confirmLabel="Delete"
-          danger
-          onConfirm={deleteAndLeave}
+          {...DELETING}
+          onConfirm={() => deleteEntry().then(navigation.goBack)}
           onClose={() => setDeleting(false)}
         />
+      )}
+      {!isDeleting && (isErased || (isOpen && failure !== undefined)) && (
+        <LeaveGuard>
+          {({ leave, stay }) =>
+            isErased ? (
+              <Sheet title={DELETING.title} onClose={stay}>
+                <Confirmation
+                  {...DELETING}
+                  text={`You erased its text. ${DELETING.text}`}
+                  cancelLabel="Keep the earlier text"
+                  onConfirm={deleteEntry}
+                  onClose={leave}
+                />
+              </Sheet>
+            ) : (
+              <ConfirmSheet
+                title="Leave without saving?"
+                text="This device couldn’t save your latest changes. Its storage may be full."
+                confirmLabel="Leave anyway"
+                cancelLabel="Stay"
+                danger
+                onConfirm={leave}
+                onClose={stay}
+              />
+            )
+          }
+        </LeaveGuard>
       )}
     </StackScreen>
   );

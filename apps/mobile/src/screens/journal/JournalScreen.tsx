@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
 
 import { SyncNotice } from '@/components/diary/SyncNotice';
 import { EntryCard } from '@/components/journal/EntryCard';
@@ -13,6 +14,7 @@ import { ONLY_FOR_YOU } from '@/constants/wording';
 import { useSyncOnFocus } from '@/hooks/useDiary';
 import { useJournal } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
+import type { EntrySummary } from '@/lib/journal/entries';
 import { journalDiary } from '@/stores/diaries';
 
 export function JournalScreen() {
@@ -20,10 +22,12 @@ export function JournalScreen() {
   const today = useToday();
   const [search, setSearch] = useState('');
   const { entries, error, isLoading, isWhole, retry, loadMore } = useJournal(search);
+  const list = useRef<FlashListRef<EntrySummary>>(null);
   useSyncOnFocus(journalDiary);
 
   function startEntry() {
     setSearch('');
+    list.current?.scrollToOffset({ offset: 0, animated: false });
     navigation.navigate('JournalEntry', { entryId: NEW_ENTRY });
   }
 
@@ -51,6 +55,7 @@ export function JournalScreen() {
 
   return (
     <TabList
+      ref={list}
       title="Journal"
       subtitle={ONLY_FOR_YOU}
       action={<IconButton icon="add" label="New entry" variant="filled" onPress={startEntry} />}

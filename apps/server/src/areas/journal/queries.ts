@@ -1,11 +1,8 @@
 import {
-  journalEntryNotFound,
   toJournalChange,
-  type JournalChange,
-  type JournalContext,
   type JournalEntry,
-  type JournalOutcome,
   type JournalRecord,
+  type JournalStore,
 } from '@therapist-finder/contract';
 import { and, eq } from 'drizzle-orm';
 import { v5 as uuidFromName } from 'uuid';
@@ -17,7 +14,6 @@ import { readEpoch } from '../../platform/store/server-state';
 import { journalEntries } from './schema';
 
 type JournalRow = typeof journalEntries.$inferSelect;
-type Rule = (standing: JournalRecord | undefined, context: JournalContext) => JournalOutcome;
 
 function withText(
   { id, title, body }: Pick<JournalRecord, 'id' | 'title' | 'body'>,
@@ -45,12 +41,6 @@ export function journalOf(tx: Queryable, cipher: Cipher, user_id: string) {
     return { ...record, ...withText(record, cipher.encrypt), user_id, change_number };
   }
 
-  async function insertUnlessTaken(record: JournalRecord): Promise<boolean> {
-    const row = await toRow(record);
-    const { rowCount } = await tx.insert(journalEntries).values(row).onConflictDoNothing();
-    return rowCount === 1;
-  }
-
   return {
     /** Oldest first. */
     async all() {
@@ -65,23 +55,28 @@ export function journalOf(tx: Queryable, cipher: Cipher, user_id: string) {
     changes: (cursor?: string) =>
       readChanges(tx, journalEntries, { userId: user_id, cursor }, toChange),
 
-    /** Stores what one of the contract's rules decides for an entry, and returns what then stands. */
-    async settle(id: string, rule: Rule): Promise<JournalChange> {
+    /** For the contract's write and removal, until the transaction ends. */
+    async lock(): Promise<JournalStore> {
       await lockDiariesToWrite(tx, user_id);
-      const isThisEntry = and(isOwn, eq(journalEntries.id, id));
-      const [row] = await tx.select().from(journalEntries).where(isThisEntry);
-      const before = row && toRecord(row);
-      const { standing, recovered } = rule(before, { epoch: await readEpoch(tx), fingerprint });
-
-      if (!before) {
-        // An id that is taken, yet out of sight, is someone else's.
-        if (!(await insertUnlessTaken(standing))) throw journalEntryNotFound();
-      } else if (standing !== before) {
-        const columns = await toRow(standing);
-        await tx.update(journalEntries).set(columns).where(isThisEntry);
-      }
-      if (recovered) await insertUnlessTaken(recovered);
-      return toJournalChange(standing, user_id);
+      const withId = (id: string) => and(isOwn, eq(journalEntries.id, id));
+      return {
+        userId: user_id,
+        epoch: await readEpoch(tx),
+        fingerprint,
+        async find(id) {
+          const [row] = await tx.select().from(journalEntries).where(withId(id));
+          return row && toRecord(row);
+        },
+        async insert(record) {
+          const row = await toRow(record);
+          const { rowCount } = await tx.insert(journalEntries).values(row).onConflictDoNothing();
+          return rowCount === 1;
+        },
+        async update(record) {
+          const row = await toRow(record);
+          await tx.update(journalEntries).set(row).where(withId(record.id));
+        },
+      };
     },
   };
 }

@@ -1,4 +1,4 @@
-import { settleJournalRemoval, settleJournalWrite } from '@therapist-finder/contract';
+import { removeJournalEntry, writeJournalEntry } from '@therapist-finder/contract';
 
 import type { Api } from '../../platform/http/api';
 import type { Services } from '../../platform/services';
@@ -10,18 +10,14 @@ export function journalRoutes(api: Api, { db, cipher }: Services): void {
   );
 
   api.handle('putJournalEntry', ({ caller, body }) =>
-    db.asUser(caller.id, (tx) =>
-      journalOf(tx, cipher, caller.id).settle(body.id, (standing, context) =>
-        settleJournalWrite(standing, body, context),
-      ),
+    db.asUser(caller.id, async (tx) =>
+      writeJournalEntry(await journalOf(tx, cipher, caller.id).lock(), body),
     ),
   );
 
   api.handle('deleteJournalEntry', async ({ caller, params: { id }, query }) => {
-    await db.asUser(caller.id, (tx) =>
-      journalOf(tx, cipher, caller.id).settle(id, (standing, context) =>
-        settleJournalRemoval(standing, { id, ...query }, context),
-      ),
+    await db.asUser(caller.id, async (tx) =>
+      removeJournalEntry(await journalOf(tx, cipher, caller.id).lock(), { id, ...query }),
     );
   });
 }

@@ -1,0 +1,75 @@
+import {
+  isSameText,
+  type JournalEntry,
+  type JournalRemoval,
+  type JournalWrite,
+  type JournalWriteReply,
+} from './journal';
+import {
+  copyIdsOf,
+  journalEntryNotFound,
+  settleJournalRemoval,
+  settleJournalWrite,
+  toJournalChange,
+  type JournalContext,
+  type JournalOutcome,
+  type JournalRecord,
+} from './journal-rules';
+
+/** One person's entries, locked against other writers. */
+export interface JournalStore extends JournalContext {
+  userId: string;
+  find(id: string): Promise<JournalRecord | undefined>;
+  /** Resolves to false if the id is taken. */
+  insert(record: JournalRecord): Promise<boolean>;
+  update(record: JournalRecord): Promise<void>;
+}
+
+async function apply(
+  store: JournalStore,
+  before: JournalRecord | undefined,
+  { standing, recovered, outdated }: JournalOutcome,
+) {
+  // The copy comes first, so a device never learns of the change without it.
+  if (recovered) await store.insert(recovered);
+  if (!before) {
+    // An id that is taken, yet out of sight, is someone else's.
+    if (!(await store.insert(standing))) throw journalEntryNotFound();
+  } else if (standing !== before) {
+    await store.update(standing);
+  }
+  if (!outdated) return;
+  const copy = await store.find(outdated.id);
+  if (copy?.updated_at === outdated.base_updated_at && !copy.deleted) {
+    await store.update(settleJournalRemoval(copy, { id: copy.id }, store).standing);
+  }
+}
+
+/** Returns what then stands and, if that is other text, the entry that holds the written text. */
+export async function writeJournalEntry(
+  store: JournalStore,
+  write: JournalWrite,
+): Promise<JournalWriteReply> {
+  const before = await store.find(write.id);
+  const outcome = settleJournalWrite(before, write, store);
+  await apply(store, before, outcome);
+
+  const standing = toJournalChange(outcome.standing, store.userId);
+  const holdsText = (record: JournalRecord) => !record.deleted && isSameText(record, write);
+  if (holdsText(outcome.standing)) return standing;
+  for (const id of copyIdsOf(write, store)) {
+    const copy = await store.find(id);
+    if (copy && holdsText(copy)) {
+      return { ...standing, recovered_as: toJournalChange(copy, store.userId) as JournalEntry };
+    }
+  }
+  return standing;
+}
+
+export async function removeJournalEntry(
+  store: JournalStore,
+  removal: JournalRemoval & { id: string },
+) {
+  const before = await store.find(removal.id);
+  await apply(store, before, settleJournalRemoval(before, removal, store));
+}
