@@ -1,4 +1,5 @@
 const SERVER_SETTINGS = new Set([
+  'BACKUP_DIR',
   'CONTACT_EMAIL',
   'DATABASE_URL',
   'DATA_DIR',

@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { AREAS } from './areas';
 import { authenticate } from './areas/auth/sessions';
+import { scheduleDailyBackups } from './operator/backup/daily';
 import type { Authenticate } from './platform/caller';
 import { createApi } from './platform/http/api';
 import { createApp } from './platform/http/app';
@@ -79,6 +80,7 @@ export async function startServer(
   try {
     const api = createApi(app, services, identify);
     for (const addArea of AREAS) await addArea(api, services);
+    scheduleDailyBackups(services);
     const url = await listen(app, settings);
     background.startAll();
     return { url, services, close };

@@ -2,6 +2,9 @@ import { DELETED_USER_NAME } from './profiles';
 
 export const PRIVACY_TITLE = 'Privacy';
 
+/** How many of its daily backups the server keeps. */
+export const BACKUPS_KEPT = 7;
+
 /** The privacy page, as the app shows it and as the server serves it at `/privacy`. */
 export const PRIVACY_SECTIONS: readonly { heading: string; paragraphs: readonly string[] }[] = [
   {
@@ -32,7 +35,7 @@ export const PRIVACY_SECTIONS: readonly { heading: string; paragraphs: readonly 
     paragraphs: [
       'In Settings you can export your data, or delete your account.',
       `Deleting removes your profile, email address, moods and journal from the app, and ends your connections. Messages you sent stay with the other person under “${DELETED_USER_NAME}”, until they delete their account too. A report you sent stays with the operator, without your name, and one about you stays until the operator has dealt with it.`,
-      'Deleted data is not wiped from the server’s disk straight away. Someone with that disk could still find it, your email address included, until the space is used again. Backups made earlier keep it until the operator discards them.',
+      `Deleted data is not wiped from the server’s disk straight away. Someone with that disk could still find it, your email address included, until the space is used again. The server makes an encrypted backup each day and keeps the last ${BACKUPS_KEPT}, so those hold it for about ${BACKUPS_KEPT} more days. Any other backup holds it until the operator discards that backup.`,
     ],
   },
 ];

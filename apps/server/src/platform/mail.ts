@@ -31,6 +31,13 @@ export function isRefusedAddress(error: unknown): boolean {
   );
 }
 
+/** An email to the operator, or nothing if there is no address to send it to. */
+export function operatorMail(settings: Settings, subject: string, text: string): Mail | undefined {
+  // Without a mail server it is printed, and needs no address.
+  const to = settings.contactEmail ?? (settings.smtpUrl ? undefined : 'the operator');
+  return to ? { to, subject, text } : undefined;
+}
+
 export function createMailer({ smtpUrl, mailFrom }: Settings): SendMail {
   if (!smtpUrl) {
     return async ({ to, subject, text }) =>

@@ -1,4 +1,4 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 
 import { emailSchema } from '@therapist-finder/contract';
 import * as z from 'zod';
@@ -27,6 +27,9 @@ const proxySchema = z.union(
   PROXY_HINT,
 );
 
+// Only a shell expands "~". From a supervisor's file it would name a new folder called "~".
+const folderSchema = z.string().regex(/^[^~]/, 'Write the path in full, without "~".');
+
 const environmentSchema = z.object({
   PORT: z.coerce
     .number(PORT_HINT)
@@ -41,11 +44,8 @@ const environmentSchema = z.object({
       'Use a name or an address alone, as in 0.0.0.0.',
     )
     .default('127.0.0.1'),
-  // Only a shell expands "~". From a supervisor's file it would name a new folder called "~".
-  DATA_DIR: z
-    .string()
-    .regex(/^[^~]/, 'Write the path in full, without "~".')
-    .default(paths.defaultData),
+  DATA_DIR: folderSchema.default(paths.defaultData),
+  BACKUP_DIR: folderSchema.optional(),
   DATABASE_URL: serviceAddress(
     /^postgres(ql)?:\/\//,
     'postgres://user:password@host/database',
@@ -104,6 +104,7 @@ export function readSettings(environment: Environment) {
     port: data.PORT,
     host: data.HOST,
     dataDir: resolve(data.DATA_DIR),
+    backupDir: resolve(data.BACKUP_DIR ?? join(data.DATA_DIR, 'backups')),
     databaseUrl: data.DATABASE_URL,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM ?? `Therapist Finder <${data.CONTACT_EMAIL ?? 'no-reply@localhost'}>`,

@@ -3,12 +3,16 @@ import { getSystemErrorMap } from 'node:util';
 import { causesOf } from '../../platform/log';
 import { OperatorError } from '../../platform/operator-error';
 
-/** Rethrows an error as `outcome`, with the reason that the disk or the database gave. */
+/** The reason that the disk or the database gave. */
+export function reasonFor(error: unknown): string | undefined {
+  const cause: NodeJS.ErrnoException | undefined =
+    error instanceof OperatorError ? error : causesOf(error).at(-1);
+  return getSystemErrorMap().get(cause?.errno ?? 0)?.[1] ?? cause?.message;
+}
+
+/** Rethrows an error as `outcome`, with its reason. */
 export function explainFailure(outcome: string) {
   return (error: unknown): never => {
-    const cause: NodeJS.ErrnoException | undefined =
-      error instanceof OperatorError ? error : causesOf(error).at(-1);
-    const reason = getSystemErrorMap().get(cause?.errno ?? 0)?.[1] ?? cause?.message;
-    throw new OperatorError(`${outcome}: ${reason}`, { cause: error });
+    throw new OperatorError(`${outcome}: ${reasonFor(error)}`, { cause: error });
   };
 }

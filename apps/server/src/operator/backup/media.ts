@@ -18,6 +18,12 @@ async function listFiles(folder: string): Promise<string[]> {
   return files;
 }
 
+export async function mediaBytes(folder: string): Promise<number> {
+  let bytes = 0;
+  for (const path of await listFiles(folder)) bytes += (await stat(join(folder, path))).size;
+  return bytes;
+}
+
 export async function* dumpMedia(folder: string): AsyncGenerator<ArchiveRecord> {
   for (const path of await listFiles(folder)) {
     let offset = 0;

@@ -22,10 +22,10 @@ import { prepareDataDir } from '../../platform/store/data-dir';
 import { keyFileIn } from '../../platform/store/data-key';
 import { readArchive, type Manifest } from './archive';
 import { explainFailure } from './explain-failure';
+import { inspectBackup } from './inspect';
 import { stageMedia } from './media';
 import { holdsData, rebuildDatabase } from './rebuild';
 import { readDecisions, reapplyDecisions, signEveryoneOut } from './since-backup';
-import { createSummary } from './summary';
 import { listTables, loadRows, loadSequence } from './tables';
 
 const REPLACE = '--replace';
@@ -38,18 +38,11 @@ async function findKey({ dataKey, dataDir }: Settings): Promise<string> {
   throw new OperatorError(`The backup’s key is missing. Put it in ${file}, or set DATA_KEY.`);
 }
 
-/** Reads the file to its end, which proves it whole. */
-async function inspect(file: FileHandle, cipher: Cipher) {
-  const summary = createSummary();
-  let manifest!: Manifest;
-  for await (const { label } of readArchive(file, cipher)) {
-    if (label.kind === 'manifest') manifest = label;
-    summary.note(label);
-  }
-  return { file, cipher, manifest, contents: summary.describe() };
+interface Backup {
+  file: FileHandle;
+  cipher: Cipher;
+  manifest: Manifest;
 }
-
-type Backup = Awaited<ReturnType<typeof inspect>>;
 
 async function isServerRunning(db: Database, tx: Queryable): Promise<boolean> {
   if (db.isEmbedded) return db.engine === null;
@@ -107,7 +100,8 @@ async function replaceData(db: Database, backup: Backup, dataDir: string, mayRep
 }
 
 async function restore(file: FileHandle, settings: Settings, mayReplace: boolean) {
-  const backup = await inspect(file, createCipher(await findKey(settings)));
+  const cipher = createCipher(await findKey(settings));
+  const backup = { file, cipher, ...(await inspectBackup(file, cipher)) };
   await prepareDataDir(settings.dataDir);
   const db = await openDatabase(settings, 'command', createLog());
   const done = await replaceData(db, backup, settings.dataDir, mayReplace).finally(db.close);

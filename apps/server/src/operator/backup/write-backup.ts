@@ -1,0 +1,81 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, rmSync } from 'node:fs';
+import { open, rename, stat, type FileHandle } from 'node:fs/promises';
+import { dirname } from 'node:path';
+
+import { publishedFolderIn } from '../../areas/content/media';
+import type { Queryable } from '../../platform/database/database';
+import { databaseBytes, withCopy } from '../../platform/database/embedded/copy';
+import { requireRoom } from '../../platform/disk-room';
+import { OperatorError } from '../../platform/operator-error';
+import type { Store } from '../../platform/store/store';
+import { startArchive, type ArchiveRecord } from './archive';
+import { inspectBackup } from './inspect';
+import { dumpMedia, mediaBytes } from './media';
+import { dumpDatabase } from './tables';
+
+export const DRAFT_SUFFIX = '.partial';
+
+export function refuseToOverwrite(path: string): void {
+  if (existsSync(path)) throw new OperatorError(`${path} already exists. Choose a new file name.`);
+}
+
+export async function shareDisk(one: string, other: string): Promise<boolean> {
+  return (await stat(one)).dev === (await stat(other)).dev;
+}
+
+/** An overestimate, since a backup holds no indexes. */
+export async function backupBytes({ db }: Store, dataDir: string): Promise<number> {
+  return (await databaseBytes(db.owner)) + (await mediaBytes(publishedFolderIn(dataDir)));
+}
+
+interface Order {
+  dataDir: string;
+  path: string;
+  stopped?: AbortSignal;
+}
+
+async function fill(file: FileHandle, store: Store, { dataDir, path, stopped }: Order) {
+  const { db, cipher } = store;
+  const bytes = await backupBytes(store, dataDir);
+  const archive = await startArchive(file, cipher);
+
+  async function addAll(records: AsyncIterable<ArchiveRecord>) {
+    for await (const record of records) {
+      stopped?.throwIfAborted();
+      await archive.add(record);
+    }
+  }
+  async function addDatabase(tx: Queryable) {
+    // Checked here, once any copy of the database has taken its own room.
+    const folder = dirname(path);
+    if (await shareDisk(folder, dataDir)) await requireRoom(folder, bytes, 'The backup');
+    await addAll(dumpDatabase(tx));
+  }
+
+  await (db.hasSharedSession
+    ? withCopy(db.owner, dataDir, addDatabase, stopped)
+    : db.transaction(addDatabase));
+  // A file is in place before any row names it, so these cover every row above.
+  await addAll(dumpMedia(publishedFolderIn(dataDir)));
+  await archive.finish();
+}
+
+/** Writes a new file, which gets its name only once it has been read back. Returns what it holds. */
+export async function writeBackup(store: Store, order: Order): Promise<string> {
+  const draft = `${order.path}.${randomBytes(4).toString('hex')}${DRAFT_SUFFIX}`;
+  const removeDraft = () => rmSync(draft, { force: true });
+  const file = await open(draft, 'wx+', 0o600);
+  process.once('exit', removeDraft);
+  try {
+    const { contents } = await fill(file, store, order)
+      .then(() => inspectBackup(file, store.cipher))
+      .finally(() => file.close());
+    refuseToOverwrite(order.path);
+    await rename(draft, order.path);
+    return contents;
+  } finally {
+    process.off('exit', removeDraft);
+    removeDraft();
+  }
+}
