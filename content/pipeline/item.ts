@@ -34,6 +34,6 @@ type Extras = Pick<
 >;
 
 /** What a catalog item is made from. The slug names its files and fixes its id, so it never changes. */
-export type ItemSource = { slug: string } & Listing &
+export type ItemSource = { slug: string; suggestedSound?: string } & Listing &
   Partial<Extras> &
   ({ audio: AudioSource } | { duration_sec: number });

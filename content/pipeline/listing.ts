@@ -9,6 +9,7 @@ import { audioFile, coverFile } from './outputs';
 
 // Servers remember starter items by id, so this never changes.
 const ID_NAMESPACE = '6f1d5c0e-83b4-4a7e-9c52-d0a41be7f369';
+const idOf = (slug: string) => uuidFromName(slug, ID_NAMESPACE);
 
 async function durationOf(folder: string, source: ItemSource): Promise<number | undefined> {
   if (!('audio' in source)) return source.duration_sec;
@@ -24,7 +25,8 @@ async function listItem(folder: string, source: ItemSource): Promise<StarterItem
     breathing_pattern: null,
     steps: null,
     ...source,
-    id: uuidFromName(source.slug, ID_NAMESPACE),
+    id: idOf(source.slug),
+    suggested_sound_id: source.suggestedSound ? idOf(source.suggestedSound) : null,
     duration_sec: await durationOf(folder, source),
     audio_file: 'audio' in source ? audioFile(source.slug) : null,
     cover_file: coverFile(source.slug),

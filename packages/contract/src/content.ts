@@ -32,6 +32,7 @@ export const contentItemSchema = z.object({
   loop: z.boolean(),
   transcript: z.string().nullable(),
   synthetic_voice: z.boolean(),
+  suggested_sound_id: idSchema.nullable().describe('A listed sleep sound to play behind it'),
   breathing_pattern: breathingPatternSchema.nullable(),
   steps: z.array(z.string()).nullable(),
   published: z.boolean(),

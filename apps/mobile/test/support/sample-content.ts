@@ -16,6 +16,7 @@ function sample(title: string, fields: Partial<ContentItem>) {
     loop: false,
     transcript: null,
     synthetic_voice: false,
+    suggested_sound_id: null,
     breathing_pattern: null,
     steps: null,
     published: true,

@@ -109,3 +109,17 @@ test.each([
     values (${values}, 'Unfit', 60, true)`;
   await expect(server.operator('sql', statement)).rejects.toThrow(reason);
 });
+
+test('a suggested sound is given only while it is listed', async () => {
+  const sound = await (await publishBySql('behind.wav', wave(2))).read();
+  const { id } = (await list()).find(({ kind }) => kind === 'story');
+  const suggested = async () => (await list()).find((item) => item.id === id).suggested_sound_id;
+  await server.query(
+    'update content_items set suggested_sound_id = $1 where id = $2',
+    sound.id,
+    id,
+  );
+  expect(await suggested()).toBe(sound.id);
+  await server.query('update content_items set published = false where id = $1', sound.id);
+  expect(await suggested()).toBeNull();
+});

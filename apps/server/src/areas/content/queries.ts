@@ -31,6 +31,8 @@ export async function listPublished(db: Queryable, media: Media): Promise<Conten
     .where(eq(contentItems.published, true))
     .orderBy(asc(contentItems.position), desc(contentItems.created_at), asc(contentItems.title));
 
+  const sounds = rows.filter(({ kind }) => kind === 'sleep_sound');
+
   return Promise.all(
     rows.map(async ({ position, created_at, ...row }) => {
       const category = categoryOf(row.kind, row.category);
@@ -38,6 +40,7 @@ export async function listPublished(db: Queryable, media: Media): Promise<Conten
         ...row,
         category,
         loop: row.loop ?? (row.kind === 'sleep_sound' && category !== MUSIC_CATEGORY),
+        suggested_sound_id: sounds.find(({ id }) => id === row.suggested_sound_id)?.id ?? null,
         steps: row.steps?.filter(Boolean) ?? null,
         audio_url: row.audio_url && (await media.addressOf(row.audio_url)),
         cover_url: row.cover_url && (await media.addressOf(row.cover_url)),

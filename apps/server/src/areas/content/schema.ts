@@ -23,6 +23,8 @@ export const contentItems = pgTable(
     loop: boolean(),
     transcript: text(),
     synthetic_voice: boolean().notNull().default(false),
+    /** A sleep sound to offer behind it. One that is deleted or unpublished is left out. */
+    suggested_sound_id: uuid(),
     breathing_pattern: jsonb().$type<BreathingPattern>(),
     steps: text().array(),
     published: boolean().notNull().default(false),
@@ -53,5 +55,12 @@ export const contentItems = pgTable(
   ],
 );
 
+/** A digest of each column's value, by the column's name. A null value has none. */
+export type ColumnDigests = Partial<Record<string, string>>;
+
 /** Starter items that have been loaded once, so that a deleted one does not come back. */
-export const starterItemsLoaded = pgTable('starter_items_loaded', { id: uuid().primaryKey() });
+export const starterItemsLoaded = pgTable('starter_items_loaded', {
+  id: uuid().primaryKey(),
+  /** Of the item as last loaded. A column that no longer matches was edited by the operator. */
+  digests: jsonb().$type<ColumnDigests>().notNull().default({}),
+});
