@@ -14,7 +14,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import type { Authenticate, Caller } from '../caller';
 import type { Services } from '../services';
-import { scaled } from '../limits/limits';
+import { memoryLimit, scaled } from '../limits/limits';
 
 /** A call that has passed its route's checks. */
 export type Call<Name extends RouteName> = RouteRequest<Name> & {
@@ -58,11 +58,18 @@ export function createApi(
   const callers = new WeakMap<FastifyRequest, Caller>();
   const { max, windowMs } = scaled(RATE_LIMITS.requestsPerNetwork, settings);
   const limitNetwork = app.rateLimit({ max, timeWindow: windowMs });
+  const limitDevice = memoryLimit('requests', { max, windowMs });
 
-  // It runs before the body is read, so a stranger cannot make the server take an upload.
-  async function identify(request: FastifyRequest): Promise<void> {
+  // It runs before the body is read, so a stranger cannot make the server take an upload. A device
+  // that is signed in has its own limit, so that nobody else on its network can use that up.
+  async function identify(request: FastifyRequest, reply: FastifyReply): Promise<void> {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    callers.set(request, await authenticate(token));
+    const caller = await authenticate(token).catch(async (error: unknown) => {
+      await limitNetwork.call(app, request, reply);
+      throw error;
+    });
+    limitDevice(caller.tokenHash);
+    callers.set(request, caller);
   }
 
   return {
@@ -79,7 +86,7 @@ export function createApi(
         method: route.method,
         url: route.path,
         bodyLimit: route.upload ? BYTE_LIMITS.photo : BYTE_LIMITS.requestBody,
-        onRequest: route.public ? [limitNetwork] : [limitNetwork, identify],
+        onRequest: route.public ? limitNetwork : identify,
         async handler(request, reply) {
           reply.code(route.reply ? 200 : 204).header('cache-control', 'no-store');
           const parts = validatedParts(route, request);
