@@ -1,7 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
-import { SIGN_IN_LIMITS } from '@therapist-finder/contract';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
@@ -12,7 +11,7 @@ export interface Email {
 }
 
 const PATIENCE_MS = 30_000;
-const CODE = new RegExp(`\\b\\d{${SIGN_IN_LIMITS.codeDigits}}\\b`);
+const CODE = /(?<=Your code is )\d+/;
 
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function startMailbox() {

@@ -47,7 +47,7 @@ export async function startTestServer(env: Environment = {}, shared?: TestData) 
   const lastCode = (email: string) =>
     mailTo(email)
       .findLast(({ subject }) => subject.includes('code'))!
-      .text.match(/\d{6}/)![0];
+      .text.match(/\d{6,}/)![0];
 
   async function requestCode(email: string): Promise<string> {
     await stranger.call('requestCode', { body: { email } });
