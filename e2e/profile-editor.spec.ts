@@ -11,6 +11,7 @@ test('an application says what is missing, reaches the operator, and can be resu
     verified: false,
     title: '',
     licence_region: '',
+    licensed_in: [],
     specialties: [],
   });
   const { page } = await open(therapist);
@@ -20,11 +21,22 @@ test('an application says what is missing, reaches the operator, and can be resu
   ).toBeVisible();
 
   await page.getByLabel('Title').fill('Counsellor');
-  await page.getByLabel('Licence region').fill('Ontario');
+  await button(/^Licensed in/).click();
+  for (const [typed, name] of [
+    ['ontario', 'Ontario'],
+    ['québ', 'Quebec'],
+  ] as const) {
+    await page.getByRole('searchbox').fill(typed);
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await expectAccessible(page);
+  await button('Done').click();
   await button(/^Specialties/).click();
   await page.getByRole('checkbox', { name: 'Grief' }).click();
   await button('Done').click();
   await page.getByRole('checkbox', { name: 'In person' }).click();
+  await page.getByLabel('Town').fill('Ottawa');
+  await page.getByLabel('Sessions and fees').fill('50 minutes, $90');
   await page.getByRole('radio', { name: 'within a day' }).click();
   await expectAccessible(page);
   await button('Save').click();
@@ -32,6 +44,9 @@ test('an application says what is missing, reaches the operator, and can be resu
   await server.mailbox.next(OPERATOR_EMAIL);
   expect((await therapist.api.getMe()).therapist).toMatchObject({
     title: 'Counsellor',
+    licensed_in: ['CA-ON', 'CA-QC'],
+    town: 'Ottawa',
+    fees: '50 minutes, $90',
     specialties: ['Grief'],
     format: ['online', 'in_person'],
     reply_time: 'day',
@@ -58,6 +73,84 @@ test('changing a credential warns first, and other edits do not', async ({ open,
   await page.getByRole('button', { name: 'Save and send for review' }).click();
   await expect(page.getByText('Verification pending')).toBeVisible();
   await expect(page.getByText('All changes saved')).toBeVisible();
+});
+
+test('the warning also comes when the verification is too new for the screen to know', async ({
+  open,
+  people,
+  server,
+}) => {
+  const therapist = await people.therapist({ verified: false });
+  const { page } = await open(therapist);
+  await page.getByLabel('Credentials').fill('PhD');
+  await page.route('/me', (route) =>
+    route.request().method() === 'GET' ? route.abort() : route.fallback(),
+  );
+  await server.operator('verify', therapist.email);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('This needs a new review')).toBeVisible();
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  expect((await therapist.api.getMe()).therapist).toMatchObject({
+    credentials: 'PsyD',
+    verification: 'verified',
+  });
+});
+
+test('saving undoes nothing that another device saved, even after a restart', async ({
+  open,
+  people,
+}) => {
+  const therapist = await people.therapist();
+  const { page } = await open(therapist, { path: '/app/profile' });
+  const elsewhere = (edits: object) => therapist.api.updateMe({ body: { therapist: edits } });
+  await page.getByLabel('Bio').fill('From the phone');
+  await expect(page.getByText('Unsaved changes')).toBeVisible();
+  await elsewhere({ approach: 'From the laptop' });
+  await page.reload();
+  await expect(page.getByLabel('Bio')).toHaveValue('From the phone');
+  await expect(page.getByLabel('Approach')).toHaveValue('From the laptop');
+
+  await elsewhere({ languages: ['Thai'] });
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('All changes saved')).toBeVisible();
+  expect((await therapist.api.getMe()).therapist).toMatchObject({
+    bio: 'From the phone',
+    approach: 'From the laptop',
+    languages: ['Thai'],
+  });
+});
+
+test('after a rejection, Save keeps the reason, and asking again sends the correction', async ({
+  open,
+  people,
+  server,
+}) => {
+  const therapist = await people.therapist({ verified: false });
+  await server.operator('reject', therapist.email, 'The licence number is missing.');
+  const { page } = await open(therapist);
+  await page.getByLabel('Credentials').fill('PsyD 12');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('All changes saved')).toBeVisible();
+  await expect(page.getByText('The licence number is missing.')).toBeVisible();
+
+  await page.getByLabel('Credentials').fill('PsyD 1234');
+  await page.getByRole('button', { name: 'Ask for another review' }).click();
+  await expect(page.getByText('Verification pending')).toBeVisible();
+  await expect(page.getByText('All changes saved')).toBeVisible();
+  expect(await server.operator('pending')).toContain('PsyD 1234');
+});
+
+test('a required field can’t be emptied', async ({ open, people }) => {
+  const therapist = await people.therapist();
+  const { page } = await open(therapist, { path: '/app/profile' });
+  await page.getByLabel('Title').fill('');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText(/You can change it, but not leave it empty/)).toBeVisible();
+  expect((await therapist.api.getMe()).therapist?.verification).toBe('verified');
+
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await page.getByRole('button', { name: 'Discard changes' }).click();
+  await expect(page.getByText(/not leave it empty/)).toBeHidden();
 });
 
 test('edits outlast the accepting switch, a restart and a save in flight, until discarded', async ({
@@ -113,5 +206,10 @@ test('a photo is uploaded, shown and removed, and a broken one is refused', asyn
     .toBeGreaterThan(0);
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Remove photo' }).click();
+  await page.getByRole('button', { name: 'Keep photo' }).click();
+  await page.reload();
+  await expect(page.locator('img[src*="photo"]')).toHaveCount(1);
+  await page.getByRole('button', { name: 'Remove photo' }).click();
+  await page.getByRole('button', { name: 'Remove it' }).click();
   await expect(page.locator('img[src*="photo"]')).toHaveCount(0);
 });

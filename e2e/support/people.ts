@@ -25,6 +25,7 @@ const COMPLETE_PROFILE: Partial<TherapistEdits> = {
   title: 'Clinical psychologist',
   credentials: 'PsyD',
   licence_region: 'California',
+  licensed_in: ['US-CA'],
   bio: 'I work with adults who feel stuck in worry.',
   approach: 'Practical and collaborative.',
   specialties: ['Anxiety', 'Sleep'],

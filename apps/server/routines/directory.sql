@@ -15,14 +15,28 @@ begin
   return btrim(regexp_replace(typed, '[\s\u2010-\u2015.,-]+', ' ', 'g'));
 end $$;
 
+-- Müller is also typed as Mueller, and Mueller as Müller or Muller.
+create or replace function spellings_of(name text) returns text
+language sql immutable strict as $$
+  select string_agg(distinct spelling, e'\n') from unnest(array[
+    fold_for_search(name),
+    fold_for_search(regexp_replace(regexp_replace(normalize(name, nfd),
+      '(?<=[aouAOU])\u0308|(?<=[øØ])', 'e', 'g'), '(?<=[aA])\u030a', 'a', 'g')),
+    regexp_replace(fold_for_search(name), '(?<=[aou])e|(?<=a)a', '', 'g')
+  ]) as spelling
+$$;
+
 create or replace function relist(ids uuid[]) returns void
 language plpgsql as $$
 begin
   -- A rename and an edit take turns, so that the second sees the first.
   perform from therapist_profiles where user_id = any(ids) for no key update;
   delete from listings where user_id = any(ids);
-  insert into listings (user_id, name, specialties, languages, format, accepting)
-  select user_id, fold_for_search(display_name),
+  insert into listings
+    (user_id, name, town, licensed_in, countries, specialties, languages, format, accepting)
+  select user_id, spellings_of(display_name),
+    case when 'in_person' = any(format) then fold_for_search(town) else '' end,
+    licensed_in, array(select distinct left(unnest(licensed_in), 2)),
     array(select fold_for_search(unnest(specialties))),
     array(select fold_for_search(unnest(languages))),
     format, accepting
@@ -31,6 +45,9 @@ begin
     -- What "listed" means.
     and verification = 'verified' and cardinality(specialties) > 0 and suspended_at is null;
 end $$;
+
+create or replace function is_listed(therapist_id uuid) returns boolean
+language sql stable as $$ select exists (select from listings where user_id = therapist_id) $$;
 
 create or replace function relist_changed() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$

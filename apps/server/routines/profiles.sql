@@ -12,10 +12,19 @@ end $$;
 create or replace trigger clear_reason before insert or update on therapist_profiles
 for each row execute function clear_rejection_reason();
 
+-- An application is ready for review, and the operator hears of it, once this is empty.
+create or replace function missing_for_review(therapist therapist_profiles) returns text[]
+language sql immutable as $$
+  select array_remove(array[
+    case when therapist.title = '' then 'title' end,
+    case when therapist.credentials = '' then 'credentials' end,
+    case when therapist.licence_region = '' and therapist.licensed_in = '{}' then 'licence_region' end
+  ], null)
+$$;
+
 create or replace function awaits_review(therapist therapist_profiles) returns boolean
 language sql immutable as $$
-  select therapist.verification = 'pending'
-    and '' not in (therapist.title, therapist.credentials, therapist.licence_region)
+  select therapist.verification = 'pending' and missing_for_review(therapist) = '{}'
 $$;
 
 create or replace function follow_therapist_change() returns trigger
@@ -27,12 +36,17 @@ begin
   if new.verification <> old.verification and new.verification <> 'pending' then
     perform enqueue_job('mail_decision', new.user_id);
   end if;
+  if new.verification = 'rejected' then
+    insert into reviews (user_id, last_rejection)
+    values (new.user_id, coalesce(new.rejection_reason, 'No reason was given.'))
+    on conflict (user_id) do update set last_rejection = excluded.last_rejection;
+  end if;
   -- A rejected therapist cannot accept, so their requests would wait for ever.
   if new.verification <> old.verification and new.verification = 'rejected' then
     perform enqueue_job('announce_connection', id) from end_connections(new.user_id, '{pending}') id;
   end if;
-  if (new.photo_url, new.reply_time, new.away_note)
-    is distinct from (old.photo_url, old.reply_time, old.away_note) then
+  if (new.photo_url, new.reply_time, new.away_note, new.away_until)
+    is distinct from (old.photo_url, old.reply_time, old.away_note, old.away_until) then
     perform enqueue_job('announce_person', new.user_id);
   end if;
   return null;

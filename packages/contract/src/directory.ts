@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { cursorQuerySchema, idSchema } from './common';
 import { TEXT_LIMITS } from './limits';
 import { therapistDetailsSchema } from './profiles';
+import { regionSchema } from './regions';
 import { lineOfText } from './text';
 import {
   choiceOf,
@@ -18,6 +19,10 @@ export const therapistSchema = therapistDetailsSchema.extend({
   display_name: z.string(),
 });
 
+export const SHORTLIST_LIMIT = 50;
+
+export const searchTextSchema = lineOfText(TEXT_LIMITS.search);
+
 export const directoryQuerySchema = cursorQuerySchema.extend({
   // A query string gives one value bare and several as a list.
   specialty: z
@@ -26,7 +31,9 @@ export const directoryQuerySchema = cursorQuerySchema.extend({
   language: choiceOf(LANGUAGES).optional(),
   format: choiceOf(SESSION_FORMATS).optional(),
   accepting: z.union([z.boolean(), z.stringbool()], 'Use true or false.').optional(),
-  q: lineOfText(TEXT_LIMITS.search).optional(),
+  region: regionSchema.optional(),
+  town: searchTextSchema.optional(),
+  q: searchTextSchema.optional(),
 });
 
 export type Therapist = z.infer<typeof therapistSchema>;

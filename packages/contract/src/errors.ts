@@ -13,6 +13,7 @@ const ERROR_STATUS = {
   not_accepting: 409,
   not_verified: 409,
   not_active: 409,
+  needs_review: 409,
   wrong_state: 409,
   too_large: 413,
   unsupported_type: 415,

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { epochSchema, idSchema, timestampSchema } from './common';
 import { TEXT_LIMITS } from './limits';
+import { regionName, regionSchema } from './regions';
 import { foldForSearch, lineOfText, trimmedText } from './text';
 import {
   choiceOf,
@@ -34,7 +35,10 @@ export const therapistDetailsSchema = z.object({
   title: z.string(),
   bio: z.string(),
   credentials: z.string(),
-  licence_region: z.string(),
+  licence_region: z.string().describe('In their own words'),
+  licensed_in: z.array(z.string()).describe('ISO 3166 codes, such as IE or US-TX'),
+  town: z.string().describe('Where they see people in person'),
+  fees: z.string(),
   specialties: z.array(z.string()),
   languages: z.array(z.string()),
   format: z.array(z.enum(SESSION_FORMATS)),
@@ -42,15 +46,31 @@ export const therapistDetailsSchema = z.object({
   photo_url: z.string().nullable().describe('A path on this server'),
   accepting: z.boolean(),
   verification: z.enum(VERIFICATIONS),
+  listed: z.boolean().describe('Whether they are in the directory'),
   reply_time: z.enum(REPLY_TIMES).nullable(),
   away_note: z.string(),
+  away_until: z.iso.date().nullable().describe('Their first day back. Null once it has passed.'),
 });
+
+export const MOST_DAYS_AWAY = 730;
+
+const utcDayIn = (days: number) =>
+  new Date(Date.now() + days * 86_400_000).toISOString().slice(0, 10);
+
+// A day's slack at each end lets in every time zone's first and last day.
+const firstDayBackSchema = z.iso
+  .date('Use a date such as 2030-01-31.')
+  .refine((day) => day >= utcDayIn(0), 'Choose a day that is still to come.')
+  .refine((day) => day <= utcDayIn(MOST_DAYS_AWAY + 1), 'Choose a day in the next two years.');
 
 export const therapistEditsSchema = z.strictObject({
   title: lineOfText(TEXT_LIMITS.profileField),
   bio: trimmedText(TEXT_LIMITS.profileEssay),
   credentials: lineOfText(TEXT_LIMITS.profileField),
   licence_region: lineOfText(TEXT_LIMITS.profileField),
+  licensed_in: z.array(regionSchema).overwrite((codes) => [...new Set(codes)].sort()),
+  town: lineOfText(TEXT_LIMITS.displayName),
+  fees: lineOfText(TEXT_LIMITS.profileField),
   specialties: choicesOf(SPECIALTIES),
   languages: choicesOf(LANGUAGES),
   format: choicesOf(SESSION_FORMATS),
@@ -58,6 +78,7 @@ export const therapistEditsSchema = z.strictObject({
   accepting: z.boolean(),
   reply_time: choiceOf(REPLY_TIMES).nullable(),
   away_note: lineOfText(TEXT_LIMITS.profileField),
+  away_until: firstDayBackSchema.nullable(),
 });
 
 const reminderTimeSchema = z.iso.time({
@@ -74,7 +95,12 @@ export const profileSchema = z.object({
   reminder_time: reminderTimeSchema.nullable(),
   email_alerts: z.boolean(),
   epoch: epochSchema,
-  therapist: therapistDetailsSchema.extend({ rejection_reason: z.string().nullable() }).nullable(),
+  therapist: therapistDetailsSchema
+    .extend({
+      rejection_reason: z.string().nullable(),
+      missing_for_review: z.array(z.string()).describe('The fields that a review is waiting for'),
+    })
+    .nullable(),
 });
 
 export const profileEditsSchema = z
@@ -83,6 +109,11 @@ export const profileEditsSchema = z
     reminder_time: reminderTimeSchema.nullable(),
     email_alerts: z.boolean(),
     therapist: therapistEditsSchema.partial(),
+    keep_verification: z
+      .boolean()
+      .describe(
+        'Refuse with needs_review, instead of sending a verified therapist back to pending',
+      ),
   })
   .partial();
 
@@ -91,30 +122,19 @@ export type TherapistEdits = z.infer<typeof therapistEditsSchema>;
 export type Profile = z.infer<typeof profileSchema>;
 export type ProfileEdits = z.infer<typeof profileEditsSchema>;
 
-/** What the operator checks, along with the name. */
-const REVIEWED_FIELDS = ['title', 'credentials', 'licence_region'] as const;
-export type ReviewedField = (typeof REVIEWED_FIELDS)[number];
-
-/** An application is complete, and the operator hears of it, once nothing is missing. */
-export function missingForReview(
-  therapist: Pick<TherapistDetails, ReviewedField>,
-): ReviewedField[] {
-  return REVIEWED_FIELDS.filter((field) => !therapist[field]);
-}
-
 export function isListed(therapist: Pick<TherapistDetails, 'verification' | 'specialties'>) {
   return therapist.verification === 'verified' && therapist.specialties.length > 0;
 }
 
-/** Verified means these credentials, so changing one sends the therapist back to pending. */
-export function changesCredentials(
-  { display_name, therapist }: Pick<Profile, 'display_name' | 'therapist'>,
-  edits: ProfileEdits,
-): boolean {
-  if (!therapist) return false;
-  const differs = (edited: string | undefined, current: string) => (edited ?? current) !== current;
-  return (
-    differs(edits.display_name, display_name) ||
-    REVIEWED_FIELDS.some((field) => differs(edits.therapist?.[field], therapist[field]))
-  );
+/** What the operator checks, and so what "verified" vouches for. */
+export function credentialsOf(name: string, therapist: TherapistDetails) {
+  const { title, credentials, licence_region, licensed_in } = therapist;
+  const regions = licensed_in.map(regionName).sort().join(', ');
+  return { name, title, credentials, licence_region, licensed_in: regions };
+}
+
+export type Credentials = ReturnType<typeof credentialsOf>;
+
+export function changedCredentials(before: Credentials, after: Credentials) {
+  return (Object.keys(after) as (keyof Credentials)[]).filter((key) => before[key] !== after[key]);
 }

@@ -36,6 +36,11 @@ export function foldForSearch(text: string): string {
     .trim();
 }
 
+/** A word that goes before or after a name, such as "Dr" or "PhD", without its full stop. */
+export function isTitle(word: string): boolean {
+  return /^(dra?|doctor|prof|professor|mrs?|ms|mx|miss|rev|jr|sr|iii?|phd|psyd|md)$/i.test(word);
+}
+
 /** Worded only on failure, since the first number that is formatted loads the locale's data. */
 export function tooLongError(max: number): () => string {
   return () => `Use ${max.toLocaleString('en')} characters or fewer.`;

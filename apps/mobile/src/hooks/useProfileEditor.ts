@@ -1,76 +1,84 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  changesCredentials,
-  displayNameSchema,
-  therapistEditsSchema,
-  type Profile,
-} from '@therapist-finder/contract';
-import { useEffect, useState } from 'react';
+import { Refusal, type Profile } from '@therapist-finder/contract';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useForm, useFormState, type Control } from 'react-hook-form';
-import * as z from 'zod';
 
 import type { StoredValue } from '@/lib/database/stored-value';
+import {
+  editsBetween,
+  profileFormSchema,
+  valuesOf,
+  withEdits,
+  type ProfileValues,
+} from '@/lib/directory/profile-form';
 import { profileDraft } from '@/stores/form-drafts';
-import { updateProfile } from '@/stores/profile';
+import { askForAnotherReview, updateProfile } from '@/stores/profile';
 
 import { useProfile } from './useAccount';
 import { useFormDraft } from './useFormDraft';
 import { useSubmit } from './useSubmit';
 
-// The accepting switch is not here: it takes effect at once.
-const schema = z.object({
-  display_name: displayNameSchema,
-  therapist: z.object(therapistEditsSchema.omit({ accepting: true }).shape),
-});
+export type ProfileControl = Control<ProfileValues, unknown, ProfileValues>;
 
-type Values = z.infer<typeof schema>;
-export type ProfileControl = Control<Values, unknown, Values>;
-
-// Not validated: the operator's SQL may have stored something that the form will ask to fix.
-function valuesOf({ display_name, therapist }: Profile): Values {
-  const fields = schema.shape.therapist.keyof().options.map((name) => [name, therapist?.[name]]);
-  return { display_name, therapist: Object.fromEntries(fields) };
-}
-
+/** The form shows the saved profile, with this device's unsaved edits on top. */
 export function useProfileEditor() {
   const profile = useProfile();
-  const form = useForm<Values, unknown, Values>({
-    resolver: zodResolver(schema),
+  const form = useForm<ProfileValues, unknown, ProfileValues>({
+    resolver: zodResolver(profileFormSchema),
     defaultValues: valuesOf(profile),
   });
   const { isDirty, errors } = useFormState({ control: form.control });
-  /** Edits that would end the verification, until the therapist agrees to that. */
-  const [heldEdits, setHeldEdits] = useState<Values>();
-  useFormDraft(form, profileDraft as StoredValue<Values>);
+  const saved = useRef(valuesOf(profile));
+  const isSending = useRef(false);
+  const [isWarning, setIsWarning] = useState(false);
+
+  const draft = useMemo<StoredValue<ProfileValues>>(
+    () => ({
+      read: (db) => profileDraft.read(db).then((edits) => edits && withEdits(saved.current, edits)),
+      write: (db, values) => profileDraft.write(db, editsBetween(saved.current, values)),
+      remove: profileDraft.remove,
+    }),
+    [],
+  );
+  useFormDraft(form, draft);
+
+  /** Shows a newer profile, and keeps what was edited since `since`. */
+  const show = useCallback(
+    (newer: Profile, since: ProfileValues) => {
+      const unsaved = editsBetween(since, form.getValues());
+      saved.current = valuesOf(newer);
+      form.reset(saved.current, { keepErrors: true });
+      form.reset(withEdits(saved.current, unsaved), { keepDefaultValues: true, keepErrors: true });
+    },
+    [form],
+  );
 
   useEffect(() => {
-    if (!isDirty) form.reset(valuesOf(profile));
-  }, [form, isDirty, profile]);
+    if (!isSending.current) show(profile, saved.current);
+  }, [profile, show]);
 
-  async function save(edits: Values) {
-    const sent = JSON.stringify(form.getValues());
-    const saved = await updateProfile(edits);
-    const typed = form.getValues();
-    form.reset(valuesOf(saved));
-    // Whatever was typed while the save was on its way stays, as a new unsaved change.
-    if (JSON.stringify(typed) !== sent) form.reset(typed, { keepDefaultValues: true });
+  async function send(keep_verification: boolean) {
+    const edits = editsBetween(saved.current, form.getValues());
+    const sent = withEdits(saved.current, edits);
+    isSending.current = true;
+    const reply = updateProfile({ ...edits, keep_verification });
+    show(await reply.finally(() => (isSending.current = false)), sent);
   }
 
-  const saving = useSubmit(form, async (edits) => {
-    const verified = profile.therapist?.verification === 'verified';
-    if (verified && changesCredentials(profile, edits)) setHeldEdits(edits);
-    else await save(edits);
-  });
+  // Only the server knows whether the therapist is verified at this moment.
+  const saveOrWarn = (then?: () => Promise<void>) =>
+    send(true).then(then, (error: unknown) => {
+      if (!(error instanceof Refusal && error.detail.code === 'needs_review')) throw error;
+      setIsWarning(true);
+    });
 
   return {
-    ...saving,
+    saving: useSubmit(form, () => saveOrWarn()),
+    resubmitting: useSubmit(form, () => saveOrWarn(askForAnotherReview)),
     control: form.control,
     isDirty,
     hasFieldErrors: Object.keys(errors).length > 0,
-    discard: () => form.reset(valuesOf(profile)),
-    warning: heldEdits && {
-      onConfirm: () => save(heldEdits),
-      onClose: () => setHeldEdits(undefined),
-    },
+    discard: () => form.reset(saved.current),
+    warning: isWarning && { onConfirm: () => send(false), onClose: () => setIsWarning(false) },
   };
 }

@@ -1,4 +1,4 @@
-import type { Profile, ProfileEdits } from '@therapist-finder/contract';
+import { Refusal, type Profile, type ProfileEdits } from '@therapist-finder/contract';
 
 import type { AccountService } from '@/lib/account/account';
 import type { Api } from '@/lib/api/api';
@@ -39,6 +39,16 @@ export async function refreshProfile(): Promise<void> {
     const profile = await currentAccount().api.getMe();
     if (changesMade === changesBefore) await adopt(profile);
   } catch {}
+}
+
+export async function askForAnotherReview(): Promise<void> {
+  try {
+    await changeProfile((api) => api.resubmit());
+  } catch (error) {
+    // Already asked, by another device or by an attempt whose reply was lost.
+    if (!(error instanceof Refusal && error.detail.code === 'wrong_state')) throw error;
+    await refreshProfile();
+  }
 }
 
 export const profileService: AccountService = {

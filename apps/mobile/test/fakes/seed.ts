@@ -8,6 +8,7 @@ const LISTED_THERAPIST = {
   bio: 'A sample biography.',
   credentials: 'Sample licence 1234',
   licence_region: 'Ontario',
+  licensed_in: ['CA-ON'],
   specialties: ['Anxiety', 'Sleep'],
   languages: ['English'],
   format: ['online'],

@@ -2,14 +2,9 @@ import { publishCommand } from '../areas/content/publish';
 import { backupCommand } from './backup/backup';
 import { restoreCommand } from './backup/restore';
 import type { Command, StandaloneCommand } from '../platform/commands/command';
-import {
-  pendingCommand,
-  reinstateCommand,
-  rejectCommand,
-  suspendCommand,
-  verifyCommand,
-} from './people';
+import { reinstateCommand, rejectCommand, suspendCommand } from './people';
 import { reportsCommand, resolveCommand } from './reports';
+import { pendingCommand, verifyCommand } from './review';
 import { sqlCommand } from './sql';
 
 export const COMMANDS: Record<string, Command | StandaloneCommand> = {

@@ -1,11 +1,5 @@
-import {
-  emailSchema,
-  isListed,
-  lineOfText,
-  missingForReview,
-  TEXT_LIMITS,
-} from '@therapist-finder/contract';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { emailSchema, lineOfText, TEXT_LIMITS } from '@therapist-finder/contract';
+import { and, eq } from 'drizzle-orm';
 
 import { sessions } from '../areas/auth/schema';
 import { endConnectionsOf } from '../areas/connections/lifecycle';
@@ -14,9 +8,9 @@ import { NOW } from '../platform/database/columns';
 import type { Queryable } from '../platform/database/database';
 import { OperatorError } from '../platform/operator-error';
 import { findAccount, lockProfile, readProfile, updateTherapist } from '../areas/profiles/queries';
-import { profiles, therapistProfiles } from '../areas/profiles/schema';
+import { profiles } from '../areas/profiles/schema';
 import { parseArgument, type Command } from '../platform/commands/command';
-import { counted, formatRecords } from '../platform/commands/terminal';
+import { counted } from '../platform/commands/terminal';
 
 const reasonSchema = lineOfText(TEXT_LIMITS.profileEssay).min(1, 'Say why, for the therapist.');
 
@@ -27,71 +21,12 @@ async function accountAt(tx: Queryable, typed: string) {
   return account;
 }
 
-async function therapistAt(tx: Queryable, typed: string) {
+export async function therapistAt(tx: Queryable, typed: string) {
   const account = await accountAt(tx, typed);
   const { therapist, display_name, email, id } = await lockProfile(tx, account.id);
   if (!therapist) throw new OperatorError(`${email} is a client, not a therapist.`);
   return { ...therapist, display_name, email, id, isSuspended: account.suspended_at !== null };
 }
-
-export const pendingCommand: Command = {
-  usage: '',
-  summary: 'List the therapists who are waiting for review',
-  takes: [0, 0],
-  async run({ db, print }) {
-    const { title, credentials, licence_region, verification, user_id } = therapistProfiles;
-    const waiting = await db.owner
-      .select({
-        email: profiles.email,
-        name: profiles.display_name,
-        title,
-        credentials,
-        licence_region,
-        joined: profiles.created_at,
-        // Made before a change of credentials. None can be accepted until the operator decides.
-        requests: db.owner.$count(
-          connections,
-          and(eq(connections.therapist_id, user_id), eq(connections.status, 'pending')),
-        ),
-      })
-      .from(therapistProfiles)
-      .innerJoin(profiles, eq(profiles.id, user_id))
-      .where(and(eq(verification, 'pending'), isNull(profiles.suspended_at)))
-      .orderBy(sql`awaits_review(${therapistProfiles}) desc`, profiles.created_at);
-    const records = waiting.map(({ requests, ...row }) => {
-      const { email, name } = row;
-      const missing = missingForReview(row).join(', ');
-      return {
-        ...(missing ? { email, name, incomplete: `no ${missing} yet` } : row),
-        ...(requests > 0 && { waiting: `${counted(requests, 'client')}, until you decide` }),
-      };
-    });
-    if (records.length > 0) print(`${formatRecords(records)}\n`);
-    print(`${counted(records.length, 'therapist')} pending`);
-  },
-};
-
-export const verifyCommand: Command = {
-  usage: 'EMAIL',
-  summary: 'Confirm a therapist’s credentials, which lists them in Find',
-  takes: [1, 1],
-  async run({ db, print }, address) {
-    const therapist = await db.transaction(async (tx) => {
-      const found = await therapistAt(tx, address);
-      await updateTherapist(tx, found.id, { verification: 'verified' });
-      return found;
-    });
-    // Shown again, since the therapist may have edited them after the operator last looked.
-    const { display_name: name, title, credentials, licence_region } = therapist;
-    print(`Verified ${therapist.email} as:\n`);
-    print(formatRecords([{ name, title, credentials, licence_region }]));
-    const missing = missingForReview(therapist).join(', ');
-    if (missing) print(`\nFilling in ${missing} will return them to pending.`);
-    if (therapist.specialties.length === 0)
-      print('\nThey appear in Find once they add a specialty.');
-    if (therapist.isSuspended) print('\nThey are suspended, so they do not appear in Find.');
-  },
-};
 
 export const rejectCommand: Command = {
   usage: 'EMAIL REASON',
@@ -99,12 +34,16 @@ export const rejectCommand: Command = {
   takes: [2, Infinity],
   async run({ db, print }, address, ...words) {
     const rejection_reason = parseArgument('REASON', reasonSchema, words.join(' '));
-    const email = await db.transaction(async (tx) => {
-      const found = await therapistAt(tx, address);
-      await updateTherapist(tx, found.id, { verification: 'rejected', rejection_reason });
-      return found.email;
+    const { email, chats } = await db.transaction(async (tx) => {
+      const { id, email } = await therapistAt(tx, address);
+      await updateTherapist(tx, id, { verification: 'rejected', rejection_reason });
+      const isActive = and(eq(connections.therapist_id, id), eq(connections.status, 'active'));
+      return { email, chats: await tx.$count(connections, isActive) };
     });
-    print(`Rejected ${email}. Requests to them have ended, and their active chats go on.`);
+    print(`Rejected ${email}. Requests to them have ended.`);
+    if (chats === 0) return;
+    const goOn = `${counted(chats, 'chat')} ${chats === 1 ? 'goes' : 'go'} on`;
+    print(`${goOn}, and each client is told in it. To end them, run: suspend ${email}`);
   },
 };
 
@@ -136,7 +75,6 @@ export const reinstateCommand: Command = {
     });
     print(`${email} can sign in again.`);
     const { therapist } = await readProfile(db.owner, id);
-    if (therapist && isListed(therapist))
-      print('They are back in Find. To delist them, use reject.');
+    if (therapist?.listed) print('They are back in Find. To delist them, use reject.');
   },
 };

@@ -1,16 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/Confirmation';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { pickPhoto } from '@/lib/photo/pick-photo';
 import { changeProfile } from '@/stores/profile';
 
 export function PhotoEditor({ name, photoUrl }: { name: string; photoUrl: string | null }) {
-  const { mutate, isPending, error, variables } = useMutation({
-    async mutationFn(change: 'choose' | 'remove') {
-      if (change === 'remove') return changeProfile((api) => api.removePhoto());
+  const [removing, setRemoving] = useState(false);
+  const { mutate, isPending, error, reset } = useMutation({
+    async mutationFn() {
       const body = await pickPhoto();
       return body && changeProfile((api) => api.setPhoto({ body }));
     },
@@ -27,7 +29,7 @@ export function PhotoEditor({ name, photoUrl }: { name: string; photoUrl: string
             compact
             className="max-w-full"
             busy={isPending}
-            onPress={() => mutate('choose')}
+            onPress={mutate}
           />
           {photoUrl ? (
             <Button
@@ -35,12 +37,23 @@ export function PhotoEditor({ name, photoUrl }: { name: string; photoUrl: string
               aria-label="Remove photo"
               variant="plain"
               compact
-              onPress={() => mutate('remove')}
+              onPress={() => setRemoving(true)}
             />
           ) : null}
         </View>
       </View>
-      <ErrorNotice error={error} onRetry={() => mutate(variables ?? 'choose')} />
+      <ErrorNotice error={error} onRetry={mutate} />
+      {removing && (
+        <ConfirmSheet
+          title="Remove your photo?"
+          text="Clients will see your initials instead. To get the photo back, you’d have to add it again."
+          confirmLabel="Remove it"
+          cancelLabel="Keep photo"
+          danger
+          onConfirm={() => changeProfile((api) => api.removePhoto()).then(reset)}
+          onClose={() => setRemoving(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,14 +1,16 @@
 import {
   LANGUAGES,
+  REGION_CODES,
   REPLY_TIMES,
   SESSION_FORMATS,
   SPECIALTIES,
   TEXT_LIMITS,
 } from '@therapist-finder/contract';
 import { useState, type ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useController, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { RegionPicker } from '@/components/directory/RegionPicker';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FormField } from '@/components/ui/FormField';
@@ -19,6 +21,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { FORMAT_LABELS, REPLY_TIME_LABELS } from '@/constants/wording';
 import type { ProfileControl } from '@/hooks/useProfileEditor';
+import { listRegions } from '@/lib/directory/therapist-wording';
 
 function Labelled({ label, children }: { label: string; children: ReactNode }) {
   return (
@@ -33,7 +36,7 @@ function Labelled({ label, children }: { label: string; children: ReactNode }) {
 
 interface LongListProps {
   control: ProfileControl;
-  name: 'therapist.specialties' | 'therapist.languages';
+  name: 'therapist.specialties' | 'therapist.languages' | 'therapist.licensed_in';
   icon: IconName;
   label: string;
   hint: string;
@@ -44,34 +47,55 @@ interface LongListProps {
 function LongList({ control, name, icon, label, hint, options }: LongListProps) {
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  const chosen = value.filter((choice) => options.includes(choice));
+  const isRegions = name === 'therapist.licensed_in';
+  const summary = isRegions ? listRegions(value) : value.join(', ');
+  const toggleRegion = (code: string) =>
+    onChange(
+      chosen.includes(code) ? chosen.filter((other) => other !== code) : [...chosen, code].sort(),
+    );
+
   return (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field: { value, onChange }, fieldState: { error } }) => (
-        <>
-          <Row
-            icon={icon}
-            label={label}
-            danger={Boolean(error)}
-            detail={error ? 'Choose again from the list.' : value.join(', ') || 'None chosen yet'}
-            onPress={() => setOpen(true)}
-          />
-          {open && (
-            <Sheet title={label} onClose={close} footer={<Button label="Done" onPress={close} />}>
-              <Text variant="caption" tone="second">
-                {hint}
-              </Text>
-              <ChipGroup
-                label={label}
-                options={options}
-                chosen={value.filter((choice) => options.includes(choice))}
-                onChange={onChange}
-              />
-            </Sheet>
+    <>
+      <Row
+        icon={icon}
+        label={label}
+        danger={Boolean(error)}
+        detail={error ? 'Choose again from the list.' : summary || 'None chosen yet'}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title={label} onClose={close} footer={<Button label="Done" onPress={close} />}>
+          <Text variant="caption" tone="second">
+            {hint}
+          </Text>
+          {isRegions ? (
+            <RegionPicker multiple chosen={chosen} onPick={toggleRegion} />
+          ) : (
+            <ChipGroup label={label} options={options} chosen={chosen} onChange={onChange} />
           )}
-        </>
+        </Sheet>
       )}
+    </>
+  );
+}
+
+function TownField({ control }: { control: ProfileControl }) {
+  const format = useWatch({ control, name: 'therapist.format' });
+  const { errors } = useFormState({ control, name: 'therapist.town' });
+  if (!format.includes('in_person') && !errors.therapist?.town) return null;
+  return (
+    <FormField
+      control={control}
+      name="therapist.town"
+      label="Town"
+      hint="Where you see people in person. Not a street address."
+      limit={TEXT_LIMITS.displayName}
+      autoCapitalize="words"
     />
   );
 }
@@ -102,11 +126,21 @@ export function ProfileFields({ control }: { control: ProfileControl }) {
             label="Credentials"
             hint="Your qualification, and your licence or registration number."
           />
+          <RowGroup>
+            <LongList
+              control={control}
+              name="therapist.licensed_in"
+              icon="earth-outline"
+              label="Licensed in"
+              hint="Choose a whole country only if your licence covers all of it."
+              options={REGION_CODES}
+            />
+          </RowGroup>
           <FormField
             {...line}
             name="therapist.licence_region"
             label="Licence region"
-            hint="The state or country that licenses you."
+            hint="In your own words. Optional, once you have chosen above."
           />
         </View>
       </Section>
@@ -146,11 +180,18 @@ export function ProfileFields({ control }: { control: ProfileControl }) {
               )}
             />
           </Labelled>
+          <TownField control={control} />
+          <FormField
+            {...line}
+            name="therapist.fees"
+            label="Sessions and fees"
+            hint="Such as 50 minutes, $90, with some reduced places. The app takes no payments."
+          />
           <FormField
             {...essay}
             name="therapist.bio"
             label="Bio"
-            hint="Who you work with, in your own words."
+            hint="Who you work with. Its first lines show on your card in Find."
           />
           <FormField
             {...essay}

@@ -1,58 +1,50 @@
-import { useMutation } from '@tanstack/react-query';
-import {
-  isListed,
-  missingForReview,
-  type Profile,
-  type ReviewedField,
-} from '@therapist-finder/contract';
+import type { Profile } from '@therapist-finder/contract';
 
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import type { useSubmit } from '@/hooks/useSubmit';
 import { useVerificationWatch } from '@/hooks/useVerificationWatch';
-import { changeProfile } from '@/stores/profile';
 
 type OwnDetails = NonNullable<Profile['therapist']>;
 
+interface Props {
+  therapist: OwnDetails;
+  /** Saves any corrections, then asks for another review. */
+  resubmitting: ReturnType<typeof useSubmit>;
+}
+
 const ADD_SPECIALTY = 'To appear in Find, choose at least one specialty.';
-const FIELD_NAMES: Record<ReviewedField, string> = {
-  title: 'title',
-  credentials: 'credentials',
-  licence_region: 'licence region',
-};
 
 function describeMissing(therapist: OwnDetails): string | undefined {
-  const names = missingForReview(therapist).map((field) => FIELD_NAMES[field]);
+  const names = therapist.missing_for_review.map((field) => field.replaceAll('_', ' '));
   if (names.length === 0) return undefined;
   return `To be reviewed, add and save your ${names.join(', ').replace(/, (?=[^,]*$)/, ' and ')}.`;
 }
 
-function Rejected({ therapist }: { therapist: OwnDetails }) {
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: () => changeProfile((api) => api.resubmit()),
-  });
+function Rejected({ therapist, resubmitting: { submit, busy, error } }: Props) {
   const nextStep =
-    describeMissing(therapist) ?? 'Save any corrections below, then ask for another review.';
+    describeMissing(therapist) ?? 'Make any corrections below, then ask for another review.';
   return (
     <>
       <Notice
         variant="error"
         title="Verification rejected"
         text={[therapist.rejection_reason, nextStep].filter(Boolean).join('\n')}
-        action={{ label: 'Ask for another review', busy: isPending, onPress: mutate }}
+        action={{ label: 'Ask for another review', busy, onPress: submit }}
       />
-      <ErrorNotice error={error} onRetry={mutate} />
+      <ErrorNotice error={error} onRetry={submit} />
     </>
   );
 }
 
 /** Where the application stands, and what happens next. */
-export function VerificationStatus({ therapist }: { therapist: OwnDetails }) {
+export function VerificationStatus({ therapist, resubmitting }: Props) {
   useVerificationWatch();
 
   switch (therapist.verification) {
     case 'rejected':
-      return <Rejected therapist={therapist} />;
+      return <Rejected therapist={therapist} resubmitting={resubmitting} />;
     case 'verified':
-      return isListed(therapist) ? (
+      return therapist.listed ? (
         <Notice variant="sage" title="Verified" text="Clients can see you in Find." />
       ) : (
         <Notice

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { memorySqlDriver } from '../../../test/support/memory-sql';
 import { openDeviceStorage } from './device-database';
+import migrations from './migrations.json';
 import { storedValue } from './stored-value';
 
 const note = storedValue<string>('note');
@@ -37,6 +38,33 @@ test('a handle cannot write after its account has left', async () => {
 
   await expect(note.write(db, 'late')).rejects.toThrow();
   expect(await note.read(storage.connect())).toBeUndefined();
+});
+
+test.each([
+  [null, null],
+  [
+    { title: 'Counsellor', credentials: '', verification: 'verified', specialties: ['Grief'] },
+    {
+      title: 'Counsellor',
+      licensed_in: [],
+      town: '',
+      listed: true,
+      missing_for_review: ['credentials'],
+    },
+  ],
+  [
+    { verification: 'pending', specialties: ['Grief'] },
+    { listed: false, away_until: null },
+  ],
+])('the first release’s cached therapist %j gains today’s fields', async (before, therapist) => {
+  const driver = await memorySqlDriver();
+  for (const statement of [...migrations[0], 'pragma user_version = 1'])
+    await driver(statement, []);
+  await driver(`insert into stored_values values ('profile', ?)`, [
+    JSON.stringify({ therapist: before }),
+  ]);
+  const db = (await openDeviceStorage(driver)).connect();
+  expect(await storedValue('profile').read(db)).toMatchObject({ therapist });
 });
 
 test('data from a newer release is left untouched', async () => {

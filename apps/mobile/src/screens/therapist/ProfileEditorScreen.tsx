@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { AcceptingSwitch } from '@/components/therapist/AcceptingSwitch';
+import { Availability } from '@/components/therapist/Availability';
+import { AwayNotice } from '@/components/therapist/AwayNotice';
 import { PhotoEditor } from '@/components/therapist/PhotoEditor';
 import { ProfileFields } from '@/components/therapist/ProfileFields';
+import { RegionsPrompt } from '@/components/therapist/RegionsPrompt';
 import { VerificationStatus } from '@/components/therapist/VerificationStatus';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/Confirmation';
@@ -21,7 +23,7 @@ export function ProfileEditorScreen() {
 
   const saveBar = (
     <>
-      <ErrorNotice error={editor.error} onRetry={editor.submit} />
+      <ErrorNotice error={editor.saving.error} onRetry={editor.saving.submit} />
       {editor.hasFieldErrors && (
         <Text variant="caption" tone="error">
           Fix what is marked in red, then save.
@@ -39,8 +41,8 @@ export function ProfileEditorScreen() {
           label="Save"
           compact
           className="flex-1"
-          busy={editor.busy}
-          onPress={editor.submit}
+          busy={editor.saving.busy}
+          onPress={editor.saving.submit}
         />
       </View>
     </>
@@ -53,14 +55,16 @@ export function ProfileEditorScreen() {
       footer={editor.isDirty && saveBar}
     >
       <OfflineNotice text="You’re offline. Your edits stay on this device until you can save them." />
-      <VerificationStatus therapist={therapist} />
+      <VerificationStatus therapist={therapist} resubmitting={editor.resubmitting} />
+      <AwayNotice />
+      <RegionsPrompt />
       <PhotoEditor name={display_name} photoUrl={therapist.photo_url} />
-      <AcceptingSwitch accepting={therapist.accepting} />
+      <Availability therapist={therapist} />
       <ProfileFields control={editor.control} />
       {editor.warning && (
         <ConfirmSheet
           title="This needs a new review"
-          text="You changed your name, title, credentials or licence region. Until they are verified again, you won’t appear in Find and can’t accept requests. Your current chats go on."
+          text="You changed your name, title, credentials or where you’re licensed. Until they are verified again, you won’t appear in Find and can’t accept requests. Your current chats go on."
           confirmLabel="Save and send for review"
           {...editor.warning}
         />

@@ -1,5 +1,10 @@
-import { screen, within } from '@testing-library/react-native';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
+import { Platform } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { localDay } from '@/lib/dates';
 
 import { press, renderApp, server, type } from '../../../test/jest/render-app';
 
@@ -24,4 +29,23 @@ test('a new therapist lands in the editor, and a refused or failed save loses no
   await press('Try again');
   await screen.findByText(/waiting for review/);
   expect(therapist.profile.therapist.title).toBe('Counsellor');
+});
+
+test('a therapist picks their first day back with the phone’s calendar, and returns early', async () => {
+  const therapist = server.addTherapist({ verification: 'pending' });
+  const dialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
+  const day = addDays(new Date(), 12);
+  await renderApp(therapist);
+  await press(/^Time away/);
+  if (Platform.OS === 'android') {
+    await press(/^First day back/);
+    await act(async () => dialog.mock.lastCall[0].onValueChange({}, day));
+  } else fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, day);
+  await press('Set date');
+  await screen.findByText(/Clients see “Away until/);
+  expect(therapist.profile.therapist.away_until).toBe(localDay(day));
+
+  await press('I’m back');
+  await screen.findByText('Tell clients when you’ll be back');
+  expect(therapist.profile.therapist.away_until).toBeNull();
 });

@@ -9,11 +9,14 @@ import {
 
 import { closeRevokedSockets, now } from '../state';
 
-const EMPTY_APPLICATION = {
+const emptyApplication = () => ({
   title: '',
   bio: '',
   credentials: '',
   licence_region: '',
+  licensed_in: [],
+  town: '',
+  fees: '',
   specialties: [],
   languages: [],
   format: [],
@@ -23,8 +26,16 @@ const EMPTY_APPLICATION = {
   verification: 'pending',
   reply_time: null,
   away_note: '',
+  away_until: null,
   rejection_reason: null,
-};
+  get listed() {
+    return this.verification === 'verified' && this.specialties.length > 0;
+  },
+  get missing_for_review() {
+    const missing = ['title', 'credentials', 'licence_region'].filter((name) => !this[name]);
+    return missing.filter((name) => name !== 'licence_region' || this.licensed_in.length === 0);
+  },
+});
 
 export function createAccount(state, { email, role, display_name }) {
   const profile = {
@@ -38,7 +49,7 @@ export function createAccount(state, { email, role, display_name }) {
     get epoch() {
       return state.epoch;
     },
-    therapist: role === 'therapist' ? { ...EMPTY_APPLICATION } : null,
+    therapist: role === 'therapist' ? emptyApplication() : null,
   };
   state.profiles.set(profile.id, profile);
   return profile;

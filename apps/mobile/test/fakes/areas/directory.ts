@@ -1,4 +1,4 @@
-import { foldForSearch, isListed, PAGE_LIMITS } from '@therapist-finder/contract';
+import { foldForSearch, licenceCoverage, PAGE_LIMITS } from '@therapist-finder/contract';
 
 import { notFound, pageByOffset } from '../state';
 
@@ -11,23 +11,31 @@ export function directory(state) {
   return {
     routes: {
       listTherapists({ query }) {
-        const { specialty = [], language, format, accepting, q = '', cursor } = query;
+        const { specialty = [], language, format, accepting, region, q = '', cursor } = query;
         const words = foldForSearch(q).split(' ');
         const name = (therapist) => foldForSearch(therapist.display_name);
+        const licence = ({ licensed_in }) =>
+          region
+            ? ['covered', 'partly', 'unstated'].indexOf(licenceCoverage(licensed_in, region))
+            : 0;
         const overlap = (therapist) =>
           specialty.filter((wanted) => therapist.specialties.includes(wanted)).length;
 
         const matches = therapists()
           .filter(
             (therapist) =>
-              isListed(therapist) &&
+              therapist.listed &&
+              licence(therapist) >= 0 &&
               (specialty.length === 0 || overlap(therapist) > 0) &&
               (!language || therapist.languages.includes(language)) &&
               (!format || therapist.format.includes(format)) &&
               (accepting === undefined || therapist.accepting === accepting) &&
               words.every((word) => name(therapist).includes(word)),
           )
-          .sort((a, b) => overlap(b) - overlap(a) || name(a).localeCompare(name(b)));
+          .sort(
+            (a, b) =>
+              licence(a) - licence(b) || b.accepting - a.accepting || overlap(b) - overlap(a),
+          );
         return pageByOffset(matches, cursor, PAGE_LIMITS.therapists);
       },
 
@@ -36,7 +44,7 @@ export function directory(state) {
         const isKnown = state.connections.some(
           ({ client_id, therapist_id }) => client_id === caller.id && therapist_id === id,
         );
-        if (!therapist || !(isListed(therapist) || isKnown)) throw notFound();
+        if (!therapist || !(therapist.listed || isKnown)) throw notFound();
         return therapist;
       },
     },

@@ -1,9 +1,16 @@
-import { changesCredentials, isOpen } from '@therapist-finder/contract';
+import { changedCredentials, credentialsOf, isOpen, Refusal } from '@therapist-finder/contract';
 
 import { closeRevokedSockets, requireRole } from '../state';
 import { announceToPeers, connectionsOf, setStatus } from './connections';
 
-const BACK_TO_REVIEW = { verification: 'pending', rejection_reason: null };
+function needsReview({ display_name, therapist }, edits) {
+  if (therapist?.verification !== 'verified') return false;
+  const edited = credentialsOf(edits.display_name ?? display_name, {
+    ...therapist,
+    ...edits.therapist,
+  });
+  return changedCredentials(credentialsOf(display_name, therapist), edited).length > 0;
+}
 
 export function profiles(state) {
   return {
@@ -11,12 +18,14 @@ export function profiles(state) {
       getMe: ({ caller }) => caller,
 
       updateMe({ caller, body }) {
-        const { therapist, ...own } = body;
+        const { therapist, keep_verification, ...own } = body;
         if (therapist) requireRole(caller, 'therapist');
-        const needsReview = changesCredentials(caller, body);
+        if (needsReview(caller, body)) {
+          if (keep_verification) throw new Refusal('needs_review', 'This needs a new review.');
+          caller.therapist.verification = 'pending';
+        }
         Object.assign(caller, own);
-        if (caller.therapist)
-          Object.assign(caller.therapist, therapist, needsReview && BACK_TO_REVIEW);
+        if (therapist) Object.assign(caller.therapist, therapist);
         announceToPeers(state, caller.id);
         return caller;
       },

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { foldForSearch, SESSION_FORMATS, SPECIALTIES } from '@therapist-finder/contract';
+import {
+  foldForSearch,
+  licenceCoverage,
+  SESSION_FORMATS,
+  SPECIALTIES,
+} from '@therapist-finder/contract';
 import fc from 'fast-check';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
@@ -50,6 +55,30 @@ test('to the blocked a block reads as a full list, and the blocker is reminded o
   await expect(ask()).rejects.toThrow('You blocked this therapist');
 });
 
+test.each([
+  ['Ann Van Kirk', ['vankirk', 'VAN KIRK', 'kirk, ann'], ['nva']],
+  ['Tess Müller', ['mueller', 'muller', 'Müller', 'muell'], ['miller']],
+  ['Kai Schroeder', ['schröder', 'schroder', 'schroeder'], []],
+  ['Søren Håland', ['soeren haaland', 'soren haland'], []],
+  ['Bo Lee', ['Dr Lee', 'dr. bo lee', 'Dr.Lee', 'Lee PhD', 'bolee'], ['Dr', 'Dr Li']],
+  ['Dr. Ирина Попова', ['dr', 'ирина', 'ПОПОВА'], []],
+])('%s is found by %j, and not by %j', async (name, hits, misses) => {
+  const { id } = await server.listedTherapist({ name });
+  for (const q of hits) expect(await find({ q }), q).toContain(id);
+  for (const q of misses) expect(await find({ q }), q).not.toContain(id);
+});
+
+test('equals come in an order of each client’s own, which stays put', async () => {
+  for (const name of 'ABCDEF') await server.listedTherapist({ name, languages: ['Czech'] });
+  const order = (asker) => find({ language: 'Czech' }, asker);
+  const firsts = new Set();
+  // By chance, sixteen clients share a first therapist once in 6^15 runs.
+  for (let count = 0; count < 16; count++)
+    firsts.add((await order(await server.signUp('client')))[0]);
+  expect(firsts.size).toBeGreaterThan(1);
+  expect(await order(client)).toEqual(await order(client));
+});
+
 test('the database folds a name as the app folds a search', async () => {
   const range = (from, to) =>
     Array.from({ length: to - from }, (_, step) => String.fromCodePoint(from + step));
@@ -67,12 +96,14 @@ test('paging through any search gives each match once, in order', async () => {
   const someSpecialties = (minLength) => fc.subarray(SPECIALTIES.slice(0, 4), { minLength });
   const words = fc.string({ unit: fc.constantFrom('b', 'É', 'e', ' ', '%'), maxLength: 3 });
   const maybe = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 2 });
+  const REGIONS = ['CA', 'US', 'US-CA', 'US-TX'];
   const anyTherapist = fc.record({
     display_name: words,
     specialties: someSpecialties(1),
     languages: fc.subarray(['Thai', 'Urdu']),
     format: fc.subarray([...SESSION_FORMATS]),
     accepting: fc.boolean(),
+    licensed_in: fc.subarray(REGIONS, { maxLength: 2 }),
   });
   const therapists = fc.sample(anyTherapist, { seed: 1, numRuns: 90 }).map((drawn) => {
     const id = randomUUID();
@@ -80,7 +111,10 @@ test('paging through any search gives each match once, in order', async () => {
   });
   for (const [table, columns] of [
     ['profiles', 'id, email, role, display_name'],
-    ['therapist_profiles', 'user_id, verification, specialties, languages, format, accepting'],
+    [
+      'therapist_profiles',
+      'user_id, verification, specialties, languages, format, accepting, licensed_in',
+    ],
   ]) {
     await own.query(
       `insert into ${table} (${columns})
@@ -94,11 +128,15 @@ test('paging through any search gives each match once, in order', async () => {
     language: maybe(fc.constant('Thai')),
     format: maybe(fc.constantFrom(...SESSION_FORMATS)),
     accepting: maybe(fc.boolean()),
+    region: maybe(fc.constantFrom(...REGIONS)),
     q: maybe(words),
   });
   const property = fc.asyncProperty(anySearch, async (filters) => {
-    const { specialty, language, format, accepting, q = '' } = filters;
+    const { specialty, language, format, accepting, region, q = '' } = filters;
     const overlap = (one) => one.specialties.filter((name) => specialty.includes(name)).length;
+    const licence = ({ licensed_in }) =>
+      region ? ['covered', 'partly', 'unstated'].indexOf(licenceCoverage(licensed_in, region)) : 0;
+    const rank = (one) => licence(one) * 100 - one.accepting * 10 - overlap(one);
     const isNamed = (one, word) => foldForSearch(one.display_name).includes(word);
     const expected = therapists
       .filter((one) => specialty.length === 0 || overlap(one) > 0)
@@ -110,7 +148,8 @@ test('paging through any search gives each match once, in order', async () => {
           .split(' ')
           .every((word) => isNamed(one, word)),
       )
-      .sort((a, b) => overlap(b) - overlap(a));
+      .filter((one) => licence(one) >= 0)
+      .sort((a, b) => rank(a) - rank(b));
 
     const found = [];
     let cursor;
@@ -121,7 +160,7 @@ test('paging through any search gives each match once, in order', async () => {
     } while (cursor && found.length <= therapists.length);
     const ids = (list) => list.map(({ id }) => id).sort();
     expect(ids(found)).toEqual(ids(expected));
-    expect(found.map(overlap)).toEqual(expected.map(overlap));
+    expect(found.map(rank)).toEqual(expected.map(rank));
   });
   await fc.assert(property, { seed: 1, numRuns: 100 });
 });

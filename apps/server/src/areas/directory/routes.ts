@@ -1,6 +1,7 @@
 import type { Api } from '../../platform/http/api';
 import type { Services } from '../../platform/services';
-import { readTherapist, searchDirectory } from './queries';
+import { readTherapist } from './queries';
+import { searchDirectory } from './search';
 
 export function directoryRoutes(api: Api, { db }: Services): void {
   api.handle('listTherapists', ({ caller, query }) => searchDirectory(db.owner, caller.id, query));

@@ -12,6 +12,8 @@ const picture = (width = 900, height = 600) =>
 test.each([
   [{ display_name: 'Sample other' }, 'pending'],
   [{ therapist: { credentials: 'Other' } }, 'pending'],
+  [{ therapist: { licensed_in: ['ie'] } }, 'pending'],
+  [{ therapist: { town: 'Cork', fees: '€60 an hour' }, keep_verification: true }, 'verified'],
   [
     { display_name: ' Sample  therapist ', therapist: { bio: 'New', accepting: false } },
     'verified',
@@ -26,10 +28,41 @@ test.each([
   { role: 'client' },
   { email: 'other@example.org' },
   { therapist: { verification: 'verified' } },
+  { therapist: { listed: true } },
+  { therapist: { licensed_in: ['Texas'] } },
+  { therapist: { away_until: '2001-01-31' } },
+  { therapist: { away_until: '9999-01-31' } },
   { therapist: { photo_url: 'https://example.org/photo.jpg' } },
 ])('%j cannot be set', async (body) => {
   const therapist = await server.signUp('therapist');
   expect((await therapist.attempt('updateMe', { body })).status).toBe(422);
+});
+
+test('the same regions, in another order or case, are no change', async () => {
+  const therapist = await server.listedTherapist({ licensed_in: ['US-TX', 'IE'] });
+  const body = { therapist: { licensed_in: ['ie', ' us-tx', 'IE'] } };
+  expect((await therapist.call('updateMe', { body })).therapist).toMatchObject({
+    licensed_in: ['IE', 'US-TX'],
+    verification: 'verified',
+  });
+});
+
+test('a refused edit changes nothing, and costs no verification', async () => {
+  const therapist = await server.listedTherapist();
+  const before = await therapist.call('getMe');
+  const refusal = async (body) => (await therapist.attempt('updateMe', { body })).body.error;
+
+  const { fields } = await refusal({ therapist: { bio: 'New', title: ' ', licence_region: '' } });
+  expect(Object.keys(fields ?? {})).toEqual(['therapist.title', 'therapist.licence_region']);
+  const rename = { display_name: 'Other', therapist: { bio: 'New' }, keep_verification: true };
+  expect((await refusal(rename)).code).toBe('needs_review');
+  expect(await therapist.call('getMe')).toEqual(before);
+});
+
+test('chosen regions do in place of a licence region in words', async () => {
+  const therapist = await server.listedTherapist();
+  const body = { therapist: { licence_region: '', licensed_in: ['IE'] } };
+  expect((await therapist.call('updateMe', { body })).therapist.missing_for_review).toEqual([]);
 });
 
 describe('a photo', () => {

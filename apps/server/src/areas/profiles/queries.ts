@@ -1,11 +1,12 @@
 import {
-  changesCredentials,
+  changedCredentials,
+  credentialsOf,
   Refusal,
   type NewAccount,
   type Profile,
   type ProfileEdits,
 } from '@therapist-finder/contract';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { deleted } from '../auth/sessions';
 import type { Queryable } from '../../platform/database/database';
@@ -16,7 +17,19 @@ const { user_id, rejection_reason, ...details } = getTableColumns(therapistProfi
 const { suspended_at, ...account } = getTableColumns(profiles);
 
 /** What anyone who can see a therapist sees. */
-export const therapistDetailColumns = details;
+export const therapistDetailColumns = {
+  ...details,
+  listed: sql<boolean>`is_listed(${user_id})`,
+  // By the end of that day in UTC, it has begun in every time zone.
+  away_until: sql<string | null>`case when ${details.away_until} >= (now() at time zone 'utc')::date
+    then to_char(${details.away_until}, 'YYYY-MM-DD') end`,
+};
+
+export const ownDetailColumns = {
+  ...therapistDetailColumns,
+  rejection_reason,
+  missing_for_review: sql<string[]>`missing_for_review(${therapistProfiles})`,
+};
 
 export async function findAccount(tx: Queryable, email: string) {
   const [found] = await tx.select().from(profiles).where(eq(profiles.email, email));
@@ -33,7 +46,7 @@ export async function createAccount(tx: Queryable, email: string, chosen: NewAcc
 /** A person's own profile. It holds their email, which only the owner's role can read. */
 export async function readProfile(tx: Queryable, id: string): Promise<Profile> {
   const [profile] = await tx
-    .select({ ...account, epoch: serverState.epoch, therapist: { ...details, rejection_reason } })
+    .select({ ...account, epoch: serverState.epoch, therapist: ownDetailColumns })
     .from(profiles)
     .crossJoin(serverState)
     .leftJoin(therapistProfiles, eq(user_id, profiles.id))
@@ -61,14 +74,32 @@ export async function updateTherapist(
   await tx.update(therapistProfiles).set(changes).where(eq(user_id, id));
 }
 
+/** Call it in a transaction, which a refusal undoes. */
 export async function editProfile(tx: Queryable, id: string, edits: ProfileEdits) {
-  const current = await lockProfile(tx, id);
-  const { therapist, ...own } = edits;
+  const { therapist = {}, keep_verification, ...own } = edits;
+  const before = await lockProfile(tx, id);
   if (Object.keys(own).length > 0) await tx.update(profiles).set(own).where(eq(profiles.id, id));
-  const changes = changesCredentials(current, edits)
-    ? { ...therapist, verification: 'pending' as const }
-    : { ...therapist };
-  if (Object.keys(changes).length > 0) await updateTherapist(tx, id, changes);
+  if (Object.keys(therapist).length > 0) await updateTherapist(tx, id, therapist);
+  const after = await readProfile(tx, id);
+  if (!before.therapist || !after.therapist) return after;
+
+  // An incomplete application is announced to nobody, so it would wait for ever.
+  const wasMissing = before.therapist.missing_for_review;
+  const emptied = after.therapist.missing_for_review.filter((name) => !wasMissing.includes(name));
+  if (emptied.length > 0) {
+    const problem = 'A review needs this. You can change it, but not leave it empty.';
+    throw Refusal.ofFields(
+      Object.fromEntries(emptied.map((name) => [`therapist.${name}`, problem])),
+    );
+  }
+
+  const changed = changedCredentials(
+    credentialsOf(before.display_name, before.therapist),
+    credentialsOf(after.display_name, after.therapist),
+  );
+  if (changed.length === 0 || before.therapist.verification !== 'verified') return after;
+  if (keep_verification) throw new Refusal('needs_review', 'This change needs a new review.');
+  await updateTherapist(tx, id, { verification: 'pending' });
   return readProfile(tx, id);
 }
 

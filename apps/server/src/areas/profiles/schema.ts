@@ -1,6 +1,22 @@
-import { REPLY_TIMES, ROLES, SESSION_FORMATS, VERIFICATIONS } from '@therapist-finder/contract';
+import {
+  REPLY_TIMES,
+  ROLES,
+  SESSION_FORMATS,
+  VERIFICATIONS,
+  type Credentials,
+} from '@therapist-finder/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, check, pgEnum, pgTable, text, time, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  date,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  time,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { bytes, instant, NOW } from '../../platform/database/columns';
 
@@ -34,6 +50,9 @@ export const therapistProfiles = pgTable(
     bio: text().notNull().default(''),
     credentials: text().notNull().default(''),
     licence_region: text().notNull().default(''),
+    licensed_in: text().array().notNull().default([]),
+    town: text().notNull().default(''),
+    fees: text().notNull().default(''),
     specialties: text().array().notNull().default([]),
     languages: text().array().notNull().default([]),
     format: sessionFormatType().array().notNull().default([]),
@@ -44,9 +63,25 @@ export const therapistProfiles = pgTable(
     rejection_reason: text(),
     reply_time: replyTimeType(),
     away_note: text().notNull().default(''),
+    away_until: date(),
   },
-  (table) => [check('photo_is_on_this_server', sql`${table.photo_url} like '/photos/%'`)],
+  (table) => [
+    check('photo_is_on_this_server', sql`${table.photo_url} like '/photos/%'`),
+    check(
+      'licensed_in_holds_iso_codes_in_capitals',
+      sql`${table.licensed_in}::text ~ '^[{]([}]|([A-Z]{2}(-[A-Z]{2,3})?[,}])+)$'`,
+    ),
+  ],
 );
+
+/** What the operator has seen of a therapist and said about them. No edit of theirs changes it. */
+export const reviews = pgTable('reviews', {
+  user_id: ownedBy().primaryKey(),
+  /** As `pending` last printed them. */
+  shown_credentials: jsonb().$type<Credentials>(),
+  /** Set by a trigger. */
+  last_rejection: text(),
+});
 
 /** Kept in the database, so that every process has them and they go with their account. */
 export const photos = pgTable('photos', {

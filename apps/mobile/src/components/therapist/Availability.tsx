@@ -1,11 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
+import type { TherapistDetails } from '@therapist-finder/contract';
 
 import { ErrorNotice } from '@/components/ui/Notice';
 import { RowGroup, SwitchRow } from '@/components/ui/Rows';
 import { NOT_ACCEPTING } from '@/constants/wording';
 import { updateProfile } from '@/stores/profile';
 
-export function AcceptingSwitch({ accepting: saved }: { accepting: boolean }) {
+import { AwayRow } from './AwayRow';
+
+/** Unlike the rest of the editor, these take effect at once. */
+export function Availability({ therapist }: { therapist: TherapistDetails }) {
+  const saved = therapist.accepting;
   const { mutate, isPending, variables, error } = useMutation({
     mutationFn: (accepting: boolean) => updateProfile({ therapist: { accepting } }),
     // Quick toggles reach the server in order.
@@ -22,6 +27,7 @@ export function AcceptingSwitch({ accepting: saved }: { accepting: boolean }) {
           value={accepting}
           onChange={mutate}
         />
+        <AwayRow awayUntil={therapist.away_until} />
       </RowGroup>
       <ErrorNotice error={error} onRetry={() => mutate(variables ?? saved)} />
     </>

@@ -1,0 +1,63 @@
+import { useMutation } from '@tanstack/react-query';
+import { MOST_DAYS_AWAY } from '@therapist-finder/contract';
+import { addDays } from 'date-fns/addDays';
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { DayField } from '@/components/ui/DayField';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Rows';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/useToday';
+import { localDay } from '@/lib/dates';
+import { describeAway } from '@/lib/directory/therapist-wording';
+import { updateProfile } from '@/stores/profile';
+
+const inDays = (days: number) => localDay(addDays(new Date(), days));
+
+function AwaySheet({ saved, onClose }: { saved: string | null; onClose(): void }) {
+  const [day, setDay] = useState(saved ?? inDays(7));
+  const [min, max] = [inDays(1), inDays(MOST_DAYS_AWAY)];
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => updateProfile({ therapist: { away_until: day } }),
+    onSuccess: onClose,
+  });
+  const isPossible = day.length === min.length && day >= min && day <= max;
+
+  return (
+    <Sheet
+      title="Time away"
+      onClose={onClose}
+      footer={<Button label="Set date" disabled={!isPossible} busy={isPending} onPress={mutate} />}
+    >
+      <Text tone="second">
+        Choose your first day back. Until then, clients see that date in place of your usual reply
+        time. They can still write to you.
+      </Text>
+      <DayField label="First day back" value={day} min={min} max={max} onChange={setDay} />
+      {!isPossible && (
+        <Text role="alert" variant="caption" tone="error">
+          Choose a day after today, within two years.
+        </Text>
+      )}
+      <ErrorNotice error={error} onRetry={mutate} />
+    </Sheet>
+  );
+}
+
+export function AwayRow({ awayUntil }: { awayUntil: string | null }) {
+  const [open, setOpen] = useState(false);
+  const away = describeAway({ away_until: awayUntil }, useToday());
+  return (
+    <>
+      <Row
+        icon="moon-outline"
+        label="Time away"
+        detail={away ? 'Change the date' : 'Tell clients when you’ll be back'}
+        onPress={() => setOpen(true)}
+      />
+      {open && <AwaySheet saved={away ? awayUntil : null} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
