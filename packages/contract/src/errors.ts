@@ -30,6 +30,11 @@ export const errorDetailSchema = z.object({
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
   retry_after: z.number().optional().describe('Seconds to wait, with rate_limited'),
+  long_code: z
+    .boolean()
+    .optional()
+    .describe('With rate_limited: a mailed long code still signs in'),
+  erase: z.boolean().optional().describe('With unauthorized: erase what this device holds'),
 });
 export const errorReplySchema = z.object({ error: errorDetailSchema });
 
