@@ -24,6 +24,10 @@ export type StackParams = {
   Privacy: undefined;
   TherapistProfile: { therapistId: string };
   Conversation: { connectionId: string };
+  SearchConversation: { connectionId: string };
+  ChooseItem: { connectionId: string };
+  SendItem: { connectionId: string; itemId: string };
+  SharedItem: { itemId: string };
   PastConversations: undefined;
   Report: { connectionId: string };
   Collection: { collection: CollectionName };

@@ -1,13 +1,16 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import type { ThreadRow } from '@/lib/chat/thread-rows';
+import type { Thread } from '@/lib/chat/state';
+import { messageKey, type ThreadRow } from '@/lib/chat/thread-rows';
 import { chat } from '@/stores/chat';
 
 /** How much of a message must show before it counts as seen. */
 const SEEN_HEIGHT = 32;
 /** How far back the person must be before a way to the latest message is worth offering. */
 const FAR_BACK = 200;
+/** Newer messages are loaded when no more than this many rows are left below. */
+const ROWS_AHEAD = 15;
 
 type List = FlashListRef<ThreadRow>;
 
@@ -28,13 +31,20 @@ function newestSeqInView(list: List, rows: ThreadRow[]): number {
  * Moves a thread's list, and marks as read what it shows. The list is inverted, so offset zero is
  * the latest message.
  */
-export function useThreadScroll(connectionId: string, rows: ThreadRow[], watched: boolean) {
+export function useThreadScroll(
+  connectionId: string,
+  { target, hasNewer }: Thread,
+  rows: ThreadRow[],
+  watched: boolean,
+) {
   const listRef = useRef<List>(null);
   const [position, setPosition] = useState<'latest' | 'near' | 'far'>('latest');
   const [moves, setMoves] = useState(0);
   const laidOut = useRef(false);
   const moving = useRef(false);
+  const hasReachedTarget = useRef(target === 'unread');
   const shownDivider = useRef<string>(undefined);
+  const foundKey = typeof target === 'object' ? messageKey(target) : undefined;
   const dividerIndex = rows.findIndex(({ kind }) => kind === 'unread');
 
   function moveTo(index: number, viewPosition: number) {
@@ -53,15 +63,23 @@ export function useThreadScroll(connectionId: string, rows: ThreadRow[], watched
     // While the first row is in view, the list follows new messages by itself.
     const atLatest = startIndex <= 0;
 
-    // Unread messages are shown from their start, and nothing is marked until they are.
     const divider = rows[dividerIndex]?.key;
+    if (!hasReachedTarget.current) {
+      hasReachedTarget.current = true;
+      shownDivider.current = divider;
+      const found = rows.findIndex(({ key }) => key === foundKey);
+      if (found >= 0) return moveTo(found, 0.5);
+    }
+
+    // Unread messages are shown from their start, and nothing is marked until they are.
     if (divider !== shownDivider.current) {
       shownDivider.current = divider;
       if (atLatest && dividerIndex >= endIndex) return moveTo(dividerIndex, 0.9);
     }
 
+    if (hasNewer && startIndex <= ROWS_AHEAD) void chat().loadNewer(connectionId);
     const far = list.getAbsoluteLastScrollOffset() > FAR_BACK;
-    setPosition(atLatest ? 'latest' : far ? 'far' : 'near');
+    setPosition(hasNewer || (far && !atLatest) ? 'far' : atLatest ? 'latest' : 'near');
     chat().markRead(connectionId, newestSeqInView(list, rows));
   }
 
@@ -79,7 +97,8 @@ export function useThreadScroll(connectionId: string, rows: ThreadRow[], watched
     listRef,
     position,
     look,
-    showLatest: () => moveTo(0, 0),
+    foundKey,
+    showLatest: () => (hasNewer ? chat().moveThread(connectionId, 'latest') : moveTo(0, 0)),
     onLaidOut() {
       laidOut.current = true;
       look();

@@ -1,16 +1,20 @@
 import { useAccount } from '@/hooks/useAccount';
+import { ChooseItemScreen } from '@/screens/chat/ChooseItemScreen';
 import { ConversationScreen } from '@/screens/chat/ConversationScreen';
 import { PastConversationsScreen } from '@/screens/chat/PastConversationsScreen';
 import { ReportScreen } from '@/screens/chat/ReportScreen';
+import { SearchConversationScreen } from '@/screens/chat/SearchConversationScreen';
+import { SendItemScreen } from '@/screens/chat/SendItemScreen';
+import { SharedItemScreen } from '@/screens/chat/SharedItemScreen';
 import { TherapistProfileScreen } from '@/screens/directory/TherapistProfileScreen';
 import { EntryScreen } from '@/screens/journal/EntryScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { BreathingScreen } from '@/screens/wellbeing/BreathingScreen';
+import { CollectionScreen } from '@/screens/wellbeing/CollectionScreen';
 import { DownloadsScreen } from '@/screens/wellbeing/DownloadsScreen';
 import { ExerciseScreen } from '@/screens/wellbeing/ExerciseScreen';
 import { PlayerScreen } from '@/screens/wellbeing/PlayerScreen';
-import { CollectionScreen } from '@/screens/wellbeing/CollectionScreen';
 
 import { ClientTabs } from './ClientTabs';
 import { Container, Stack } from './Container';
@@ -26,6 +30,10 @@ export function SignedInStack() {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Conversation" component={ConversationScreen} />
+        <Stack.Screen name="SearchConversation" component={SearchConversationScreen} />
+        <Stack.Screen name="ChooseItem" component={ChooseItemScreen} />
+        <Stack.Screen name="SendItem" component={SendItemScreen} />
+        <Stack.Screen name="SharedItem" component={SharedItemScreen} />
         <Stack.Screen name="PastConversations" component={PastConversationsScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen

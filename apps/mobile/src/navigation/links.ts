@@ -1,7 +1,7 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
-import type { StackParams, TabParams } from '@/constants/routes';
 import { COLLECTION_TITLES } from '@/constants/collections';
+import type { StackParams, TabParams } from '@/constants/routes';
 
 const prefixes = ['therapist-finder://'];
 
@@ -51,6 +51,10 @@ export const SIGNED_IN_LINKS: LinkingOptions<StackParams> = {
       JournalEntry: 'app/journal/:entryId',
       TherapistProfile: 'app/therapists/:therapistId',
       Conversation: 'app/conversations/:connectionId',
+      SearchConversation: 'app/conversations/:connectionId/search',
+      ChooseItem: 'app/conversations/:connectionId/share',
+      SendItem: 'app/conversations/:connectionId/share/:itemId',
+      SharedItem: 'app/try/:itemId',
       PastConversations: 'app/conversations',
       Report: 'app/report/:connectionId',
     },

@@ -10,7 +10,7 @@ export async function exportMyData({ api, db }: Account): Promise<{ isMissingSom
   await Promise.all(diaries.map((diary) => diary.sync()));
   const unsent = await Promise.all(diaries.map(({ service }) => service.hasUnsentWork?.(db)));
   const json = JSON.stringify(await api.exportMe(), null, 2);
-  await offerFile(`therapist-finder-${localDay(new Date())}.json`, json);
+  await offerFile(`therapist-finder-${localDay(new Date())}.json`, json, 'application/json');
   return { isMissingSome: unsent.includes(true) };
 }
 

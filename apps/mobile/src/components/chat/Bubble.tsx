@@ -1,14 +1,17 @@
 import { clsx } from 'clsx';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useCopy } from '@/hooks/useCopy';
 import { useLargeText } from '@/hooks/useLargeText';
+import { readSharedItem } from '@/lib/chat/shared-items';
 import type { BubbleRow } from '@/lib/chat/thread-rows';
 import { formatTime } from '@/lib/dates';
 
 import { MessageText } from './MessageText';
+import { SharedItemCard } from './SharedItemCard';
 
 export const BUBBLE_SHAPE = 'rounded-[18px] px-3.5 py-2';
 
@@ -16,30 +19,63 @@ export const useBubbleWidth = () => (useLargeText() ? 'max-w-[95%]' : 'max-w-[78
 
 type Props = Pick<BubbleRow, 'body' | 'createdAt' | 'delivery' | 'endsGroup'> & {
   peerName: string;
+  /** A search led to it. */
+  isFound: boolean;
 };
 
 export const Bubble = memo(function Bubble(props: Props) {
-  const { body, createdAt, delivery, endsGroup, peerName } = props;
+  const { body, createdAt, delivery, endsGroup, peerName, isFound } = props;
   const own = delivery !== 'received';
   const width = useBubbleWidth();
+  const { isCopied, copy } = useCopy(body);
+  const { itemId, note } = readSharedItem(body);
   const author = own ? 'You' : peerName;
   return (
     <View
       testID="message"
       role="article"
-      aria-label={author}
-      className={clsx('px-4 pt-[3px]', own ? 'items-end' : 'items-start')}
+      aria-label={isFound ? `${author}, search result` : author}
+      className={clsx(
+        'px-4 pt-[3px]',
+        own ? 'items-end' : 'items-start',
+        isFound && 'bg-caution-wash pb-[3px]',
+      )}
     >
-      <View
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
         className={clsx(
-          BUBBLE_SHAPE,
+          'web:cursor-auto web:outline-none',
+          itemId ? 'w-72 rounded-[18px] p-1' : BUBBLE_SHAPE,
           width,
-          own ? 'bg-action' : 'bg-raised',
+          own ? 'bg-own-bubble' : 'bg-bubble',
           endsGroup && (own ? 'rounded-br-xs' : 'rounded-bl-xs'),
         )}
+        onLongPress={copy}
       >
-        <MessageText body={body} author={author} tone={own ? 'on-action' : 'main'} />
-      </View>
+        {itemId && <SharedItemCard itemId={itemId} onLongPress={copy} />}
+        {note !== '' && (
+          <MessageText
+            body={note}
+            author={author}
+            tone={own ? 'on-own-bubble' : 'main'}
+            className={itemId && 'px-2.5 py-1.5'}
+            onCopy={copy}
+          />
+        )}
+      </Pressable>
+      {isCopied && (
+        <View
+          className={clsx(
+            'absolute top-2.5 rounded-full bg-card px-2 py-1',
+            own ? 'left-4' : 'right-4',
+          )}
+        >
+          <Text role="status" variant="smallStrong" tone="sage">
+            Copied
+          </Text>
+        </View>
+      )}
       {endsGroup && (
         <View className="flex-row items-center gap-1 pb-1.5 pt-1">
           <Text variant="small" tone="quiet">

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { messageBodySchema, TEXT_LIMITS } from '@therapist-finder/contract';
 import { clsx } from 'clsx';
@@ -5,6 +6,7 @@ import { useRef, type ComponentRef } from 'react';
 import { Platform, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { CharacterCounter } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
@@ -25,6 +27,7 @@ function isPlainEnter({ nativeEvent }: TextInputKeyPressEvent): boolean {
 }
 
 export function Composer({ connectionId, enabled }: { connectionId: string; enabled: boolean }) {
+  const navigation = useNavigation();
   const palette = usePalette();
   const largeText = useLargeText();
   const input = useRef<ComponentRef<typeof TextInput>>(null);
@@ -63,6 +66,15 @@ export function Composer({ connectionId, enabled }: { connectionId: string; enab
         )}
         style={SHADOWS.card}
       >
+        {enabled && (
+          <IconButton
+            icon="add"
+            label="Share something to try"
+            variant="quiet"
+            className="m-0.5"
+            onPress={() => navigation.navigate('ChooseItem', { connectionId })}
+          />
+        )}
         <TextInput
           ref={input}
           aria-label="Message"
@@ -73,7 +85,8 @@ export function Composer({ connectionId, enabled }: { connectionId: string; enab
           placeholder={enabled ? 'Message' : 'Messaging is closed'}
           placeholderTextColor={palette.quiet}
           className={clsx(
-            'max-h-36 flex-1 pl-4 text-body text-main web:outline-none web:[field-sizing:content]',
+            'max-h-36 min-w-0 flex-1 text-body text-main web:outline-none web:[field-sizing:content]',
+            !enabled && 'pl-4',
             largeText ? 'py-1' : 'py-3',
           )}
           onChangeText={(typed) => chat().editDraft(connectionId, typed)}

@@ -1,9 +1,9 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/Confirmation';
+import { useCopy } from '@/hooks/useCopy';
 
 interface Props {
   text: string;
@@ -14,17 +14,12 @@ interface Props {
 
 /** What can be done with writing that was never sent. */
 export function KeptTextActions({ text, onDiscard, children }: Props) {
-  const [copied, setCopied] = useState<string>();
+  const { isCopied, copy } = useCopy(text);
   const [asking, setAsking] = useState(false);
   return (
     <View className="-mr-2 flex-row flex-wrap justify-end">
       {children}
-      <Button
-        label={copied === text ? 'Copied' : 'Copy'}
-        variant="plain"
-        compact
-        onPress={async () => (await setStringAsync(text)) && setCopied(text)}
-      />
+      <Button label={isCopied ? 'Copied' : 'Copy'} variant="plain" compact onPress={copy} />
       <Button label="Discard" variant="plain" compact onPress={() => setAsking(true)} />
       {asking && (
         <ConfirmSheet

@@ -22,12 +22,12 @@ import { DayMarker, UnreadMarker } from './ThreadMarkers';
 const keyOf = (row: ThreadRow) => row.key;
 const kindOf = (row: ThreadRow) => row.kind;
 
-function renderRow(row: ThreadRow, connection: Connection, ending: ReactNode) {
+function renderRow(row: ThreadRow, connection: Connection, isFound: boolean, ending: ReactNode) {
   switch (row.kind) {
     case 'bubble': {
       const { body, createdAt, delivery, endsGroup } = row;
       const peerName = connection.peer.display_name;
-      return <Bubble {...{ body, createdAt, delivery, endsGroup, peerName }} />;
+      return <Bubble {...{ body, createdAt, delivery, endsGroup, peerName, isFound }} />;
     }
     case 'failed':
       // A recycled row must not inherit another message's open question.
@@ -69,9 +69,14 @@ interface Props {
 }
 
 /** Inverted, so that history is added at the far end and a shorter list keeps its latest message. */
-export function MessageList({ connection, thread, rows, watched, children }: Props) {
+function InvertedList({ connection, thread, rows, watched, children }: Props) {
   const { id, unread_count } = connection;
-  const { listRef, position, look, onLaidOut, showLatest } = useThreadScroll(id, rows, watched);
+  const { listRef, position, foundKey, look, onLaidOut, showLatest } = useThreadScroll(
+    id,
+    thread,
+    rows,
+    watched,
+  );
   useLayoutEffect(() => correctInvertedScrolling(listRef.current?.getScrollableNode()), [listRef]);
 
   return (
@@ -86,7 +91,7 @@ export function MessageList({ connection, thread, rows, watched, children }: Pro
         keyExtractor={keyOf}
         CellRendererComponent={InvertedListCell}
         getItemType={kindOf}
-        renderItem={({ item }) => renderRow(item, connection, children)}
+        renderItem={({ item }) => renderRow(item, connection, item.key === foundKey, children)}
         ListFooterComponent={<ThreadStart connection={connection} thread={thread} />}
         onEndReached={() => thread.older === 'idle' && chat().loadOlder(id)}
         onEndReachedThreshold={1}
@@ -103,4 +108,9 @@ export function MessageList({ connection, thread, rows, watched, children }: Pro
       )}
     </View>
   );
+}
+
+/** A move replaces every row, so the list starts afresh. */
+export function MessageList(props: Props) {
+  return <InvertedList key={props.thread.moves} {...props} />;
 }

@@ -1,6 +1,6 @@
 import type { Connection } from '@therapist-finder/contract';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AlertsOffer } from '@/components/connections/AlertsOffer';
@@ -83,42 +83,34 @@ export function ThreadNotices({ connection }: { connection: Connection }) {
   const typing = useKeyboardState(({ isVisible }) => isVisible);
   const awaitsReply = active && last_message !== null && last_message.sender_id !== peer.id;
 
-  const notices = (
-    <>
-      <SafetyBanner />
-      {active && peer.away_note && !typing ? (
-        <Strip icon="moon" tone="sage" text={`Away note: ${peer.away_note}`} />
-      ) : null}
-      {active && offline && (
-        <Strip
-          role="status"
-          icon="cloud-offline-outline"
-          tone="second"
-          text="Offline. What you write is saved, and sent once you’re back online."
-        />
-      )}
-      {awaitsReply && !typing && !offline && <AlertsOffer reason="Get an alert when they reply?" />}
-    </>
+  const offlineNotice = active && offline && (
+    <Strip
+      role="status"
+      icon="cloud-offline-outline"
+      tone="second"
+      text="Offline. What you write is saved, and sent once you’re back online."
+    />
   );
+  const awayNote = active && Boolean(peer.away_note) && (
+    <Strip icon="moon" tone="sage" text={`Away note: ${peer.away_note}`} />
+  );
+  const alertsOffer = awaitsReply && <AlertsOffer reason="Get an alert when they reply?" />;
 
-  if (useLargeText())
+  if (useLargeText()) {
     return (
-      <FoldedNotices away={active && Boolean(peer.away_note)} offline={active && offline}>
-        {notices}
+      <FoldedNotices away={Boolean(awayNote)} offline={Boolean(offlineNotice)}>
+        <SafetyBanner />
+        {offlineNotice}
+        {awayNote}
+        {alertsOffer}
       </FoldedNotices>
     );
+  }
   return (
-    // On a short screen they scroll, so that the thread always keeps most of the room.
-    <ScrollView
-      role="region"
-      aria-label="Notices"
-      tabIndex={0}
-      className="max-h-[28%] shrink-0 grow-0 border-t border-divider"
-      contentContainerClassName="gap-2 px-4 pb-1 pt-2"
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-    >
-      {notices}
-    </ScrollView>
+    <View role="region" aria-label="Notices" className="gap-2 border-b border-divider px-4 pb-2">
+      <SafetyBanner />
+      {/* Only the first that applies is shown. */}
+      {offlineNotice || (!typing && (awayNote || alertsOffer))}
+    </View>
   );
 }

@@ -35,7 +35,7 @@ export function TypingDots({ name }: { name: string }) {
       accessible
       role="img"
       aria-label={`${name} is typing`}
-      className={`${BUBBLE_SHAPE} mx-4 mt-[3px] h-10 flex-row items-center gap-1 self-start rounded-bl-xs bg-raised`}
+      className={`${BUBBLE_SHAPE} mx-4 mt-[3px] h-10 flex-row items-center gap-1 self-start rounded-bl-xs bg-bubble`}
     >
       {[0, 0.15, 0.3].map((lag) => (
         <Dot key={lag} wave={wave} lag={lag} />

@@ -6,16 +6,19 @@ import { Confirmation } from '@/components/ui/Confirmation';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
+import { useProfile } from '@/hooks/useAccount';
 import { usePastConversations } from '@/hooks/useConnections';
-import { hasProfile, isClientIn } from '@/lib/chat/selectors';
+import { hasProfile, hasThread, isClientIn } from '@/lib/chat/selectors';
 
 import { blockingQuestion, endingQuestion } from './questions';
+import { savingQuestion } from './saving-question';
 
-type Question = ReturnType<typeof endingQuestion | typeof blockingQuestion>;
+type Question = ReturnType<typeof endingQuestion | typeof blockingQuestion | typeof savingQuestion>;
 
 function ConnectionMenu({ connection, onClose }: { connection: Connection; onClose(): void }) {
   const navigation = useNavigation();
   const [question, setQuestion] = useState<Question>();
+  const ownName = useProfile().display_name;
   const hasPast = usePastConversations().length > 0;
   const { id, peer, status, blocked } = connection;
 
@@ -38,6 +41,22 @@ function ConnectionMenu({ connection, onClose }: { connection: Connection; onClo
                 navigation.navigate('TherapistProfile', { therapistId: peer.id }),
               )}
             />
+          )}
+          {hasThread(connection) && (
+            <>
+              <Row
+                icon="search-outline"
+                label="Search this conversation"
+                onPress={leaveFor(() =>
+                  navigation.navigate('SearchConversation', { connectionId: id }),
+                )}
+              />
+              <Row
+                icon="download-outline"
+                label="Save this conversation"
+                onPress={() => setQuestion(savingQuestion(connection, ownName))}
+              />
+            </>
           )}
           {isClientIn(connection) && status === 'active' && hasPast && (
             <Row

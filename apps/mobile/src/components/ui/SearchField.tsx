@@ -10,9 +10,10 @@ interface Props {
   label: string;
   value: string;
   onChange(text: string): void;
+  autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange }: Props) {
+export function SearchField({ label, value, onChange, autoFocus }: Props) {
   return (
     <View className="justify-center">
       <TextInput
@@ -22,6 +23,7 @@ export function SearchField({ label, value, onChange }: Props) {
         placeholderTextColor={usePalette().quiet}
         value={value}
         onChangeText={onChange}
+        autoFocus={autoFocus}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"

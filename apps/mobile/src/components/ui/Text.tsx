@@ -25,6 +25,7 @@ const TONES = {
   quiet: 'text-quiet',
   sage: 'text-sage',
   'on-action': 'text-on-action',
+  'on-own-bubble': 'text-on-own-bubble',
   'on-mood': 'text-on-mood',
   caution: 'text-caution',
   error: 'text-error',

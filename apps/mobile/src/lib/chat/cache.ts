@@ -1,5 +1,5 @@
 import type { Connection } from '@therapist-finder/contract';
-import { and, count, desc, eq, gt, lt, max, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, lt, max, min, sql } from 'drizzle-orm';
 
 import type { Queries } from '../database/device-database';
 import { storedValue } from '../database/stored-value';
@@ -77,6 +77,14 @@ export async function readMessagesBefore(db: Queries, id: string, seq: number, l
     .orderBy(desc(cachedMessages.seq))
     .limit(limit);
   return newestFirst.reverse();
+}
+
+export async function readOldestSeq(db: Queries, id: string): Promise<number | null> {
+  const [oldest] = await db
+    .select({ seq: min(cachedMessages.seq) })
+    .from(cachedMessages)
+    .where(eq(cachedMessages.connection_id, id));
+  return oldest!.seq;
 }
 
 export async function countMessagesAfter(db: Queries, { id, peer }: Connection, seq: number) {

@@ -20,13 +20,17 @@ export function createDrafts(context: OwnerContext<'drafts'>) {
     flush: save.idle,
     load: (drafts: Record<string, string>) => setState({ drafts }),
 
-    /** Empties the composer at once. If `send` fails, the text goes back into it. */
-    async take(id: string, send: (text: string) => Promise<void>): Promise<void> {
+    /**
+     * Empties the composer at once, and adds `link` on a line of its own.
+     * If `send` fails, the text goes back into it.
+     */
+    async take(id: string, link: string, send: (text: string) => Promise<void>): Promise<void> {
       const text = draftOf(id);
-      if (!text.trim()) return;
+      const body = `${text.trim()}\n${link}`.trim();
+      if (!body) return;
       show(id, '');
       try {
-        await send(text);
+        await send(body);
       } catch (error) {
         edit(id, text + draftOf(id));
         throw error;

@@ -63,6 +63,7 @@ export function startChatEngine(options: ChatOptions) {
     await outbox.add(id, text);
     typing.restart(id);
     reading.removeDivider();
+    if (getState().threads[id]?.hasNewer) threads.moveTo(id, 'latest');
   }
 
   /** The sender gets it back in the acknowledgement, and every other device gets a push. */
@@ -159,7 +160,11 @@ export function startChatEngine(options: ChatOptions) {
     },
 
     openThread: threads.open,
+    moveThread: threads.moveTo,
     loadOlder: threads.loadOlder,
+    loadNewer: threads.loadNewer,
+    fetchHistory: (id: string) => history.fetchAll(id),
+    readHistory: history.readAll,
     watch(id: string): () => void {
       // Brings the peer's name and away note up to date, unless a catch-up is about to.
       if (getState().socket === 'live') void sync.one(id);
@@ -172,7 +177,7 @@ export function startChatEngine(options: ChatOptions) {
       drafts.edit(id, text);
       if (text.trim()) typing.signal(id);
     },
-    sendDraft: (id: string) => drafts.take(id, (text) => send(id, text)),
+    sendDraft: (id: string, link = '') => drafts.take(id, link, (text) => send(id, text)),
     retry: outbox.retry,
     discard: outbox.discard,
   };

@@ -30,6 +30,7 @@ describe('history', () => {
     const created_at = '2030-01-01T00:00:00.000Z';
     for (const body of numbered(5000))
       server.seedMessage(connection, therapist, body, { created_at });
+    server.markRead(connection, client);
     const phone = await deviceOf(client);
     await eventually(() => phone.bodies(id)).toHaveLength(50);
 
@@ -76,8 +77,9 @@ describe('history', () => {
   });
 
   it('says when history did not load, and recovers by itself', async () => {
-    const { deviceOf, client, therapist, say, id } = chatScene();
+    const { deviceOf, server, connection, client, therapist, say, id } = chatScene();
     say(therapist, ...numbered(300));
+    server.markRead(connection, client);
     const phone = await deviceOf(client);
     await eventually(() => phone.bodies(id)).toHaveLength(50);
     phone.setOnline(false);

@@ -2,13 +2,14 @@ import { PAGE_LIMITS, type Message } from '@therapist-finder/contract';
 import { Mutex, Semaphore } from 'async-mutex';
 
 import { createJob } from '../jobs';
-import { saveMessages } from './cache';
+import { readMessagesBefore, readOldestSeq, saveMessages } from './cache';
 import { withMessage } from './connection-rules';
 import type { Connections } from './connections';
-import { isConnected, type ChatContext } from './state';
+import { isConnected, type ChatContext, type ThreadMessage } from './state';
 import { windowSize } from './thread-rules';
 
 const PARALLEL_CATCH_UPS = 4;
+const READ_PAGE = 1000;
 
 export interface StoredBatch {
   id: string;
@@ -80,6 +81,39 @@ export function createHistory(
     return headOf(id) !== head;
   }
 
+  /** Extends the device's run back to `seq`. Resolves with whether the run now reaches it. */
+  async function fetchBackTo(id: string, seq: number): Promise<boolean> {
+    for (;;) {
+      const { epoch } = getState();
+      const before = await readOldestSeq(db, id);
+      if (before === null) return false;
+      const limit = Math.min(before - Math.max(seq, 1), PAGE_LIMITS.messagesMax);
+      if (limit <= 0) return true;
+      const { items } = await api.listMessages({ query: { connection_id: id, before, limit } });
+      if (items.length === 0) return false;
+      await exclusively(() => saveMessages(db, items), epoch);
+    }
+  }
+
+  /** Fetches all that the device lacks from `seq` on. Resolves with whether there was any. */
+  async function fetchAll(id: string, seq = 1): Promise<boolean> {
+    const [head, oldest] = [headOf(id), await readOldestSeq(db, id)];
+    while (await fetchNextPage(id));
+    await fetchBackTo(id, seq);
+    return head !== headOf(id) || (oldest ?? 0) > seq;
+  }
+
+  /** Passes on every message that the device has, a page at a time, newest first. */
+  async function readAll(id: string, onPage: (page: ThreadMessage[]) => void): Promise<void> {
+    let before = headOf(id) + 1;
+    for (;;) {
+      const page = await readMessagesBefore(db, id, before, READ_PAGE);
+      if (page.length === 0) return;
+      before = page[0]!.seq;
+      onPage(page.reverse());
+    }
+  }
+
   const createCatchUp = (fetchPage: typeof fetchNextPage) =>
     createJob(
       context,
@@ -114,6 +148,9 @@ export function createHistory(
   return {
     headOf,
     catchUpIfBehind,
+    fetchBackTo,
+    fetchAll,
+    readAll,
     exclusively,
     load: (saved: Iterable<readonly [string, number]>) => void (heads = new Map(saved)),
     /** Takes in a push or an acknowledgement. */

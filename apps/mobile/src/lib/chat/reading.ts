@@ -5,7 +5,7 @@ import { ownReadSeq, withRead } from './connection-rules';
 import type { Connections } from './connections';
 import type { SocketManager } from './socket';
 import type { OwnerContext, ThreadMessage } from './state';
-import { unreadIn } from './thread-rules';
+import { isMissingFirstUnread, unreadIn } from './thread-rules';
 
 export type Reading = ReturnType<typeof createReading>;
 
@@ -65,6 +65,7 @@ export function createReading(
       const connection = connections.get(id);
       const onScreen = getState().watched?.id === id && conditions.getState().foreground;
       if (!connection || !onScreen || upTo <= ownReadSeq(connection)) return;
+      if (isMissingFirstUnread(getState(), id)) return;
       connections.update(id, (known) => withRead(known, context.id, upTo));
       void report.request(id);
     },

@@ -20,10 +20,18 @@ export interface Unsent {
   seq?: number;
 }
 
+/** What a thread opens at, or moves to. */
+export type ThreadTarget = 'unread' | 'latest' | ThreadMessage;
+
 /** The part of a thread that is in memory, which it is only while a screen has it open. */
 export interface Thread {
-  /** Ascending, with no hole, up to the newest message on the device. */
+  /** Ascending, with no hole. */
   messages: ThreadMessage[];
+  /** The device has messages after these. */
+  hasNewer: boolean;
+  target: ThreadTarget;
+  /** Counts the times that `messages` were replaced by those around a new target. */
+  moves: number;
   older: 'idle' | 'loading' | 'failed';
   catchUpFailed: boolean;
 }

@@ -32,10 +32,16 @@ interface Sources {
   messages: ThreadMessage[];
   unsent: Unsent[];
   unreadAfter: number | null;
+  /** What belongs at the thread's end is then left out. */
+  hasNewer?: boolean;
 }
 
+export const messageKey = (message: Pick<ThreadMessage, 'sender_id' | 'client_temp_id'>) =>
+  `${message.sender_id} ${message.client_temp_id}`;
+
 /** What a thread shows, newest first. */
-export function threadRows({ connection, messages, unsent, unreadAfter }: Sources): ThreadRow[] {
+export function threadRows(sources: Sources): ThreadRow[] {
+  const { connection, messages, unsent, unreadAfter, hasNewer } = sources;
   const rows: ThreadRow[] = [];
   const me = ownId(connection);
   const peerRead = peerReadSeq(connection);
@@ -61,16 +67,18 @@ export function threadRows({ connection, messages, unsent, unreadAfter }: Source
 
   for (const message of messages) {
     const { seq, sender_id, body, created_at } = message;
-    const key = `${sender_id} ${message.client_temp_id}`;
+    const key = messageKey(message);
     markDay(created_at, key);
     if (message === firstUnread) rows.push({ kind: 'unread', key: `unread ${seq}` });
     const delivery = sender_id !== me ? 'received' : seq <= peerRead ? 'read' : 'sent';
     addBubble({ key, seq, body, createdAt: created_at, delivery });
   }
 
+  if (hasNewer) return rows.reverse();
+
   for (const waiting of unsent) {
     const { body, created_at } = waiting;
-    const key = `${me} ${waiting.client_temp_id}`;
+    const key = messageKey({ ...waiting, sender_id: me });
     // One that was written long ago still comes last, and does not bring its day back.
     if (!day || Date.parse(created_at) > Date.parse(day)) markDay(created_at, key);
     if (hasFailed(waiting)) rows.push({ kind: 'failed', key, unsent: waiting });

@@ -1,11 +1,11 @@
 import { PAGE_LIMITS, type Connection } from '@therapist-finder/contract';
 
 import { ownReadSeq } from './connection-rules';
-import type { Thread, ThreadMessage } from './state';
+import type { ChatState, Thread, ThreadMessage } from './state';
 
 const CONTEXT_BEFORE_UNREAD = 10;
 
-/** How many messages a thread opens with: a page, or enough to reach the first unread one. */
+/** How many of the latest messages to load: a page, or up to the first unread one if that is near. */
 export function windowSize(connection: Connection | undefined, newestSeq: number): number {
   if (!connection?.unread_count) return PAGE_LIMITS.messages;
   const toUnread = newestSeq - ownReadSeq(connection) + CONTEXT_BEFORE_UNREAD;
@@ -21,4 +21,11 @@ export function unreadIn(messages: ThreadMessage[], connection: Connection): num
 
 export function hasOlder({ messages }: Thread): boolean {
   return (messages[0]?.seq ?? 1) > 1;
+}
+
+/** Whether a thread that should open at its first unread message starts after it, for now. */
+export function isMissingFirstUnread({ threads, connections }: ChatState, id: string): boolean {
+  const [thread, connection] = [threads[id], connections[id]];
+  if (thread?.target !== 'unread' || !connection?.unread_count) return false;
+  return (thread.messages[0]?.seq ?? 0) > ownReadSeq(connection) + 1;
 }

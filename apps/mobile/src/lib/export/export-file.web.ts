@@ -1,8 +1,8 @@
 let offered: string | undefined;
 
-export async function offerFile(name: string, json: string): Promise<void> {
+export async function offerFile(name: string, text: string, type: string): Promise<void> {
   await discardOfferedFiles();
-  offered = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+  offered = URL.createObjectURL(new Blob([text], { type }));
   Object.assign(document.createElement('a'), { href: offered, download: name }).click();
 }
 

@@ -1,0 +1,41 @@
+import type { Connection } from '@therapist-finder/contract';
+
+import { Unreachable } from '@/lib/api/api';
+import { toSearchEntry, type SearchEntry } from '@/lib/chat/search';
+import type { ThreadMessage } from '@/lib/chat/state';
+import { writeTranscript } from '@/lib/chat/transcript';
+import { localDay } from '@/lib/dates';
+import { offerFile } from '@/lib/export/export-file';
+
+import { catalog } from './catalog';
+import { chat, useChat } from './chat';
+
+const titleOf = (itemId: string) =>
+  catalog.getState().items?.find(({ id }) => id === itemId)?.title;
+
+/** Newest first. Folding page by page keeps the screen responsive. */
+export async function buildSearchIndex(id: string): Promise<SearchEntry[]> {
+  const entries: SearchEntry[] = [];
+  await chat().readHistory(id, (page) => {
+    for (const message of page) entries.push(toSearchEntry(message, titleOf));
+  });
+  return entries;
+}
+
+/** Offline, it saves what the device has, and the file says so. */
+export async function saveConversation(connection: Connection, ownName: string): Promise<void> {
+  let isComplete = true;
+  try {
+    await chat().fetchHistory(connection.id);
+  } catch (error) {
+    if (!(error instanceof Unreachable && useChat.getState().socket === 'offline')) throw error;
+    isComplete = false;
+  }
+  const messages: ThreadMessage[] = [];
+  await chat().readHistory(connection.id, (page) => messages.push(...page));
+  messages.reverse();
+
+  const now = new Date();
+  const sources = { connection, ownName, messages, isComplete, titleOf, now };
+  await offerFile(`conversation-${localDay(now)}.txt`, writeTranscript(sources), 'text/plain');
+}
