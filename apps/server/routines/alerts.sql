@@ -2,10 +2,11 @@
 -- Looking clears it: see recordLook.
 create or replace function track_unseen() returns trigger language plpgsql as $$
 begin
-  if new.status = 'pending' or new.therapist_unread > old.therapist_unread then
+  if new.status = 'pending' or new.therapist_unread > old.therapist_unread
+    or new.note_unseen and new.ended_by = 'client' then
     new.therapist_unseen_since := coalesce(new.therapist_unseen_since, now());
   end if;
-  if new.client_unread > old.client_unread
+  if new.client_unread > old.client_unread or new.note_unseen and new.ended_by = 'therapist'
     or old.status = 'pending' and new.ended_by is distinct from 'client' then
     new.client_unseen_since := coalesce(new.client_unseen_since, now());
   end if;

@@ -46,7 +46,9 @@ begin
     perform enqueue_job('announce_connection', id) from end_connections(new.user_id, '{pending}') id;
   end if;
   if (new.photo_url, new.reply_time, new.away_note, new.away_until)
-    is distinct from (old.photo_url, old.reply_time, old.away_note, old.away_until) then
+    is distinct from (old.photo_url, old.reply_time, old.away_note, old.away_until)
+    or new.verification <> old.verification
+      and exists (select from connections where therapist_id = new.user_id) then
     perform enqueue_job('announce_person', new.user_id);
   end if;
   return null;

@@ -12,6 +12,7 @@ afterAll(server.close);
 
 // A client and a therapist with something in every private table, and outsiders who want it.
 const SECRET = 'Confidential';
+const REGION = 'CH-ZG';
 const DAY = '2030-01-31';
 const { id, params, client, therapist, change } = await server.pendingPair(SECRET);
 await change(therapist, 'active');
@@ -21,6 +22,14 @@ const now = new Date().toISOString();
 const entry = { id: randomUUID(), created_at: now, updated_at: now, base_updated_at: null };
 await client.call('putJournalEntry', { body: { ...entry, title: SECRET, body: SECRET } });
 await client.call('putMood', { params: { day: DAY }, body: { score: 3, note: SECRET } });
+
+// The therapist has also declined a request, with every private field, and blocked its sender.
+const pest = await server.signUp('client', { name: SECRET });
+const asked = { therapist_id: therapist.id, request_message: SECRET, region: REGION };
+const declined = { params: { id: (await pest.call('requestConnection', { body: asked })).id } };
+const decline = { status: 'declined', note: SECRET, referral: SECRET };
+await therapist.call('changeConnection', { ...declined, body: decline });
+await therapist.call('blockPeer', declined);
 
 const OUTSIDERS = {
   'another client': async () => (await server.activePair()).client,
@@ -48,11 +57,14 @@ const RULES = {
   listConnections: own(),
   getConnection: theirs(),
   requestConnection: ownByRole({ body: { therapist_id: client.id } }, 404),
-  changeConnection: theirs({ body: { status: 'ended' } }),
+  changeConnection: theirs({ body: { status: 'ended', from: 'active', note: 'Sample' } }),
   markConnectionSeen: theirs(),
+  waveOff: theirs({ body: {} }),
   reportPeer: theirs({ body: { reason: 'Sample' } }),
   blockPeer: theirs(),
   unblockPeer: theirs(),
+  listBlocks: own(),
+  removeBlock: own({ params: { id: pest.id } }),
   listMessages: theirs({ query: { connection_id: id } }),
   listContent: own(),
   listMoods: ownByRole(),
@@ -85,7 +97,7 @@ const pairsData = () =>
     client.call('getMe'),
     therapist.call('getMe'),
     server.query('select from reports'),
-    server.query('select from blocks'),
+    server.query('table blocks'),
     ...Object.entries(PRIVATE_TABLES).map(([table, rows]) =>
       server.query(`select * from ${table} where ${rows}`),
     ),
@@ -108,7 +120,7 @@ describe.each(Object.entries(RULES))('%s', (route, { input, statuses }) => {
   test.each(Object.keys(OUTSIDERS))('shows and changes nothing of theirs for %s', async (who) => {
     const { status, body } = await (await OUTSIDERS[who]()).attempt(route, input);
     expect(statuses).toContain(status);
-    for (const secret of [SECRET, client.email, therapist.email, client.id, id]) {
+    for (const secret of [SECRET, REGION, pest.id, client.email, therapist.email, client.id, id]) {
       expect(JSON.stringify(body ?? null)).not.toContain(secret);
     }
     expect(await pairsData()).toEqual(untouched);
@@ -122,6 +134,20 @@ test('the members see neither each other’s email, nor the therapist a mood or 
     expect(await seenBy(client)).not.toContain(therapist.email);
     expect(await seenBy(therapist)).not.toMatch(new RegExp(`${client.email}|${entry.id}|${DAY}`));
   }
+});
+
+test('another client of the same therapist sees nothing of a decline or a block', async () => {
+  expect((await client.attempt('getConnection', declined)).status).toBe(404);
+  await client.call('removeBlock', { params: { id: pest.id } });
+  await pest.call('removeBlock', { params: { id: therapist.id } });
+  for (const member of [client, pest]) expect((await member.call('listBlocks')).items).toEqual([]);
+  expect((await therapist.call('listBlocks')).items).toMatchObject([{ id: pest.id }]);
+});
+
+test('a client can neither see nor end their own wait for a reply', async () => {
+  expect((await client.attempt('waveOff', { params, body: {} })).status).toBe(403);
+  expect((await client.call('getConnection', { params })).waiting_since).toBeNull();
+  expect((await therapist.call('getConnection', { params })).waiting_since).not.toBeNull();
 });
 
 describe('the tables, under the app’s role', () => {
@@ -157,7 +183,10 @@ describe('the tables, under the app’s role', () => {
         outsider,
         `insert into connections (client_id, therapist_id) values ('${therapist.id}', '${id}')`,
       ],
-      [outsider, `insert into blocks values ('${client.id}', '${therapist.id}')`],
+      [
+        outsider,
+        `insert into blocks (blocker_id, peer_id) values ('${client.id}', '${therapist.id}')`,
+      ],
     ]) {
       await expect(as(user, statement)).rejects.toThrow('row-level security');
     }
@@ -174,6 +203,8 @@ describe('the tables, under the app’s role', () => {
     `update messages set body = ''`,
     'delete from messages',
     'update connections set therapist_id = client_id',
+    'update connections set region = null',
+    'update blocks set blocked_id = null',
     `update therapist_profiles set verification = 'verified'`,
   ])('even a member may not: %s', async (statement) => {
     await expect(as(client, statement)).rejects.toThrow('permission denied');

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { timestampSchema } from './common';
-import { connectionSchema } from './connections';
+import { blockSchema, connectionSchema } from './connections';
 import { journalEntrySchema } from './journal';
 import { messageSchema } from './messages';
 import { moodEntrySchema } from './mood';
@@ -17,6 +17,7 @@ export const dataExportSchema = z.object({
   reports: z
     .array(z.object({ reason: z.string(), created_at: timestampSchema }))
     .describe('Those that the caller made'),
+  blocks: z.array(blockSchema),
   mood: z.array(moodEntrySchema),
   journal: z.array(journalEntrySchema),
 });

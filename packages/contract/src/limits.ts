@@ -11,6 +11,8 @@ export const TEXT_LIMITS = {
   profileEssay: 2000,
   search: 60,
   requestMessage: 500,
+  closingNote: 1000,
+  referral: 300,
   messageBody: 4000,
   reportReason: 2000,
   moodNote: 280,
@@ -57,3 +59,6 @@ export const SEND_ATTEMPTS = 3;
 
 /** How long news stays unseen before the server sends its one neutral email. */
 export const UNSEEN_EMAIL_DELAY_MS = 15 * MINUTE_MS;
+
+/** How long a request waits before the client is told so, and the therapist reminded. */
+export const REQUEST_OVERDUE_MS = 3 * DAY_MS;

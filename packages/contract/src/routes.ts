@@ -3,10 +3,12 @@ import * as z from 'zod';
 import { codeRequestSchema, sessionSchema, signInSchema } from './auth';
 import { cursorQuerySchema, epochSchema, idParamsSchema, pageOf } from './common';
 import {
+  blockSchema,
   connectionRequestSchema,
   connectionSchema,
   reportSchema,
   statusChangeSchema,
+  waveOffSchema,
 } from './connections';
 import { contentItemSchema } from './content';
 import { directoryQuerySchema, therapistSchema } from './directory';
@@ -169,8 +171,16 @@ export const routes = {
   markConnectionSeen: {
     method: 'POST',
     path: '/connections/:id/seen',
-    summary: 'The caller has seen the request, or the answer to it, so no email is due',
+    summary: 'The caller has seen the request, its answer or a closing note, so no email is due',
     params: idParamsSchema,
+  },
+  waveOff: {
+    method: 'POST',
+    path: '/connections/:id/no-reply-needed',
+    summary: 'The therapist has no need to answer what the client has written so far',
+    params: idParamsSchema,
+    body: waveOffSchema,
+    reply: connectionSchema,
   },
   reportPeer: {
     method: 'POST',
@@ -192,6 +202,18 @@ export const routes = {
     summary: 'Lift the caller’s block',
     params: idParamsSchema,
     reply: connectionSchema,
+  },
+  listBlocks: {
+    method: 'GET',
+    path: '/me/blocks',
+    summary: 'The people whom the caller has blocked, whole and newest first',
+    reply: pageOf(blockSchema),
+  },
+  removeBlock: {
+    method: 'DELETE',
+    path: '/me/blocks/:id',
+    summary: 'Lift the caller’s block on a person in that list',
+    params: idParamsSchema,
   },
   listMessages: {
     method: 'GET',

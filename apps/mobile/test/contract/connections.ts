@@ -56,6 +56,26 @@ export function connections(backend, people, itOnRealServer) {
     await expectRefusal(change(therapist, 'active'), 'wrong_state');
   });
 
+  it('changes a status only from the one that was named, and keeps the note', async () => {
+    const { client, therapist, change, id } = await people.pendingPair();
+    const end = (from) =>
+      client.api.changeConnection({ params: { id }, body: { status: 'ended', from, note: 'Bye' } });
+    await change(therapist, 'active');
+    await expectRefusal(end('pending'), 'wrong_state');
+    expect(await end('active')).toMatchObject({ status: 'ended', note: 'Bye', referral: null });
+  });
+
+  it('shows the therapist an accepted request’s wait, until it is waved off', async () => {
+    const [client, therapist] = [await people.client(), await people.therapist()];
+    const body = { therapist_id: therapist.id, request_message: 'Hello', region: 'IE' };
+    const { id, created_at } = await client.api.requestConnection({ body });
+    const params = { id };
+    expect(
+      await therapist.api.changeConnection({ params, body: { status: 'active' } }),
+    ).toMatchObject({ waiting_since: created_at, region: 'IE' });
+    expect((await therapist.api.waveOff({ params, body: {} })).waiting_since).toBeNull();
+  });
+
   it('refuses a request to a therapist who is full or unlisted, or from a therapist', async () => {
     const client = await people.client();
     const full = await people.therapist({ accepting: false });

@@ -17,6 +17,9 @@ const reported = alias(profiles, 'reported');
 const described = ({ email, role, display_name }: typeof reporter | typeof reported) =>
   sql`coalesce(${email} || ', ' || ${role} || ', ' || ${display_name}, 'a deleted account')`;
 
+const REJOINED = sql`case when ${reports.address_hash} is not null and ${reported.id} is not null
+  then ' (deleted the reported account, then joined again)' else '' end`;
+
 export const reportsCommand: Command = {
   usage: '',
   summary: 'List the open reports',
@@ -27,7 +30,7 @@ export const reportsCommand: Command = {
         id: reports.id,
         made: reports.created_at,
         by: described(reporter),
-        about: described(reported),
+        about: sql`${described(reported)} || ${REJOINED}`,
         reason: reports.reason,
       })
       .from(reports)

@@ -27,18 +27,28 @@ export function ownConnection(state, caller, id) {
   return connection;
 }
 
+function waitingSince({ status, messages, therapist_id, waved_off_seq, ...request }) {
+  const answered = messages.findLast(({ sender_id }) => sender_id === therapist_id)?.seq;
+  const handled = Math.max(answered ?? -1, waved_off_seq ?? -1);
+  if (status !== 'active') return null;
+  if (handled < 0 && request.request_message) return request.created_at;
+  return messages[Math.max(handled, 0)]?.created_at ?? null;
+}
+
 /** A stored connection as one of its members is shown it. */
 export function connectionView(state, connection, viewerId) {
-  const { messages, ...fields } = connection;
+  const { messages, waved_off_seq: _private, ...fields } = connection;
   const peerId = peerOf(connection, viewerId);
   const peer = state.profiles.get(peerId);
   const unread = messages.slice(connection[readSeqKey(connection, viewerId)]);
   return {
     ...fields,
+    waiting_since: viewerId === connection.therapist_id ? waitingSince(connection) : null,
     peer: {
       id: peerId,
       display_name: peer?.display_name ?? DELETED_USER_NAME,
       deleted: !peer,
+      verification: peer?.therapist?.verification ?? null,
       photo_url: peer?.therapist?.photo_url ?? null,
       reply_time: peer?.therapist?.reply_time ?? null,
       away_note: peer?.therapist?.away_note ?? '',
@@ -60,12 +70,19 @@ export function announceToPeers(state, accountId) {
   }
 }
 
-export function addConnection(state, { client_id, therapist_id, request_message = null }) {
+export function addConnection(
+  state,
+  { client_id, therapist_id, request_message = null, region = null },
+) {
   const connection = {
     id: randomUUID(),
     client_id,
     therapist_id,
     request_message,
+    region,
+    note: null,
+    referral: null,
+    note_unseen: false,
     status: 'pending',
     created_at: now(),
     updated_at: now(),
@@ -132,11 +149,19 @@ export function connections(state) {
         return connectionView(state, connection, caller.id);
       },
 
-      changeConnection: onConnection((connection, { caller, body: { status } }) => {
-        if (!canTransition(connection.status, status, caller.role)) {
+      changeConnection: onConnection((connection, { caller, body: { status, from, ...words } }) => {
+        if (
+          (from && from !== connection.status) ||
+          !canTransition(connection.status, status, caller.role)
+        ) {
           throw new Refusal('wrong_state', `This connection is ${connection.status}.`);
         }
-        setStatus(state, connection, status, caller.role);
+        setStatus(state, Object.assign(connection, words), status, caller.role);
+      }),
+
+      waveOff: onConnection((connection, { caller, body }) => {
+        connection.waved_off_seq = body.up_to ?? connection.messages.length;
+        announce(state, connection, [caller.id]);
       }),
     },
   };

@@ -13,6 +13,7 @@ import { journalOf } from '../journal/queries';
 import { moodsOf } from '../mood/queries';
 import { readProfile } from '../profiles/queries';
 import { photos } from '../profiles/schema';
+import { readBlocks } from '../safety/queries';
 import { reasonContext } from '../safety/report-reason';
 import { reports } from '../safety/schema';
 import type { Store } from '../../platform/store/store';
@@ -61,6 +62,7 @@ export async function exportAccount({ db, cipher }: Store, caller: Caller): Prom
     ...(await db.asUser(caller.id, async (tx) => ({
       connections: await allConnections(tx, cipher, caller),
       messages: await allMessages(tx, cipher, caller),
+      blocks: await readBlocks(tx, caller.id),
       mood: await moodsOf(tx, cipher, caller.id).between(),
       journal: await journalOf(tx, cipher, caller.id).all(),
     }))),

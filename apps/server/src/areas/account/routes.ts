@@ -7,7 +7,7 @@ import { deleteAccount } from './deletion';
 import { exportAccount } from './export';
 
 export function accountRoutes(api: Api, services: Services): void {
-  const { db, events, background, settings } = services;
+  const { db, cipher, events, background, settings } = services;
   const countExport = memoryLimit('exports', scaled(RATE_LIMITS.exports, settings));
 
   api.handle('exportMe', ({ caller }) => {
@@ -16,7 +16,7 @@ export function accountRoutes(api: Api, services: Services): void {
   });
 
   api.handle('deleteMe', async ({ caller }) => {
-    await db.transaction((tx) => deleteAccount(tx, caller.id));
+    await db.transaction((tx) => deleteAccount(tx, cipher, caller.id));
     events.signOut(caller.id);
     // The deletion left a job that tells the person's peers.
     void background.runNow('announcements');

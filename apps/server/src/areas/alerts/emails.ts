@@ -1,15 +1,18 @@
 import type { Role } from '@therapist-finder/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { peerOf } from '../connections/members';
+import { connections } from '../connections/schema';
 import type { Mail } from '../../platform/mail';
 import { profiles, therapistProfiles } from '../profiles/schema';
 import { blockBetween } from '../safety/queries';
 import type { Services } from '../../platform/services';
-import { findUnawareMember } from './queries';
+import { findUnawareMember, IS_OVERDUE_REQUEST } from './queries';
 
 /** Writes an email from the rows as they now stand, or nothing if it is no longer called for. */
 export type Compose = (services: Services, subjectId: string) => Promise<Mail | undefined>;
+
+type Person = typeof profiles.$inferSelect;
 
 function toOperator({ settings }: Services, subject: string, command: string): Mail | undefined {
   // Without a mail server it is printed, and needs no address.
@@ -59,16 +62,30 @@ export const decisionEmail: Compose = async (services, therapistId) => {
 };
 
 /** Names nobody and quotes nothing, since others may see the inbox. */
+function neutralEmail({ settings }: Services, person: Person, subject: string): Mail | undefined {
+  if (!person.email_alerts || person.suspended_at) return undefined;
+  const where = settings.publicUrl ? `: ${settings.publicUrl}` : '.';
+  const text = `Open the app to see what it is${where}\n\nYou can turn these emails off in Settings.`;
+  return { to: person.email, subject, text };
+}
+
 export function unseenEmail(role: Role): Compose {
-  return async ({ db, settings }, connectionId) => {
-    const { person, connection } = (await findUnawareMember(db.owner, role, connectionId)) ?? {};
-    if (!connection || !person?.email_alerts || person.suspended_at) return undefined;
-    if (await blockBetween(db.owner, person.id, peerOf(connection, person.id))) return undefined;
-    const where = settings.publicUrl ? `: ${settings.publicUrl}` : '.';
-    return {
-      to: person.email,
-      subject: 'Something new is waiting for you',
-      text: `Open the app to see what is new${where}\n\nYou can turn these emails off in Settings.`,
-    };
+  return async (services, connectionId) => {
+    const { owner } = services.db;
+    const { person, connection } = (await findUnawareMember(owner, role, connectionId)) ?? {};
+    if (!connection || !person) return undefined;
+    if (await blockBetween(owner, person.id, peerOf(connection, person.id))) return undefined;
+    return neutralEmail(services, person, 'Something new is waiting for you');
   };
 }
+
+export const reminderEmail: Compose = async (services, therapistId) => {
+  const [stillAsked] = await services.db.owner
+    .select({ person: profiles })
+    .from(connections)
+    .innerJoin(profiles, eq(profiles.id, connections.therapist_id))
+    .where(and(eq(profiles.id, therapistId), IS_OVERDUE_REQUEST))
+    .limit(1);
+  const subject = 'A reminder: something still needs your answer';
+  return stillAsked && neutralEmail(services, stillAsked.person, subject);
+};

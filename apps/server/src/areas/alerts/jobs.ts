@@ -1,7 +1,14 @@
 import type { Api } from '../../platform/http/api';
 import type { Services } from '../../platform/services';
-import { applicationEmail, decisionEmail, reportEmail, unseenEmail, type Compose } from './emails';
-import { queueUnseenEmails } from './queries';
+import {
+  applicationEmail,
+  decisionEmail,
+  reminderEmail,
+  reportEmail,
+  unseenEmail,
+  type Compose,
+} from './emails';
+import { queueReminders, queueUnseenEmails } from './queries';
 
 const UNSEEN_SWEEP_MS = 5000;
 
@@ -9,6 +16,7 @@ const UNSEEN_SWEEP_MS = 5000;
 const EMAILS: Record<string, Compose> = {
   mail_application: applicationEmail,
   mail_decision: decisionEmail,
+  mail_reminder: reminderEmail,
   mail_report: reportEmail,
   mail_unseen_client: unseenEmail('client'),
   mail_unseen_therapist: unseenEmail('therapist'),
@@ -16,7 +24,10 @@ const EMAILS: Record<string, Compose> = {
 
 export function alertJobs(_api: Api, services: Services): void {
   const { db, background, sendMail } = services;
-  background.every('unseen', UNSEEN_SWEEP_MS, () => db.transaction(queueUnseenEmails));
+  background.every('unseen', UNSEEN_SWEEP_MS, async () => {
+    await db.transaction(queueUnseenEmails);
+    await db.transaction(queueReminders);
+  });
   for (const [kind, compose] of Object.entries(EMAILS)) {
     background.handle('emails', kind, async (subjectId) => {
       const mail = await compose(services, subjectId);

@@ -1,9 +1,14 @@
-import { ROLES, UNSEEN_EMAIL_DELAY_MS, type Role } from '@therapist-finder/contract';
-import { and, eq, inArray, isNotNull, lt, not, sql } from 'drizzle-orm';
+import {
+  REQUEST_OVERDUE_MS,
+  ROLES,
+  UNSEEN_EMAIL_DELAY_MS,
+  type Role,
+} from '@therapist-finder/contract';
+import { and, eq, inArray, isNotNull, lt, not, sql, type SQL } from 'drizzle-orm';
 
 import { messages } from '../chat/schema';
 import type { Member } from '../connections/members';
-import { connections } from '../connections/schema';
+import { connections, type ConnectionRow } from '../connections/schema';
 import { fromNow } from '../../platform/database/columns';
 import type { Queryable } from '../../platform/database/database';
 import { enqueueJob } from '../../platform/jobs/queries';
@@ -39,22 +44,37 @@ export async function recordLook(tx: Queryable, member: Member, connectionId: st
     .where(and(eq(connections.id, connectionId), isNotNull(unseenSince)));
 }
 
-/** Queues the one email for everything that has waited long enough. Processes skip each other's. */
+/** Marks some of the connections that are `due`, and returns them. Processes skip each other's. */
+function claim(tx: Queryable, due: SQL | undefined, mark: Partial<ConnectionRow>) {
+  const some = tx
+    .select({ id: connections.id })
+    .from(connections)
+    .where(due)
+    .limit(SWEEP_SIZE)
+    .for('no key update', { skipLocked: true });
+  return tx.update(connections).set(mark).where(inArray(connections.id, some)).returning();
+}
+
+/** Queues the one email for everything that has waited long enough. */
 export async function queueUnseenEmails(tx: Queryable): Promise<void> {
   for (const role of ROLES) {
     const { unseenSince, emailed } = columnsOf(role);
-    const overdue = tx
-      .select({ id: connections.id })
-      .from(connections)
-      .where(and(lt(unseenSince, fromNow(-UNSEEN_EMAIL_DELAY_MS)), not(emailed)))
-      .limit(SWEEP_SIZE)
-      .for('no key update', { skipLocked: true });
-    const claimed = await tx
-      .update(connections)
-      .set({ [emailed.name]: true })
-      .where(inArray(connections.id, overdue))
-      .returning({ id: connections.id });
+    const due = and(lt(unseenSince, fromNow(-UNSEEN_EMAIL_DELAY_MS)), not(emailed));
+    const claimed = await claim(tx, due, { [emailed.name]: true });
     for (const { id } of claimed) await enqueueJob(tx, `mail_unseen_${role}`, id);
+  }
+}
+
+export const IS_OVERDUE_REQUEST = and(
+  eq(connections.status, 'pending'),
+  lt(connections.created_at, fromNow(-REQUEST_OVERDUE_MS)),
+);
+
+/** Queues each overdue request's one reminder. Those that fall due together share an email. */
+export async function queueReminders(tx: Queryable): Promise<void> {
+  const due = and(IS_OVERDUE_REQUEST, not(connections.reminded));
+  for (const { therapist_id } of await claim(tx, due, { reminded: true })) {
+    await enqueueJob(tx, 'mail_reminder', therapist_id);
   }
 }
 

@@ -91,3 +91,32 @@ test('a pending email survives a restart', async () => {
   await wait(16);
   expect(alertsTo(therapist)).toHaveLength(1);
 });
+
+test('an unseen closing note brings an email, and an ending without one does not', async () => {
+  const [noted, bare] = [await quietThread(), await quietThread()];
+  await noted.client.call('changeConnection', { ...noted, body: { status: 'ended', note: 'Bye' } });
+  await bare.change(bare.client, 'ended');
+  await wait(16);
+  const people = [noted.therapist, noted.client, bare.therapist];
+  expect(people.map((person) => alertsTo(person).length)).toEqual([1, 0, 0]);
+});
+
+test('a request that waits three days brings its therapist one neutral reminder', async () => {
+  const pairs = await Promise.all([1, 2, 3].map(() => server.pendingPair('Private words')));
+  const [waiting, answered, off] = pairs;
+  await waiting.therapist.call('markConnectionSeen', waiting);
+  await answered.change(answered.therapist, 'active');
+  await off.therapist.call('updateMe', { body: { email_alerts: false } });
+  async function remindersAfter(hours: number) {
+    await server.query(`update connections set created_at = created_at - interval '${hours} h'`);
+    await server.settle();
+    return pairs.flatMap(({ therapist }) =>
+      server.mailTo(therapist.email).filter(({ subject }) => subject.includes('reminder')),
+    );
+  }
+  expect(await remindersAfter(71)).toEqual([]);
+  await remindersAfter(2);
+  const [{ to, subject, text }, ...others] = await remindersAfter(100);
+  expect([to, others]).toEqual([waiting.therapist.email, []]);
+  expect(subject + text).not.toMatch(/private|sample|therap|client|request/i);
+});

@@ -14,6 +14,8 @@ import { fromNow, NOW } from '../../platform/database/columns';
 import type { Queryable } from '../../platform/database/database';
 import { isRefusedAddress } from '../../platform/mail';
 import { createAccount, findAccount, readProfile } from '../profiles/queries';
+import { inheritBlocksAndReports } from '../safety/rejoining';
+import type { Cipher } from '../../platform/cipher';
 import type { Services } from '../../platform/services';
 import { scaled, storedLimit } from '../../platform/limits/limits';
 import { signInCodes } from './schema';
@@ -81,12 +83,13 @@ export async function sendCode(services: Services, email: string, network: strin
   }
 }
 
-async function enterAccount(tx: Queryable, attempt: Attempt): Promise<Session> {
+async function enterAccount(tx: Queryable, cipher: Cipher, attempt: Attempt): Promise<Session> {
   const existing = await findAccount(tx, attempt.email);
   if (existing?.suspended_at) throw suspended();
   const id =
     existing?.id ??
     (await createAccount(tx, attempt.email, parseOrRefuse(newAccountSchema, attempt)));
+  if (!existing) await inheritBlocksAndReports(tx, cipher, { id, email: attempt.email });
   return { token: await startSession(tx, id), profile: await readProfile(tx, id) };
 }
 
@@ -124,7 +127,7 @@ export async function signIn(services: Services, attempt: Attempt, network: stri
     await tx.delete(signInCodes).where(isThisAddress);
     await limits.codes.refund(tx);
     await limits.networkCodes.refund(tx);
-    return enterAccount(tx, attempt);
+    return enterAccount(tx, cipher, attempt);
   });
   if (typeof outcome === 'string') throw Refusal.ofFields({ code: outcome });
   return outcome;

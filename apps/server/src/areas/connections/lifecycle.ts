@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   canTransition,
+  closedBy,
   isListed,
   isOpen,
   Refusal,
@@ -20,8 +21,8 @@ import { enqueueJob } from '../../platform/jobs/queries';
 import { profiles, therapistProfiles } from '../profiles/schema';
 import { hasBlocked } from '../safety/queries';
 import { involving, lockPeople, type Member } from './members';
+import { encryptText } from './private-text';
 import { connections, type ConnectionRow } from './schema';
-import { requestContext } from './views';
 
 export const IS_OPEN = inArray(connections.status, ['pending', 'active']);
 
@@ -68,7 +69,7 @@ export async function requestConnection(
   tx: Queryable,
   cipher: Cipher,
   client: Caller,
-  { therapist_id, request_message }: RouteRequest<'requestConnection'>['body'],
+  { therapist_id, request_message, region }: RouteRequest<'requestConnection'>['body'],
 ): Promise<string> {
   await lockPeople(tx, client.id, therapist_id);
   await checkMayAsk(tx, client.id, therapist_id);
@@ -77,7 +78,8 @@ export async function requestConnection(
     id,
     client_id: client.id,
     therapist_id,
-    request_message: request_message && cipher.encrypt(request_message, requestContext(id)),
+    request_message: encryptText(cipher, id, 'request_message', request_message),
+    region: encryptText(cipher, id, 'region', region),
   });
   return id;
 }
@@ -92,12 +94,22 @@ function refusalOf({ status }: ConnectionRow, to: ConnectionStatus): Refusal {
   return new Refusal('wrong_state', message);
 }
 
-/** `connection` must be locked. */
+/** The caller decided on a status that no longer stands, and might now decide otherwise. */
+function outOfDate({ status }: ConnectionRow): Refusal {
+  const message =
+    status === 'active'
+      ? 'This request has already been accepted.'
+      : `This connection is ${status}, so nothing was changed.`;
+  return new Refusal('wrong_state', message);
+}
+
+/** `connection` must be locked, and `words` already encrypted. */
 export async function changeStatus(
   tx: Queryable,
   caller: Member,
   connection: ConnectionRow,
   status: ConnectionStatus,
+  words?: Pick<ConnectionRow, 'note' | 'referral'>,
 ): Promise<void> {
   if (status === 'active' && caller.role === 'therapist') {
     const { therapist } = (await readStanding(tx, caller.id)) ?? {};
@@ -112,11 +124,36 @@ export async function changeStatus(
     .set({
       status,
       updated_at: LATER,
+      ...words,
+      note_unseen: connection.status === 'active' && Boolean(words?.note ?? words?.referral),
       ...(status === 'active' && { accepted_at: LATER }),
       ...(status === 'ended' && { ended_by: caller.role }),
     })
     .where(eq(connections.id, connection.id));
   await recordLook(tx, caller, connection.id);
+}
+
+/** A change that a member asked for. `connection` must be locked. */
+export async function applyChange(
+  tx: Queryable,
+  cipher: Cipher,
+  caller: Member,
+  connection: ConnectionRow,
+  { status, from, note, referral }: RouteRequest<'changeConnection'>['body'],
+): Promise<void> {
+  if (from && from !== connection.status) throw outOfDate(connection);
+  await changeStatus(tx, caller, connection, status, {
+    note: encryptText(cipher, connection.id, 'note', note),
+    referral: encryptText(cipher, connection.id, 'referral', referral),
+  });
+}
+
+/** `connection` must be locked. Returns whether that cleared a closing note's mark. */
+export async function markSeen(tx: Queryable, caller: Member, connection: ConnectionRow) {
+  await recordLook(tx, caller, connection.id);
+  if (!connection.note_unseen || closedBy(connection) === caller.role) return false;
+  await tx.update(connections).set({ note_unseen: false }).where(eq(connections.id, connection.id));
+  return true;
 }
 
 /** For a suspension or a deletion, as the owner. The peers are told once it commits. */
@@ -129,11 +166,15 @@ export async function endConnectionsOf(tx: Queryable, userId: string): Promise<v
 /** Call it as the owner, just before deleting the person's profile in the same transaction. */
 export async function leaveConnections(tx: Queryable, userId: string): Promise<void> {
   await endConnectionsOf(tx, userId);
-  // A request that was never accepted is not part of any conversation.
+  const asClient = eq(connections.client_id, userId);
+  await tx.update(connections).set({ region: null }).where(asClient);
+  // A request that was never accepted, and its answer, are not part of any conversation.
+  const neverAccepted = isNull(connections.accepted_at);
+  await tx.update(connections).set({ request_message: null }).where(and(asClient, neverAccepted));
   await tx
     .update(connections)
-    .set({ request_message: null })
-    .where(and(eq(connections.client_id, userId), isNull(connections.accepted_at)));
+    .set({ note: null, referral: null })
+    .where(and(involving(userId), neverAccepted));
 
   const peerId = sql`case when ${connections.client_id} = ${userId}
     then ${connections.therapist_id} else ${connections.client_id} end`;

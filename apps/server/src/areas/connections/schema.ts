@@ -24,14 +24,24 @@ export const connections = pgTable(
     // No foreign keys: the thread outlives a deleted member, and keeps their id.
     client_id: uuid().notNull(),
     therapist_id: uuid().notNull(),
-    /** Encrypted. */
+    // Encrypted.
     request_message: text(),
+    region: text(),
+    note: text(),
+    referral: text(),
+
     status: connectionStatusType().notNull().default('pending'),
     created_at: instant().notNull().default(NOW),
     updated_at: instant().notNull().default(NOW),
     accepted_at: instant(),
     ended_by: roleType(),
     last_seq: integer().notNull().default(0),
+    /** The therapist said that nothing up to here needs a reply. */
+    waved_off_seq: integer(),
+    /** The member who did not end it has yet to see the note that came with the ending. */
+    note_unseen: boolean().notNull().default(false),
+    /** The therapist has had the one reminder of this request. */
+    reminded: boolean().notNull().default(false),
 
     // For each member: how far they have read, how many of the other's messages lie past that,
     // since when news has waited for them, and whether they have had the one email about it.
@@ -58,6 +68,9 @@ export const connections = pgTable(
       index('connections_unseen_by_therapist')
         .on(table.therapist_unseen_since)
         .where(sql`${table.therapist_unseen_since} is not null and not ${table.therapist_emailed}`),
+      index('requests_to_remind_of')
+        .on(table.created_at)
+        .where(sql`${table.status} = 'pending' and not ${table.reminded}`),
       pgPolicy('members_read', { for: 'select', using: isMember }),
       pgPolicy('members_change', { for: 'update', using: isMember }),
       pgPolicy('clients_ask', {

@@ -1,4 +1,5 @@
 import {
+  closedBy,
   DELETED_USER_NAME,
   idSchema,
   PAGE_LIMITS,
@@ -16,11 +17,11 @@ import { cursorOf, pageFrom } from '../../platform/http/cursor';
 import { profiles, therapistProfiles } from '../profiles/schema';
 import { blocks } from '../safety/schema';
 import { peerOf, theOneFound, type Member } from './members';
+import { decryptTexts } from './private-text';
 import { connections } from './schema';
+import { WAITING_SINCE } from './waiting';
 
 const cursors = cursorOf(z.tuple([stampSchema, idSchema]));
-
-export const requestContext = (connectionId: string) => `request message:${connectionId}`;
 
 /** Connections as one member sees them, newest first. */
 async function readViews(
@@ -34,8 +35,11 @@ async function readViews(
     .select({
       row: connections,
       last: messages,
+      // A client is not shown that their message was waved off.
+      waiting_since: viewer.role === 'therapist' ? WAITING_SINCE : sql<null>`null`,
       name: profiles.display_name,
       blocker: blocks.blocker_id,
+      verification: therapistProfiles.verification,
       photo_url: therapistProfiles.photo_url,
       reply_time: therapistProfiles.reply_time,
       away_note: therapistProfiles.away_note,
@@ -43,7 +47,7 @@ async function readViews(
     .from(connections)
     .leftJoin(profiles, eq(profiles.id, peerId))
     .leftJoin(therapistProfiles, eq(therapistProfiles.user_id, peerId))
-    .leftJoin(blocks, and(eq(blocks.blocker_id, viewer.id), eq(blocks.blocked_id, peerId)))
+    .leftJoin(blocks, and(eq(blocks.blocker_id, viewer.id), eq(blocks.peer_id, peerId)))
     .leftJoin(
       messages,
       and(eq(messages.connection_id, connections.id), eq(messages.seq, connections.last_seq)),
@@ -52,25 +56,25 @@ async function readViews(
     .orderBy(desc(connections.created_at), desc(connections.id))
     .limit(limit);
 
-  return rows.map(({ row, last, name, blocker, photo_url, reply_time, away_note }) => ({
+  return rows.map(({ row, last, waiting_since, name, blocker, ...therapist }) => ({
     id: row.id,
     client_id: row.client_id,
     therapist_id: row.therapist_id,
-    request_message:
-      row.request_message && cipher.decrypt(row.request_message, requestContext(row.id)),
+    ...decryptTexts(cipher, row),
     status: row.status,
     created_at: row.created_at,
     updated_at: row.updated_at,
     accepted_at: row.accepted_at,
     ended_by: row.ended_by,
+    note_unseen: row.note_unseen && closedBy(row) !== viewer.role,
+    waiting_since,
     blocked: blocker !== null,
     peer: {
       id: peerOf(row, viewer.id),
       display_name: name ?? DELETED_USER_NAME,
       deleted: name === null,
-      photo_url,
-      reply_time,
-      away_note: away_note ?? '',
+      ...therapist,
+      away_note: therapist.away_note ?? '',
     },
     last_seq: row.last_seq,
     client_read_seq: row.client_read_seq,

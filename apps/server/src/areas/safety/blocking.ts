@@ -1,5 +1,5 @@
 import { canTransition } from '@therapist-finder/contract';
-import { and, inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import { changeStatus, IS_OPEN } from '../connections/lifecycle';
 import type { Member } from '../connections/members';
@@ -15,7 +15,7 @@ export function between(...pair: [string, string]) {
 export async function addBlock(tx: Queryable, blocker: Member, blocked_id: string) {
   const { rowCount } = await tx
     .insert(blocks)
-    .values({ blocker_id: blocker.id, blocked_id })
+    .values({ blocker_id: blocker.id, peer_id: blocked_id, blocked_id })
     .onConflictDoNothing();
   const [open] = await tx
     .select()
@@ -28,4 +28,8 @@ export async function addBlock(tx: Queryable, blocker: Member, blocked_id: strin
     await changeStatus(tx, blocker, open, status);
   }
   return { isNew: rowCount === 1, closedId: open?.id };
+}
+
+export async function removeBlock(tx: Queryable, blockerId: string, peerId: string) {
+  await tx.delete(blocks).where(and(eq(blocks.blocker_id, blockerId), eq(blocks.peer_id, peerId)));
 }

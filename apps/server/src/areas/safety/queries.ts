@@ -1,9 +1,11 @@
-import { and, eq, or } from 'drizzle-orm';
+import { DELETED_USER_NAME, type Block } from '@therapist-finder/contract';
+import { and, eq, or, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../../platform/database/database';
+import { profiles } from '../profiles/schema';
 import { blocks } from './schema';
 
-export const blockBy = (blockerId: string, blockedId: string) =>
+const blockBy = (blockerId: string, blockedId: string) =>
   and(eq(blocks.blocker_id, blockerId), eq(blocks.blocked_id, blockedId));
 
 export async function hasBlocked(tx: Queryable, blockerId: string, blockedId: string) {
@@ -14,11 +16,18 @@ export async function blockBetween(tx: Queryable, one: string, other: string): P
   return (await tx.$count(blocks, or(blockBy(one, other), blockBy(other, one)))) > 0;
 }
 
-/** Everyone whom the person has blocked, or who has blocked them. */
-export async function blockedWith(tx: Queryable, userId: string): Promise<Set<string>> {
+/** Newest first. It says nothing of any account that a blocked person has made since. */
+export async function readBlocks(tx: Queryable, blockerId: string): Promise<Block[]> {
   const rows = await tx
-    .select()
+    .select({ id: blocks.peer_id, name: profiles.display_name, created_at: blocks.created_at })
     .from(blocks)
-    .where(or(eq(blocks.blocker_id, userId), eq(blocks.blocked_id, userId)));
-  return new Set(rows.map((row) => (row.blocker_id === userId ? row.blocked_id : row.blocker_id)));
+    .leftJoin(profiles, eq(profiles.id, blocks.peer_id))
+    .where(eq(blocks.blocker_id, blockerId))
+    .orderBy(sql`${blocks.created_at} desc nulls last`, blocks.peer_id);
+  return rows.map(({ id, name, created_at }) => ({
+    id,
+    display_name: name ?? DELETED_USER_NAME,
+    deleted: name === null,
+    created_at,
+  }));
 }

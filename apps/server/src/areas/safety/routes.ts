@@ -4,6 +4,7 @@ import { RATE_LIMITS, Refusal } from '@therapist-finder/contract';
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 
 import type { Caller } from '../../platform/caller';
+import type { Cipher } from '../../platform/cipher';
 import { pushConnection } from '../connections/announcements';
 import { findConnection, lockPeople, peerOf, type Members } from '../connections/members';
 import { connections } from '../connections/schema';
@@ -14,10 +15,10 @@ import { enqueueJob } from '../../platform/jobs/queries';
 import { profiles } from '../profiles/schema';
 import type { Services } from '../../platform/services';
 import { personalLimit } from '../../platform/limits/limits';
-import { addBlock, between } from './blocking';
-import { blockBy } from './queries';
+import { addBlock, between, removeBlock } from './blocking';
+import { readBlocks } from './queries';
 import { reasonContext } from './report-reason';
-import { blocks, reports } from './schema';
+import { reports } from './schema';
 
 /** Returns the peer's id, once neither of the two can be deleted or send a request meanwhile. */
 async function lockPeer(tx: Queryable, caller: Caller, members: Members): Promise<string> {
@@ -29,14 +30,15 @@ async function lockPeer(tx: Queryable, caller: Caller, members: Members): Promis
   return peerId;
 }
 
-/** Returns the id of the connection that the block closed, if one was open. */
-async function block(tx: Queryable, caller: Caller, members: Members) {
-  return (await addBlock(tx, caller, await lockPeer(tx, caller, members))).closedId;
-}
-
-async function unblock(tx: Queryable, caller: Caller, members: Members) {
-  await tx.delete(blocks).where(blockBy(caller.id, peerOf(members, caller.id)));
-  return undefined;
+/** Whether the same report is already open, as it is when the reply to it was lost. */
+async function isRepeat(tx: Queryable, cipher: Cipher, by: string, about: string, text: string) {
+  const open = await tx
+    .select()
+    .from(reports)
+    .where(
+      and(eq(reports.reporter_id, by), eq(reports.reported_id, about), isNull(reports.resolved_at)),
+    );
+  return open.some(({ id, reason }) => cipher.decrypt(reason, reasonContext(id)) === text);
 }
 
 export function safetyRoutes(api: Api, services: Services): void {
@@ -54,32 +56,51 @@ export function safetyRoutes(api: Api, services: Services): void {
       .where(and(isNull(reports.reported_id), isNotNull(reports.resolved_at))),
   );
 
-  async function changeBlock(caller: Caller, id: string, change: typeof block) {
-    const { view, closedId, shared } = await db.asUser(caller.id, async (tx) => {
-      const members = await findConnection(tx, id);
-      return {
-        closedId: await change(tx, caller, members),
-        view: await viewConnection(tx, cipher, caller, id),
-        shared: await tx
-          .select({ id: connections.id })
-          .from(connections)
-          .where(between(members.client_id, members.therapist_id)),
-      };
-    });
+  /** The peer hears only of the connection that a block closed. */
+  async function pushShared(caller: Caller, peerId: string, closedId?: string) {
+    const shared = await db.asUser(caller.id, (tx) =>
+      tx.select({ id: connections.id }).from(connections).where(between(caller.id, peerId)),
+    );
     for (const { id } of shared) {
-      await pushConnection(services, id, id === closedId ? [caller.id, view.peer.id] : [caller.id]);
+      await pushConnection(services, id, id === closedId ? [caller.id, peerId] : [caller.id]);
     }
-    return view;
   }
 
-  api.handle('blockPeer', ({ caller, params }) => changeBlock(caller, params.id, block));
-  api.handle('unblockPeer', ({ caller, params }) => changeBlock(caller, params.id, unblock));
+  api.handle('blockPeer', async ({ caller, params }) => {
+    const { closedId, view } = await db.asUser(caller.id, async (tx) => {
+      const peerId = await lockPeer(tx, caller, await findConnection(tx, params.id));
+      const { closedId } = await addBlock(tx, caller, peerId);
+      return { closedId, view: await viewConnection(tx, cipher, caller, params.id) };
+    });
+    await pushShared(caller, view.peer.id, closedId);
+    return view;
+  });
+
+  api.handle('unblockPeer', async ({ caller, params }) => {
+    const view = await db.asUser(caller.id, async (tx) => {
+      await removeBlock(tx, caller.id, peerOf(await findConnection(tx, params.id), caller.id));
+      return viewConnection(tx, cipher, caller, params.id);
+    });
+    await pushShared(caller, view.peer.id);
+    return view;
+  });
+
+  api.handle('listBlocks', async ({ caller }) => ({
+    items: await db.asUser(caller.id, (tx) => readBlocks(tx, caller.id)),
+    next: null,
+  }));
+
+  api.handle('removeBlock', async ({ caller, params }) => {
+    await db.asUser(caller.id, (tx) => removeBlock(tx, caller.id, params.id));
+    await pushShared(caller, params.id);
+  });
 
   api.handle('reportPeer', async ({ caller, params, body }) => {
     const members = await db.asUser(caller.id, (tx) => findConnection(tx, params.id));
     await db.transaction(async (tx) => {
       const id = randomUUID();
       const reported_id = await lockPeer(tx, caller, members);
+      if (await isRepeat(tx, cipher, caller.id, reported_id, body.reason)) return;
       await reportLimit(caller.id).spend(tx);
       const reason = cipher.encrypt(body.reason, reasonContext(id));
       await tx.insert(reports).values({ id, reporter_id: caller.id, reported_id, reason });

@@ -86,7 +86,7 @@ async function replaceData(db: Database, backup: Backup, dataDir: string, mayRep
       await encryptWaitingText(tx, backup.cipher);
       notes.add(
         isReplacing
-          ? `Kept from the data that was replaced: ${await reapplyDecisions(tx, decisions)}.`
+          ? `Kept from the data that was replaced: ${await reapplyDecisions(tx, backup.cipher, decisions)}.`
           : 'Any account deleted or suspended after that time is back, and later blocks are gone.',
       );
       await signEveryoneOut(tx);

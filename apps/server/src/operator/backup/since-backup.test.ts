@@ -9,8 +9,8 @@ afterAll(server.close);
 test('a block that is applied again looks like any declined request, as it did at first', async () => {
   const { client, therapist, params } = await server.pendingPair();
   const summary = await server.services.db.transaction(async (tx) => {
-    const blocks = [{ blocker_id: therapist.id, blocked_id: client.id }];
-    return reapplyDecisions(tx, { ...(await readDecisions(tx)), blocks });
+    const blocks = [{ blocker_id: therapist.id, peer_id: client.id, blocked_id: client.id }];
+    return reapplyDecisions(tx, server.services.cipher, { ...(await readDecisions(tx)), blocks });
   });
   expect(summary).toContain('1 block');
   expect(await client.call('getConnection', { params })).toMatchObject({

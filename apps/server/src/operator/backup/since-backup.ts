@@ -3,6 +3,7 @@ import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
 import { deleteAccount } from '../../areas/account/deletion';
 import { sessions, signInCodes } from '../../areas/auth/schema';
 import { endConnectionsOf } from '../../areas/connections/lifecycle';
+import type { Cipher } from '../../platform/cipher';
 import type { Queryable } from '../../platform/database/database';
 import { counted } from '../../platform/commands/terminal';
 import { profiles } from '../../areas/profiles/schema';
@@ -26,12 +27,16 @@ export async function readDecisions(tx: Queryable) {
 
 type Decisions = Awaited<ReturnType<typeof readDecisions>>;
 
-async function deleteAgain(tx: Queryable, { deletions, deletedSessions }: Decisions) {
+async function deleteAgain(
+  tx: Queryable,
+  cipher: Cipher,
+  { deletions, deletedSessions }: Decisions,
+) {
   let count = 0;
   for (const { id } of deletions) {
     await tx.insert(deletedAccounts).values({ id }).onConflictDoNothing();
     if ((await tx.$count(profiles, eq(profiles.id, id))) === 0) continue;
-    await deleteAccount(tx, id);
+    await deleteAccount(tx, cipher, id);
     count++;
   }
   for (const session of deletedSessions) {
@@ -53,22 +58,33 @@ async function suspendAgain(tx: Queryable, { suspensions }: Decisions) {
 
 async function blockAgain(tx: Queryable, decisions: Decisions) {
   let count = 0;
-  for (const { blocker_id, blocked_id } of decisions.blocks) {
-    const pair = await tx
+  for (const block of decisions.blocks) {
+    const { blocker_id, peer_id, blocked_id, address_hash } = block;
+    const present = await tx
       .select()
       .from(profiles)
-      .where(inArray(profiles.id, [blocker_id, blocked_id]));
-    if (pair.length < 2) continue;
-    const blocker = pair.find(({ id }) => id === blocker_id)!;
-    if ((await addBlock(tx, blocker, blocked_id)).isNew) count++;
+      .where(inArray(profiles.id, [blocker_id, peer_id, blocked_id ?? peer_id]));
+    const account = (wanted: string | null) => present.find(({ id }) => id === wanted);
+    const blocker = account(blocker_id);
+    if (!blocker) continue;
+    if (account(peer_id)) {
+      if ((await addBlock(tx, blocker, peer_id)).isNew) count++;
+    } else if (address_hash) {
+      const kept = { ...block, blocked_id: account(blocked_id)?.id ?? null };
+      count += (await tx.insert(blocks).values(kept).onConflictDoNothing()).rowCount!;
+    }
   }
   return count;
 }
 
 /** Applies to the restored data those that it lacks, and says how many there were. */
-export async function reapplyDecisions(tx: Queryable, decisions: Decisions): Promise<string> {
+export async function reapplyDecisions(
+  tx: Queryable,
+  cipher: Cipher,
+  decisions: Decisions,
+): Promise<string> {
   return [
-    counted(await deleteAgain(tx, decisions), 'account deletion'),
+    counted(await deleteAgain(tx, cipher, decisions), 'account deletion'),
     counted(await suspendAgain(tx, decisions), 'suspension'),
     counted(await blockAgain(tx, decisions), 'block'),
   ].join(', ');

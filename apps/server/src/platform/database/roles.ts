@@ -6,6 +6,7 @@ const APP_GRANTS = [
   'select on therapist_profiles, listings, server_state',
   'select, insert on connections, messages, limit_hits',
   `update (status, updated_at, accepted_at, ended_by, last_seq,
+     note, referral, note_unseen, waved_off_seq,
      client_read_seq, client_unread, client_unseen_since, client_emailed,
      therapist_read_seq, therapist_unread, therapist_unseen_since, therapist_emailed
    ) on connections`,
