@@ -47,6 +47,10 @@ const PUBLIC = ['health', 'about', 'requestCode', 'signIn'];
 /** What an outsider gets when aiming each route at the pair's data. */
 const RULES = {
   signOut: own(),
+  confirmCode: own({ body: { code: await server.requestCode(client.email) } }, [422]),
+  listSessions: own(),
+  revokeSession: theirs({ params: { id: (await client.call('listSessions')).items[0].id } }),
+  revokeOtherSessions: own(),
   getMe: own(),
   updateMe: own({ body: { display_name: 'Changed' } }),
   setPhoto: ownByRole({ body: Buffer.from('text') }, 422),

@@ -28,10 +28,13 @@ export const BYTE_LIMITS = {
 
 export const SIGN_IN_LIMITS = {
   codeDigits: 6,
+  /** Too many to guess, so wrong guesses need not cancel such a code. */
+  longCodeDigits: 18,
   codeLifetimeMs: 10 * MINUTE_MS,
   guessesPerCode: 5,
   unusedCodes: { max: 5, windowMs: HOUR_MS },
   unusedCodesPerNetwork: { max: 200, windowMs: HOUR_MS },
+  furtherCodesPerNetwork: { max: 1, windowMs: 15_000 },
   wrongGuesses: { max: 20, windowMs: DAY_MS },
   tokenIdleMs: 30 * DAY_MS,
 } as const;
@@ -44,6 +47,7 @@ export const RATE_LIMITS = {
   photos: { max: 30, windowMs: HOUR_MS },
   /** Read positions and typing, each. */
   chatSignals: { max: 600, windowMs: MINUTE_MS },
+  /** Those without a valid token. Each signed-in device has as many again. */
   requestsPerNetwork: { max: 6000, windowMs: MINUTE_MS },
 } as const;
 

@@ -1,6 +1,13 @@
 import * as z from 'zod';
 
-import { codeRequestSchema, sessionSchema, signInSchema } from './auth';
+import {
+  codeConfirmationSchema,
+  codeRequestSchema,
+  codeSentSchema,
+  sessionSchema,
+  signedInDeviceSchema,
+  signInSchema,
+} from './auth';
 import { cursorQuerySchema, epochSchema, idParamsSchema, pageOf } from './common';
 import {
   blockSchema,
@@ -69,7 +76,7 @@ export const routes = {
     summary: 'Email a sign-in code',
     public: true,
     body: codeRequestSchema,
-    reply: z.object({ sent: z.literal(true) }),
+    reply: codeSentSchema,
   },
   signIn: {
     method: 'POST',
@@ -83,6 +90,29 @@ export const routes = {
     method: 'POST',
     path: '/auth/sign-out',
     summary: 'Revoke this token and close its sockets',
+  },
+  confirmCode: {
+    method: 'POST',
+    path: '/auth/confirm-code',
+    summary: 'Use up a code that was mailed to the caller, to show that they can read that mailbox',
+    body: codeConfirmationSchema,
+  },
+  listSessions: {
+    method: 'GET',
+    path: '/me/sessions',
+    summary: 'The caller’s signed-in devices, the last used first',
+    reply: pageOf(signedInDeviceSchema),
+  },
+  revokeSession: {
+    method: 'DELETE',
+    path: '/me/sessions/:id',
+    summary: 'Sign out one device, which then erases its data',
+    params: idParamsSchema,
+  },
+  revokeOtherSessions: {
+    method: 'DELETE',
+    path: '/me/sessions',
+    summary: 'Sign out every device but this one',
   },
 
   getMe: { method: 'GET', path: '/me', summary: 'The caller’s profile', reply: profileSchema },

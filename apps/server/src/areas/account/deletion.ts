@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import { forgetDeviceLabels } from '../auth/sessions';
 import { leaveConnections } from '../connections/lifecycle';
 import type { Cipher } from '../../platform/cipher';
 import type { Queryable } from '../../platform/database/database';
@@ -15,5 +16,6 @@ export async function deleteAccount(tx: Queryable, cipher: Cipher, userId: strin
   await lockDiaries(tx, userId);
   await leaveConnections(tx, userId);
   await keepBlocksAndReports(tx, cipher, userId);
+  await forgetDeviceLabels(tx, userId);
   await tx.delete(profiles).where(eq(profiles.id, userId));
 }

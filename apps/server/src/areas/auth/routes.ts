@@ -1,28 +1,56 @@
 import { normalizeIP } from '@fastify/rate-limit';
-import { lt } from 'drizzle-orm';
 
-import { NOW } from '../../platform/database/columns';
+import type { Caller } from '../../platform/caller';
 import type { Api } from '../../platform/http/api';
+import { notFound } from '../../platform/http/refusals';
 import type { Services } from '../../platform/services';
-import { signInCodes } from './schema';
-import { endSession } from './sessions';
-import { sendCode, signIn } from './sign-in';
+import { readProfile } from '../profiles/queries';
+import { deleteOldCodes } from './codes';
+import { labelFor } from './device-label';
+import { sendCode } from './send-code';
+import { endSession, listSessions, revokeSessions } from './sessions';
+import { signIn, withCode } from './sign-in';
+import { expireSockets } from './socket-expiry';
 
 export function authRoutes(api: Api, services: Services): void {
+  const { db, events, background } = services;
   // Expired sessions stay: if the account is deleted, they are what tells its devices.
-  services.background.addUpkeep(() =>
-    services.db.owner.delete(signInCodes).where(lt(signInCodes.expires_at, NOW)),
+  background.addUpkeep(() => deleteOldCodes(db.owner));
+  expireSockets(services);
+
+  api.handle('requestCode', ({ body, request }) =>
+    sendCode(services, body.email, normalizeIP(request.ip)),
   );
 
-  api.handle('requestCode', async ({ body, request }) => {
-    await sendCode(services, body.email, normalizeIP(request.ip));
-    return { sent: true as const };
+  api.handle('signIn', ({ body, request }) => {
+    const device_label = body.device_label || labelFor(request.headers['user-agent']);
+    return signIn(services, { ...body, device_label }, normalizeIP(request.ip));
   });
 
-  api.handle('signIn', ({ body, request }) => signIn(services, body, normalizeIP(request.ip)));
+  api.handle('confirmCode', async ({ body, caller, request }) => {
+    const { email } = await readProfile(db.owner, caller.id);
+    await withCode(services, { email, ...body }, normalizeIP(request.ip), async () => {});
+  });
 
   api.handle('signOut', async ({ caller }) => {
-    await endSession(services.db.owner, caller);
-    services.events.signOut(caller.id, caller.tokenHash);
+    await endSession(db.owner, caller);
+    events.signOut(caller.id, caller.tokenHash);
   });
+
+  api.handle('listSessions', async ({ caller }) => ({
+    items: await listSessions(db.owner, caller),
+    next: null,
+  }));
+
+  async function revoke(caller: Caller, id?: string): Promise<number> {
+    const tokenHashes = await revokeSessions(db.owner, caller, id);
+    for (const tokenHash of tokenHashes) events.signOut(caller.id, tokenHash);
+    return tokenHashes.length;
+  }
+
+  api.handle('revokeSession', async ({ caller, params }) => {
+    if ((await revoke(caller, params.id)) === 0) throw notFound('device');
+  });
+
+  api.handle('revokeOtherSessions', async ({ caller }) => void (await revoke(caller)));
 }

@@ -18,3 +18,14 @@ test('a block that is applied again looks like any declined request, as it did a
     blocked: false,
   });
 });
+
+test('a device that was signed out since the backup is still told to erase itself', async () => {
+  const lost = await server.signUp('client');
+  await (await server.signUp('client', { email: lost.email })).call('revokeOtherSessions');
+  const { db, cipher } = server.services;
+  const decisions = await readDecisions(db.owner);
+  await server.query('update sessions set user_id = $1, revoked = false where revoked', lost.id);
+
+  await db.transaction((tx) => reapplyDecisions(tx, cipher, decisions));
+  expect((await lost.attempt('getMe')).body.error.erase).toBe(true);
+});

@@ -15,7 +15,7 @@ import { deletedAccounts } from './schema';
 export async function readDecisions(tx: Queryable) {
   return {
     deletions: await tx.select().from(deletedAccounts),
-    // These tell a deleted account's devices to wipe themselves.
+    // These tell a deleted account's devices, and those that were revoked, to wipe themselves.
     deletedSessions: await tx.select().from(sessions).where(isNull(sessions.user_id)),
     suspensions: await tx
       .select({ id: profiles.id, suspended_at: profiles.suspended_at })
@@ -40,7 +40,10 @@ async function deleteAgain(
     count++;
   }
   for (const session of deletedSessions) {
-    await tx.insert(sessions).values(session).onConflictDoNothing();
+    await tx
+      .insert(sessions)
+      .values(session)
+      .onConflictDoUpdate({ target: sessions.token_hash, set: session });
   }
   return count;
 }
