@@ -12,8 +12,8 @@ const spacing = Object.fromEntries(
 
 export default {
   content: { relative: true, files: ['./src/**/*.tsx'] },
-  // Also a value of React Native's fontVariant, which Tailwind would take for this class.
-  blocklist: ['tabular-nums'],
+  // Words in the source that Tailwind would take for classes, and that differ on a phone.
+  blocklist: ['tabular-nums', 'visible'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- it ships no module types
   presets: [require('nativewind/preset')],
   theme: {
@@ -39,6 +39,6 @@ export default {
       caption: [...text(14, 20)],
       small: [...text(12, 16)],
     },
-    extend: { maxWidth: { column: '560px' } },
+    extend: { letterSpacing: { wide: '0.3px' }, maxWidth: { column: '560px' } },
   },
 } satisfies Config;

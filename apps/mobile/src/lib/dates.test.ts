@@ -1,6 +1,6 @@
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 
-import { formatDay, formatTimeAgo } from './dates';
+import { formatDay, formatTime, formatTimeAgo, localDay } from './dates';
 
 const now = new Date(2030, 0, 10, 0, 30).getTime();
 
@@ -17,4 +17,18 @@ it.each([
 it('never puts a request in the future', () => {
   expect(formatTimeAgo(new Date(2030, 0, 10, 0, 35), now)).toBe('just now');
   expect(formatTimeAgo(new Date(2030, 0, 9, 22), now)).toBe('2 hours ago');
+});
+
+it('follows a change of time zone that only Intl knows of, as on Hermes', () => {
+  vi.useFakeTimers({ toFake: ['Date'] });
+  const zone = vi.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions');
+  onTestFinished(() => void [vi.useRealTimers(), zone.mockRestore()]);
+  const landIn = (timeZone) => {
+    zone.mockReturnValue({ timeZone });
+    vi.advanceTimersByTime(2000);
+    const instant = '2030-01-15T23:30:00Z';
+    return [localDay(instant), formatTime(instant).slice(0, 4), formatDay('2030-01-15', instant)];
+  };
+  expect(landIn('Asia/Tokyo')).toEqual(['2030-01-16', '8:30', 'Yesterday']);
+  expect(landIn('America/Los_Angeles')).toEqual(['2030-01-15', '3:30', 'Today']);
 });

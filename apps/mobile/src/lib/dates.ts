@@ -1,8 +1,6 @@
-// Every date and time that the app shows is worded here, in the device's locale.
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+// Every date and time that the app shows is worded here, in the device's locale. Nothing may use
+// `Date`'s local getters: after a flight, Hermes keeps the old time zone for them, though not for `Intl`.
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 
 /** A `Date`, milliseconds, an ISO timestamp, or a day on the local calendar as `YYYY-MM-DD`. */
 export type DateInput = Date | number | string;
@@ -19,22 +17,51 @@ const STYLES = {
   fullDate: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-// Creating a formatter costs far more than using one, so each is cached for its time zone offset.
-const formatters: Record<string, Intl.DateTimeFormat> = {};
+const DAY_MS = 86_400_000;
+const ZONE_FRESH_MS = 1000;
+const NUMBERS = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
 
-/** `parseISO` reads a bare day as local midnight, where `new Date` would read it as UTC. */
-const toDate = (input: DateInput) =>
-  typeof input === 'string' ? parseISO(input) : new Date(input);
+// Creating a formatter costs far more than using one, so they and the zone are cached.
+const formatters: Record<string, Intl.DateTimeFormat> = {};
+let zone = { name: '', checkedAt: -Infinity };
+
+function deviceZone(): string {
+  if (Math.abs(Date.now() - zone.checkedAt) > ZONE_FRESH_MS) {
+    zone = { name: new Intl.DateTimeFormat().resolvedOptions().timeZone, checkedAt: Date.now() };
+  }
+  return zone.name;
+}
+
+/** `new Date` reads a day as midnight in UTC, so that is the zone to word it in. */
+const isDay = (input: DateInput): input is string =>
+  typeof input === 'string' && input.length === 10;
 
 /** The date on this device's calendar, as `YYYY-MM-DD`. */
 export function localDay(input: DateInput): string {
-  return lightFormat(toDate(input), 'yyyy-MM-dd');
+  if (isDay(input)) return input;
+  const timeZone = deviceZone();
+  const formatter = (formatters[timeZone] ??= new Intl.DateTimeFormat('en-US', {
+    ...NUMBERS,
+    timeZone,
+  }));
+  const [month, day, year] = formatter.format(new Date(input)).split('/');
+  return `${year}-${month}-${day}`;
 }
 
-export function formatDate(input: DateInput, style: keyof typeof STYLES): string {
-  const key = `${style} ${new Date().getTimezoneOffset()}`;
-  formatters[key] ??= new Intl.DateTimeFormat(undefined, STYLES[style]);
-  return formatters[key].format(toDate(input));
+export function addDays(day: string, count: number): string {
+  return new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function formatDate(
+  input: DateInput,
+  style: keyof typeof STYLES,
+  timeZone = isDay(input) ? 'UTC' : deviceZone(),
+): string {
+  const formatter = (formatters[`${style} ${timeZone}`] ??= new Intl.DateTimeFormat(undefined, {
+    ...STYLES[style],
+    timeZone,
+  }));
+  return formatter.format(new Date(input));
 }
 
 export function formatTime(input: DateInput): string {
@@ -43,12 +70,12 @@ export function formatTime(input: DateInput): string {
 
 /** "Today", "Yesterday", then "Tuesday" or "Jan 15". A long one is "Tuesday, Jan 15". */
 export function formatDay(input: DateInput, now: DateInput, length: 'short' | 'long' = 'short') {
-  const [date, today] = [toDate(input), toDate(now)];
-  const daysAgo = differenceInCalendarDays(today, date);
+  const [date, today] = [localDay(input), localDay(now)];
+  const daysAgo = (Date.parse(today) - Date.parse(date)) / DAY_MS;
   if (daysAgo === 0) return 'Today';
   if (daysAgo === 1) return 'Yesterday';
   if (length === 'short' && daysAgo > 1 && daysAgo < 7) return formatDate(date, 'weekday');
-  if (date.getFullYear() !== today.getFullYear()) return formatDate(date, 'dateAndYear');
+  if (date.slice(0, 4) !== today.slice(0, 4)) return formatDate(date, 'dateAndYear');
   return formatDate(date, length === 'short' ? 'date' : 'weekdayAndDate');
 }
 
@@ -57,7 +84,7 @@ export function formatTimeOrDay(input: DateInput, now: DateInput): string {
 }
 
 export function formatTimeAgo(input: DateInput, now: number): string {
-  const date = toDate(input);
+  const date = new Date(input);
   // Also covers a device whose clock is behind the server's.
   if (now - date.getTime() < 60_000) return 'just now';
   return formatDistanceStrict(date, now, { addSuffix: true, roundingMethod: 'floor' });

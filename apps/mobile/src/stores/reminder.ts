@@ -20,10 +20,21 @@ import { useSession } from './session';
 /** Whether the system lets the app notify. Unknown until it has answered. */
 export const reminderAllowed = createStore<boolean | undefined>(() => undefined);
 
+interface Choice {
+  time: string | null;
+}
+
+/** A choice that the server doesn't have yet. On this phone it stands in place of the account's. */
+export const unsentReminder = createStore<Choice | undefined>(() => undefined);
+
+const savedUnsent = storedValue<Choice>('reminder.unsent');
+const sending = new Mutex();
 const hasAsked = storedValue<true>('reminder.asked');
 const turns = new Mutex();
 
 function chosenTime(session = useSession.getState()): string | null {
+  const unsent = unsentReminder.getState();
+  if (unsent) return unsent.time;
   return session.status === 'signed-in' ? session.profile.reminder_time : null;
 }
 
@@ -48,18 +59,39 @@ function followSettings({ db, signal }: Account): Promise<void> {
   });
 }
 
+function sendChoice({ db, signal }: Account): Promise<void> {
+  return sending.runExclusive(async () => {
+    const choice = unsentReminder.getState();
+    if (!choice || signal.aborted) return;
+    await updateProfile({ reminder_time: choice.time });
+    if (unsentReminder.getState() !== choice) return;
+    unsentReminder.setState(undefined, true);
+    await savedUnsent.remove(db);
+  });
+}
+
 /** Sets the reminder to `HH:MM`, or turns it off. Without permission it changes nothing. */
 export async function chooseReminder(account: Account, time: string | null): Promise<void> {
   if (time && !(await askPermission())) return;
-  await updateProfile({ reminder_time: time });
+  unsentReminder.setState({ time }, true);
+  await savedUnsent.write(account.db, { time });
   await followSettings(account);
+  // If it fails, it is sent when the network or the person comes back.
+  await sendChoice(account).catch(() => undefined);
 }
 
 export const reminderService: AccountService = {
   start(account) {
     if (!remindersWorkHere || account.role !== 'client') return () => {};
+    const loaded = savedUnsent.read(account.db).then((choice) => {
+      if (choice && !account.signal.aborted) unsentReminder.setState(choice, true);
+    });
     // If it fails, the next return to the app tries again.
-    const follow = () => void followSettings(account).catch(() => undefined);
+    const follow = () =>
+      void loaded
+        .then(() => followSettings(account))
+        .then(() => sendChoice(account))
+        .catch(() => undefined);
     const stopOnReturn = onReturn(account.conditions, follow);
     const stopOnChange = useSession.subscribe((now, before) => {
       if (now.status !== 'signed-in') return;
@@ -68,6 +100,7 @@ export const reminderService: AccountService = {
     return () => {
       stopOnReturn();
       stopOnChange();
+      unsentReminder.setState(undefined, true);
     };
   },
   erase: () => turns.runExclusive(() => setDailyReminder(null)),

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { RowGroup, SwitchRow } from '@/components/ui/Rows';
 import { useAccount, useProfile } from '@/hooks/useAccount';
-import { chooseReminder, reminderAllowed } from '@/stores/reminder';
+import { chooseReminder, reminderAllowed, unsentReminder } from '@/stores/reminder';
 
 import { TimeRow } from './TimeRow';
 
@@ -13,7 +13,8 @@ const USUAL_TIME = '20:00';
 
 export function ReminderSection() {
   const account = useAccount();
-  const time = useProfile().reminder_time;
+  const { reminder_time } = useProfile();
+  const { time } = useStore(unsentReminder) ?? { time: reminder_time };
   const isAllowed = useStore(reminderAllowed);
   const { mutate, variables, error } = useMutation({
     mutationFn: (chosen: string | null) => chooseReminder(account, chosen),

@@ -1,6 +1,4 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { use, useState } from 'react';
 import { Platform } from 'react-native';
 
@@ -8,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { SchemeContext } from '@/hooks/usePalette';
-import { formatTime } from '@/lib/dates';
+import { formatDate } from '@/lib/dates';
 
 interface Props {
   /** `HH:MM` */
@@ -20,22 +18,34 @@ interface Props {
 export function TimeRow({ time, onChange }: Props) {
   const scheme = use(SchemeContext);
   const [onWheel, setOnWheel] = useState<Date>();
-  // On a day when no country changes its clocks, every time exists. Zones change over the years.
-  const value = parseISO(`${new Date().getFullYear()}-01-10T${time}`);
+  // A time of day is picked in UTC, so that no zone or change of clocks can move it.
+  const value = new Date(`2000-01-01T${time}:00Z`);
+  const shown = formatDate(value, 'time', 'UTC');
 
   function choose(chosen: Date) {
     setOnWheel(undefined);
-    onChange(lightFormat(chosen, 'HH:mm'));
+    onChange(chosen.toISOString().slice(11, 16));
   }
 
   function open() {
     if (Platform.OS !== 'android') return setOnWheel(value);
-    DateTimePickerAndroid.open({ mode: 'time', value, onValueChange: (_, date) => choose(date) });
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      value,
+      timeZoneName: 'UTC',
+      onValueChange: (_, date) => choose(date),
+    });
   }
 
   return (
     <>
-      <Row icon="time-outline" label="Time" detail={formatTime(value)} onPress={open} />
+      {/* Without the exact-alarm permission, Android may be up to an hour late. */}
+      <Row
+        icon="time-outline"
+        label="Time"
+        detail={Platform.OS === 'android' ? `Around ${shown}` : shown}
+        onPress={open}
+      />
       {onWheel && (
         <Sheet
           title="Remind me at"
@@ -45,6 +55,7 @@ export function TimeRow({ time, onChange }: Props) {
           <DateTimePicker
             mode="time"
             display="spinner"
+            timeZoneName="UTC"
             themeVariant={scheme}
             value={onWheel}
             style={{ alignSelf: 'center' }}

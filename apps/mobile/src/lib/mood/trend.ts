@@ -1,7 +1,4 @@
-import { parseISO } from 'date-fns/parseISO';
-import { subDays } from 'date-fns/subDays';
-
-import { formatDate, localDay } from '../dates';
+import { addDays, formatDate } from '../dates';
 
 export interface TrendDay {
   day: string;
@@ -19,7 +16,7 @@ export interface Trend {
 export function trendOf(moods: Required<TrendDay>[], today: string, length: number): Trend {
   const scores = new Map(moods.map(({ day, score }) => [day, score]));
   const days = Array.from({ length }, (_, index) => {
-    const day = localDay(subDays(parseISO(today), length - 1 - index));
+    const day = addDays(today, index + 1 - length);
     return { day, score: scores.get(day) };
   });
   const logged = days.flatMap(({ score }) => score ?? []);

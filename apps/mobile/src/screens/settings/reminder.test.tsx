@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { deviceConditions } from '@/lib/conditions/device-conditions';
 
 import { notifications } from '../../../test/jest/fake-notifications';
-import { press, renderApp, server } from '../../../test/jest/render-app';
+import { press, renderApp, server, setOnline } from '../../../test/jest/render-app';
 
 const SWITCH = 'Daily mood reminder';
 const EXPLANATION = /^Notifications are off for this app, so it can’t remind you/;
@@ -56,13 +56,26 @@ test('the reminder is scheduled, moved and turned off, and saved with the accoun
   await press(SWITCH, 'switch');
   await scheduled([{ type: 'daily', hour: 20, minute: 0 }]);
 
-  await pickTime(new Date(2030, 0, 15, 7, 5));
+  await pickTime(new Date('2030-01-15T07:05:00Z'));
   await scheduled([{ hour: 7, minute: 5 }]);
-  expect(await savedTime(client)).toBe('07:05');
+  await waitFor(async () => expect(await savedTime(client)).toBe('07:05'));
 
   await press(SWITCH, 'switch');
   await scheduled([]);
-  expect(await savedTime(client)).toBeNull();
+  await waitFor(async () => expect(await savedTime(client)).toBeNull());
+});
+
+test('the reminder is turned off while offline, and the account hears of it later', async () => {
+  const client = await openSettings('21:30');
+  await scheduled([{ hour: 21, minute: 30 }]);
+  await setOnline(false);
+  await press(SWITCH, 'switch');
+  await isOn(false);
+  await scheduled([]);
+
+  await setOnline(true);
+  await waitFor(async () => expect(await savedTime(client)).toBeNull());
+  await scheduled([]);
 });
 
 test('a saved reminder is restored at sign-in, opens Mood, and goes at sign-out', async () => {
