@@ -22,6 +22,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
   Privacy: undefined;
+  Devices: undefined;
   TherapistProfile: { therapistId: string };
   Conversation: { connectionId: string };
   SearchConversation: { connectionId: string };

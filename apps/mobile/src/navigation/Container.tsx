@@ -1,4 +1,9 @@
-import { NavigationContainer, type LinkingOptions, type Theme } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  type InitialState,
+  type LinkingOptions,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, type ReactNode } from 'react';
 
@@ -18,9 +23,11 @@ const font = (fontWeight: Theme['fonts']['regular']['fontWeight']) => ({
 
 export function Container({
   links,
+  initialState,
   children,
 }: {
   links: LinkingOptions<StackParams>;
+  initialState?: InitialState;
   children: ReactNode;
 }) {
   const palette = usePalette();
@@ -38,7 +45,12 @@ export function Container({
     },
   };
   return (
-    <NavigationContainer theme={theme} linking={links} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      theme={theme}
+      linking={links}
+      initialState={initialState}
+      documentTitle={DOCUMENT_TITLE}
+    >
       {children}
     </NavigationContainer>
   );

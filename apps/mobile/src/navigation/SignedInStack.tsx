@@ -8,6 +8,7 @@ import { SendItemScreen } from '@/screens/chat/SendItemScreen';
 import { SharedItemScreen } from '@/screens/chat/SharedItemScreen';
 import { TherapistProfileScreen } from '@/screens/directory/TherapistProfileScreen';
 import { EntryScreen } from '@/screens/journal/EntryScreen';
+import { DevicesScreen } from '@/screens/settings/DevicesScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { BreathingScreen } from '@/screens/wellbeing/BreathingScreen';
@@ -19,40 +20,44 @@ import { PlayerScreen } from '@/screens/wellbeing/PlayerScreen';
 import { ClientTabs } from './ClientTabs';
 import { Container, Stack } from './Container';
 import { SIGNED_IN_LINKS } from './links';
+import { LockGate } from './LockGate';
 import { TherapistTabs } from './TherapistTabs';
 
 export function SignedInStack() {
   const isClient = useAccount().role === 'client';
   return (
-    <Container links={SIGNED_IN_LINKS}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={isClient ? ClientTabs : TherapistTabs} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-        <Stack.Screen name="Conversation" component={ConversationScreen} />
-        <Stack.Screen name="SearchConversation" component={SearchConversationScreen} />
-        <Stack.Screen name="ChooseItem" component={ChooseItemScreen} />
-        <Stack.Screen name="SendItem" component={SendItemScreen} />
-        <Stack.Screen name="SharedItem" component={SharedItemScreen} />
-        <Stack.Screen name="PastConversations" component={PastConversationsScreen} />
-        <Stack.Screen name="Report" component={ReportScreen} />
-        <Stack.Screen
-          name="Player"
-          component={PlayerScreen}
-          // From iOS 26 a drag to the right anywhere means Back, and scrubbing is one.
-          options={{ animation: 'slide_from_bottom', fullScreenGestureEnabled: false }}
-        />
-        <Stack.Screen name="Downloads" component={DownloadsScreen} />
-        <Stack.Screen name="Breathing" component={BreathingScreen} />
-        <Stack.Screen name="Exercise" component={ExerciseScreen} />
-        {isClient && (
-          <Stack.Group>
-            <Stack.Screen name="TherapistProfile" component={TherapistProfileScreen} />
-            <Stack.Screen name="Collection" component={CollectionScreen} />
-            <Stack.Screen name="JournalEntry" component={EntryScreen} />
-          </Stack.Group>
-        )}
-      </Stack.Navigator>
-    </Container>
+    <LockGate>
+      <Container links={SIGNED_IN_LINKS}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={isClient ? ClientTabs : TherapistTabs} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="Devices" component={DevicesScreen} />
+          <Stack.Screen name="Conversation" component={ConversationScreen} />
+          <Stack.Screen name="SearchConversation" component={SearchConversationScreen} />
+          <Stack.Screen name="ChooseItem" component={ChooseItemScreen} />
+          <Stack.Screen name="SendItem" component={SendItemScreen} />
+          <Stack.Screen name="SharedItem" component={SharedItemScreen} />
+          <Stack.Screen name="PastConversations" component={PastConversationsScreen} />
+          <Stack.Screen name="Report" component={ReportScreen} />
+          <Stack.Screen
+            name="Player"
+            component={PlayerScreen}
+            // From iOS 26 a drag to the right anywhere means Back, and scrubbing is one.
+            options={{ animation: 'slide_from_bottom', fullScreenGestureEnabled: false }}
+          />
+          <Stack.Screen name="Downloads" component={DownloadsScreen} />
+          <Stack.Screen name="Breathing" component={BreathingScreen} />
+          <Stack.Screen name="Exercise" component={ExerciseScreen} />
+          {isClient && (
+            <Stack.Group>
+              <Stack.Screen name="TherapistProfile" component={TherapistProfileScreen} />
+              <Stack.Screen name="Collection" component={CollectionScreen} />
+              <Stack.Screen name="JournalEntry" component={EntryScreen} />
+            </Stack.Group>
+          )}
+        </Stack.Navigator>
+      </Container>
+    </LockGate>
   );
 }

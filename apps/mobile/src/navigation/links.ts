@@ -3,6 +3,8 @@ import { getStateFromPath, type LinkingOptions } from '@react-navigation/native'
 import { COLLECTION_TITLES } from '@/constants/collections';
 import type { StackParams, TabParams } from '@/constants/routes';
 
+import { firstLink, subscribeToLinks } from './held-link';
+
 const prefixes = ['therapist-finder://'];
 
 /** Where Back leads from a screen that was opened by its address, if not to the first tab. */
@@ -25,6 +27,8 @@ const stateOverHomeTab: typeof getStateFromPath = (path, config) => {
 // Everything sits under /app/, clear of the API's paths. An address holds ids, never text.
 export const SIGNED_IN_LINKS: LinkingOptions<StackParams> = {
   prefixes,
+  getInitialURL: firstLink,
+  subscribe: subscribeToLinks,
   getStateFromPath: stateOverHomeTab,
   config: {
     initialRouteName: 'Tabs',
@@ -43,6 +47,7 @@ export const SIGNED_IN_LINKS: LinkingOptions<StackParams> = {
       },
       Settings: 'app/settings',
       Privacy: 'app/privacy',
+      Devices: 'app/devices',
       Collection: `app/wellbeing/:collection(${Object.keys(COLLECTION_TITLES).join('|')})`,
       Player: 'app/player',
       Downloads: 'app/downloads',

@@ -1,5 +1,6 @@
 import type { AccountService } from '@/lib/account/account';
 
+import { appLockService } from './app-lock';
 import { chatService } from './chat';
 import { dataExportService } from './data-export';
 import { journalDiary, moodDiary } from './diaries';
@@ -13,6 +14,7 @@ import { wellbeingService } from './wellbeing';
 
 /** Started in this order at sign-in, for both roles. */
 export const accountServices: AccountService[] = [
+  appLockService,
   profileService,
   serverReadsService,
   formDraftsService,

@@ -11,16 +11,22 @@ import { openDeviceStorage, type DeviceStorage } from '@/lib/database/device-dat
 import { openSqlDriver } from '@/lib/database/sql-driver';
 
 import { accountServices } from './account-services';
+import { loadAppLock } from './app-lock';
 import { deviceOwner } from './profile';
 import { currentAccount, setSession } from './session';
+import { clearSignInProgress, loadSignInProgress } from './sign-in-progress';
 
 const DELETED_NOTICE = 'Your account was deleted, and its data was removed from this device.';
+const REVOKED_NOTICE = 'This device was signed out from another one, and its data was removed.';
 const EXPIRED_NOTICE = 'You were signed out. Sign in again to pick up where you left off.';
 
 // Signing in must wait for the erasing that a sign-out began.
 const transitions = new Mutex();
 let storage: DeviceStorage;
 let stopAccount: (() => void) | undefined;
+
+/** For what is kept while nobody is signed in. */
+export const deviceDatabase = () => storage.connect();
 
 async function flushServices(): Promise<void> {
   await Promise.allSettled(accountServices.map((service) => service.flush?.()));
@@ -59,9 +65,10 @@ interface SignOutOptions {
   notice?: string;
 }
 
-/** A 401 keeps unsent work for the same account's next sign-in, unless the account is gone. */
+/** A 401 keeps unsent work for the same account's next sign-in, unless it says to erase. */
 function signOutOptionsFor({ detail }: Refusal): SignOutOptions {
   if (detail.code === 'account_deleted') return { erase: true, notice: DELETED_NOTICE };
+  if (detail.erase) return { erase: true, notice: REVOKED_NOTICE };
   const suspended = detail.code === 'account_suspended';
   return { erase: false, notice: suspended ? detail.message : EXPIRED_NOTICE };
 }
@@ -76,6 +83,7 @@ function leave({ erase, notice }: SignOutOptions, ended?: AbortSignal): Promise<
       stopAccount = undefined;
       if (erase) await eraseDevice();
       await tokenVault.remove();
+      await loadSignInProgress(storage.connect());
       setSession({ status: 'signed-out', notice });
     } catch (error) {
       setSession({ status: 'failed', error });
@@ -88,7 +96,12 @@ async function resume(): Promise<void> {
     tokenVault.read(),
     deviceOwner.read(storage.connect()),
   ]);
-  if (token && owner) return transitions.runExclusive(() => enter({ token, profile: owner }));
+  if (token && owner) {
+    return transitions.runExclusive(async () => {
+      await loadAppLock(storage.connect(), 'locked');
+      enter({ token, profile: owner });
+    });
+  }
   // With no owner, the token is either left from a removed install or has lost its cache.
   if (!token || tokenVault.outlivesTheApp) return leave({ erase: false });
   try {
@@ -136,6 +149,9 @@ export function signIn(session: Session): Promise<void> {
     if (owner && !isSamePerson(owner, session.profile)) await eraseDevice();
     await deviceOwner.write(db, session.profile);
     await tokenVault.write(session.token);
+    await clearSignInProgress(db);
+    // An emailed code shows who this is as well as the PIN does.
+    await loadAppLock(db, 'open');
     enter(session);
   });
 }

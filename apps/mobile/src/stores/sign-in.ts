@@ -1,57 +1,34 @@
-import { Refusal, type NewAccount, type Session } from '@therapist-finder/contract';
-import { create } from 'zustand';
+import { Refusal, type NewAccount } from '@therapist-finder/contract';
 
+import { deviceLabel } from '@/lib/account/device-label';
+import { askForCode } from '@/lib/account/sent-code';
 import { connectApi } from '@/lib/backend';
 
-import { signIn, wouldEraseOthersWork } from './session-lifecycle';
-
-interface SignInProgress {
-  email: string;
-  codeSentAt: number;
-  code: string;
-  /** Kept so that an expired code doesn't cost what was typed. */
-  newAccount?: NewAccount;
-  /** Signed in on the server, but waiting for leave to erase another account's unsent writing. */
-  heldSession?: Session;
-}
-
-export const useSignInProgress = create<SignInProgress>(() => ({
-  email: '',
-  codeSentAt: 0,
-  code: '',
-}));
+import { deviceDatabase, signIn, wouldEraseOthersWork } from './session-lifecycle';
+import { saveSignInProgress, useSignInProgress } from './sign-in-progress';
 
 export async function requestCode(email: string): Promise<void> {
-  await connectApi().requestCode({ body: { email } });
-  useSignInProgress.setState({ email, codeSentAt: Date.now() });
+  const sent = await askForCode(connectApi(), email);
+  await saveSignInProgress(deviceDatabase(), { email, sent });
 }
 
-export async function finishSignIn(session: Session): Promise<void> {
-  await signIn(session);
-  useSignInProgress.setState(useSignInProgress.getInitialState(), true);
-}
-
-async function verify(newAccount?: NewAccount): Promise<void> {
-  const { email, code } = useSignInProgress.getState();
-  const session = await connectApi().signIn({ body: { email, code, ...newAccount } });
+export async function verify(attempt: { code: string } & Partial<NewAccount>): Promise<void> {
+  const { email } = useSignInProgress.getState();
+  const body = { email, ...attempt, device_label: deviceLabel() };
+  const session = await connectApi().signIn({ body });
   if (await wouldEraseOthersWork(session)) useSignInProgress.setState({ heldSession: session });
-  else await finishSignIn(session);
+  else await signIn(session);
 }
 
 export async function submitCode(code: string): Promise<'accepted' | 'new-address'> {
-  useSignInProgress.setState({ code });
   try {
-    await verify();
+    await verify({ code });
     return 'accepted';
   } catch (error) {
-    if (error instanceof Refusal && error.detail.fields?.role) return 'new-address';
-    throw error;
+    if (!(error instanceof Refusal && error.detail.fields?.role)) throw error;
+    useSignInProgress.setState({ code });
+    return 'new-address';
   }
-}
-
-export function createAccount(newAccount: NewAccount): Promise<void> {
-  useSignInProgress.setState({ newAccount });
-  return verify(newAccount);
 }
 
 export function abandonHeldSession(): void {

@@ -5,7 +5,6 @@ import { deviceConditions } from '@/lib/conditions/device-conditions';
 import { serverReads } from '@/stores/server-reads';
 import { useSession } from '@/stores/session';
 import { signIn, signOut, startApp } from '@/stores/session-lifecycle';
-import { useSignInProgress } from '@/stores/sign-in';
 
 import { resetBackend } from '../fakes/backend';
 import { notifications } from './fake-notifications';
@@ -24,7 +23,6 @@ beforeEach(() => {
   phone.keychain.clear();
   notifications.reset();
   deviceConditions.setState({ online: true, foreground: true });
-  useSignInProgress.setState(useSignInProgress.getInitialState(), true);
 });
 
 afterEach(async () => {

@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 
 import { ConfirmSheet } from '@/components/ui/Confirmation';
-import { abandonHeldSession, finishSignIn, useSignInProgress } from '@/stores/sign-in';
+import { signIn } from '@/stores/session-lifecycle';
+import { abandonHeldSession } from '@/stores/sign-in';
+import { useSignInProgress } from '@/stores/sign-in-progress';
 
 export function OthersWorkWarning() {
   const session = useSignInProgress(({ heldSession }) => heldSession);
@@ -12,7 +14,7 @@ export function OthersWorkWarning() {
       text="Someone else used the app on this device, and some of their writing was never sent. To keep it, they need to sign in here first."
       confirmLabel="Erase it and sign in"
       danger
-      onConfirm={() => finishSignIn(session)}
+      onConfirm={() => signIn(session)}
       onClose={abandonHeldSession}
     />
   );

@@ -3,18 +3,15 @@ import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
-import { requestCode, useSignInProgress } from '@/stores/sign-in';
+import type { SentCode } from '@/lib/account/sent-code';
 
-// An address gets few codes an hour, and each cancels the last, so the mail gets time to arrive.
+// An address gets few codes an hour, so the mail gets time to arrive.
 const WAIT_SECONDS = 30;
 
-export function ResendCode() {
-  const { email, codeSentAt } = useSignInProgress();
-  const { mutate, isPending, isSuccess, error } = useMutation({
-    mutationFn: () => requestCode(email),
-  });
-  const [now, setNow] = useState(codeSentAt);
-  const secondsLeft = WAIT_SECONDS - Math.max(0, Math.floor((now - codeSentAt) / 1000));
+export function ResendCode({ sent, onResend }: { sent: SentCode; onResend(): Promise<void> }) {
+  const { mutate, isPending, isSuccess, error } = useMutation({ mutationFn: () => onResend() });
+  const [now, setNow] = useState(Date.now);
+  const secondsLeft = WAIT_SECONDS - Math.max(0, Math.floor((now - sent.sentAt) / 1000));
   const waiting = secondsLeft > 0;
 
   useEffect(() => {
@@ -32,12 +29,8 @@ export function ResendCode() {
         busy={isPending}
         onPress={mutate}
       />
-      {isSuccess && (
-        <Notice
-          role="status"
-          variant="sage"
-          text="We sent a new code. Only the newest one works."
-        />
+      {isSuccess && !sent.refusal && (
+        <Notice role="status" variant="sage" text="We sent a new code." />
       )}
       <ErrorNotice error={error} onRetry={mutate} />
     </>

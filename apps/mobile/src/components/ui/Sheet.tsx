@@ -3,6 +3,7 @@ import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLockStatus } from '@/hooks/useLockStatus';
 import { SchemeContext } from '@/hooks/usePalette';
 import { isSecondTap } from '@/lib/double-tap';
 
@@ -24,6 +25,9 @@ interface Props {
  */
 export function Sheet({ title, onClose, children, footer }: Props) {
   const insets = useSafeAreaInsets();
+  const lockStatus = useLockStatus();
+  // A modal is drawn above everything, the app lock included.
+  if (lockStatus === 'locked') return null;
   return (
     <Modal
       transparent
@@ -35,7 +39,10 @@ export function Sheet({ title, onClose, children, footer }: Props) {
     >
       {/* A browser mounts a modal outside the app's root, and so outside its colours. */}
       <ThemeScope scheme={use(SchemeContext)}>
-        <View className="flex-1 bg-scrim" style={{ paddingTop: insets.top + 24 }}>
+        <View
+          className="flex-1 bg-scrim"
+          style={{ paddingTop: insets.top + 24, opacity: lockStatus === 'away' ? 0 : 1 }}
+        >
           <KeyboardAvoidingView behavior="padding" style={{ flex: 1, justifyContent: 'flex-end' }}>
             <View
               aria-hidden

@@ -1,16 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { newAccountSchema, TEXT_LIMITS } from '@therapist-finder/contract';
+import { codeSchema, newAccountSchema, TEXT_LIMITS } from '@therapist-finder/contract';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
+import { CodeField } from '@/components/sign-in/CodeField';
 import { OthersWorkWarning } from '@/components/sign-in/OthersWorkWarning';
+import { ResendCode } from '@/components/sign-in/ResendCode';
 import { RoleChoice } from '@/components/sign-in/RoleChoice';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
-import { ErrorNotice } from '@/components/ui/Notice';
+import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
 import { useSubmit } from '@/hooks/useSubmit';
-import { createAccount, useSignInProgress } from '@/stores/sign-in';
+import { requestCode, verify } from '@/stores/sign-in';
+import { useSignInProgress } from '@/stores/sign-in-progress';
+
+const schema = newAccountSchema.extend({ code: codeSchema });
 
 const NAME_HINTS = {
   client: 'Only therapists you contact see it. A first name is fine.',
@@ -18,16 +24,26 @@ const NAME_HINTS = {
 };
 
 export function NewAccountScreen() {
-  const typedBefore = useSignInProgress(({ newAccount }) => newAccount);
+  const { email, sent, code } = useSignInProgress();
   const form = useForm({
-    resolver: zodResolver(newAccountSchema),
-    defaultValues: typedBefore ?? { display_name: '' },
+    resolver: zodResolver(schema),
+    defaultValues: { display_name: '', code },
   });
   const {
     field: { value: role, onChange: chooseRole },
     fieldState,
   } = useController({ control: form.control, name: 'role' });
-  const { submit, busy, error } = useSubmit(form, createAccount);
+  const { submit, busy, error } = useSubmit(form, verify);
+
+  // The code came from the last screen, so its field shows only once it has stopped working.
+  const codeField = useController({ control: form.control, name: 'code' });
+  const [needsCode, setNeedsCode] = useState(false);
+  if (codeField.fieldState.error && !needsCode) setNeedsCode(true);
+
+  async function resend() {
+    await requestCode(email);
+    form.resetField('code', { defaultValue: '' });
+  }
 
   return (
     <StackScreen>
@@ -51,6 +67,13 @@ export function NewAccountScreen() {
         enterKeyHint="done"
         onSubmitEditing={submit}
       />
+      {needsCode && sent && (
+        <>
+          <CodeField control={form.control} onSubmitEditing={submit} />
+          {sent.refusal && <Notice role="status" text={sent.refusal} />}
+          <ResendCode sent={sent} onResend={resend} />
+        </>
+      )}
       <Button label="Create account" busy={busy} onPress={submit} />
       <ErrorNotice error={error} onRetry={submit} />
       <OthersWorkWarning />

@@ -1,0 +1,20 @@
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+const STRONGEST_BLUR = 1;
+
+/** Hides the app in the app switcher, and returns how to stop. Android then allows no screenshots. */
+export function hideInAppSwitcher(): () => void {
+  if (Platform.OS === 'ios') {
+    void enableAppSwitcherProtectionAsync(STRONGEST_BLUR);
+    return () => void disableAppSwitcherProtectionAsync();
+  }
+  void preventScreenCaptureAsync();
+  // This rejects if the window has already gone, and its flag with it.
+  return () => void allowScreenCaptureAsync().catch(() => undefined);
+}

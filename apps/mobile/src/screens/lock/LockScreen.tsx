@@ -1,0 +1,72 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BiometricsKey } from '@/components/lock/BiometricsKey';
+import { EnterPin } from '@/components/lock/EnterPin';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Page, PageFooter, PageScroll } from '@/components/ui/Page';
+import { Text } from '@/components/ui/Text';
+import { useBiometrics } from '@/hooks/useBiometrics';
+import { usePlayback } from '@/hooks/usePlayback';
+import { unlock, useAppLock } from '@/stores/app-lock';
+import { playback } from '@/stores/playback';
+
+/** Android's Back would otherwise work on the screens under the lock. */
+function leaveAppOnBack() {
+  if (Platform.OS !== 'android') return;
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    BackHandler.exitApp();
+    return true;
+  });
+  return () => subscription.remove();
+}
+
+export function LockScreen() {
+  const { bottom } = useSafeAreaInsets();
+  const biometrics = useBiometrics();
+  const allowsBiometrics = useAppLock(({ lock }) => lock?.biometrics);
+  const isAutomatic = useAppLock(({ isByHand }) => !isByHand);
+  const hasAudio = usePlayback(({ item }) => item !== null);
+  const isPlaying = usePlayback(({ playing }) => playing);
+  useEffect(leaveAppOnBack, []);
+
+  return (
+    <Page>
+      <PageScroll>
+        <View className="my-auto gap-4 pt-4">
+          <View className="items-center gap-3">
+            <View className="h-14 w-14 items-center justify-center rounded-lg bg-sage-wash">
+              <Icon name="lock-closed" size={26} color="sage" />
+            </View>
+            <Text role="heading" variant="title">
+              Locked
+            </Text>
+          </View>
+          <EnterPin
+            extraKey={
+              allowsBiometrics &&
+              biometrics && <BiometricsKey name={biometrics} asksAtOnce={isAutomatic} />
+            }
+            onPassed={unlock}
+          />
+        </View>
+      </PageScroll>
+      <PageFooter bottomInset={bottom}>
+        <View className="flex-row flex-wrap gap-2">
+          {hasAudio && (
+            <Button
+              label={isPlaying ? 'Pause audio' : 'Resume audio'}
+              icon={isPlaying ? 'pause' : 'play'}
+              variant="secondary"
+              compact
+              className="grow"
+              onPress={() => playback.toggle()}
+            />
+          )}
+        </View>
+      </PageFooter>
+    </Page>
+  );
+}
