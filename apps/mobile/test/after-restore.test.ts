@@ -51,7 +51,7 @@ async function phoneOf(person) {
   };
 }
 
-it('chat starts over from the restored thread, and sends what was waiting', async () => {
+it('chat follows the restored thread, keeps what it lost, and sends what was waiting', async () => {
   const { client, therapist, id } = await people.activePair();
   const [mine, theirs] = [await phoneOf(client), await phoneOf(therapist)];
   for (const phone of [mine, theirs]) await phone.open(id);
@@ -80,6 +80,12 @@ it('chat starts over from the restored thread, and sends what was waiting', asyn
   await eventually(() => theirs.chat.bodies(id)).toEqual(['Before', 'Waiting', 'After']);
   await theirs.chat.write(id, 'Answer');
   await eventually(() => mine.chat.state.connections[id].unread_count).toBe(1);
+  for (const { chat } of [mine, theirs]) {
+    await eventually(() => chat.state.lost[id]?.map(({ body }) => body)).toEqual([
+      'Lost 1',
+      'Lost 2',
+    ]);
+  }
 });
 
 it('journals regain what was written, edited and deleted since the backup', async () => {

@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { findEntries } from '@/lib/chat/search';
 import { chat } from '@/stores/chat';
-import { buildSearchIndex } from '@/stores/conversation';
+import { readConversation } from '@/stores/conversation';
 
 /** Searches what the device has at once, and again when the rest has been fetched. */
 export function useConversationSearch(id: string, words: string[]) {
@@ -13,7 +13,7 @@ export function useConversationSearch(id: string, words: string[]) {
   });
   const index = useQuery({
     queryKey: ['search index', id, fetched.data ?? 0],
-    queryFn: () => buildSearchIndex(id),
+    queryFn: () => readConversation(id),
     placeholderData: keepPreviousData,
     structuralSharing: false,
     gcTime: 0,

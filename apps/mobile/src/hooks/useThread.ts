@@ -38,12 +38,13 @@ export function useThread(connection: Connection) {
   useLayoutEffect(() => (onScreen ? chat().watch(id) : undefined), [id, onScreen]);
 
   const thread = useChat((state) => state.threads[id]);
+  const lost = useChat((state) => state.lost[id]);
   const watch = useChat((state) => (state.watched?.id === id ? state.watched : null));
   const unsent = useChat(
     useShallow(({ outbox }) => outbox.filter((it) => it.connection_id === id)),
   );
   const unreadAfter = watch?.unreadAfter ?? null;
-  const rows = thread ? threadRows({ ...thread, connection, unsent, unreadAfter }) : [];
+  const rows = thread ? threadRows({ ...thread, connection, lost, unsent, unreadAfter }) : [];
   useAnnouncements(connection, thread, watch !== null);
 
   return { thread, rows, watched: watch !== null };

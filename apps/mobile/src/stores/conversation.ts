@@ -2,7 +2,6 @@ import type { Connection } from '@therapist-finder/contract';
 
 import { Unreachable } from '@/lib/api/api';
 import { toSearchEntry, type SearchEntry } from '@/lib/chat/search';
-import type { ThreadMessage } from '@/lib/chat/state';
 import { writeTranscript } from '@/lib/chat/transcript';
 import { localDay } from '@/lib/dates';
 import { offerFile } from '@/lib/export/export-file';
@@ -13,13 +12,16 @@ import { chat, useChat } from './chat';
 const titleOf = (itemId: string) =>
   catalog.getState().items?.find(({ id }) => id === itemId)?.title;
 
-/** Newest first. Folding page by page keeps the screen responsive. */
-export async function buildSearchIndex(id: string): Promise<SearchEntry[]> {
+/** All that the device has, newest first. Folding page by page keeps the screen responsive. */
+export async function readConversation(id: string): Promise<SearchEntry[]> {
   const entries: SearchEntry[] = [];
   await chat().readHistory(id, (page) => {
     for (const message of page) entries.push(toSearchEntry(message, titleOf));
   });
-  return entries;
+  const lost = useChat.getState().lost[id]?.map((message) => toSearchEntry(message, titleOf));
+  if (!lost) return entries;
+  const timeOf = ({ message }: SearchEntry) => Date.parse(message.created_at);
+  return [...entries, ...lost.reverse()].sort((a, b) => timeOf(b) - timeOf(a));
 }
 
 /** Offline, it saves what the device has, and the file says so. */
@@ -31,9 +33,7 @@ export async function saveConversation(connection: Connection, ownName: string):
     if (!(error instanceof Unreachable && useChat.getState().socket === 'offline')) throw error;
     isComplete = false;
   }
-  const messages: ThreadMessage[] = [];
-  await chat().readHistory(connection.id, (page) => messages.push(...page));
-  messages.reverse();
+  const messages = (await readConversation(connection.id)).map((it) => it.message).reverse();
 
   const now = new Date();
   const sources = { connection, ownName, messages, isComplete, titleOf, now };

@@ -17,15 +17,14 @@ export const BUBBLE_SHAPE = 'rounded-[18px] px-3.5 py-2';
 
 export const useBubbleWidth = () => (useLargeText() ? 'max-w-[95%]' : 'max-w-[78%]');
 
-type Props = Pick<BubbleRow, 'body' | 'createdAt' | 'delivery' | 'endsGroup'> & {
+type Props = Pick<BubbleRow, 'body' | 'createdAt' | 'own' | 'delivery' | 'endsGroup'> & {
   peerName: string;
   /** A search led to it. */
   isFound: boolean;
 };
 
 export const Bubble = memo(function Bubble(props: Props) {
-  const { body, createdAt, delivery, endsGroup, peerName, isFound } = props;
-  const own = delivery !== 'received';
+  const { body, createdAt, own, delivery, endsGroup, peerName, isFound } = props;
   const width = useBubbleWidth();
   const { isCopied, copy } = useCopy(body);
   const { itemId, note } = readSharedItem(body);
@@ -80,6 +79,7 @@ export const Bubble = memo(function Bubble(props: Props) {
         <View className="flex-row items-center gap-1 pb-1.5 pt-1">
           <Text variant="small" tone="quiet">
             {delivery === 'sending' ? 'Sending…' : formatTime(createdAt)}
+            {delivery === 'lost' && ' · Only on this device'}
           </Text>
           {delivery === 'sent' && <Icon name="checkmark" size={14} color="quiet" label="Sent" />}
           {delivery === 'read' && (

@@ -17,7 +17,7 @@ import { chat } from '@/stores/chat';
 import { Bubble } from './Bubble';
 import { FailedBubble } from './FailedBubble';
 import { ThreadEnd, ThreadStart } from './ThreadEdges';
-import { DayMarker, UnreadMarker } from './ThreadMarkers';
+import { DayMarker, RestoredMarker, UnreadMarker } from './ThreadMarkers';
 
 const keyOf = (row: ThreadRow) => row.key;
 const kindOf = (row: ThreadRow) => row.kind;
@@ -25,9 +25,9 @@ const kindOf = (row: ThreadRow) => row.kind;
 function renderRow(row: ThreadRow, connection: Connection, isFound: boolean, ending: ReactNode) {
   switch (row.kind) {
     case 'bubble': {
-      const { body, createdAt, delivery, endsGroup } = row;
+      const { body, createdAt, own, delivery, endsGroup } = row;
       const peerName = connection.peer.display_name;
-      return <Bubble {...{ body, createdAt, delivery, endsGroup, peerName, isFound }} />;
+      return <Bubble {...{ body, createdAt, own, delivery, endsGroup, peerName, isFound }} />;
     }
     case 'failed':
       // A recycled row must not inherit another message's open question.
@@ -36,6 +36,8 @@ function renderRow(row: ThreadRow, connection: Connection, isFound: boolean, end
       return <DayMarker at={row.at} />;
     case 'unread':
       return <UnreadMarker />;
+    case 'restored':
+      return <RestoredMarker />;
     case 'end':
       return <ThreadEnd connection={connection}>{ending}</ThreadEnd>;
   }

@@ -23,3 +23,12 @@ export function UnreadMarker() {
     </View>
   );
 }
+
+export function RestoredMarker() {
+  return (
+    <Text variant="small" tone="quiet" className="px-8 py-2 text-center">
+      The server was restored from a backup and lost the messages marked below. The other person may
+      no longer have them.
+    </Text>
+  );
+}

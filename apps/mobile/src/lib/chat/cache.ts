@@ -1,19 +1,27 @@
 import type { Connection } from '@therapist-finder/contract';
-import { and, count, desc, eq, gt, lt, max, min, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, lt, lte, max, min, sql } from 'drizzle-orm';
 
 import type { Queries } from '../database/device-database';
 import { storedValue } from '../database/stored-value';
+import { readLostMessages } from './lost-messages';
 import type { ThreadMessage, Unsent } from './state';
-import { cachedConnections, cachedMessages, messageDrafts, outboxMessages } from './tables';
+import {
+  cachedConnections,
+  cachedMessages,
+  lostMessages,
+  messageDrafts,
+  outboxMessages,
+} from './tables';
 
 export const storedEpoch = storedValue<string>('chat.epoch');
 export const storedUnseenAnswer = storedValue<{ id: string | null }>('chat.unseen-answer');
 
 /** Everything the engine starts with. Messages stay on disk until their thread is opened. */
 export async function readAtStart(db: Queries, accountId: string) {
-  const [epoch, answer, connections, outbox, drafts, heads] = await Promise.all([
+  const [epoch, answer, lost, connections, outbox, drafts, heads] = await Promise.all([
     storedEpoch.read(db),
     storedUnseenAnswer.read(db),
+    readLostMessages(db),
     db.select().from(cachedConnections),
     db
       .select({ row: outboxMessages, seq: cachedMessages.seq })
@@ -35,6 +43,7 @@ export async function readAtStart(db: Queries, accountId: string) {
   ]);
   return {
     heads: heads.map(({ id, seq }) => [id, seq ?? 0] as const),
+    lost,
     epoch: epoch ?? null,
     unseenAnswer: answer?.id ?? null,
     connections: connections.map((row) => row.connection),
@@ -87,6 +96,15 @@ export async function readOldestSeq(db: Queries, id: string): Promise<number | n
   return oldest!.seq;
 }
 
+/** The newest message that was sent by `time`, or zero. */
+export async function readSeqAt(db: Queries, id: string, time: string): Promise<number> {
+  const [newest] = await db
+    .select({ seq: max(cachedMessages.seq) })
+    .from(cachedMessages)
+    .where(and(eq(cachedMessages.connection_id, id), lte(cachedMessages.created_at, time)));
+  return newest!.seq ?? 0;
+}
+
 export async function countMessagesAfter(db: Queries, { id, peer }: Connection, seq: number) {
   const [counts] = await db
     .select({
@@ -123,6 +141,8 @@ export async function saveDraft(db: Queries, id: string, body: string): Promise<
     : db.delete(messageDrafts).where(eq(messageDrafts.connection_id, id)));
 }
 
+/** Whether the device has the only copy of some text. */
 export async function hasUnsentText(db: Queries): Promise<boolean> {
-  return (await db.$count(outboxMessages)) + (await db.$count(messageDrafts)) > 0;
+  const tables = [outboxMessages, messageDrafts, lostMessages];
+  return (await Promise.all(tables.map((table) => db.$count(table)))).some(Boolean);
 }

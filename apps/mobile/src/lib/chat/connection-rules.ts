@@ -36,11 +36,14 @@ export function mergeConnection(
   isStale = false,
 ): Connection {
   if (!known) return incoming;
-  const progress = STAGE[incoming.status] - STAGE[known.status];
+  // A newer server's status has no stage here, and then the later copy stands.
+  const progress = STAGE[incoming.status] - STAGE[known.status] || 0;
   const longer = incoming.last_seq >= known.last_seq ? incoming : known;
   return withUnread(
     {
       ...(progress > 0 || (progress === 0 && !isStale) ? incoming : known),
+      // A restored server can forget that there was a thread, whose messages the device still has.
+      accepted_at: incoming.accepted_at ?? known.accepted_at,
       last_seq: longer.last_seq,
       last_message: longer.last_message,
       client_read_seq: Math.max(known.client_read_seq, incoming.client_read_seq),

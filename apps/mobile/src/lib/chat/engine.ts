@@ -15,6 +15,7 @@ import { createDrafts } from './drafts';
 import { createHistory, type StoredBatch } from './history';
 import { createOutbox } from './outbox';
 import { createReading } from './reading';
+import { createRestore } from './restore';
 import { createSocketManager } from './socket';
 import type { ChatContext } from './state';
 import { createChatStore } from './store';
@@ -54,7 +55,16 @@ export function startChatEngine(options: ChatOptions) {
   });
   const threads = createThreads(context, history);
   const reading = createReading(context, socket, connections);
-  const sync = createSync(context, { socket, connections, history, reading, batch, onRestored });
+  const restore = createRestore(context, connections, history);
+  const sync = createSync(context, {
+    socket,
+    connections,
+    history,
+    reading,
+    restore,
+    batch,
+    onRestored,
+  });
 
   // A message passes through the next three functions, in order.
 
@@ -100,8 +110,9 @@ export function startChatEngine(options: ChatOptions) {
     },
   };
 
-  function onRestored() {
-    connections.load([]);
+  function onRestored(kept: Connection[]) {
+    connections.load(kept);
+    restore.load({});
     history.load([]);
     threads.clearMessages();
     outbox.forgetAcknowledgements();
@@ -120,6 +131,7 @@ export function startChatEngine(options: ChatOptions) {
       connections.load(saved.connections, saved.unseenAnswer);
       history.load(saved.heads);
       outbox.load(saved.outbox);
+      restore.load(saved.lost);
       drafts.load(saved.drafts);
     });
     if (signal.aborted) return;

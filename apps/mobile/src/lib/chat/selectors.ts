@@ -40,7 +40,9 @@ export function activeConversations({ connections }: WithConnections): Connectio
 }
 
 export function pastConversations({ connections }: WithConnections): Connection[] {
-  return latestFirst(Object.values(connections).filter((it) => hasThread(it) && !isOpen(it)));
+  return latestFirst(
+    Object.values(connections).filter((it) => hasThread(it) && it.status !== 'active'),
+  );
 }
 
 /** Unread messages outside the thread that is on screen, which shows its own. */

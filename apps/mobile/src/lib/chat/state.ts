@@ -4,7 +4,10 @@ import type { Account } from '../account/account';
 import type { JobContext } from '../jobs';
 
 /** Ticks come from the connection's read positions, so a cached message never changes. */
-export type ThreadMessage = Omit<Message, 'id' | 'read_at'>;
+export type ThreadMessage = Omit<Message, 'id' | 'read_at'> & {
+  /** The server lost it in a restore, so its `seq` may now be another message's. */
+  isLost?: true;
+};
 
 /** A message of this device's that has no place in its thread yet. */
 export interface Unsent {
@@ -57,6 +60,10 @@ export interface ChatState {
   // threads.ts
   threads: Record<string, Thread>;
 
+  // restore.ts
+  /** For each connection, oldest first. */
+  lost: Record<string, ThreadMessage[]>;
+
   // reading.ts
   /** The thread on screen in the foreground, and where its unread messages began. */
   watched: { id: string; unreadAfter: number | null } | null;
@@ -79,6 +86,7 @@ export const EMPTY_CHAT: ChatState = {
   connections: {},
   unseenAnswer: null,
   threads: {},
+  lost: {},
   watched: null,
   outbox: [],
   drafts: {},

@@ -1,10 +1,11 @@
 import type { Connection } from '@therapist-finder/contract';
 
 import { createJob } from '../jobs';
-import { forgetServerCopy, readAtStart, storedEpoch, type SavedChat } from './cache';
+import { readAtStart, storedEpoch, type SavedChat } from './cache';
 import type { Connections } from './connections';
 import type { History } from './history';
 import type { Reading } from './reading';
+import type { Restore } from './restore';
 import type { SocketManager } from './socket';
 import { isConnected, type OwnerContext } from './state';
 
@@ -13,8 +14,9 @@ interface SyncParts {
   connections: Connections;
   history: History;
   reading: Reading;
+  restore: Restore;
   batch(work: () => void): void;
-  onRestored(): void;
+  onRestored(kept: Connection[]): void;
 }
 
 /** Loads the device's copy, then compares it with the server's list of connections. */
@@ -23,7 +25,7 @@ export function createSync(
   parts: SyncParts,
 ) {
   const { getState, setState, db, api, signal } = context;
-  const { socket, connections, history, reading, batch } = parts;
+  const { socket, connections, history, reading, restore, batch } = parts;
   const whileConnected = () => isConnected(getState());
 
   function showFailure(failure: unknown): never {
@@ -41,15 +43,11 @@ export function createSync(
   }
 
   /** After a restore the server's counters may have gone back, so no copy can be trusted. */
-  const startOver = (epoch: string) =>
+  const startOver = (epoch: string, listed: Connection[]) =>
     history.exclusively(async () => {
-      await connections.flush();
-      await db.transact(async (tx) => {
-        await forgetServerCopy(tx);
-        await storedEpoch.write(tx, epoch);
-      });
+      const kept = await restore.setAside(epoch, listed);
       batch(() => {
-        parts.onRestored();
+        parts.onRestored(kept);
         setState({ epoch });
       });
     });
@@ -82,7 +80,7 @@ export function createSync(
     const { items, epoch } = await listAll();
     const known = getState().epoch;
     if (known !== null && known !== epoch) {
-      await startOver(epoch);
+      await startOver(epoch, items);
       // Starting over also dropped any push that came after this list was made.
       void all.request();
     }
@@ -91,6 +89,7 @@ export function createSync(
     setState({ epoch, failure: null });
     if (connectedThroughout && whileConnected()) socket.markCaughtUp();
     items.forEach(follow);
+    void restore.findLost();
   }
 
   const all = createJob(context, () => refreshAll().catch(showFailure), whileConnected);

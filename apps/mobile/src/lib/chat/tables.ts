@@ -6,18 +6,27 @@ export const cachedConnections = sqliteTable('chat_connections', {
   connection: text({ mode: 'json' }).$type<Connection>().notNull(),
 });
 
+const messageColumns = () => ({
+  connection_id: text().notNull(),
+  seq: integer().notNull(),
+  sender_id: text().notNull(),
+  client_temp_id: text().notNull(),
+  body: text().notNull(),
+  created_at: text().notNull(),
+});
+
 /** For each connection, one unbroken run of `seq`. */
-export const cachedMessages = sqliteTable(
-  'chat_messages',
-  {
-    connection_id: text().notNull(),
-    seq: integer().notNull(),
-    sender_id: text().notNull(),
-    client_temp_id: text().notNull(),
-    body: text().notNull(),
-    created_at: text().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.connection_id, table.seq] })],
+export const cachedMessages = sqliteTable('chat_messages', messageColumns(), (table) => [
+  primaryKey({ columns: [table.connection_id, table.seq] }),
+]);
+
+/** Set aside when the server was restored. One that is `checked` is no longer on the server. */
+export const lostMessages = sqliteTable(
+  'chat_lost_messages',
+  { ...messageColumns(), checked: integer({ mode: 'boolean' }).notNull() },
+  (table) => [
+    primaryKey({ columns: [table.connection_id, table.sender_id, table.client_temp_id] }),
+  ],
 );
 
 export const outboxMessages = sqliteTable('chat_outbox', {

@@ -1,12 +1,20 @@
 import type { Connection } from '@therapist-finder/contract';
-import { isSameDay } from 'date-fns/isSameDay';
 
+import { localDay } from '../dates';
 import { ownId, peerReadSeq } from './connection-rules';
 import { hasFailed, type ThreadMessage, type Unsent } from './state';
 
 const GROUP_GAP_MS = 5 * 60_000;
 
-export type Delivery = 'received' | 'sending' | 'sent' | 'read';
+const QUARTER_HOUR_MS = 15 * 60_000;
+
+/** Midnight falls on a quarter hour in every time zone, which spares most calls to `Intl`. */
+function isSameDay(one: string, other: string): boolean {
+  const quarterOf = (time: string) => Math.floor(Date.parse(time) / QUARTER_HOUR_MS);
+  return quarterOf(one) === quarterOf(other) || localDay(one) === localDay(other);
+}
+
+export type Delivery = 'received' | 'sending' | 'sent' | 'read' | 'lost';
 
 export interface BubbleRow {
   kind: 'bubble';
@@ -16,6 +24,7 @@ export interface BubbleRow {
   seq: number;
   body: string;
   createdAt: string;
+  own: boolean;
   delivery: Delivery;
   /** The last of a run from one sender, which carries the time and the tick. */
   endsGroup: boolean;
@@ -25,11 +34,12 @@ export type ThreadRow =
   | BubbleRow
   | { kind: 'failed'; key: string; unsent: Unsent }
   | { kind: 'day'; key: string; at: string }
-  | { kind: 'unread' | 'end'; key: string };
+  | { kind: 'unread' | 'restored' | 'end'; key: string };
 
 interface Sources {
   connection: Connection;
   messages: ThreadMessage[];
+  lost?: ThreadMessage[];
   unsent: Unsent[];
   unreadAfter: number | null;
   /** What belongs at the thread's end is then left out. */
@@ -38,6 +48,22 @@ interface Sources {
 
 export const messageKey = (message: Pick<ThreadMessage, 'sender_id' | 'client_temp_id'>) =>
   `${message.sender_id} ${message.client_temp_id}`;
+
+/** Places the lost messages by their time, leaving out those that fall outside the window. */
+function withLost({ messages, lost = [], unsent, hasNewer }: Sources): ThreadMessage[] {
+  if (lost.length === 0) return messages;
+  const first = messages[0];
+  const shown = new Set([...messages, ...unsent].map((it) => it.client_temp_id));
+  const waiting = lost.filter(
+    ({ created_at, client_temp_id }) =>
+      !shown.has(client_temp_id) && (!first || first.seq === 1 || created_at >= first.created_at),
+  );
+  const merged = messages.flatMap((message) => {
+    const later = waiting.findIndex(({ created_at }) => created_at >= message.created_at);
+    return [...waiting.splice(0, later < 0 ? waiting.length : later), message];
+  });
+  return hasNewer ? merged : [...merged, ...waiting];
+}
 
 /** What a thread shows, newest first. */
 export function threadRows(sources: Sources): ThreadRow[] {
@@ -52,26 +78,35 @@ export function threadRows(sources: Sources): ThreadRow[] {
   let day: string | undefined;
 
   function markDay(at: string, key: string) {
-    if (day && isSameDay(day, at)) return;
+    const isSame = day !== undefined && isSameDay(day, at);
     day = at;
+    if (isSame) return;
     rows.push({ kind: 'day', key: `day ${key}`, at });
   }
 
   function addBubble(bubble: Omit<BubbleRow, 'kind' | 'endsGroup'>) {
     const above = rows.at(-1);
-    if (above?.kind === 'bubble' && above.delivery === bubble.delivery) {
+    if (
+      above?.kind === 'bubble' &&
+      above.delivery === bubble.delivery &&
+      above.own === bubble.own
+    ) {
       above.endsGroup = Date.parse(bubble.createdAt) - Date.parse(above.createdAt) > GROUP_GAP_MS;
     }
     rows.push({ kind: 'bubble', ...bubble, endsGroup: true });
   }
 
-  for (const message of messages) {
-    const { seq, sender_id, body, created_at } = message;
+  let wasLost = false;
+  for (const message of withLost(sources)) {
+    const { seq, sender_id, body, created_at, isLost = false } = message;
     const key = messageKey(message);
+    const own = sender_id === me;
     markDay(created_at, key);
     if (message === firstUnread) rows.push({ kind: 'unread', key: `unread ${seq}` });
-    const delivery = sender_id !== me ? 'received' : seq <= peerRead ? 'read' : 'sent';
-    addBubble({ key, seq, body, createdAt: created_at, delivery });
+    if (isLost && !wasLost) rows.push({ kind: 'restored', key: `restored ${key}` });
+    wasLost = isLost;
+    const delivery = isLost ? 'lost' : !own ? 'received' : seq <= peerRead ? 'read' : 'sent';
+    addBubble({ key, seq: isLost ? 0 : seq, body, createdAt: created_at, own, delivery });
   }
 
   if (hasNewer) return rows.reverse();
@@ -82,7 +117,7 @@ export function threadRows(sources: Sources): ThreadRow[] {
     // One that was written long ago still comes last, and does not bring its day back.
     if (!day || Date.parse(created_at) > Date.parse(day)) markDay(created_at, key);
     if (hasFailed(waiting)) rows.push({ kind: 'failed', key, unsent: waiting });
-    else addBubble({ key, seq: 0, body, createdAt: created_at, delivery: 'sending' });
+    else addBubble({ key, seq: 0, body, createdAt: created_at, own: true, delivery: 'sending' });
   }
 
   rows.push({ kind: 'end', key: 'end' });

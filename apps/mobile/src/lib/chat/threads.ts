@@ -3,7 +3,7 @@ import { PAGE_LIMITS } from '@therapist-finder/contract';
 import { reportIfBug } from '../bugs';
 import { createJob } from '../jobs';
 import { without } from '../without';
-import { readMessagesBefore } from './cache';
+import { readMessagesBefore, readSeqAt } from './cache';
 import { ownReadSeq } from './connection-rules';
 import type { History } from './history';
 import {
@@ -36,7 +36,9 @@ export function createThreads(context: OwnerContext<'threads'>, history: History
     const connection = getState().connections[id];
     const head = history.headOf(id);
     const around = (seq: number) => readMessagesBefore(db, id, seq + PAGE, 2 * PAGE);
-    if (typeof target === 'object') return around(target.seq);
+    if (typeof target === 'object') {
+      return around(target.isLost ? await readSeqAt(db, id, target.created_at) : target.seq);
+    }
     if (target === 'latest' || !connection) return readMessagesBefore(db, id, head + 1, PAGE);
 
     const size = windowSize(connection, head);

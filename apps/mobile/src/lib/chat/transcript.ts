@@ -39,11 +39,15 @@ export function writeTranscript(sources: Sources): string {
 
   const clientName = isClientIn(connection) ? ownName : peer.display_name;
   if (request_message) add(created_at, `${clientName} (request to connect)`, request_message);
-  for (const { body, sender_id, created_at: sentAt } of messages) {
+  for (const { body, sender_id, created_at: sentAt, isLost } of messages) {
     const { itemId } = readSharedItem(body);
     const title = itemId && titleOf(itemId);
     const author = sender_id === peer.id ? peer.display_name : ownName;
-    add(sentAt, author, title ? `${body} (${title})` : body);
+    add(
+      sentAt,
+      isLost ? `${author} (no longer on the server)` : author,
+      title ? `${body} (${title})` : body,
+    );
   }
   return `${blocks.join('\n\n')}\n`;
 }
