@@ -14,12 +14,14 @@ import { createBackground } from './platform/jobs/background';
 import { createEvents } from './platform/sockets/events';
 import { NO_RELAY, openRelay } from './platform/sockets/relay';
 import { createSockets } from './platform/sockets/sockets';
+import { createRequestQueues } from './platform/limits/queues';
 import { createLog } from './platform/log';
 import { createMailer } from './platform/mail';
 import { OperatorError } from './platform/operator-error';
 import type { Services } from './platform/services';
 import type { Settings } from './platform/settings';
 import { openStore } from './platform/store/store';
+import { createWriteGuard } from './platform/write-guard';
 
 const DRAIN_MS = 5000;
 
@@ -53,14 +55,20 @@ export async function startServer(
   settings: Settings,
   { log = createLog(), sendMail = createMailer(settings) } = {},
 ): Promise<RunningServer> {
-  const refusalFor = createRefusalFor(settings, log);
-  const app = await createApp(settings, refusalFor);
   const store = await openStore(settings, 'server', log);
   const { db } = store;
-  const identify: Authenticate = (token) => authenticate(db.owner, token);
-  const sockets = createSockets(app.server, identify, refusalFor);
+  const writeGuard = createWriteGuard(db, settings);
+  const refusalFor = createRefusalFor(settings, log, writeGuard);
+  const app = await createApp(settings, refusalFor);
+  const queues = createRequestQueues(settings);
+  const identify: Authenticate = (token, network) => {
+    const check = () => authenticate(db.owner, token);
+    if (typeof token !== 'string') return check();
+    return queues.byToken.run(token, () => queues.byNetwork.run(network, check));
+  };
+  const sockets = createSockets(app.server, settings, identify, refusalFor);
   const relay = db.isEmbedded ? NO_RELAY : await openRelay(db, sockets, log);
-  const background = createBackground(db, log);
+  const background = createBackground(db, log, writeGuard);
   const services: Services = {
     ...store,
     settings,
@@ -69,6 +77,8 @@ export async function startServer(
     sockets,
     events: createEvents(sockets, relay, log),
     background,
+    writeGuard,
+    queues,
   };
 
   const close = async () => {
@@ -81,8 +91,10 @@ export async function startServer(
     const api = createApi(app, services, identify);
     for (const addArea of AREAS) await addArea(api, services);
     scheduleDailyBackups(services);
+    await writeGuard.check();
     const url = await listen(app, settings);
     background.startAll();
+    db.engine?.startWatchdog();
     return { url, services, close };
   } catch (error) {
     await close();

@@ -14,6 +14,7 @@ export * from './messages';
 export * from './mood';
 export * from './privacy';
 export * from './profiles';
+export * from './quotas';
 export * from './regions';
 export * from './routes';
 export * from './sync';

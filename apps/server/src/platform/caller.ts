@@ -8,4 +8,4 @@ export interface Caller {
 }
 
 /** Throws a `Refusal` if the token is not a signed-in person's. */
-export type Authenticate = (token: unknown) => Promise<Caller>;
+export type Authenticate = (token: unknown, network: string) => Promise<Caller>;

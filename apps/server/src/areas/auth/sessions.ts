@@ -5,7 +5,7 @@ import { and, desc, eq, gte, lt, ne, sql } from 'drizzle-orm';
 
 import type { Caller } from '../../platform/caller';
 import { fromNow, NOW } from '../../platform/database/columns';
-import type { Queryable } from '../../platform/database/database';
+import { isOutage, type Queryable } from '../../platform/database/database';
 import { profiles } from '../profiles/schema';
 import { sessions } from './schema';
 
@@ -99,7 +99,12 @@ export async function authenticate(tx: Queryable, token: unknown): Promise<Calle
   const idleMs = Date.now() - Date.parse(session.lastUsedAt);
   if (idleMs > SIGN_IN_LIMITS.tokenIdleMs) throw signedOut();
   if (session.user.suspendedAt) throw suspended();
-  if (idleMs > TOUCH_AFTER_MS) await recordUse(tx, [tokenHash]);
+  // A database that cannot write can still be read from. The next request tries again.
+  if (idleMs > TOUCH_AFTER_MS) {
+    await recordUse(tx, [tokenHash]).catch((error: unknown) => {
+      if (!isOutage(error)) throw error;
+    });
+  }
   return { id: session.user.id, role: session.user.role, tokenHash };
 }
 

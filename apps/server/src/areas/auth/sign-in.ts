@@ -1,12 +1,14 @@
 import {
   newAccountSchema,
   parseOrRefuse,
+  QUOTAS,
   Refusal,
   type RouteRequest,
   type Session,
 } from '@therapist-finder/contract';
 
 import type { Queryable } from '../../platform/database/database';
+import { scaled, storedLimit } from '../../platform/limits/limits';
 import type { Services } from '../../platform/services';
 import { createAccount, findAccount, readProfile } from '../profiles/queries';
 import { inheritBlocksAndReports } from '../safety/rejoining';
@@ -36,14 +38,27 @@ export async function withCode<Result>(
   return outcome;
 }
 
+async function signUp(
+  { cipher, settings }: Services,
+  tx: Queryable,
+  attempt: Attempt,
+  network: string,
+) {
+  await storedLimit(
+    'accounts were made from this network today',
+    cipher.keyedHash('new accounts', network),
+    scaled(QUOTAS.newAccountsPerNetwork, settings),
+  ).spend(tx);
+  const id = await createAccount(tx, attempt.email, parseOrRefuse(newAccountSchema, attempt));
+  await inheritBlocksAndReports(tx, cipher, { id, email: attempt.email });
+  return id;
+}
+
 export function signIn(services: Services, attempt: Attempt, network: string): Promise<Session> {
   return withCode(services, attempt, network, async (tx) => {
     const existing = await findAccount(tx, attempt.email);
     if (existing?.suspended_at) throw suspended();
-    const id =
-      existing?.id ??
-      (await createAccount(tx, attempt.email, parseOrRefuse(newAccountSchema, attempt)));
-    if (!existing) await inheritBlocksAndReports(tx, services.cipher, { id, email: attempt.email });
+    const id = existing?.id ?? (await signUp(services, tx, attempt, network));
     const token = await startSession(tx, id, attempt.device_label);
     return { token, profile: await readProfile(tx, id) };
   });

@@ -1,6 +1,7 @@
 import {
   outgoingMessageSchema,
   parseOrRefuse,
+  QUOTAS,
   RATE_LIMITS,
   readPositionSchema,
   typingSchema,
@@ -15,19 +16,24 @@ import { createMessageWriter } from './message-writer';
 import { markRead, readHistory } from './queries';
 
 export function chatRoutes(api: Api, services: Services): void {
-  const { db, cipher, settings, sockets, events } = services;
+  const { db, cipher, settings, sockets, events, writeGuard, queues } = services;
   const write = createMessageWriter(services);
   const pushMessage = createMessagePusher(services);
   const limitSends = memoryLimit('messages', scaled(RATE_LIMITS.messages, settings));
+  const limitDailySends = memoryLimit('messages today', scaled(QUOTAS.messages, settings));
   const limitReads = memoryLimit('requests', scaled(RATE_LIMITS.chatSignals, settings));
   const limitTyping = memoryLimit('requests', scaled(RATE_LIMITS.chatSignals, settings));
+  const queuedAs: typeof db.asUser = (id, work) =>
+    queues.byPerson.run(id, () => db.asUser(id, work));
 
   api.handle('listMessages', ({ caller, query }) =>
     db.asUser(caller.id, (tx) => readHistory(tx, cipher, query)),
   );
 
   sockets.handle('message:send', async (caller, input, origin) => {
+    writeGuard.requireWritable();
     limitSends(caller.id);
+    limitDailySends(caller.id);
     const { message, peerId } = await write(caller.id, parseOrRefuse(outgoingMessageSchema, input));
     // A retry is passed on too: the process that stored it may have died before telling anyone.
     // It waits a turn, so that every sender in a batch is acknowledged first.
@@ -36,9 +42,10 @@ export function chatRoutes(api: Api, services: Services): void {
   });
 
   sockets.handle('message:read', async (caller, input, origin) => {
+    writeGuard.requireWritable();
     limitReads(caller.id);
     const asked = parseOrRefuse(readPositionSchema, input);
-    const { upTo, hasMoved, peerId } = await db.asUser(caller.id, (tx) =>
+    const { upTo, hasMoved, peerId } = await queuedAs(caller.id, (tx) =>
       markRead(tx, caller, asked),
     );
     const position = { connection_id: asked.connection_id, up_to: upTo };
@@ -50,7 +57,7 @@ export function chatRoutes(api: Api, services: Services): void {
   sockets.handle('message:typing', async (caller, input) => {
     limitTyping(caller.id);
     const typing = parseOrRefuse(typingSchema, input);
-    const connection = await db.asUser(caller.id, (tx) => findConnection(tx, typing.connection_id));
+    const connection = await queuedAs(caller.id, (tx) => findConnection(tx, typing.connection_id));
     if (connection.status === 'active') {
       events.emit([peerOf(connection, caller.id)], ['message:typing', typing]);
     }

@@ -1,4 +1,6 @@
-import { RATE_LIMITS, type Profile } from '@therapist-finder/contract';
+import { finished } from 'node:stream';
+
+import { CONCURRENCY_LIMITS, RATE_LIMITS, type Profile } from '@therapist-finder/contract';
 
 import { requireRole } from '../auth/sessions';
 import type { Queryable } from '../../platform/database/database';
@@ -6,8 +8,12 @@ import type { Api } from '../../platform/http/api';
 import { notFound } from '../../platform/http/refusals';
 import type { Services } from '../../platform/services';
 import { personalLimit } from '../../platform/limits/limits';
+import { createQueues } from '../../platform/limits/queues';
 import { findPhoto, PHOTO_PATH, reencodePhoto, savePhoto } from './photo';
 import { editProfile, readProfile, resubmit } from './queries';
+
+/** Uploads held in memory at once. The others wait unread. */
+const UPLOADS_AT_ONCE = 8;
 
 export function profileRoutes(api: Api, services: Services): void {
   const { db } = services;
@@ -16,8 +22,10 @@ export function profileRoutes(api: Api, services: Services): void {
     { key: 'photos', wording: 'photos' },
     RATE_LIMITS.photos,
   );
+  const ownUploads = createQueues(1, CONCURRENCY_LIMITS.inFlight);
+  const allUploads = createQueues(UPLOADS_AT_ONCE);
 
-  /** Triggers queue the word to the person's peers. This sends it without waiting for the poll. */
+  /** Triggers queue a job that tells the person's peers. This runs it without waiting for the poll. */
   async function change(work: (tx: Queryable) => Promise<Profile>): Promise<Profile> {
     const profile = await db.transaction(work);
     void services.background.runNow('announcements');
@@ -36,12 +44,21 @@ export function profileRoutes(api: Api, services: Services): void {
     return change((tx) => resubmit(tx, caller.id));
   });
 
-  api.handle('setPhoto', async ({ caller, request }) => {
-    requireRole(caller, 'therapist');
-    await db.transaction(photoLimit(caller.id).spend);
-    const jpeg = await reencodePhoto(request);
-    return change((tx) => savePhoto(tx, caller.id, jpeg));
-  });
+  api.handle(
+    'setPhoto',
+    async ({ caller, request }) => {
+      const jpeg = await reencodePhoto(request);
+      return change((tx) => savePhoto(tx, caller.id, jpeg));
+    },
+    {
+      async beforeBody(caller, reply) {
+        requireRole(caller, 'therapist');
+        finished(reply.raw, await ownUploads.acquire(caller.id));
+        await db.transaction(photoLimit(caller.id).spend);
+        finished(reply.raw, await allUploads.acquire('all'));
+      },
+    },
+  );
 
   api.handle('removePhoto', ({ caller }) => {
     requireRole(caller, 'therapist');
@@ -50,7 +67,7 @@ export function profileRoutes(api: Api, services: Services): void {
 
   // An image element cannot send a token, so a photo's name is unguessable instead.
   api.app.get<{ Params: { name: string } }>(`${PHOTO_PATH}/:name`, async (request, reply) => {
-    const jpeg = await findPhoto(db.owner, request.params.name);
+    const jpeg = await api.queueByNetwork(request, () => findPhoto(db.owner, request.params.name));
     if (!jpeg) throw notFound('photo');
     reply.type('image/jpeg').header('cache-control', 'private, max-age=31536000, immutable');
     return jpeg;

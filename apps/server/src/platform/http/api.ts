@@ -1,6 +1,10 @@
+import type { Readable } from 'node:stream';
+
+import { normalizeIP } from '@fastify/rate-limit';
 import {
   BYTE_LIMITS,
   parseOrRefuse,
+  QUOTAS,
   RATE_LIMITS,
   Refusal,
   routes,
@@ -22,6 +26,14 @@ export type Call<Name extends RouteName> = RouteRequest<Name> & {
   request: FastifyRequest;
   reply: FastifyReply;
 };
+
+interface RouteOptions {
+  /** Runs before the body is read, and may refuse or wait. */
+  beforeBody?(caller: Caller, reply: FastifyReply): Promise<void>;
+}
+
+/** What even the smallest write costs in rows, indexes and log. */
+const MIN_WRITE_BYTES = 4000;
 
 /**
  * A route's parameters, however an HTTP library spelled them. A list may be `name[]`, a blank is
@@ -52,46 +64,68 @@ function validatedParts(route: Route, request: FastifyRequest) {
 
 export function createApi(
   app: FastifyInstance,
-  { settings }: Services,
+  { settings, writeGuard, queues }: Services,
   authenticate: Authenticate,
 ) {
   const callers = new WeakMap<FastifyRequest, Caller>();
   const { max, windowMs } = scaled(RATE_LIMITS.requestsPerNetwork, settings);
   const limitNetwork = app.rateLimit({ max, timeWindow: windowMs });
   const limitDevice = memoryLimit('requests', { max, windowMs });
+  const limitWrites = memoryLimit('changes today', scaled(QUOTAS.writtenBytes, settings));
 
   // It runs before the body is read, so a stranger cannot make the server take an upload. A device
   // that is signed in has its own limit, so that nobody else on its network can use that up.
   async function identify(request: FastifyRequest, reply: FastifyReply): Promise<void> {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const caller = await authenticate(token).catch(async (error: unknown) => {
-      await limitNetwork.call(app, request, reply);
-      throw error;
-    });
+    const caller = await authenticate(token, normalizeIP(request.ip)).catch(
+      async (error: unknown) => {
+        await limitNetwork.call(app, request, reply);
+        throw error;
+      },
+    );
     limitDevice(caller.tokenHash);
     callers.set(request, caller);
   }
 
+  /** Reads are apart from writes, which may be waiting for the mail server. */
+  const queueByNetwork = <Result>({ method, ip }: FastifyRequest, task: () => Promise<Result>) =>
+    queues.byNetwork.run(`${method} ${normalizeIP(ip)}`, task);
+
   return {
     /** For what the contract's table does not describe, such as files. */
     app,
+    queueByNetwork,
 
     /** Serves one route of the contract. The handler throws a `Refusal` to say no. */
     handle<Name extends RouteName>(
       name: Name,
-      handler: (call: Call<Name>) => Promise<RouteReply<Name>>,
+      handler: (call: Call<Name>) => Promise<RouteReply<Name> | Readable>,
+      { beforeBody }: RouteOptions = {},
     ): void {
       const route: Route = routes[name];
+      const isWrite = route.method !== 'GET';
       app.route({
         method: route.method,
         url: route.path,
         bodyLimit: route.upload ? BYTE_LIMITS.photo : BYTE_LIMITS.requestBody,
         onRequest: route.public ? limitNetwork : identify,
+        async preParsing(request, reply) {
+          if (isWrite) writeGuard.requireWritable();
+          await beforeBody?.(callers.get(request)!, reply);
+        },
         async handler(request, reply) {
           reply.code(route.reply ? 200 : 204).header('cache-control', 'no-store');
           const parts = validatedParts(route, request);
-          const call: unknown = { ...parts, caller: callers.get(request), request, reply };
-          return reply.send(await handler(call as Call<Name>));
+          const caller = callers.get(request);
+          if (caller && isWrite) {
+            const bytes = Buffer.byteLength(JSON.stringify(parts.body) ?? '');
+            limitWrites(caller.id, Math.max(bytes, MIN_WRITE_BYTES));
+          }
+          const call: unknown = { ...parts, caller, request, reply };
+          const run = () => handler(call as Call<Name>);
+          return reply.send(
+            await (caller ? queues.byPerson.run(caller.id, run) : queueByNetwork(request, run)),
+          );
         },
       });
     },

@@ -3,6 +3,7 @@ import { vacuumAndCheckpoint } from '../database/embedded/vacuum';
 import { deleteExpiredHits } from '../limits/limits';
 import type { Log } from '../log';
 import { isRefusedAddress } from '../mail';
+import type { WriteGuard } from '../write-guard';
 import { claimJob, finishJob, postponeJob } from './queries';
 import { createRepeatingTask, type RepeatingTask } from './repeating-task';
 
@@ -31,7 +32,7 @@ async function runJobs(db: Database, log: Log, handlers: Handlers, stopped: Abor
 }
 
 /** Job queues and timed tasks. Every process runs all of them, and each job is taken by one. */
-export function createBackground(db: Database, log: Log) {
+export function createBackground(db: Database, log: Log, writeGuard: WriteGuard) {
   const tasks = new Map<string, RepeatingTask>();
   const queues = new Map<string, Handlers>();
   const upkeep: (() => Promise<unknown>)[] = [() => deleteExpiredHits(db.owner)];
@@ -45,7 +46,9 @@ export function createBackground(db: Database, log: Log) {
     tasks.set(name, createRepeatingTask(name, intervalMs, log, task));
   }
 
+  every('write guard', POLL_MS, writeGuard.check);
   every('upkeep', UPKEEP_MS, async () => {
+    if (!writeGuard.isWritable()) return;
     for (const task of upkeep) await task();
     if (db.isEmbedded) await vacuumAndCheckpoint(db.owner);
   });

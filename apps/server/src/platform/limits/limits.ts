@@ -13,11 +13,12 @@ export interface Limit {
 }
 
 export function scaled({ max, windowMs }: Limit, { rateLimitScale }: Settings): Limit {
-  return { max: Math.min(Math.ceil(max * rateLimitScale), 2 ** 31), windowMs };
+  return { max: Math.min(Math.ceil(max * rateLimitScale), 2 ** 48), windowMs };
 }
 
+const relative = new Intl.RelativeTimeFormat('en');
+
 function inWords(seconds: number): string {
-  const relative = new Intl.RelativeTimeFormat('en');
   if (seconds > 5400) return relative.format(Math.ceil(seconds / 3600), 'hour');
   if (seconds > 90) return relative.format(Math.ceil(seconds / 60), 'minute');
   return relative.format(seconds, 'second');
@@ -84,10 +85,10 @@ export async function deleteExpiredHits(tx: Queryable): Promise<void> {
 }
 
 /** A limit that each process counts for itself, for what is too frequent to store. */
-export function memoryLimit(wording: string, { max, windowMs }: Limit): (key: string) => void {
+export function memoryLimit(wording: string, { max, windowMs }: Limit) {
   // Oldest first, since every window is equally long.
   const windows = new Map<string, { endsAt: number; used: number }>();
-  return (key) => {
+  return (key: string, cost = 1): void => {
     const now = Date.now();
     let window = windows.get(key);
     if (!window || window.endsAt <= now) {
@@ -98,6 +99,7 @@ export function memoryLimit(wording: string, { max, windowMs }: Limit): (key: st
       window = { endsAt: now + windowMs, used: 0 };
       windows.set(key, window);
     }
-    if (++window.used > max) throw tooMany(wording, window.endsAt - now);
+    if (window.used + cost > max) throw tooMany(wording, window.endsAt - now);
+    window.used += cost;
   };
 }

@@ -2,6 +2,8 @@ import type { Server as HttpServer } from 'node:http';
 
 import {
   BYTE_LIMITS,
+  CONCURRENCY_LIMITS,
+  QUOTAS,
   Refusal,
   type ClientEvents,
   type ServerEvents,
@@ -10,6 +12,8 @@ import { Server, type Socket } from 'socket.io';
 
 import type { Authenticate, Caller } from '../caller';
 import type { RefusalFor } from '../http/refusals';
+import { memoryLimit, scaled, tooMany } from '../limits/limits';
+import type { Settings } from '../settings';
 
 type UncheckedEvents = Record<keyof ClientEvents, (...args: unknown[]) => void>;
 type ProcessEvents = { events: (batch: RelayedEvent[]) => void };
@@ -37,6 +41,7 @@ const NONE: readonly Device[] = [];
 /** The devices that are connected to this process. */
 export function createSockets(
   http: HttpServer,
+  settings: Settings,
   authenticate: Authenticate,
   refusalFor: RefusalFor,
 ) {
@@ -47,6 +52,7 @@ export function createSockets(
   const handlers = new Map<keyof ClientEvents, Handler>();
   const devicesByUser = new Map<string, readonly Device[]>();
   const inFlight = new Set<Promise<void>>();
+  const limitEvents = memoryLimit('events', scaled(QUOTAS.socketEvents, settings));
   let signOuts = 0;
   let isClosing = false;
 
@@ -57,12 +63,17 @@ export function createSockets(
       // A sign-out during the check could have missed this device, so the check is repeated.
       for (let checkedAt = -1; checkedAt !== signOuts;) {
         checkedAt = signOuts;
-        device.data = await authenticate(device.handshake.auth.token);
+        device.data = await authenticate(device.handshake.auth.token, 'sockets');
+      }
+      if (devicesOf(device.data.id).length >= CONCURRENCY_LIMITS.sockets) {
+        throw tooMany('devices are connected', 30_000);
       }
       next();
     } catch (error) {
       const { message, detail } = refusalFor(error, 'socket sign-in');
       next(Object.assign(new Error(message), { data: detail }));
+      // Once the refusal has gone out. The transport would otherwise stay open for 45 seconds.
+      setImmediate(() => device.conn.close());
     }
   });
 
@@ -85,6 +96,14 @@ export function createSockets(
       const others = devicesOf(userId).filter((other) => other !== device);
       if (others.length > 0) devicesByUser.set(userId, others);
       else devicesByUser.delete(userId);
+    });
+    // Even refusing takes time, so a device that keeps on past its limits is dropped.
+    device.onAny(() => {
+      try {
+        limitEvents(userId);
+      } catch {
+        device.conn.close(true);
+      }
     });
     for (const event of handlers.keys()) {
       device.on(event, (...args) => {
