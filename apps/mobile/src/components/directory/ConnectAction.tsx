@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   connectionRequestSchema,
-  isListed,
   TEXT_LIMITS,
   type Connection,
   type Therapist,
@@ -40,10 +39,16 @@ function obstacleTo(
       : `You have asked ${name}. You can cancel that in Chat.`;
     return { label: 'Request pending', note };
   }
-  return therapist.accepting && isListed(therapist) ? undefined : { label: NOT_ACCEPTING };
+  return therapist.accepting && therapist.listed ? undefined : { label: NOT_ACCEPTING };
 }
 
-export function ConnectAction({ therapist }: { therapist: Therapist }) {
+interface Props {
+  therapist: Therapist;
+  /** The profile failed to refresh, so they may have stopped taking clients. */
+  stale?: boolean;
+}
+
+export function ConnectAction({ therapist, stale }: Props) {
   const obstacle = obstacleTo(therapist, useOpenConnection());
   const [asking, setAsking] = useState(false);
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { request_message: '' } });
@@ -64,7 +69,7 @@ export function ConnectAction({ therapist }: { therapist: Therapist }) {
       )}
       <Button
         label={obstacle?.label ?? 'Connect'}
-        disabled={Boolean(obstacle)}
+        disabled={Boolean(obstacle) || stale}
         onPress={() => setAsking(true)}
       />
       {asking && (

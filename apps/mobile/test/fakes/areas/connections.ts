@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import {
   canTransition,
   DELETED_USER_NAME,
-  isListed,
   isOpen,
   PAGE_LIMITS,
   Refusal,
@@ -51,6 +50,7 @@ export function connectionView(state, connection, viewerId) {
       verification: peer?.therapist?.verification ?? null,
       photo_url: peer?.therapist?.photo_url ?? null,
       reply_time: peer?.therapist?.reply_time ?? null,
+      away_until: peer?.therapist?.away_until ?? null,
       away_note: peer?.therapist?.away_note ?? '',
     },
     last_seq: messages.length,
@@ -122,7 +122,7 @@ export function connections(state) {
   function checkRequest(client, therapistId) {
     requireRole(client, 'client');
     const therapist = state.profiles.get(therapistId)?.therapist;
-    if (!therapist || !isListed(therapist)) throw notFound();
+    if (!therapist?.listed) throw notFound();
 
     const open = connectionsOf(state, client.id).find(isOpen);
     if (open?.status === 'active')

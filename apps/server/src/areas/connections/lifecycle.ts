@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import {
   canTransition,
   closedBy,
-  isListed,
   isOpen,
   Refusal,
   type ConnectionStatus,
@@ -18,6 +17,7 @@ import type { Cipher } from '../../platform/cipher';
 import type { Queryable } from '../../platform/database/database';
 import { notFound } from '../../platform/http/refusals';
 import { enqueueJob } from '../../platform/jobs/queries';
+import { therapistDetailColumns } from '../profiles/queries';
 import { profiles, therapistProfiles } from '../profiles/schema';
 import { hasBlocked } from '../safety/queries';
 import { involving, lockPeople, type Member } from './members';
@@ -27,11 +27,11 @@ import { connections, type ConnectionRow } from './schema';
 export const IS_OPEN = inArray(connections.status, ['pending', 'active']);
 
 async function readStanding(tx: Queryable, id: string) {
-  const { verification, specialties, accepting } = therapistProfiles;
+  const { verification, listed, accepting } = therapistDetailColumns;
   const [person] = await tx
     .select({
       suspendedAt: profiles.suspended_at,
-      therapist: { verification, specialties, accepting },
+      therapist: { verification, listed, accepting },
     })
     .from(profiles)
     .leftJoin(therapistProfiles, eq(therapistProfiles.user_id, profiles.id))
@@ -44,8 +44,8 @@ async function checkMayAsk(tx: Queryable, clientId: string, therapistId: string)
   if (!client) throw deleted();
   if (client.suspendedAt) throw suspended();
 
-  const { therapist, suspendedAt } = (await readStanding(tx, therapistId)) ?? {};
-  if (!therapist || suspendedAt || !isListed(therapist)) throw notFound('therapist');
+  const { therapist } = (await readStanding(tx, therapistId)) ?? {};
+  if (!therapist?.listed) throw notFound('therapist');
 
   const [open] = await tx
     .select({ status: connections.status })
