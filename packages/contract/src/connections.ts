@@ -35,7 +35,7 @@ export function isOpen({ status }: { status: ConnectionStatus }): boolean {
 }
 
 const peerSchema = therapistDetailsSchema
-  .pick({ photo_url: true, reply_time: true, away_note: true })
+  .pick({ photo_url: true, reply_time: true, away_note: true, away_until: true })
   .extend({
     id: idSchema,
     display_name: z.string(),

@@ -9,23 +9,25 @@ import { BackButton } from '@/components/ui/StackScreen';
 import { SettingsButton } from '@/components/ui/TabScreen';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { describeReplyTime } from '@/constants/wording';
 import { useLargeText } from '@/hooks/useLargeText';
+import { useToday } from '@/hooks/useToday';
 import { hasProfile } from '@/lib/chat/selectors';
+import { describeAway, describeReply } from '@/lib/directory/therapist-wording';
 
 const WHO = 'min-h-11 flex-1 flex-row items-center gap-3 rounded-xl';
 
-function subtitleOf({ status, blocked, peer }: Connection): string | null {
+function subtitleOf({ status, blocked, peer }: Connection, today: string): string | undefined {
   if (blocked) return 'Blocked';
   if (status !== 'active') return 'Past conversation';
-  return peer.reply_time && describeReplyTime(peer.reply_time);
+  return describeReply(peer, today);
 }
 
 export function ThreadHeader({ connection, pushed }: { connection: Connection; pushed: boolean }) {
   const navigation = useNavigation();
   const { peer } = connection;
   const largeText = useLargeText();
-  const subtitle = largeText ? null : subtitleOf(connection);
+  const today = useToday();
+  const subtitle = largeText ? describeAway(peer, today) : subtitleOf(connection, today);
 
   const who = (
     <>

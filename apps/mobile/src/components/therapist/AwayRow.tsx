@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { MOST_DAYS_AWAY } from '@therapist-finder/contract';
-import { addDays } from 'date-fns/addDays';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -10,15 +9,14 @@ import { Row } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
-import { localDay } from '@/lib/dates';
+import { addDays } from '@/lib/dates';
 import { describeAway } from '@/lib/directory/therapist-wording';
 import { updateProfile } from '@/stores/profile';
 
-const inDays = (days: number) => localDay(addDays(new Date(), days));
-
 function AwaySheet({ saved, onClose }: { saved: string | null; onClose(): void }) {
-  const [day, setDay] = useState(saved ?? inDays(7));
-  const [min, max] = [inDays(1), inDays(MOST_DAYS_AWAY)];
+  const today = useToday();
+  const [day, setDay] = useState(saved ?? addDays(today, 7));
+  const [min, max] = [addDays(today, 1), addDays(today, MOST_DAYS_AWAY)];
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => updateProfile({ therapist: { away_until: day } }),
     onSuccess: onClose,

@@ -17,15 +17,18 @@ export interface DayFieldProps {
   onChange(day: string): void;
 }
 
+// Hermes keeps the old time zone after a flight, and noon stays on its day through most such errors.
+const noonOf = (day: string) => parseISO(`${day}T12:00`);
+
 /** Android has a dialog of its own for choosing a day. iOS shows a calendar in place. */
 export function DayField({ label, value, min, max, onChange }: DayFieldProps) {
   const scheme = use(SchemeContext);
   const palette = usePalette();
   const picker = {
     mode: 'date',
-    value: parseISO(value),
-    minimumDate: parseISO(min),
-    maximumDate: parseISO(max),
+    value: noonOf(value),
+    minimumDate: noonOf(min),
+    maximumDate: noonOf(max),
     onValueChange: (_: unknown, date: Date) => onChange(localDay(date)),
   } as const;
 

@@ -14,6 +14,7 @@ import { decryptMessage } from '../chat/stored-message';
 import type { Cipher } from '../../platform/cipher';
 import type { Queryable } from '../../platform/database/database';
 import { cursorOf, pageFrom } from '../../platform/http/cursor';
+import { therapistDetailColumns } from '../profiles/queries';
 import { profiles, therapistProfiles } from '../profiles/schema';
 import { blocks } from '../safety/schema';
 import { peerOf, theOneFound, type Member } from './members';
@@ -43,6 +44,7 @@ async function readViews(
       photo_url: therapistProfiles.photo_url,
       reply_time: therapistProfiles.reply_time,
       away_note: therapistProfiles.away_note,
+      away_until: therapistDetailColumns.away_until,
     })
     .from(connections)
     .leftJoin(profiles, eq(profiles.id, peerId))

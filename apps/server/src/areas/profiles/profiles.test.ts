@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 
+import { soon } from '../../../test/soon';
 import { startTestServer } from '../../../test/test-server';
 
 const server = await startTestServer();
@@ -63,6 +64,25 @@ test('chosen regions do in place of a licence region in words', async () => {
   const therapist = await server.listedTherapist();
   const body = { therapist: { licence_region: '', licensed_in: ['IE'] } };
   expect((await therapist.call('updateMe', { body })).therapist.missing_for_review).toEqual([]);
+});
+
+test('an away date reaches clients, and clears itself', async () => {
+  const { client, therapist, params } = await server.activePair();
+  const seen = async () => [
+    (await therapist.call('getMe')).therapist.away_until,
+    (await client.call('getTherapist', { params: { id: therapist.id } })).away_until,
+    (await client.call('getConnection', { params })).peer.away_until,
+  ];
+  const phone = await client.connect();
+  const away_until = new Date(Date.now() + 3 * 86_400_000).toISOString().slice(0, 10);
+  await therapist.call('updateMe', { body: { therapist: { away_until } } });
+  await soon(() =>
+    expect(phone.heard('connection:updated').at(-1).peer.away_until).toBe(away_until),
+  );
+  expect(await seen()).toEqual([away_until, away_until, away_until]);
+
+  await server.query('update therapist_profiles set away_until = away_until - 4');
+  expect(await seen()).toEqual([null, null, null]);
 });
 
 describe('a photo', () => {

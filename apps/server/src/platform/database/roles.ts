@@ -11,15 +11,16 @@ const APP_GRANTS = [
      therapist_read_seq, therapist_unread, therapist_unseen_since, therapist_emailed
    ) on connections`,
   'update (read_at) on messages',
-  'select, insert, delete on blocks',
+  'select, insert, delete on blocks, shortlists',
   'select, insert, update on mood_entries, journal_entries',
 ];
 
 /** What the operator's `sql` command may touch. */
 const OPERATOR_GRANTS = [
   'select, update (display_name) on profiles',
-  `select, update (title, bio, credentials, licence_region, specialties, languages, format,
-     approach, accepting, verification, rejection_reason, reply_time, away_note
+  `select, update (title, bio, credentials, licence_region, licensed_in, town, fees, specialties,
+     languages, format, approach, accepting, verification, rejection_reason, reply_time, away_note,
+     away_until
    ) on therapist_profiles`,
   'select, update (resolved_at) on reports',
   'select, insert, update, delete on content_items',
