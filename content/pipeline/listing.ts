@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { type StarterItem, starterItemSchema } from '@therapist-finder/contract';
-import { parseFile } from 'music-metadata';
+import { FilePathSource, Input, MP4 } from 'mediabunny';
 import { v5 as uuidFromName } from 'uuid';
 
 import type { ItemSource } from './item';
@@ -11,10 +11,11 @@ import { audioFile, coverFile } from './outputs';
 const ID_NAMESPACE = '6f1d5c0e-83b4-4a7e-9c52-d0a41be7f369';
 const idOf = (slug: string) => uuidFromName(slug, ID_NAMESPACE);
 
-async function durationOf(folder: string, source: ItemSource): Promise<number | undefined> {
+async function durationOf(folder: string, source: ItemSource): Promise<number> {
   if (!('audio' in source)) return source.duration_sec;
-  const { format } = await parseFile(path.join(folder, audioFile(source.slug)));
-  return format.duration && Math.round(format.duration);
+  const file = new FilePathSource(path.join(folder, audioFile(source.slug)));
+  const input = new Input({ source: file, formats: [MP4] });
+  return Math.round(await input.computeDuration().finally(() => input.dispose()));
 }
 
 async function listItem(folder: string, source: ItemSource): Promise<StarterItem> {

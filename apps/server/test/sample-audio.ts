@@ -11,6 +11,7 @@ export function wave(seconds: number, mark = 0): Buffer {
   return Buffer.concat([header, data]);
 }
 
+export const fixture = (name: string) => readFileSync(join(import.meta.dirname, 'fixtures', name));
+
 /** Three seconds of a tone, as ffmpeg encodes it. */
-export const encoded = (extension: 'm4a' | 'mp3' | 'ogg') =>
-  readFileSync(join(import.meta.dirname, 'fixtures', `tone.${extension}`));
+export const encoded = (extension: 'm4a' | 'mp3' | 'ogg') => fixture(`tone.${extension}`);

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { mkdir, readFile, rename, stat, writeFile } from 'node:fs/promises';
-import { join, parse, resolve } from 'node:path';
+import { join, parse } from 'node:path';
 
 import { trimmedText } from '@therapist-finder/contract';
 import { eq } from 'drizzle-orm';
@@ -9,13 +9,15 @@ import type * as z from 'zod';
 import type { Queryable } from '../../platform/database/database';
 import { OperatorError } from '../../platform/operator-error';
 import type { Command } from '../../platform/commands/command';
+import { resolveTypedPath } from '../../platform/commands/typed-path';
 import { MEDIA_URL, publishedFolderIn } from './media';
 import { PUBLISH_USAGE, readPublishOptions, titleSchema } from './publish-options';
 import { contentItems } from './schema';
 
 const MOST_MEGABYTES = 500;
 const COVER_SIDE = 768;
-const transcriptSchema = trimmedText(100_000);
+const transcriptSchema = trimmedText(100_000).min(1, 'It holds no words.');
+const DOCUMENTS = ['rtf', 'pdf', 'docx', 'odt', 'vtt', 'xml'];
 
 interface NewFile {
   name: string;
@@ -30,15 +32,16 @@ function newFile(bytes: Buffer, extension: string): NewFile {
 
 /** Reads one of the operator's files, and names it in any refusal. */
 async function take<Result>(path: string, read: (bytes: Buffer) => Promise<Result> | Result) {
+  const file = resolveTypedPath(path);
   try {
-    const entry = await stat(path);
+    const entry = await stat(file);
     if (!entry.isFile()) throw new Error('It is not a file.');
     if (entry.size === 0) throw new Error('It is empty.');
     if (entry.size > MOST_MEGABYTES * 1e6) throw new Error(`It is over ${MOST_MEGABYTES} MB.`);
-    return await read(await readFile(path));
+    return await read(await readFile(file));
   } catch (cause) {
     const { code, message } = cause as NodeJS.ErrnoException;
-    const reason = code === 'ENOENT' ? `There is no such file as ${resolve(path)}` : message;
+    const reason = code === 'ENOENT' ? `There is no such file as ${file}` : message;
     throw new OperatorError(`Cannot publish ${path}: ${reason}`, { cause });
   }
 }
@@ -58,9 +61,16 @@ async function toCover(bytes: Buffer): Promise<NewFile> {
   return newFile(encoded, 'webp');
 }
 
-function toTranscript(bytes: Buffer): string {
+async function toTranscript(bytes: Buffer): Promise<string> {
+  const { fileTypeFromBuffer } = await import('file-type');
+  const type = await fileTypeFromBuffer(bytes);
+  // Other kinds are told by a few first letters, with which a story could also begin.
+  if (type && DOCUMENTS.includes(type.ext)) {
+    throw new Error(`It is in the .${type.ext} format. Save it as plain text, in UTF-8.`);
+  }
   const text = new TextDecoder().decode(bytes);
   if (/[\0\ufffd]/.test(text)) throw new Error('It is not UTF-8 text. Save it as UTF-8.');
+  if (/^\s*<(!doctype|html)/i.test(text)) throw new Error('It is HTML. Save it as plain text.');
   return checked(
     transcriptSchema,
     text
@@ -71,8 +81,8 @@ function toTranscript(bytes: Buffer): string {
 }
 
 async function toRecording(bytes: Buffer, path: string, needsTitle: boolean) {
-  const { inspectRecording } = await import('./recording');
-  const { extension, duration_sec } = await inspectRecording(bytes);
+  const { prepareRecording } = await import('./recording');
+  const { extension, duration_sec, bytes: playable } = await prepareRecording(bytes);
   // A name such as "soft_rain" or "soft-rain" stands for words. One with spaces is written already.
   const words = parse(path).name.replace(/_+/g, ' ');
   const name = (words.includes(' ') ? words : words.replace(/-+/g, ' ')).trim();
@@ -83,7 +93,8 @@ async function toRecording(bytes: Buffer, path: string, needsTitle: boolean) {
         'Give it a --title.',
       )
     : undefined;
-  return { path, file: newFile(bytes, extension), duration_sec, title };
+  // Named for the original, since repacking an m4a stamps it with the time.
+  return { path, file: { ...newFile(bytes, extension), bytes: playable }, duration_sec, title };
 }
 
 async function store(folder: string, { name, bytes }: NewFile): Promise<void> {
@@ -104,6 +115,14 @@ async function refuseIfPresent(db: Queryable, path: string, { name }: NewFile): 
   );
 }
 
+async function requireReplaceable(db: Queryable, id: string): Promise<void> {
+  const [item] = await db.select().from(contentItems).where(eq(contentItems.id, id));
+  if (!item) throw new OperatorError(`No item has the id ${id}.`);
+  if (item.kind === 'breathing') {
+    throw new OperatorError(`"${item.title}" is a breathing guide, which plays no recording.`);
+  }
+}
+
 export const publishCommand: Command = {
   usage: 'FILE...',
   summary: 'Add m4a, mp3 or wav audio to the catalog (see publish --help)',
@@ -121,11 +140,11 @@ export const publishCommand: Command = {
       const needsTitle = !replace && !fields.title;
       const recording = await take(path, (bytes) => toRecording(bytes, path, needsTitle));
       if (!replace) await refuseIfPresent(db.owner, path, recording.file);
+      const twin = recordings.find(({ file }) => file.name === recording.file.name);
+      if (twin) throw new OperatorError(`${path} is the same recording as ${twin.path}. Give one.`);
       recordings.push(recording);
     }
-    if (replace && !(await db.owner.$count(contentItems, eq(contentItems.id, replace)))) {
-      throw new OperatorError(`No item has the id ${replace}.`);
-    }
+    if (replace) await requireReplaceable(db.owner, replace);
 
     const folder = publishedFolderIn(settings.dataDir);
     if (cover) await store(folder, cover);
