@@ -1,6 +1,8 @@
 const SERVER_SETTINGS = new Set([
   'BACKUP_DIR',
+  'CLINIC_NAME',
   'CONTACT_EMAIL',
+  'CRISIS_PHONE',
   'DATABASE_URL',
   'DATA_DIR',
   'DATA_KEY',

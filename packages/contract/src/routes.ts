@@ -67,7 +67,11 @@ export const routes = {
     path: '/about',
     summary: 'How to reach the operator',
     public: true,
-    reply: z.object({ contact_email: z.string().nullable() }),
+    reply: z.object({
+      contact_email: z.string().nullable(),
+      clinic_name: z.string().nullable(),
+      crisis_phone: z.string().nullable(),
+    }),
   },
 
   requestCode: {

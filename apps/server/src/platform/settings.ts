@@ -68,6 +68,12 @@ const environmentSchema = z.object({
     .pipe(z.array(proxySchema))
     .optional(),
   CONTACT_EMAIL: emailSchema.optional(),
+  CLINIC_NAME: z.string().max(80, 'Use 80 characters or fewer.').optional(),
+  CRISIS_PHONE: z
+    .string()
+    .regex(/^\+?(?:[ ()./-]*\d){3,15}$/, 'Use one phone number, such as +1 202 555 0143.')
+    .refine((number) => !/^\+.*\(0\)/.test(number), 'Leave out the (0), which is not dialled.')
+    .optional(),
   RATE_LIMIT_SCALE: z.coerce.number(SCALE_HINT).positive(SCALE_HINT).default(1),
 });
 
@@ -112,6 +118,8 @@ export function readSettings(environment: Environment) {
     publicUrl: data.PUBLIC_URL,
     trustedProxies: data.TRUST_PROXY ?? [],
     contactEmail: data.CONTACT_EMAIL,
+    clinicName: data.CLINIC_NAME,
+    crisisPhone: data.CRISIS_PHONE,
     rateLimitScale: data.RATE_LIMIT_SCALE,
   };
 }

@@ -4,17 +4,16 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AlertsOffer } from '@/components/connections/AlertsOffer';
+import { SafetyBanner } from '@/components/help/HelpNow';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Spoken } from '@/components/ui/Spoken';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { CRISIS_NOTICE } from '@/constants/wording';
 import { useChatOffline } from '@/hooks/useConnections';
 import { useLargeText } from '@/hooks/useLargeText';
 
 const LOOKS = {
-  caution: 'bg-caution-wash',
   sage: 'bg-sage-wash',
   second: 'bg-raised',
 };
@@ -37,10 +36,6 @@ function Strip({ icon, tone, text, role }: StripProps) {
       {role && <Spoken text={text} />}
     </View>
   );
-}
-
-export function SafetyBanner() {
-  return <Strip icon="heart" tone="caution" text={CRISIS_NOTICE} />;
 }
 
 interface FoldedProps {

@@ -1,14 +1,13 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 
 import { Row } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
-import { useAccount } from '@/hooks/useAccount';
+import { useAbout } from '@/hooks/useAbout';
 
 /** Shows nothing unless the operator has given an address. */
 export function ContactRow() {
-  const { api } = useAccount();
-  const address = useQuery({ queryKey: ['about'], queryFn: () => api.about() }).data?.contact_email;
+  const address = useAbout().contact_email;
   const { mutate: copy, data: copied } = useMutation({
     mutationFn: (text: string) => setStringAsync(text),
   });

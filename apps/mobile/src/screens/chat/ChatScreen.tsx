@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Conversation } from '@/components/chat/Conversation';
-import { SafetyBanner } from '@/components/chat/ThreadNotices';
 import { AlertsOffer } from '@/components/connections/AlertsOffer';
 import { ConnectionMenuButton } from '@/components/connections/ConnectionMenu';
 import { OnceKnown, StaleNotice } from '@/components/connections/ConnectionsStatus';
@@ -12,6 +11,7 @@ import { explainClosing } from '@/components/connections/explain-closing';
 import { WaitingCard } from '@/components/connections/WaitingCard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { SafetyBanner } from '@/components/help/HelpNow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
 import { TabScreen } from '@/components/ui/TabScreen';

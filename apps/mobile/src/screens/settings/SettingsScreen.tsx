@@ -1,4 +1,5 @@
 import { AlertSettings, ConnectionSettings } from '@/components/connections/ChatSettings';
+import { SafetyBanner } from '@/components/help/HelpNow';
 import { AppearanceSection } from '@/components/settings/AppearanceSection';
 import { ContactRow } from '@/components/settings/ContactRow';
 import { DeleteAccountRow } from '@/components/settings/DeleteAccountRow';
@@ -10,7 +11,7 @@ import { StorageSection } from '@/components/sleep/StorageSection';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/Rows';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { CRISIS_NOTICE, MEDICAL_NOTICE } from '@/constants/wording';
+import { MEDICAL_NOTICE } from '@/constants/wording';
 import { useAccount } from '@/hooks/useAccount';
 
 export function SettingsScreen() {
@@ -18,7 +19,7 @@ export function SettingsScreen() {
   return (
     <StackScreen title="Settings">
       <ProfileCard />
-      <Notice variant="caution" text={CRISIS_NOTICE} />
+      <SafetyBanner />
       {isClient && <ConnectionSettings />}
       <AlertSettings />
       {isClient && <ReminderSection />}

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { HelpNowButton } from '@/components/help/HelpNow';
 import { NightHills } from '@/components/sign-in/NightHills';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
@@ -12,11 +13,13 @@ import { ErrorNotice, Notice, OfflineNotice } from '@/components/ui/Notice';
 import { Page, PageScroll } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { MEDICAL_NOTICE } from '@/constants/wording';
+import { useAbout } from '@/hooks/useAbout';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useSession } from '@/stores/session';
 import { requestCode } from '@/stores/sign-in';
 
 export function WelcomeScreen() {
+  const { clinic_name } = useAbout();
   const navigation = useNavigation();
   const whySignedOut = useSession((session) =>
     session.status === 'signed-out' ? session.notice : undefined,
@@ -30,9 +33,22 @@ export function WelcomeScreen() {
   return (
     <Page>
       <PageScroll bottomInset={useSafeAreaInsets().bottom}>
-        <View className="pt-8">
-          <NightHills />
+        <View className="flex-row flex-wrap items-center justify-between pt-2">
+          <View className="shrink">
+            <Text variant="strong" tone="sage">
+              Therapist Finder
+            </Text>
+            {clinic_name ? (
+              <Text variant="caption" tone="second">
+                {clinic_name}
+              </Text>
+            ) : null}
+          </View>
+          <View className="-mr-4">
+            <HelpNowButton />
+          </View>
         </View>
+        <NightHills />
         <View className="gap-2">
           <Text role="heading" variant="display">
             {'Find a therapist.\nStay supported.'}

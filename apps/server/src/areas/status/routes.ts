@@ -14,5 +14,9 @@ export function statusRoutes(api: Api, services: Services): void {
     return { status: 'ok' as const };
   });
 
-  api.handle('about', async () => ({ contact_email: settings.contactEmail ?? null }));
+  api.handle('about', async () => ({
+    contact_email: settings.contactEmail ?? null,
+    clinic_name: settings.clinicName ?? null,
+    crisis_phone: settings.crisisPhone ?? null,
+  }));
 }
