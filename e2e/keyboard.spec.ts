@@ -216,11 +216,11 @@ test('a client plays a story with a timer and a background, then breathes', asyn
   await page.keyboard.press('Space');
   await expect(find('radio', '60 min')).toBeChecked();
 
-  await press(/^Background sound/);
-  await use(page.getByRole('radio', { name: sounds[0].title }), 'Space');
-  await reach(find('slider', 'Background volume'), 'Shift+Tab');
+  await press('Sounds Add a sound');
+  await use(page.getByRole('checkbox', { name: sounds[0].title }), 'Space');
   await escape();
-  await expectFocus('button', `Background sound ${sounds[0].title}`);
+  await expectFocus('button', 'Sounds Add a sound');
+  await reach(find('slider', `${sounds[0].title} volume`));
   await press('Read along', 'Close', 'Add to favourites', 'Download', 'Close the player');
   await expect(cardOf(page, stories[1])).toBeFocused();
 

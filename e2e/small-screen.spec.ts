@@ -106,10 +106,12 @@ test('a client’s screens fit the smallest phone, also with large text', async 
 
   await press(page, first('story').title);
   await expectToFit(page, 'Sleep timer');
-  await press(page, 'Background sound');
-  await page.getByRole('radio', { name: first('sleep_sound').title }).click();
-  await expectToFit(page, 'It carries on afterwards');
-  for (const name of ['Close', 'Close the player', 'Back']) await press(page, name);
+  await press(page, 'Add a sound');
+  await page.getByRole('checkbox', { name: first('sleep_sound').title }).click();
+  await expectToFit(page, '1 of 3 chosen');
+  await press(page, 'Done');
+  await expectToFit(page, 'After the story');
+  for (const name of ['Close the player', 'Back']) await press(page, name);
 
   // Even over the mini player, the thread keeps a good part of the screen.
   await page.getByRole('tab', { name: 'Chat' }).click();

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { MUSIC_CATEGORY, type ContentItem } from '@therapist-finder/contract';
 
 import type { Device } from './device';
@@ -33,8 +33,27 @@ export function sounding(page: Page) {
   );
 }
 
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+export const expectSounding = (page: Page, count: number) =>
+  expect.poll(async () => (await sounding(page)).length).toBe(count);
+
+/** For each sound, loudest first, whether it is a loop's unrolled copy, which is hours long. */
+export const unrolled = async (page: Page) =>
+  (await sounding(page)).map((one) => one.duration > 3600);
+
+export const volumes = async (page: Page) =>
+  (await sounding(page)).map(({ volume }) => volume.toFixed(2));
+
+/** From the Player: one tap to open the list, and one for each sound. */
+export async function addSounds(page: Page, sounds: ContentItem[]) {
+  await page.getByRole('button', { name: 'Add a sound' }).click();
+  for (const { title } of sounds) await page.getByRole('checkbox', { name: title }).click();
+  await button(page, 'Done').click();
+}
+
 /** An item's card on its shelf, which comes after any in "Continue listening" or "Favourites". */
-export function cardOf(page: Page, { title }: ContentItem) {
+export function cardOf(page: Page, { title }: { title: string }) {
   return page.getByRole('button', { name: title }).filter({ hasText: '·' }).last();
 }
 

@@ -41,6 +41,8 @@ export async function openDevice(
   const faults = await watchForFaults(context, line.url);
   await paceTaps(context);
   const page = await context.newPage();
+  // The Player dims when a slow step leaves it idle. This wakes it, as a person would.
+  await page.addLocatorHandler(page.getByTestId('dimmed'), (shade) => shade.dispatchEvent('click'));
   if (path !== null) await page.goto(path);
 
   /** Resolves once the service worker holds the shell, which is when the app can start offline. */

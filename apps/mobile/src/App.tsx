@@ -8,7 +8,14 @@ import { ThemeScope } from '@/components/ui/ThemeScope';
 import { useScheme } from '@/hooks/useScheme';
 import { Root } from '@/navigation/Root';
 import { CrashBoundary } from '@/screens/start/CrashBoundary';
+import { playback } from '@/stores/playback';
 import { serverReads } from '@/stores/server-reads';
+
+/** Any touch tells playback that the listener is awake, and then goes on to its control. */
+function noteTouch() {
+  playback.noteTouch();
+  return false;
+}
 
 export function App() {
   const scheme = useScheme();
@@ -19,7 +26,10 @@ export function App() {
         <QueryClientProvider client={serverReads}>
           <ThemeScope scheme={scheme}>
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-            <View className="flex-1 items-center bg-page">
+            <View
+              className="flex-1 items-center bg-page"
+              onStartShouldSetResponderCapture={noteTouch}
+            >
               <View role="main" className="w-full max-w-column flex-1 border-divider sm:border-x">
                 <CrashBoundary>
                   <Root />

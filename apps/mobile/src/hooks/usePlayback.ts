@@ -3,11 +3,20 @@ import { useStore } from 'zustand';
 
 import type { Listening } from '@/lib/audio/listening';
 import type { PlaybackState } from '@/lib/audio/playback-state';
+import { mainItemsOf } from '@/lib/audio/selection';
 import { listening } from '@/stores/listening';
 import { playback } from '@/stores/playback';
 
 export const usePlayback = <Part>(select: (state: PlaybackState) => Part) =>
   useStore(playback.state, select);
+
+/** Whether this item is what plays: over any sounds, or as the only sound. */
+export function useIsPlaying(id: string): boolean {
+  return usePlayback((state) => {
+    const [first, second] = mainItemsOf(state);
+    return state.playing && !state.outcome && !second && first?.id === id;
+  });
+}
 
 /** Changes every second, so it belongs in the smallest component that shows it. */
 export const useProgress = () => useStore(playback.progress);

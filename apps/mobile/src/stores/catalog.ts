@@ -1,11 +1,14 @@
+import type { ContentItem } from '@therapist-finder/contract';
 import { Image } from 'expo-image';
 
 import type { Account } from '@/lib/account/account';
 import { mediaUrl } from '@/lib/api/media-url';
-import { createCatalogStore, NO_CATALOG, openCatalog } from '@/lib/catalog/catalog';
+import { createCatalogStore, openCatalog, type PrepareCatalog } from '@/lib/catalog/catalog';
 import { onReturn } from '@/lib/conditions/conditions';
 
 export const catalog = createCatalogStore();
+
+export const catalogItems = (): ContentItem[] => catalog.getState().items ?? [];
 
 let refresh: (() => Promise<void>) | undefined;
 
@@ -19,13 +22,8 @@ catalog.subscribe(({ items }, before) => {
   if (covers.length > 0) void Image.prefetch(covers, 'disk');
 });
 
-export function startCatalog(account: Account): void {
-  refresh = openCatalog(catalog, account);
+export function startCatalog(account: Account, prepare: PrepareCatalog): void {
+  refresh = openCatalog(catalog, account, prepare);
   void refresh();
   account.signal.addEventListener('abort', onReturn(account.conditions, refreshCatalog));
-}
-
-export function stopCatalog(): void {
-  refresh = undefined;
-  catalog.setState(NO_CATALOG);
 }

@@ -1,37 +1,41 @@
+import type { ContentItem } from '@therapist-finder/contract';
+
 import type { Account } from '@/lib/account/account';
 import { mediaUrl } from '@/lib/api/media-url';
 import { deviceConditions } from '@/lib/conditions/device-conditions';
+import { saveOnChange } from '@/lib/database/save-on-change';
 import { storedValue } from '@/lib/database/stored-value';
-import { Downloads, type DownloadsState } from '@/lib/downloads/downloads';
+import { Downloads } from '@/lib/downloads/downloads';
+import {
+  NO_DOWNLOADS,
+  upgradeDownloads,
+  type SavedDownloads,
+  type StoredDownloads,
+} from '@/lib/downloads/downloads-state';
 import { mediaFiles } from '@/lib/downloads/media-files';
 
-import { catalog } from './catalog';
+import { catalog, catalogItems } from './catalog';
 
 export const downloads = new Downloads({
   files: mediaFiles,
+  conditions: deviceConditions,
+  items: catalogItems,
   urlOf: mediaUrl,
-  isOnline: () => deviceConditions.getState().online,
 });
 
-const saved = storedValue<{ version: 1; kept: DownloadsState['kept'] }>('downloads');
-// A full disk must not stop the audio.
-const ignore = () => undefined;
-let stopSaving: (() => void) | undefined;
-
-catalog.subscribe(({ items }, before) => {
-  if (items && before.items && items !== before.items) downloads.follow(before.items, items);
+catalog.subscribe(({ items, error }, before) => {
+  const isServerBack = before.error && !error;
+  if (items && (items !== before.items || isServerBack)) downloads.syncWithCatalog();
 });
 
-export async function startDownloads({ db, signal }: Account): Promise<void> {
-  const index = await saved.read(db);
-  await downloads.restore(index?.kept ?? {}).catch(ignore);
-  if (signal.aborted) return;
-  stopSaving = downloads.state.subscribe(({ kept }, before) => {
-    if (kept !== before.kept) saved.write(db, { version: 1, kept }).catch(ignore);
-  });
-}
+const stored = storedValue<StoredDownloads>('downloads');
+const toStored = ({ kept, requests }: SavedDownloads) => ({ version: 2 as const, kept, requests });
 
-export function stopDownloads(): void {
-  stopSaving?.();
-  downloads.close();
+export async function loadDownloads(account: Account, cachedItems: ContentItem[]): Promise<void> {
+  const saved = (await stored.read(account.db)) ?? toStored(NO_DOWNLOADS);
+  // A browser without file storage can still stream.
+  await downloads.restore(upgradeDownloads(saved, cachedItems)).catch(() => undefined);
+  if (account.signal.aborted) return;
+  const save = saveOnChange(account, downloads.state, stored, toStored);
+  if (saved.version === 1) await save();
 }

@@ -1,25 +1,26 @@
 import type { AccountService } from '@/lib/account/account';
 import { allowBackgroundAudio } from '@/lib/audio/expo-player';
+import { NO_LISTENING } from '@/lib/audio/listening';
+import { NO_CATALOG } from '@/lib/catalog/catalog';
+import { NO_DOWNLOADS } from '@/lib/downloads/downloads-state';
 
-import { catalog, startCatalog, stopCatalog } from './catalog';
-import { downloads, startDownloads, stopDownloads } from './downloads';
-import { startListening, stopListening } from './listening';
+import { catalog, startCatalog } from './catalog';
+import { downloads, loadDownloads } from './downloads';
+import { listening, loadListening } from './listening';
 import { playback } from './playback';
 
 export const wellbeingService: AccountService = {
   start(account) {
     void allowBackgroundAudio();
-    // The catalog comes last, so that nothing can be played before the device's data is read.
-    Promise.all([startListening(account), startDownloads(account)]).then(
-      () => account.signal.aborted || startCatalog(account),
-      (error: unknown) => account.signal.aborted || catalog.setState({ error }),
+    startCatalog(account, (items) =>
+      Promise.all([loadListening(account, items), loadDownloads(account, items)]),
     );
     return () => {
-      playback.stop();
-      stopDownloads();
-      stopListening();
-      stopCatalog();
+      playback.close();
+      downloads.close();
+      listening.setState(NO_LISTENING);
+      catalog.setState(NO_CATALOG);
     };
   },
-  erase: () => downloads.restore({}),
+  erase: () => downloads.restore(NO_DOWNLOADS),
 };

@@ -20,7 +20,7 @@ export class MemoryMediaFiles implements MediaFiles {
     this.fetched.push(url);
     await Promise.resolve();
     onProgress(0.5);
-    await this.gate;
+    await Promise.race([this.gate, new Promise((end) => signal.addEventListener('abort', end))]);
     if (this.broken || signal.aborted) throw new Error('The download was cut short.');
     this.files.set(name, url);
     return this.bytesEach;

@@ -1,21 +1,22 @@
 // The playback controller on a simulated phone whose JavaScript timers never fire.
 // A test file that uses it mocks expo-audio with ./fake-expo-audio.
 import { onTestFinished, vi } from 'vitest';
+import { createStore } from 'zustand/vanilla';
 
-import { createListeningStore } from '../../src/lib/audio/listening';
 import { createPlayer } from '../../src/lib/audio/create-player';
+import { createListeningStore } from '../../src/lib/audio/listening';
 import { Playback } from '../../src/lib/audio/playback';
 import { Downloads } from '../../src/lib/downloads/downloads';
 import { phone } from './fake-expo-audio';
 import { MemoryMediaFiles } from './memory-media-files';
-import { sampleContent } from './sample-content';
+import { moreContent, sampleContent } from './sample-content';
 
-const TICK_SECONDS = 0.5;
-const items = Object.values(sampleContent);
+export const TICK_SECONDS = 0.5;
+const items = Object.values({ ...sampleContent, ...moreContent });
 
 /** Lets queued events and promises run, with no time passing. */
 export async function settled() {
-  for (let turn = 0; turn < 40; turn++) await Promise.resolve();
+  for (let turn = 0; turn < 200; turn++) await Promise.resolve();
 }
 
 export function setUpPlayback(os: 'android' | 'ios') {
@@ -26,27 +27,70 @@ export function setUpPlayback(os: 'android' | 'ios') {
     durationOf: (uri) => items.find((item) => uri.endsWith(item.audio_url))!.duration_sec,
   });
   const files = new MemoryMediaFiles();
-  const network = { online: true };
+  const covers = new Map<string, string>();
+  const conditions = createStore(() => ({ online: true, foreground: true }));
   const listening = createListeningStore();
-  const downloads = new Downloads({ files, urlOf: (path) => path, isOnline: () => network.online });
-  const findAudio = (id: string) => items.find((item) => item.id === id);
-  const playback = new Playback({ createPlayer, sources: downloads, listening, findAudio });
+  const shared = { conditions, items: () => items };
+  const downloads = new Downloads({ ...shared, files, urlOf: (path) => path });
+  const startApp = () =>
+    new Playback({
+      ...shared,
+      createPlayer,
+      findCover: async (path) => covers.get(path),
+      sources: downloads,
+      listening,
+    });
+  const playback = startApp();
 
   /** Moves the clock without running any timer. Only the players' own events arrive. */
   async function pass(seconds: number, onTick?: () => void) {
     await settled();
     for (let left = seconds; left > 0; left -= TICK_SECONDS) {
       vi.setSystemTime(Date.now() + TICK_SECONDS * 1000);
+      const isEnding = phone.players.some(
+        ({ playing, position, duration }) => playing && position + TICK_SECONDS >= duration,
+      );
       for (const player of phone.players) player.advance(TICK_SECONDS);
-      await Promise.resolve();
+      // The next track loads in less than a tick.
+      await (isEnding ? settled() : Promise.resolve());
       onTick?.();
     }
     await settled();
   }
 
-  return { playback, listening, downloads, files, network, pass, now: playback.state.getState };
+  /** The app hears that it is leaving the foreground just before the lock takes hold. */
+  function setLocked(locked: boolean) {
+    if (!locked) phone.locked = false;
+    conditions.setState({ foreground: !locked });
+    phone.locked = locked;
+  }
+
+  function setOnline(online: boolean) {
+    files.broken = !online;
+    phone.setOnline(online);
+    conditions.setState({ online });
+  }
+
+  const now = playback.state.getState;
+  return {
+    playback,
+    startApp,
+    listening,
+    downloads,
+    files,
+    covers,
+    pass,
+    setLocked,
+    setOnline,
+    now,
+  };
 }
 
 export function playerOf(item: { audio_url: string }) {
   return phone.players.find((player) => player.uri?.endsWith(item.audio_url))!;
+}
+
+/** The titles of what can be heard. */
+export function audibleTitles() {
+  return items.filter((item) => phone.audible().includes(playerOf(item))).map(({ title }) => title);
 }

@@ -41,3 +41,13 @@ export const sampleContent = {
     duration_sec: 300,
   }),
 };
+
+/** Enough besides for a mix of three, and for one item to follow another. */
+export const moreContent = {
+  fire: sample('Sample Fire', { loop: true, category: 'Indoors', duration_sec: 200 }),
+  wind: sample('Sample Wind', { loop: true, category: 'Wind', duration_sec: 170 }),
+  harp: sample('Sample Harp', { category: MUSIC_CATEGORY, duration_sec: 240 }),
+  tale: sample('Sample Tale', { kind: 'story', category: 'Story', duration_sec: 780 }),
+  fable: sample('Sample Fable', { kind: 'story', category: 'Story', duration_sec: 1800 }),
+  saga: sample('Sample Saga', { kind: 'story', category: 'Story', duration_sec: 1900 }),
+};

@@ -1,21 +1,23 @@
+import type { ContentItem } from '@therapist-finder/contract';
+
 import { Notice, RetryNotice } from '@/components/ui/Notice';
 import { OFFLINE_AUDIO } from '@/constants/wording';
 import { useDownload, useNeedsNetwork } from '@/hooks/useDownloads';
 import { usePlayback } from '@/hooks/usePlayback';
-import type { AudioItem } from '@/lib/audio/layer';
+import { failedTitleOf } from '@/lib/audio/playback-state';
 import { downloads } from '@/stores/downloads';
 import { playback } from '@/stores/playback';
 
 /** The most pressing thing that has gone wrong, if anything has. */
-export function PlaybackNotice({ item }: { item: AudioItem }) {
-  const failed = usePlayback(({ outcome }) => outcome === 'failed');
-  const failedBackground = usePlayback((state) => state.backgroundFailed && state.background);
+export function PlaybackNotice({ items }: { items: ContentItem[] }) {
+  const itemFailed = usePlayback(({ outcome }) => outcome === 'failed');
+  const failedTitle = usePlayback(failedTitleOf);
   const buffering = usePlayback((state) => state.buffering);
-  const needsNetwork = useNeedsNetwork(item);
-  const download = useDownload(item.audio_url);
+  const needsNetwork = useNeedsNetwork(...items);
+  const download = useDownload(items.map(({ id }) => id));
   const resume = () => playback.resume();
 
-  if (failed) {
+  if (itemFailed) {
     const text = needsNetwork
       ? `${OFFLINE_AUDIO}. Your place is saved.`
       : 'This wouldn’t play. Check your connection and try again.';
@@ -24,14 +26,15 @@ export function PlaybackNotice({ item }: { item: AudioItem }) {
   if (buffering && needsNetwork) {
     return <Notice role="status" icon="cloud-offline-outline" text="Waiting for a connection." />;
   }
-  if (failedBackground) {
-    return <RetryNotice text={`“${failedBackground.title}” wouldn’t play.`} onRetry={resume} />;
+  if (failedTitle) {
+    const text = `“${failedTitle}” wouldn’t play. Check your connection and try again.`;
+    return <RetryNotice text={text} onRetry={resume} />;
   }
   if (download === 'failed') {
     return (
       <RetryNotice
-        text="The download didn’t finish. Check your connection and your free space."
-        onRetry={() => downloads.download(item.audio_url)}
+        text="The download didn’t finish, and will be tried again. Check your connection and your free space."
+        onRetry={() => downloads.retry()}
       />
     );
   }

@@ -1,32 +1,33 @@
 import { View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useListening, usePlayback } from '@/hooks/usePlayback';
-import { TIMER_MINUTES } from '@/lib/audio/sleep-timer';
+import type { PlaybackState } from '@/lib/audio/playback-state';
+import { EXTRA_MINUTES, TIMER_MINUTES } from '@/lib/audio/sleep-timer';
 import { formatTime } from '@/lib/dates';
 import { playback } from '@/stores/playback';
 
-function useTimerNote(isSet: boolean): string {
-  const stopsAt = usePlayback((state) => state.stopsAt);
-  const stoppedByTimer = usePlayback((state) => state.stoppedByTimer);
+function noteFor({ stopsAt, runsOutAt, stoppedByTimer }: PlaybackState): string {
+  if (runsOutAt) return `Ends early, at ${formatTime(runsOutAt)}`;
   if (stopsAt) return `Stops at ${formatTime(stopsAt)}`;
-  if (!isSet) return '';
   return stoppedByTimer ? 'Stopped by the timer' : 'Starts when you play';
 }
 
 export function TimerCard() {
   const chosen = useListening((state) => state.timerMinutes);
-  const note = useTimerNote(chosen !== null);
+  const note = usePlayback(noteFor);
+  const isRunning = usePlayback(({ stopsAt }) => stopsAt !== null);
   return (
     <Card flush className="gap-1.5 px-4 pb-2.5 pt-4">
       <View className="flex-row flex-wrap items-center gap-x-2">
         <Icon name="moon-outline" size={18} color="action" />
         <Text className="grow font-medium">Sleep timer</Text>
         <Text variant="caption" tone="quiet" aria-live="polite">
-          {note}
+          {chosen ? note : ''}
         </Text>
       </View>
       <View role="radiogroup" aria-label="Sleep timer" className="flex-row flex-wrap gap-x-1.5">
@@ -42,6 +43,16 @@ export function TimerCard() {
           />
         ))}
       </View>
+      {isRunning && (
+        <Button
+          label={`+${EXTRA_MINUTES} min`}
+          variant="plain"
+          compact
+          repeatable
+          className="-my-1.5"
+          onPress={() => playback.extendTimer()}
+        />
+      )}
     </Card>
   );
 }

@@ -7,7 +7,9 @@ import { OFFLINE_AUDIO } from '@/constants/wording';
 import { useRecentAudio } from '@/hooks/useCatalog';
 import { useNeedsNetwork } from '@/hooks/useDownloads';
 import { useOpenItem } from '@/hooks/useOpenItem';
-import type { AudioItem } from '@/lib/audio/layer';
+import { useIsPlaying } from '@/hooks/usePlayback';
+import { positionIn, type Place } from '@/lib/audio/place';
+import type { AudioItem } from '@/lib/audio/selection';
 import { itemSummary, lengthLabel } from '@/lib/catalog/labels';
 
 import { Cover } from './Cover';
@@ -15,7 +17,9 @@ import { ShelfRow } from './Shelf';
 
 const MOST_SHOWN = 6;
 
-function RecentCard({ item, position }: { item: AudioItem; position: number }) {
+function RecentCard({ item, place }: { item: AudioItem; place: Place }) {
+  const position = positionIn(item.duration_sec, place);
+  const isPlaying = useIsPlaying(item.id);
   const open = useOpenItem();
   const needsNetwork = useNeedsNetwork(item);
   const summary = item.loop
@@ -44,7 +48,11 @@ function RecentCard({ item, position }: { item: AudioItem; position: number }) {
           </View>
         )}
       </View>
-      <Icon name={needsNetwork ? 'cloud-offline-outline' : 'play'} color="action" />
+      {isPlaying ? (
+        <Icon name="volume-medium" color="action" label="Playing" />
+      ) : (
+        <Icon name={needsNetwork ? 'cloud-offline-outline' : 'play'} color="action" />
+      )}
     </Card>
   );
 }

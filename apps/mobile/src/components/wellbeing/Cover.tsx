@@ -35,3 +35,20 @@ export function Cover({ item, className, children, ...props }: ViewProps & { ite
     </View>
   );
 }
+
+/** One item's picture, or a mix's side by side. */
+export function Covers({
+  items,
+  className,
+  children,
+  ...props
+}: ViewProps & { items: ContentItem[] }) {
+  return (
+    <View className={clsx('flex-row overflow-hidden', className)} {...props}>
+      {items.map((item) => (
+        <Cover key={item.id} item={item} className="flex-1" />
+      ))}
+      {children}
+    </View>
+  );
+}

@@ -14,16 +14,24 @@ import { ItemCard } from './ItemCard';
 // The rest are behind "See all", so a shelf costs the same however large the catalog is.
 const MOST_ON_A_SHELF = 8;
 
+export const useShelfCardWidth = () => (useLargeText() ? 'w-60' : 'w-[156px]');
+
+export function ShelfTitle({ title, children }: { title: string; children?: ReactNode }) {
+  return (
+    <View className="min-h-11 flex-row items-center gap-2">
+      <Text role="heading" aria-level={2} variant="heading" className="flex-1">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
 /** A titled row that scrolls sideways, out to the screen's edges. */
 export function ShelfRow(props: { title: string; action?: ReactNode; children: ReactNode }) {
   return (
     <View>
-      <View className="min-h-11 flex-row items-center gap-2">
-        <Text role="heading" aria-level={2} variant="heading" className="flex-1">
-          {props.title}
-        </Text>
-        {props.action}
-      </View>
+      <ShelfTitle title={props.title}>{props.action}</ShelfTitle>
       <ScrollView
         horizontal
         role="group"
@@ -43,7 +51,7 @@ export function Shelf({ collection }: { collection: CollectionName }) {
   const navigation = useNavigation();
   const items = useCollection(collection);
   const title = COLLECTION_TITLES[collection];
-  const largeText = useLargeText();
+  const cardWidth = useShelfCardWidth();
   if (items.length === 0) return null;
   return (
     <ShelfRow
@@ -62,7 +70,7 @@ export function Shelf({ collection }: { collection: CollectionName }) {
       }
     >
       {items.slice(0, MOST_ON_A_SHELF).map((item) => (
-        <ItemCard key={item.id} item={item} className={largeText ? 'w-60' : 'w-[156px]'} />
+        <ItemCard key={item.id} item={item} className={cardWidth} />
       ))}
     </ShelfRow>
   );

@@ -9,9 +9,10 @@ import { runOverdueTimers } from '../timers';
 import {
   SKIP_SECONDS,
   type MediaPlayer,
+  type PlayerListener,
   type PlayerState,
-  type PlayerStatus,
 } from './media-player';
+import { positionIn, type Place } from './place';
 
 // iOS can report the stop at the end of a recording before it reports the end.
 const END_MARGIN = 0.5;
@@ -25,19 +26,27 @@ export function allowBackgroundAudio(): Promise<void> {
   });
 }
 
-/** Each platform spells waiting differently, and none may be mistaken for a pause. */
-function stateOf(player: AudioPlayer, status: AudioStatus): PlayerState {
+/** Each platform spells waiting differently, and none may be taken for a pause. Null if unsure. */
+function stateOf(
+  player: AudioPlayer,
+  status: AudioStatus,
+  justFinished = false,
+): PlayerState | null {
+  // First, since on Android each property of the player blocks on the main thread.
+  if (status.timeControlStatus === 'playing' && status.isLoaded) return 'playing';
   if (status.playbackState === 'ended') return 'ended';
   if (status.playbackState === 'buffering' || !player.isLoaded) return 'waiting';
-  if (status.timeControlStatus === 'playing') return 'playing';
+  if (status.timeControlStatus === 'waitingToPlayAtSpecifiedRate') return 'waiting';
   // A browser's player does not count as playing at 0, where it starts and where a loop wraps.
   if (!player.paused) return status.currentTime === 0 ? 'playing' : 'waiting';
+  if (justFinished) return 'ended';
+  // Not yet `ended`: were it unplugged headphones, the next story would start on the speaker.
   const atEnd = status.duration > 0 && status.currentTime >= status.duration - END_MARGIN;
-  return atEnd && !status.loop ? 'ended' : 'paused';
+  return atEnd && !status.loop ? null : 'paused';
 }
 
 export function createExpoPlayer(
-  onStatus: (status: PlayerStatus) => void,
+  { onStatus, shouldPlay }: PlayerListener,
   tickMs: number,
 ): MediaPlayer {
   const player = createAudioPlayer(null, {
@@ -48,83 +57,81 @@ export function createExpoPlayer(
     allowsExternalPlayback: false,
   });
   let volume = 1;
-  let wanted = false;
   let released = false;
-  /** A starting position that is not reached yet. iOS can seek only once it has loaded. */
-  let pendingSeek: { position: number; seeking: boolean } | null = null;
+  /** Null while it doesn't hold the lock screen. */
+  let lockScreenSeekable: boolean | null = null;
+  /** A place that is not reached yet. iOS can seek only once it has loaded. */
+  let pendingSeek: { place: Place; started?: true } | null = null;
+
+  function play() {
+    if (pendingSeek) return;
+    player.play();
+    // During a call Android declines to play, and sends no event to say so.
+    void Promise.resolve().then(() => report());
+  }
 
   function seekWhenLoaded() {
     const target = pendingSeek;
-    if (!target || target.seeking || !player.isLoaded) return;
-    target.seeking = true;
-    void player.seekTo(target.position, 0, 0).then(() => {
+    if (!target || target.started || !player.isLoaded) return;
+    target.started = true;
+    void player.seekTo(positionIn(player.duration, target.place), 0, 0).then(() => {
       if (pendingSeek !== target) return;
       pendingSeek = null;
-      if (wanted) player.play();
+      if (shouldPlay()) play();
     });
   }
 
   function report(event?: AudioStatus) {
-    if (released) return;
     runOverdueTimers();
+    if (released) return;
     // Events queue up behind taps, so only what the player says now can be acted on.
     const status = player.currentStatus;
-    let state = pendingSeek ? 'waiting' : stateOf(player, status);
+    const { duration } = status;
+    const position = pendingSeek ? positionIn(duration, pendingSeek.place) : status.currentTime;
+    let state = pendingSeek ? 'waiting' : stateOf(player, status, event?.didJustFinish);
     if (event?.error) state = 'failed';
-    else if (event?.didJustFinish) state = 'ended';
-    else seekWhenLoaded();
-    if (state === 'playing' || state === 'paused') wanted = state === 'playing';
-    onStatus({
-      state,
-      position: pendingSeek?.position ?? status.currentTime,
-      duration: status.duration,
-    });
+    seekWhenLoaded();
+    if (state) onStatus({ state, position, duration });
   }
 
+  const isPaused = () => stateOf(player, player.currentStatus) === 'paused';
   const subscription = player.addListener('playbackStatusUpdate', report);
 
   return {
     load({ uri, loop, startAt }) {
-      pendingSeek = startAt > 0 ? { position: startAt, seeking: false } : null;
+      pendingSeek = startAt.position > 0 ? { place: startAt } : null;
       // `replace` would otherwise carry on playing, from the start.
-      if (wanted) player.pause();
-      wanted = false;
+      player.pause();
       player.replace({ uri });
       player.loop = loop;
       player.volume = volume;
     },
-    play() {
-      wanted = true;
-      if (pendingSeek) return;
-      player.play();
-      // During a call Android declines to play, and sends no event to say so.
-      void Promise.resolve().then(() => report());
-    },
+    play,
     pause() {
-      wanted = false;
-      player.pause();
+      // On Android, pausing a player that a call has already paused would cancel its return.
+      if (!isPaused()) player.pause();
     },
-    seek(position) {
-      pendingSeek = { position, seeking: false };
+    seek(place) {
+      pendingSeek = { place };
       seekWhenLoaded();
     },
     setVolume(next) {
       if (next !== volume) player.volume = volume = next;
     },
-    isPaused: () => (pendingSeek ? !wanted : stateOf(player, player.currentStatus) === 'paused'),
-    showOnLockScreen(card) {
-      if (!card) return player.clearLockScreenControls();
-      player.setActiveForLockScreen(
-        true,
-        { title: card.title, artist: card.subtitle, artworkUrl: card.coverUrl },
-        {
-          isLiveStream: !card.seekable,
-          showSeekBackward: card.seekable,
-          showSeekForward: card.seekable,
-          seekBackwardIntervalSeconds: SKIP_SECONDS,
-          seekForwardIntervalSeconds: SKIP_SECONDS,
-        },
-      );
+    isPaused: () => !pendingSeek && isPaused(),
+    showOnLockScreen(info) {
+      const wasSeekable = lockScreenSeekable;
+      lockScreenSeekable = info?.seekable ?? null;
+      if (!info) return player.clearLockScreenControls();
+      const metadata = { title: info.title, artist: info.subtitle, artworkUrl: info.coverUri };
+      if (info.seekable === wasSeekable) return player.updateLockScreenMetadata(metadata);
+      player.setActiveForLockScreen(true, metadata, {
+        isLiveStream: !info.seekable,
+        showSeekBackward: info.seekable,
+        showSeekForward: info.seekable,
+        seekBackwardIntervalSeconds: SKIP_SECONDS,
+        seekForwardIntervalSeconds: SKIP_SECONDS,
+      });
     },
     release() {
       released = true;

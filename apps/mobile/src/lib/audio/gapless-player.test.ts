@@ -19,14 +19,14 @@ async function beginHandover(unplayable = (_uri: string) => false) {
   phone.reset({ os: 'ios', durationOf: () => 90, unplayable });
   const copy = { uri: 'blob:unrolled', close: vi.fn() };
   const createPlayer = withGaplessLoops(
-    (report) => createExpoPlayer(report, 1),
+    (listener) => createExpoPlayer(listener, 1),
     async () => copy,
   );
   const onStatus = vi.fn();
-  const player = createPlayer(onStatus);
+  const player = createPlayer({ onStatus, shouldPlay: () => true });
   player.setVolume(0.5);
   player.showOnLockScreen({ title: 'Rain', subtitle: '', seekable: false });
-  player.load({ uri: 'blob:original', loop: true, startAt: 0 });
+  player.load({ uri: 'blob:original', loop: true, startAt: { position: 0, duration: 0 } });
   player.play();
   await tick();
   await tick();

@@ -8,31 +8,32 @@ import type {
 import type { UnrolledLoop } from './unroll-loop';
 
 // A longer loop would take hundreds of megabytes to decode, and seldom repeats anyway.
-const LONGEST_UNROLLED = 240;
+const LONGEST_UNROLLED = 300;
 // How far the unrolled copy must have played to count as heard.
 const HANDOVER_SECONDS = 0.05;
 
 /**
  * A browser repeats a file by seeking, which drops a few milliseconds each time. So a loop starts
- * from its own file, at once, and a second player takes over with an unrolled copy when that is ready.
+ * from its own file, and a second player takes over with an unrolled copy when that is ready.
  * If the copy can't be made or played, the first player simply carries on.
  */
 export function withGaplessLoops(
   createPlayer: CreatePlayer,
   unroll: (uri: string) => Promise<UnrolledLoop>,
 ): CreatePlayer {
-  return (onStatus) => {
+  return ({ onStatus, shouldPlay }) => {
     let volume = 1;
-    let card: LockScreenInfo | null = null;
+    let lockScreen: LockScreenInfo | null = null;
     let job: { recording: Recording; started: boolean; copy?: UnrolledLoop } | null = null;
     let incoming: { player: MediaPlayer; from: number; isHeard?: true } | null = null;
     let handedOver = false;
     let active = open();
 
     function open(): MediaPlayer {
-      const player = createPlayer((status) =>
-        player === active ? onActive(status) : onIncoming(status),
-      );
+      const player = createPlayer({
+        shouldPlay,
+        onStatus: (status) => (player === active ? onActive(status) : onIncoming(status)),
+      });
       return player;
     }
 
@@ -75,7 +76,8 @@ export function withGaplessLoops(
       } else if (current.copy && !incoming) {
         incoming = { player: open(), from: position };
         applyVolume();
-        incoming.player.load({ uri: current.copy.uri, loop: true, startAt: position });
+        const startAt = { position, duration: 0 };
+        incoming.player.load({ uri: current.copy.uri, loop: true, startAt });
         incoming.player.play();
       }
     }
@@ -92,7 +94,7 @@ export function withGaplessLoops(
       incoming = null;
       handedOver = true;
       applyVolume();
-      active.showOnLockScreen(card);
+      active.showOnLockScreen(lockScreen);
     }
 
     return {
@@ -106,13 +108,13 @@ export function withGaplessLoops(
       },
       play: () => active.play(),
       pause,
-      seek: (position) => active.seek(position),
+      seek: (place) => active.seek(place),
       setVolume(next) {
         volume = next;
         applyVolume();
       },
       isPaused: () => active.isPaused(),
-      showOnLockScreen: (next) => active.showOnLockScreen((card = next)),
+      showOnLockScreen: (next) => active.showOnLockScreen((lockScreen = next)),
       release() {
         abandonJob();
         active.release();

@@ -1,24 +1,22 @@
+import type { Place } from './place';
+
 /** `waiting` means it should be heard, but has nothing to play yet. */
 export type PlayerState = 'waiting' | 'playing' | 'paused' | 'ended' | 'failed';
 
-export interface PlayerStatus {
+export interface PlayerStatus extends Place {
   state: PlayerState;
-  /** In seconds, like every time in this folder that isn't marked otherwise. */
-  position: number;
-  /** 0 until it is known. */
-  duration: number;
 }
 
 export interface Recording {
   uri: string;
   loop: boolean;
-  startAt: number;
+  startAt: Place;
 }
 
 export interface LockScreenInfo {
   title: string;
   subtitle: string;
-  coverUrl?: string;
+  coverUri?: string;
   seekable: boolean;
 }
 
@@ -28,16 +26,22 @@ export interface MediaPlayer {
   load(recording: Recording): void;
   play(): void;
   pause(): void;
-  seek(position: number): void;
+  seek(place: Place): void;
   setVolume(volume: number): void;
   /** Asked of the player itself, so it can be ahead of the last status. */
   isPaused(): boolean;
-  showOnLockScreen(card: LockScreenInfo | null): void;
+  showOnLockScreen(info: LockScreenInfo | null): void;
   /** For good: afterwards nothing, the operating system included, can make it sound. */
   release(): void;
 }
 
-/** `onStatus` is called from native code on each change, and steadily while playing. */
-export type CreatePlayer = (onStatus: (status: PlayerStatus) => void) => MediaPlayer;
+export interface PlayerListener {
+  /** Called from native code on each change, and steadily while playing. */
+  onStatus(status: PlayerStatus): void;
+  /** Asked when a seek ends. */
+  shouldPlay(): boolean;
+}
+
+export type CreatePlayer = (listener: PlayerListener) => MediaPlayer;
 
 export const SKIP_SECONDS = 15;

@@ -1,95 +1,155 @@
-import { shallow } from 'zustand/vanilla/shallow';
+import type { ContentItem } from '@therapist-finder/contract';
 import { createStore } from 'zustand/vanilla';
 
-import { takesBackground } from '../catalog/collections';
-import type { PlayerState, CreatePlayer } from './media-player';
-import { Layer, type AudioItem, type AudioSources } from './layer';
-import { forgetPosition, rememberPosition, resumePosition, type ListeningStore } from './listening';
-import { IDLE, NO_PROGRESS, type PlaybackState, type Progress } from './playback-state';
-import { SleepTimer, type TimerMinutes } from './sleep-timer';
+import { hasReturned, type Conditions, type ConditionsState } from '../conditions/conditions';
+import type { AudioSources, Layer } from './layer';
+import { Layers } from './layers';
+import type { AfterStory, ListeningStore } from './listening';
+import { LockScreen, type FindCover } from './lock-screen';
+import type { CreatePlayer, PlayerState } from './media-player';
+import type { Mix } from './mixes';
+import type { Place } from './place';
+import { IDLE, NO_PROGRESS, setIfChanged, type PlaybackState } from './playback-state';
+import { msLeftIn, Queue } from './queue';
+import { SavedPlaces } from './saved-places';
+import { readSelection, saveSelection, withBackground } from './saved-selection';
+import {
+  hasSelection,
+  isSelected,
+  isSound,
+  NO_SELECTION,
+  volumeOf,
+  withBackgroundMix,
+  withLevel,
+  withSoundToggled,
+  type AudioItem,
+  type Selection,
+  type Sound,
+} from './selection';
+import { fadeGain, SleepTimer, type TimerMinutes } from './sleep-timer';
 
-const REMEMBER_EVERY = 10;
+// The time at which the audio runs out wavers from tick to tick. Screens hear of no less than this.
+const ESTIMATE_MARGIN_MS = 2000;
 
 export interface PlaybackParts {
   createPlayer: CreatePlayer;
+  findCover: FindCover;
   sources: AudioSources;
   listening: ListeningStore;
-  findAudio(id: string): AudioItem | undefined;
+  conditions: Conditions;
+  /** The catalog. */
+  items(): ContentItem[];
 }
 
-/** Everything that is heard: an item, the sound under it, and the timer that stops both. */
+/** Takes what the listener and the players do, and keeps the parts of playback in step. */
 export class Playback {
   readonly state = createStore<PlaybackState>(() => IDLE);
-  readonly progress = createStore<Progress>(() => NO_PROGRESS);
+  /** In whole seconds, and in a store of its own, so that a tick reaches only what shows it. */
+  readonly progress = createStore<Place>(() => NO_PROGRESS);
 
-  private readonly timer = new SleepTimer();
-  private main: Layer | null = null;
-  private under: Layer | null = null;
-  private lockScreenOwner: Layer | null = null;
-  private lockScreenItem: AudioItem | null = null;
-  private deadlineTimer?: ReturnType<typeof setTimeout>;
+  private readonly timer = new SleepTimer(() => this.refresh());
+  private readonly layers: Layers;
+  private readonly queue: Queue;
+  private readonly lockScreen: LockScreen;
+  private readonly places: SavedPlaces;
 
-  constructor(private readonly parts: PlaybackParts) {}
+  constructor(private readonly parts: PlaybackParts) {
+    this.layers = new Layers({
+      ...parts,
+      shouldPlay: () => this.now.playing && !this.timer.isUp,
+      isForeground: () => parts.conditions.getState().foreground,
+      onStatus: (layer, previous) => this.handleStatus(layer, previous),
+    });
+    this.queue = new Queue({ ...parts, timer: this.timer });
+    this.lockScreen = new LockScreen(parts.findCover);
+    this.places = new SavedPlaces(parts.listening);
+    parts.conditions.subscribe((now, before) => this.handleConditions(now, before));
+  }
 
-  /** Starts an item where it was left, with the remembered background sound and timer. */
-  play(item: AudioItem): void {
-    const open = this.main?.item;
-    if (open?.id !== item.id || open.audio_url !== item.audio_url) this.cue(item);
+  /** Starts an item where it was left, or at `from`, with the remembered sounds and timer. */
+  play(item: AudioItem, from?: Place): void {
+    if (isSound(item)) {
+      this.playMix([{ item, level: 1 }], null);
+      return this.places.save(item, this.places.placeOf(item));
+    }
+    if (from || this.layers.liveTrack?.item.id !== item.id) {
+      this.switchTo(withBackground(item, this.parts.listening.getState(), this.parts.items()));
+    }
+    if (from) this.places.save(item, from);
     this.resume();
   }
 
-  /** Makes an item the current one, ready for `resume`. */
-  cue(item: AudioItem): void {
-    this.dropMain();
-    const { backgroundId } = this.parts.listening.getState();
-    const remembered = backgroundId && takesBackground(item) && this.parts.findAudio(backgroundId);
-    this.update({ item, outcome: null, backgroundFailed: false, background: remembered || null });
-    this.showProgress(resumePosition(this.parts.listening.getState(), item), item.duration_sec);
+  playMix(sounds: Sound[], mixName: string | null): void {
+    const mix = { item: null, sounds, mixName };
+    if (!isSelected(mix, this.now)) this.switchTo(mix);
+    this.resume();
+  }
+
+  /** Puts what was last heard into the mini player, paused, as the catalog now has it. */
+  restore(): void {
+    if (this.layers.all.length > 0) return;
+    const selection = readSelection(this.parts.listening.getState(), this.parts.items());
+    this.update(selection);
+    if (selection.item && !this.now.outcome) this.showProgress(this.places.placeOf(selection.item));
   }
 
   resume(): void {
-    const { item, outcome, playing } = this.state.getState();
-    if (!item) return;
-    if (this.timer.isSpent) this.armTimer(this.parts.listening.getState().timerMinutes);
-    // After a story has ended, pause and play belong to the sound that goes on without it.
-    const needsMain = !this.main && !(outcome === 'ended' && this.under && !playing);
+    if (!hasSelection(this.now)) return;
+    const { item, outcome } = this.now;
+    if (this.timer.needsRestart) this.timer.set(this.parts.listening.getState().timerMinutes);
+    this.queue.restart();
+    // After an item has ended, pause and play belong to the sounds that go on without it.
+    const soundsGoOn = outcome === 'ended' && this.layers.live.length > 0;
     this.update({ playing: true, stoppedByTimer: false });
-    if (needsMain) this.openMain(item);
-    this.openBackground();
+    if (item && !this.layers.liveTrack && !soundsGoOn) {
+      this.startTrack(item, this.places.placeOf(item));
+    }
+    this.startSounds();
+    this.noteTouch();
     this.refresh();
-    for (const layer of this.layers) layer.play();
+    for (const layer of this.layers.live) layer.play();
   }
 
   pause(): void {
     this.update({ playing: false });
+    this.noteTouch();
     this.refresh();
-    for (const layer of this.layers) layer.pause();
-    this.remember();
+    for (const layer of this.layers.live) layer.pause();
+    this.savePlace();
   }
 
   toggle(): void {
-    if (this.state.getState().playing) this.pause();
+    if (this.now.playing) this.pause();
     else this.resume();
   }
 
-  /** Closes the player. The choice of timer and mix stays for next time. */
+  /** Empties the mini player. The choice of timer and background stays for next time. */
   stop(): void {
-    this.silence();
+    this.select(NO_SELECTION);
+    this.close();
+  }
+
+  /** Falls silent and forgets nothing, for when the account leaves the device. */
+  close(): void {
+    this.releaseAll();
+    this.refresh();
     this.state.setState(IDLE);
     this.progress.setState(NO_PROGRESS);
   }
 
   seek(to: number): void {
-    const { item, playing } = this.state.getState();
+    const { item, playing } = this.now;
     if (!item || item.loop) return;
-    const { duration } = this.progress.getState();
-    const position = Math.max(0, Math.min(to, duration - 1));
-    this.main?.seek(position);
-    rememberPosition(this.parts.listening, item.id, position);
-    this.showProgress(position, duration);
-    if (this.main) return;
+    const track = this.layers.liveTrack;
+    const { duration } = track?.place ?? this.progress.getState();
+    const place = { position: Math.max(0, Math.min(to, duration - 1)), duration };
+    track?.seek(place);
+    this.places.save(item, place);
+    this.showProgress(place);
     this.update({ outcome: null });
-    if (playing) this.resume();
+    this.noteTouch();
+    if (playing && !track) this.resume();
+    else this.replan();
   }
 
   skip(seconds: number): void {
@@ -99,169 +159,216 @@ export class Playback {
   setTimer(timerMinutes: TimerMinutes | null): void {
     this.parts.listening.setState({ timerMinutes });
     // With nothing open the choice waits, and its time starts with the next play.
-    this.armTimer(this.layers.length > 0 ? timerMinutes : null);
+    if (this.layers.all.length > 0) this.timer.set(timerMinutes);
+    this.replan();
+  }
+
+  extendTimer(): void {
+    this.timer.extend();
+    this.replan();
+  }
+
+  setAfterStory(afterStory: AfterStory): void {
+    this.parts.listening.setState({ afterStory });
+    this.replan();
+  }
+
+  /** Adds a sound if there is room, or takes it out if something else is left. */
+  toggleSound(item: AudioItem): void {
+    this.changeSounds(withSoundToggled(this.now, item));
+  }
+
+  setBackgroundMix({ name, sounds }: Mix): void {
+    this.changeSounds(withBackgroundMix(this.now, name, sounds));
+  }
+
+  setLevel(id: string, level: number): void {
+    this.select(withLevel(this.now, id, level));
     this.refresh();
   }
 
-  setBackground(sound: AudioItem | null): void {
-    this.parts.listening.setState({ backgroundId: sound?.id ?? null });
-    const { item, playing } = this.state.getState();
-    if (!item || !takesBackground(item)) return;
-    this.update({ background: sound, backgroundFailed: false });
-    if (playing) this.openBackground();
-    else if (this.under?.item.id !== sound?.id) this.dropBackground();
+  setMixName(mixName: string | null): void {
+    this.select({ ...this.now, mixName });
     this.refresh();
   }
 
-  setBackgroundLevel(backgroundLevel: number): void {
-    this.parts.listening.setState({ backgroundLevel });
-    this.refresh();
+  /** The listener is awake. */
+  noteTouch(): void {
+    const track = this.layers.liveTrack;
+    if (track) this.places.noteTouch(track.item, track.place);
   }
 
-  private get layers(): Layer[] {
-    return [this.main, this.under].filter((layer) => layer !== null);
+  private get now(): PlaybackState {
+    return this.state.getState();
+  }
+
+  private get endsInSilence(): boolean {
+    const { afterStory } = this.parts.listening.getState();
+    return this.now.item?.kind === 'story' && !this.now.item.loop && afterStory === 'silence';
   }
 
   private update(changes: Partial<PlaybackState>): void {
-    const next = { ...this.state.getState(), ...changes };
-    if (!shallow(next, this.state.getState())) this.state.setState(next);
+    setIfChanged(this.state, changes);
   }
 
-  private showProgress(position: number, duration: number): void {
-    const next = { position: Math.floor(position), duration: Math.round(duration) };
-    if (!shallow(next, this.progress.getState())) this.progress.setState(next);
+  private showProgress({ position, duration }: Place): void {
+    setIfChanged(this.progress, { position: Math.floor(position), duration: Math.round(duration) });
   }
 
-  private openLayer(item: AudioItem, startAt: number): Layer {
-    const { createPlayer, sources } = this.parts;
-    const layer = new Layer(item, startAt, createPlayer, sources, (...status) =>
-      this.handleStatus(...status),
-    );
-    layer.start();
-    return layer;
+  private select({ item, sounds, mixName }: Selection): void {
+    this.update({ item, sounds, mixName });
+    saveSelection(this.parts.listening, this.now);
   }
 
-  private openMain(item: AudioItem): void {
-    const startAt = resumePosition(this.parts.listening.getState(), item);
-    this.main = this.openLayer(item, startAt);
+  private switchTo(selection: Selection): void {
+    if (!this.now.playing && !isSelected(selection, this.now)) this.timer.set(null);
+    this.savePlace();
+    this.queue.stopPrefetching();
+    this.layers.releaseTrack();
+    this.layers.releaseSoundsExcept(selection.sounds);
+    this.select(selection);
     this.update({ outcome: null });
-    this.showProgress(startAt, item.duration_sec);
-    this.remember();
   }
 
-  private openBackground(): void {
-    const { background } = this.state.getState();
-    if (this.under?.item.id === background?.id) return;
-    this.dropBackground();
-    if (background) this.under = this.openLayer({ ...background, loop: true }, 0);
-    this.update({ backgroundFailed: false });
+  private changeSounds(selection: Selection): void {
+    this.select(selection);
+    this.layers.releaseSoundsExcept(selection.sounds);
+    if (this.now.playing) this.startSounds();
+    this.refresh();
   }
 
-  private dropMain(): void {
-    this.remember();
-    this.main?.release();
-    this.main = null;
+  private startSounds(): void {
+    this.update({ failedSoundIds: [] });
+    this.layers.startSounds(this.now.sounds);
   }
 
-  private dropBackground(): void {
-    this.under?.release();
-    this.under = null;
+  private startTrack(item: AudioItem, place: Place): void {
+    this.update({ outcome: null });
+    this.layers.startTrack(item, place);
+    this.places.save(item, place);
+    this.showProgress(place);
   }
 
-  private remember(): void {
-    if (!this.main) return;
-    const { item, position } = this.main;
-    rememberPosition(this.parts.listening, item.id, item.loop ? 0 : position);
+  private savePlace(): void {
+    const track = this.layers.liveTrack;
+    if (track) this.places.save(track.item, track.place);
   }
 
-  private armTimer(minutes: TimerMinutes | null): void {
-    this.timer.set(minutes);
-    clearTimeout(this.deadlineTimer);
-    // A paused player sends no status. It is silent already, so this only closes it, if timers run.
-    if (minutes) this.deadlineTimer = setTimeout(() => this.expireIfUp(), this.timer.msLeft + 100);
-  }
-
-  private silence(): void {
-    this.dropMain();
-    this.dropBackground();
-    this.lockScreenOwner = null;
-    this.armTimer(null);
-  }
-
-  private expireIfUp(): boolean {
-    if (!this.timer.isUp) return false;
-    const stoppedByTimer = this.layers.length > 0;
+  private releaseAll(): void {
+    this.savePlace();
+    this.queue.stopPrefetching();
     // Released, not paused: a paused player would return after a call, or at a headset's button.
-    this.silence();
-    this.update({ playing: false, buffering: false, stopsAt: null, stoppedByTimer });
-    return true;
+    this.layers.releaseAll();
+    this.timer.set(null);
+    this.update({ playing: false });
   }
 
-  /** Runs on every status from either layer. It is all that runs on a locked phone. */
+  private replan(): void {
+    this.refresh();
+    const track = this.layers.liveTrack;
+    if (track?.state === 'playing') void this.queue.prefetch(track);
+  }
+
+  private handleConditions(now: ConditionsState, before: ConditionsState): void {
+    if (hasReturned(now, before)) this.replan();
+    if (now.foreground === before.foreground) return;
+    this.noteTouch();
+    if (!now.foreground) for (const layer of this.layers.live) layer.streamIfIdle();
+  }
+
+  /** Runs on every status from any layer. It is all that runs on a locked phone. */
   private handleStatus(layer: Layer, previous: PlayerState): void {
-    if (this.expireIfUp()) return;
-    const { playing } = this.state.getState();
     const { state } = layer;
+    if (this.timer.isUp) return this.refresh();
 
-    if (state === 'ended' || state === 'failed') {
-      this.finish(layer, state);
-    } else if (state !== 'waiting' && playing !== (state === 'playing')) {
-      // The lock screen, a call or a headset acted on one layer, and the other follows.
-      this.update({ playing: !playing });
-      for (const other of this.layers) if (other !== layer) other[playing ? 'pause' : 'play']();
+    if ((state === 'playing' || state === 'paused') && this.now.playing !== (state === 'playing')) {
+      this.followSystem(layer);
     }
-
-    if (layer === this.main && !layer.item.loop) {
-      this.showProgress(layer.position, layer.duration);
-      const saved = resumePosition(this.parts.listening.getState(), layer.item);
-      if (state !== previous || Math.abs(layer.position - saved) >= REMEMBER_EVERY) this.remember();
+    if (layer === this.layers.track) this.handleTrackStatus(layer, previous);
+    else if (!layer.isLive) {
+      this.update({ failedSoundIds: [...this.now.failedSoundIds, layer.item.id] });
     }
     this.refresh();
   }
 
-  private finish(layer: Layer, outcome: 'ended' | 'failed'): void {
-    if (layer === this.under) {
-      this.dropBackground();
-      return this.update({ backgroundFailed: true });
-    }
-    this.dropMain();
-    this.update({ outcome });
-    if (outcome === 'failed') return;
-    forgetPosition(this.parts.listening, layer.item.id);
-    this.showProgress(Math.round(layer.duration), layer.duration);
+  /** The lock screen, a call or a headset acted on one layer, and the others follow. */
+  private followSystem(layer: Layer): void {
+    const playing = layer.state === 'playing';
+    this.update({ playing });
+    this.noteTouch();
+    for (const other of this.layers.live) if (other !== layer) other[playing ? 'play' : 'pause']();
+    // Sounds that were added during the pause have no player yet.
+    if (playing) this.startSounds();
   }
 
-  /** Brings volumes, the lock screen and what screens show into line with the layers. */
+  private handleTrackStatus(track: Layer, previous: PlayerState): void {
+    const { item, place, state } = track;
+    if (state === 'ended') return this.handleTrackEnd(track);
+    this.showProgress(place);
+    if (state === previous) return this.places.saveIfMoved(item, place);
+    this.places.save(item, place);
+    if (state === 'failed') this.update({ outcome: 'failed' });
+    if (state === 'playing') void this.queue.prefetch(track);
+  }
+
+  private handleTrackEnd({ item, place: { duration } }: Layer): void {
+    this.places.noteEnd(item, duration);
+    const { foreground, online } = this.parts.conditions.getState();
+    const end = { position: duration, duration };
+    const next = this.queue.takeNext({ item, place: end }, foreground && online);
+    if (next) {
+      this.select({ ...this.now, item: next });
+      return this.startTrack(next, { position: 0, duration: next.duration_sec });
+    }
+    this.update({ outcome: 'ended' });
+    this.showProgress({ position: Math.round(duration), duration });
+    if (this.endsInSilence) this.releaseAll();
+  }
+
+  /** Obeys the timer, and brings volumes, the lock screen and screens into line with the layers. */
   private refresh(): void {
-    const playing = this.state.getState().playing && this.layers.length > 0;
-    const { stopsAt, gain } = this.timer;
-    const { backgroundLevel } = this.parts.listening.getState();
-    for (const layer of this.layers) {
-      // What the system may restart by itself waits in silence, in case that is after the deadline.
-      const held = stopsAt !== null && (!playing || layer.isStalled);
-      const level = layer === this.under ? backgroundLevel ** 2 : 1;
-      layer.player.setVolume(held ? 0 : gain * level);
+    const track = this.layers.liveTrack;
+    if (this.timer.isUp) {
+      if (track) this.places.noteStop(track.item, track.place);
+      this.update({ stoppedByTimer: true });
     }
-    this.claimLockScreen();
-    const buffering = playing && (this.main ?? this.under)?.state === 'waiting';
-    this.update({ playing, buffering, stopsAt });
+    if (this.timer.isUp || this.layers.live.length === 0) this.releaseAll();
+
+    this.setVolumes();
+    this.lockScreen.update(this.layers, this.now, this.parts.conditions.getState().foreground);
+    const leading = track ? [track] : this.layers.live;
+    this.update({
+      buffering: this.now.playing && leading.every(({ state }) => state === 'waiting'),
+      stopsAt: this.timer.stopsAt,
+      runsOutAt: this.estimateRunOut(),
+    });
   }
 
-  /** The background sound outlasts a story, and ownership can't safely move while locked. */
-  private claimLockScreen(): void {
-    const owner = this.under ?? this.main;
-    const { item } = this.state.getState();
-    if (!owner || !item || (owner === this.lockScreenOwner && item === this.lockScreenItem)) return;
-    if (this.lockScreenOwner === this.main && owner !== this.main) {
-      this.main?.player.showOnLockScreen(null);
+  private setVolumes(): void {
+    const { playing, sounds } = this.now;
+    const { track, liveTrack } = this.layers;
+    const setVolume = (layer: Layer | null | undefined, level: number, msLeft: number) => {
+      if (!layer) return;
+      // What the system may start by itself waits in silence, in case that is after the deadline.
+      const isHeld = this.timer.stopsAt !== null && (!playing || layer.isWaitingForStream);
+      layer.player.setVolume(isHeld ? 0 : fadeGain(msLeft) * volumeOf(level, this.now));
+    };
+    const storyLeft = liveTrack && this.endsInSilence ? msLeftIn(liveTrack.place) : Infinity;
+    setVolume(track, 1, this.timer.msLeft);
+    for (const { item, level } of sounds) {
+      setVolume(this.layers.sounds.get(item.id), level, Math.min(this.timer.msLeft, storyLeft));
     }
-    this.lockScreenOwner = owner;
-    this.lockScreenItem = item;
-    owner.player.showOnLockScreen({
-      title: item.title,
-      subtitle: this.under ? `With ${this.under.item.title}` : item.category,
-      coverUrl: item.cover_url ? this.parts.sources.streamUrl(item.cover_url) : undefined,
-      seekable: !owner.item.loop,
-    });
+  }
+
+  /** Counts only what is on the device, so that it holds without a network. */
+  private estimateRunOut(): number | null {
+    const { liveTrack: track, live } = this.layers;
+    const { stopsAt } = this.timer;
+    const soundsGoOn = live.length > 1 && !this.endsInSilence;
+    if (stopsAt === null || !track || track.item.loop || soundsGoOn) return null;
+    const { endsAt } = this.queue.planOnDevice(track);
+    if (endsAt >= stopsAt) return null;
+    const shown = this.now.runsOutAt;
+    return shown && Math.abs(shown - endsAt) < ESTIMATE_MARGIN_MS ? shown : endsAt;
   }
 }

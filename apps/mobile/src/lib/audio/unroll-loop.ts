@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 const SAMPLE_RATE = 44_100;
 const SLICE_FRAMES = 10 * SAMPLE_RATE;
 const HEADER_BYTES = 44;
@@ -52,16 +54,23 @@ async function toPcm(audio: AudioBuffer): Promise<Blob> {
   return new Blob(slices);
 }
 
+// A decoded loop takes up to 100 MB, so a mix's sounds take turns.
+const decoding = new Mutex();
+
+async function decode(uri: string) {
+  const encoded = await (await fetch(uri)).arrayBuffer();
+  const audio = await new OfflineAudioContext(1, 1, SAMPLE_RATE).decodeAudioData(encoded);
+  return { pass: await toPcm(audio), channels: audio.numberOfChannels };
+}
+
 /**
  * Lays a loop end to end into hours of WAV, in a browser. Every repeat is a reference to the same
  * blob, so the whole takes the memory of one pass.
  */
 export async function unrollLoop(uri: string): Promise<UnrolledLoop> {
-  const encoded = await (await fetch(uri)).arrayBuffer();
-  const audio = await new OfflineAudioContext(1, 1, SAMPLE_RATE).decodeAudioData(encoded);
-  const pass = await toPcm(audio);
+  const { pass, channels } = await decoding.runExclusive(() => decode(uri));
   const passes = Array<Blob>(Math.floor(MOST_BYTES / pass.size)).fill(pass);
-  const header = waveHeader(audio.numberOfChannels, passes.length * pass.size);
+  const header = waveHeader(channels, passes.length * pass.size);
   const unrolled = URL.createObjectURL(new Blob([header, ...passes], { type: 'audio/wav' }));
   return { uri: unrolled, close: () => URL.revokeObjectURL(unrolled) };
 }

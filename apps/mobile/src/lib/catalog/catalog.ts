@@ -1,8 +1,8 @@
-import { CONTENT_KINDS, type ContentItem } from '@therapist-finder/contract';
+import { CONTENT_KINDS, Refusal, type ContentItem } from '@therapist-finder/contract';
 import { createStore } from 'zustand/vanilla';
 
 import type { Account } from '../account/account';
-import { reportIfBug } from '../bugs';
+import { Unreachable } from '../api/api';
 import { storedValue } from '../database/stored-value';
 import { createJob } from '../jobs';
 
@@ -20,33 +20,56 @@ type CatalogStore = ReturnType<typeof createCatalogStore>;
 
 const cached = storedValue<{ version: 1; items: ContentItem[] }>('catalog');
 
-/** Shows the cached catalog at once, and returns how to refresh it from the server. */
+export function isServerOutOfReach({ error }: CatalogState): boolean {
+  return (
+    error instanceof Unreachable ||
+    (error instanceof Refusal && error.detail.code === 'unavailable')
+  );
+}
+
+/** Reads whatever else must be known before an item can be played. It gets the cached items. */
+export type PrepareCatalog = (cachedItems: ContentItem[]) => Promise<unknown>;
+
+/** Returns how to refresh it. The first refresh shows the cached catalog before it asks the server. */
 export function openCatalog(
   store: CatalogStore,
-  { api, db, signal }: Pick<Account, 'api' | 'db' | 'signal'>,
+  { api, db, signal, conditions }: Pick<Account, 'api' | 'db' | 'signal' | 'conditions'>,
+  prepare: PrepareCatalog,
 ): () => Promise<void> {
-  const restored = cached.read(db).then(
-    (saved) => saved && !signal.aborted && store.setState({ items: saved.items }),
-    () => undefined,
-  );
+  let isOpen = false;
+  const show = (changes: Partial<CatalogState>) => signal.aborted || store.setState(changes);
 
-  async function refresh() {
-    store.setState({ error: null });
-    try {
-      const [listed] = await Promise.all([api.listContent(), restored]);
-      // A newer server may have kinds that this app has no screen for.
-      const items = listed.items.filter(({ kind }) => CONTENT_KINDS.includes(kind));
-      if (signal.aborted || JSON.stringify(items) === JSON.stringify(store.getState().items))
-        return;
-      store.setState({ items });
-      await cached.write(db, { version: 1, items });
-    } catch (error) {
-      reportIfBug(error);
-      await restored;
-      if (!signal.aborted) store.setState({ error });
-    }
+  async function open() {
+    const saved = await cached.read(db);
+    await prepare(saved?.items ?? []);
+    isOpen = true;
+    if (saved) show({ items: saved.items });
   }
 
-  const job = createJob({ signal }, refresh);
-  return () => job.request();
+  async function refresh() {
+    if (!isOpen) await open();
+    // A newer server may have kinds that this app has no screen for.
+    const items = (await api.listContent()).items.filter(({ kind }) =>
+      CONTENT_KINDS.includes(kind),
+    );
+    const isNew = JSON.stringify(items) !== JSON.stringify(store.getState().items);
+    show(isNew ? { items, error: null } : { error: null });
+    if (isNew) await cached.write(db, { version: 1, items });
+  }
+
+  const job = createJob(
+    { signal },
+    () =>
+      refresh().catch((error: unknown) => {
+        show({ error });
+        throw error;
+      }),
+    // Otherwise the return of the network or the listener is what refreshes it.
+    () => conditions.getState().online && conditions.getState().foreground,
+  );
+  return () => {
+    // With nothing else on screen, a retry shows as loading.
+    if (!store.getState().items) show({ error: null });
+    return job.request();
+  };
 }

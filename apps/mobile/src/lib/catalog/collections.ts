@@ -10,8 +10,3 @@ export function collectionOf({
   if (kind === 'story') return 'stories';
   return kind === 'exercise' ? 'exercises' : kind;
 }
-
-/** Whether a looping sound can play under it. */
-export function takesBackground(item: ContentItem): boolean {
-  return collectionOf(item) === 'stories' || collectionOf(item) === 'music';
-}

@@ -1,5 +1,7 @@
 import type { ContentItem } from '@therapist-finder/contract';
 
+import type { DownloadStatus } from '../downloads/downloads-state';
+
 /** "45 sec", "12 min" or "1 hr 30 min". */
 export function lengthLabel(seconds: number): string {
   if (seconds < 60) return `${Math.round(seconds)} sec`;
@@ -17,7 +19,13 @@ export function clockLabel(seconds: number): string {
 }
 
 export function itemSummary({ duration_sec, loop, category }: ContentItem): string {
-  return `${lengthLabel(duration_sec)}${loop ? ' loop' : ''} · ${category}`;
+  return `${loop ? 'Loops' : lengthLabel(duration_sec)} · ${category}`;
+}
+
+/** Null unless a download is under way or has failed. */
+export function downloadLabel(status: DownloadStatus): string | null {
+  if (typeof status === 'number') return `Downloading · ${status}%`;
+  return status === 'failed' ? 'Download failed · will retry' : null;
 }
 
 export function sizeLabel(bytes: number): string {

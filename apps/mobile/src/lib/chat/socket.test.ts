@@ -15,7 +15,8 @@ it('reconnects behind a locked Android screen, where only the player’s events 
   // No timer of an hour fires during this test, as none does on that phone.
   const phone = await deviceOf(client, { backoffMs: () => HOUR_MS });
   phone.conditions.setState({ foreground: false });
-  createExpoPlayer(() => {}, 1000).load({ uri: 'rain', loop: true, startAt: 0 });
+  const recording = { uri: 'rain', loop: true, startAt: { position: 0, duration: 0 } };
+  createExpoPlayer({ onStatus() {}, shouldPlay: () => true }, 1000).load(recording);
   const [player] = audio.players;
   player.play();
   vi.useFakeTimers({ toFake: ['Date'] });

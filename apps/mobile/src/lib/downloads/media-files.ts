@@ -20,7 +20,7 @@ export const mediaFiles: MediaFiles = {
         onProgress({ bytesWritten, totalBytes }) {
           // The last event gives the file's own size as the total, whatever the server announced.
           announced ??= totalBytes;
-          if (totalBytes > 0) onProgress(bytesWritten / totalBytes);
+          onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0);
         },
       });
       if (!size || size < (announced ?? 0)) throw new Error('The download was cut short.');

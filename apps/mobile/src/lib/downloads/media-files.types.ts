@@ -2,7 +2,7 @@ import type { OpenCopy } from '../audio/layer';
 
 export interface Transfer {
   signal: AbortSignal;
-  /** From 0 to 1. */
+  /** Whenever bytes arrive. From 0 to 1, or always 0 if the size is unknown. */
   onProgress(share: number): void;
 }
 

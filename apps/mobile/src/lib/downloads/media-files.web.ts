@@ -19,7 +19,7 @@ export const mediaFiles: MediaFiles = {
     for (let next = await reader.read(); !next.done; next = await reader.read()) {
       chunks.push(next.value);
       size += next.value.length;
-      if (announced) onProgress(size / announced);
+      onProgress(announced ? size / announced : 0);
     }
     if (!size || size < announced) throw new Error('The download was cut short.');
     await (await openCache()).put(addressOf(name), new Response(new Blob(chunks, { type })));

@@ -1,6 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MiniPlayer } from '@/components/sleep/MiniPlayer';
 import { ListCell } from '@/components/ui/ListCell';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { CatalogPlaceholder } from '@/components/wellbeing/CatalogPlaceholder';
@@ -22,8 +24,11 @@ export function CollectionScreen({ route }: ScreenProps<'Collection'>) {
         CellRendererComponent={ListCell}
         data={useCollection(collection)}
         ListEmptyComponent={<CatalogPlaceholder text={hint} />}
-        contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: bottom + 12 }}
+        contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: 12 }}
       />
+      <View style={{ paddingBottom: bottom }}>
+        <MiniPlayer />
+      </View>
     </StackScreen>
   );
 }

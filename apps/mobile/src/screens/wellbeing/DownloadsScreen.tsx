@@ -1,49 +1,44 @@
+import type { ContentItem } from '@therapist-finder/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
 
+import { DownloadRow } from '@/components/sleep/DownloadRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/Confirmation';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { LoadingCards } from '@/components/ui/LoadingCards';
 import { Section } from '@/components/ui/Section';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
-import { Cover } from '@/components/wellbeing/Cover';
 import { useBrowseWellbeing } from '@/hooks/useBrowseWellbeing';
-import { useCatalog } from '@/hooks/useCatalog';
-import { useKeptFiles } from '@/hooks/useDownloads';
-import { hasAudio } from '@/lib/audio/layer';
-import { sizeLabel } from '@/lib/catalog/labels';
+import { useCatalog, useMixes } from '@/hooks/useCatalog';
+import { useDownloadRequests, useKeptFiles } from '@/hooks/useDownloads';
 import { PLAYED_BUDGET_BYTES } from '@/lib/downloads/downloads';
+import { isSameRequest } from '@/lib/downloads/downloads-state';
 import { downloads } from '@/stores/downloads';
 
-function KeptList({ title, pinned, note }: { title: string; pinned: boolean; note: string }) {
-  const kept = useKeptFiles();
-  const audio = useCatalog().items?.filter(hasAudio) ?? [];
-  const items = audio.filter(({ audio_url }) => kept[audio_url]?.pinned === pinned);
-  if (items.length === 0) return null;
+function DownloadList({ title, rows, note }: { title: string; rows: string[][]; note: string }) {
+  const catalog = useCatalog().items ?? [];
+  const mixes = useMixes();
+  if (rows.length === 0) return null;
+
+  function nameOf(ids: string[], items: ContentItem[]) {
+    const mix = mixes.find(({ sounds }) =>
+      isSameRequest(
+        ids,
+        sounds.map(({ item }) => item.id),
+      ),
+    );
+    return (ids.length > 1 && mix?.name) || items.map((item) => item.title).join(' + ');
+  }
+
   return (
     <Section title={title}>
       <Card flush className="py-1">
-        {items.map((item) => (
-          <View key={item.id} className="flex-row items-center gap-3 py-2 pl-3 pr-1">
-            <Cover item={item} className="h-11 w-11 rounded-sm" />
-            <View className="flex-1">
-              <Text>{item.title}</Text>
-              <Text variant="caption" tone="quiet">
-                {sizeLabel(kept[item.audio_url]!.bytes)}
-              </Text>
-            </View>
-            <IconButton
-              icon="trash-outline"
-              label={`Remove ${item.title}`}
-              variant="quiet"
-              onPress={() => downloads.remove(item.audio_url)}
-            />
-          </View>
-        ))}
+        {rows.map((ids) => {
+          const items = ids.flatMap((id) => catalog.find((item) => item.id === id) ?? []);
+          return <DownloadRow key={ids.join()} title={nameOf(ids, items)} items={items} />;
+        })}
       </Card>
       <Text variant="caption" tone="quiet">
         {note}
@@ -54,21 +49,16 @@ function KeptList({ title, pinned, note }: { title: string; pinned: boolean; not
 
 export function DownloadsScreen() {
   const browse = useBrowseWellbeing();
-  const isEmpty = Object.keys(useKeptFiles()).length === 0;
+  const requests = useDownloadRequests();
+  const played = Object.keys(useKeptFiles()).filter((id) => !requests.flat().includes(id));
   // The catalog is opened after the list of files, and gives them their names.
   const { items, error } = useCatalog();
   const [isConfirming, setConfirming] = useState(false);
   return (
     <StackScreen title="Downloads">
-      <KeptList title="Downloaded" pinned note="These stay until you remove them." />
-      <KeptList
-        title="Kept from listening"
-        pinned={false}
-        note={`These play offline too. Past ${PLAYED_BUDGET_BYTES / 1e6} MB, the oldest make room.`}
-      />
       {!items && !error ? (
         <LoadingCards count={1} />
-      ) : isEmpty ? (
+      ) : requests.length + played.length === 0 ? (
         <EmptyState
           icon="arrow-down-circle-outline"
           title="No audio on this device"
@@ -76,7 +66,19 @@ export function DownloadsScreen() {
           action={browse}
         />
       ) : (
-        <Button label="Remove all" variant="danger" onPress={() => setConfirming(true)} />
+        <>
+          <DownloadList
+            title="Downloaded"
+            rows={requests}
+            note="These stay until you remove them."
+          />
+          <DownloadList
+            title="Kept from listening"
+            rows={played.map((id) => [id])}
+            note={`These play offline too. Past ${PLAYED_BUDGET_BYTES / 1e6} MB, the oldest make room.`}
+          />
+          <Button label="Remove all" variant="danger" onPress={() => setConfirming(true)} />
+        </>
       )}
       {isConfirming && (
         <ConfirmSheet

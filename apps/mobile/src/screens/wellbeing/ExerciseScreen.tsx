@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { View } from 'react-native';
 
+import { MiniPlayer } from '@/components/sleep/MiniPlayer';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -9,8 +10,13 @@ import { Text } from '@/components/ui/Text';
 import { Cover } from '@/components/wellbeing/Cover';
 import { MissingItem } from '@/components/wellbeing/MissingItem';
 import type { ScreenProps } from '@/constants/routes';
+import { OFFLINE_AUDIO } from '@/constants/wording';
 import { useCatalogItem } from '@/hooks/useCatalog';
+import { useNeedsNetwork } from '@/hooks/useDownloads';
+import { usePlayback } from '@/hooks/usePlayback';
+import { hasAudio, type AudioItem } from '@/lib/audio/selection';
 import { itemSummary } from '@/lib/catalog/labels';
+import { playback } from '@/stores/playback';
 
 function Steps({ steps }: { steps: string[] }) {
   return (
@@ -26,6 +32,28 @@ function Steps({ steps }: { steps: string[] }) {
         </View>
       ))}
     </Card>
+  );
+}
+
+/** It plays here, so that the steps stay in view. */
+function Recording({ item }: { item: AudioItem }) {
+  const isOpen = usePlayback((state) => state.item?.id === item.id);
+  const needsNetwork = useNeedsNetwork(item);
+  if (isOpen) {
+    return (
+      <View className="-mx-2">
+        <MiniPlayer />
+      </View>
+    );
+  }
+  return (
+    <Button
+      label={needsNetwork ? OFFLINE_AUDIO : 'Listen'}
+      icon="play"
+      variant="secondary"
+      disabled={needsNetwork}
+      onPress={() => playback.play(item)}
+    />
   );
 }
 
@@ -49,6 +77,7 @@ export function ExerciseScreen({ route }: ScreenProps<'Exercise'>) {
           {item.description}
         </Text>
       </View>
+      {hasAudio(item) && <Recording item={item} />}
       {item.steps?.length ? <Steps steps={item.steps} /> : null}
       <Button label="Done" onPress={() => navigation.goBack()} />
     </StackScreen>

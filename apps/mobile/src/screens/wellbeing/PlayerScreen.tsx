@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
+import type { ContentItem } from '@therapist-finder/contract';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
 
-import { BackgroundSound } from '@/components/sleep/BackgroundSound';
+import { AfterStory } from '@/components/sleep/AfterStory';
+import { Backdrop } from '@/components/sleep/Backdrop';
 import { DownloadButton } from '@/components/sleep/DownloadButton';
 import { FavouriteButton } from '@/components/sleep/FavouriteButton';
+import { IdleDimmer } from '@/components/sleep/IdleDimmer';
+import { Mixer } from '@/components/sleep/Mixer';
 import { PlaybackNotice } from '@/components/sleep/PlaybackNotice';
 import { Scrubber } from '@/components/sleep/Scrubber';
 import { TimerCard } from '@/components/sleep/TimerCard';
@@ -17,57 +20,60 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
-import { Cover } from '@/components/wellbeing/Cover';
-import { PAGE_MARGIN, PALETTES } from '@/constants/theme';
+import { Covers } from '@/components/wellbeing/Cover';
+import { PAGE_MARGIN } from '@/constants/theme';
 import { useBrowseWellbeing } from '@/hooks/useBrowseWellbeing';
-import { useRecentAudio } from '@/hooks/useCatalog';
 import { usePlayback } from '@/hooks/usePlayback';
-import type { AudioItem } from '@/lib/audio/layer';
-import { takesBackground } from '@/lib/catalog/collections';
-import { playback } from '@/stores/playback';
+import { mainItemsOf, titleOf } from '@/lib/audio/selection';
 
-const { night, page } = PALETTES.dark;
-// What the header, title, controls and timer take. The cover gets the rest, within limits.
-const CONTROLS_HEIGHT = 510;
+// What the header, title, controls, timer and mixer's heading take. The cover gets the rest.
+const CONTROLS_HEIGHT = 580;
 
-function NowPlaying({ item }: { item: AudioItem }) {
+function notesOn(item: ContentItem | undefined): string {
+  if (!item) return 'Mix · loops until stopped';
+  const { category, synthetic_voice, loop } = item;
+  const notes = [category, synthetic_voice && 'synthetic voice', loop && 'loops until stopped'];
+  return notes.filter(Boolean).join(' · ');
+}
+
+function NowPlaying({ title, items }: { title: string; items: ContentItem[] }) {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const room = height - top - bottom - CONTROLS_HEIGHT;
   const side = Math.max(136, Math.min(room, width - 96, 340));
-  const notes = [
-    item.category,
-    item.synthetic_voice && 'synthetic voice',
-    item.loop && 'loops until stopped',
-  ];
+  const item = items.length === 1 ? items[0] : undefined;
+  const seekable = !!item && !item.loop;
   return (
     <ScrollView
       contentContainerStyle={{
-        flexGrow: 1,
-        justifyContent: 'center',
-        gap: item.loop ? 24 : 12,
+        gap: 12,
         paddingHorizontal: PAGE_MARGIN,
         paddingBottom: bottom + 24,
       }}
     >
-      <Cover item={item} className="self-center rounded-xl" style={{ width: side, height: side }} />
+      <Covers
+        items={items}
+        className="self-center rounded-xl"
+        style={{ width: side, height: side }}
+      />
       <View className="mt-1 gap-0.5">
         <Text role="heading" variant="title" className="text-center">
-          {item.title}
+          {title}
         </Text>
         <Text variant="caption" tone="quiet" className="text-center">
-          {notes.filter(Boolean).join(' · ')}
+          {notesOn(item)}
         </Text>
       </View>
-      <PlaybackNotice item={item} />
+      <PlaybackNotice items={items} />
       <View className="mb-1 gap-2">
-        {!item.loop && <Scrubber />}
-        <Transport seekable={!item.loop} />
+        {seekable && <Scrubber />}
+        <Transport seekable={seekable} />
       </View>
       <TimerCard />
-      {takesBackground(item) && <BackgroundSound />}
-      {item.transcript ? <Transcript title={item.title} text={item.transcript} /> : null}
-      {item.description ? (
+      <Mixer />
+      {seekable && item.kind === 'story' && <AfterStory />}
+      {item?.transcript ? <Transcript title={title} text={item.transcript} /> : null}
+      {item?.description ? (
         <Text variant="caption" tone="quiet" className="text-center">
           {item.description}
         </Text>
@@ -76,34 +82,32 @@ function NowPlaying({ item }: { item: AudioItem }) {
   );
 }
 
-/** Reached by a link or a reload. The last thing heard is made ready, and waits for a tap. */
-function NothingPlaying() {
-  const browse = useBrowseWellbeing();
-  const last = useRecentAudio()[0]?.item;
-  useEffect(() => last && playback.cue(last), [last]);
-  return <EmptyState icon="moon-outline" title="Nothing is playing" action={browse} />;
-}
-
 export function PlayerScreen() {
   const navigation = useNavigation();
-  const item = usePlayback((state) => state.item);
+  const browse = useBrowseWellbeing();
+  const title = usePlayback(titleOf);
+  const items = usePlayback(useShallow(mainItemsOf));
+  const [first, second] = items;
   const { top } = useSafeAreaInsets();
   return (
     <ThemeScope scheme="dark">
       <StatusBar style="light" />
-      <LinearGradient
-        colors={[night, page]}
-        locations={[0, 0.6]}
-        style={{ flex: 1, paddingTop: top }}
-      >
-        <View className="min-h-14 flex-row items-center gap-1 px-3">
-          <IconButton icon="chevron-down" label="Close the player" onPress={navigation.goBack} />
-          <View className="flex-1" />
-          {item && <FavouriteButton id={item.id} />}
-          {item && <DownloadButton item={item} />}
+      <IdleDimmer>
+        <View className="flex-1 bg-page" style={{ paddingTop: top }}>
+          <Backdrop coverPath={first?.cover_url} />
+          <View className="min-h-14 flex-row items-center gap-1 px-3">
+            <IconButton icon="chevron-down" label="Close the player" onPress={navigation.goBack} />
+            <View className="flex-1" />
+            {first && !second && <FavouriteButton id={first.id} />}
+            {first && <DownloadButton title={title} ids={items.map(({ id }) => id)} />}
+          </View>
+          {first ? (
+            <NowPlaying title={title} items={items} />
+          ) : (
+            <EmptyState icon="moon-outline" title="Nothing is playing" action={browse} />
+          )}
         </View>
-        {item ? <NowPlaying item={item} /> : <NothingPlaying />}
-      </LinearGradient>
+      </IdleDimmer>
     </ThemeScope>
   );
 }

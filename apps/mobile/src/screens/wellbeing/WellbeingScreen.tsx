@@ -3,14 +3,18 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { OfflineNotice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/Notice';
 import { TabList } from '@/components/ui/TabScreen';
 import { CatalogPlaceholder } from '@/components/wellbeing/CatalogPlaceholder';
 import { ContinueListening } from '@/components/wellbeing/ContinueListening';
+import { LastNight } from '@/components/wellbeing/LastNight';
+import { MixShelf } from '@/components/wellbeing/MixShelf';
 import { Shelf } from '@/components/wellbeing/Shelf';
 import { useCardGrid } from '@/components/wellbeing/useCardGrid';
 import { COLLECTION_TITLES } from '@/constants/collections';
 import { useCatalog, useCollection } from '@/hooks/useCatalog';
+import { useCanReachServer } from '@/hooks/useDownloads';
+import { useOnline } from '@/hooks/useConditions';
 import { refreshCatalog } from '@/stores/catalog';
 
 const SECTIONS = ['sleep', 'meditation', 'breathing', 'exercises'] as const;
@@ -22,12 +26,28 @@ function SleepShelves() {
   }
   return (
     <View className="-mt-3 gap-1">
+      <LastNight />
       <ContinueListening />
       <Shelf collection="favourites" />
       <Shelf collection="stories" />
       <Shelf collection="sounds" />
+      <MixShelf />
       <Shelf collection="music" />
     </View>
+  );
+}
+
+function ReachNotice() {
+  const cause = useOnline() ? 'The server can’t be reached.' : 'You’re offline.';
+  const { items } = useCatalog();
+  if (useCanReachServer() || !items) return null;
+  return (
+    <Notice
+      role="status"
+      icon="cloud-offline-outline"
+      className="mb-1"
+      text={`${cause} What you have played or downloaded still works.`}
+    />
   );
 }
 
@@ -64,10 +84,7 @@ export function WellbeingScreen() {
               />
             ))}
           </ScrollView>
-          <OfflineNotice
-            className="mb-1"
-            text="You’re offline. What you have played or downloaded still works."
-          />
+          <ReachNotice />
         </>
       }
     />

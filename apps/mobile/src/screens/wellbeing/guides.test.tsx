@@ -62,3 +62,11 @@ test('an exercise shows its steps in order', async () => {
   await openItem('Exercises', { kind: 'exercise', steps: ['Sit down.', 'Unclench your jaw.'] });
   expect(await screen.findByLabelText('Steps')).toHaveTextContent('1Sit down.2Unclench your jaw.');
 });
+
+test('an exercise with a recording keeps its steps in view while it plays', async () => {
+  const { audio_url } = sampleContent.meditation;
+  await openItem('Exercises', { kind: 'exercise', steps: ['Sit down.'], audio_url });
+  await press('Listen');
+  expect(await screen.findByRole('button', { name: 'Pause' })).toBeVisible();
+  expect(screen.getByLabelText('Steps')).toBeVisible();
+});

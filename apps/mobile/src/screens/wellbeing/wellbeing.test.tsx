@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
+import { IdleDimmer } from '@/components/sleep/IdleDimmer';
 import { Scrubber } from '@/components/sleep/Scrubber';
 import { signOut } from '@/stores/session-lifecycle';
 
@@ -9,7 +10,7 @@ import { phone } from '../../../test/support/fake-expo-audio';
 import { mediaFiles } from '../../../test/support/memory-media-files';
 import { sampleContent } from '../../../test/support/sample-content';
 
-const { story, rain } = sampleContent;
+const { story, rain, surf } = sampleContent;
 const card = ({ title }) => new RegExp(`^${title}`);
 
 beforeEach(() => phone.reset({ os: Platform.OS }));
@@ -25,7 +26,7 @@ async function openWellbeing(client = server.addClient()) {
 
 test('a card starts its audio in the background mode, and a tick redraws only the scrubber', async () => {
   await openWellbeing();
-  expect(await screen.findByText('2 min loop · Rain')).toBeOnTheScreen();
+  expect(await screen.findByText('Loops · Rain')).toBeOnTheScreen();
   await press(card(story));
   await waitFor(() => expect(phone.audible()).toHaveLength(1));
   expect(phone.mode).toEqual({
@@ -85,6 +86,49 @@ test('favourites and the catalog survive an offline restart, and uncached audio 
   await press(card(rain));
   await waitFor(() => expect(phone.audible()).toHaveLength(1));
 });
+
+test('after a restart the last mix waits in the mini player, and one tap plays it offline', async () => {
+  await openWellbeing();
+  await press(card(rain));
+  await press(/Add a sound/);
+  await press(card(surf), 'checkbox');
+  await waitFor(() => expect(mediaFiles.files.size).toBe(2));
+  await setOnline(false);
+  await renderApp();
+
+  expect(await screen.findByText(`${rain.title} + ${surf.title}`)).toBeOnTheScreen();
+  await press('Play');
+  await waitFor(() => expect(phone.audible()).toHaveLength(2));
+});
+
+test('with a timer set, the mini player still tells of a story that fails over its sound', async () => {
+  phone.unplayable = (uri) => uri.endsWith(story.audio_url);
+  await openWellbeing();
+  await press(card(story));
+  await press(/Add a sound/);
+  await press(card(rain), 'checkbox');
+  await press('Done');
+  await press('30 min', 'radio');
+  await press('Try again');
+  await press('Close the player');
+  await waitFor(() => expect(phone.audible()).toHaveLength(1));
+  expect(
+    within(screen.getByLabelText('Now playing')).getByText('This wouldn’t play'),
+  ).toBeVisible();
+});
+
+test.each([false, true])(
+  'with a screen reader on: %s, the Player dims or doesn’t',
+  async (isOn) => {
+    jest.spyOn(AccessibilityInfo, 'isScreenReaderEnabled').mockResolvedValue(isOn);
+    jest.useFakeTimers();
+    render(<IdleDimmer>{null}</IdleDimmer>);
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    jest.useRealTimers();
+    const shades = screen.queryAllByTestId('dimmed', { includeHiddenElements: true });
+    expect(shades).toHaveLength(isOn ? 0 : 1);
+  },
+);
 
 test('a catalog that fails to load offers a retry', async () => {
   server.network.setOnline(false);

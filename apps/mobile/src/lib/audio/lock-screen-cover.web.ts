@@ -1,0 +1,3 @@
+import { mediaUrl } from '../api/media-url';
+
+export const lockScreenCover = async (path: string): Promise<string | undefined> => mediaUrl(path);

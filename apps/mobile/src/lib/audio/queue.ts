@@ -1,0 +1,108 @@
+import type { ContentItem } from '@therapist-finder/contract';
+
+import { collectionOf } from '../catalog/collections';
+import type { AudioSources } from './layer';
+import type { ListeningStore } from './listening';
+import type { Place } from './place';
+import { hasAudio, type AudioItem } from './selection';
+import type { SleepTimer } from './sleep-timer';
+
+const MAX_STORY_RUN_MS = 60 * 60_000;
+// More than an hour of short pieces. Later ones are fetched as these are played.
+const MAX_PREFETCHED = 20;
+
+interface Track {
+  item: AudioItem;
+  place: Place;
+}
+
+interface QueueParts {
+  items(): ContentItem[];
+  listening: ListeningStore;
+  sources: AudioSources;
+  timer: SleepTimer;
+}
+
+export const msLeftIn = ({ position, duration }: Place) => 1000 * Math.max(0, duration - position);
+
+/** What follows a story or a piece of music. */
+export class Queue {
+  private startedAt = 0;
+  private readonly playedIds = new Set<string>();
+  private prefetchCount = 0;
+
+  constructor(private readonly parts: QueueParts) {}
+
+  /** The listener pressed play, so they are awake. */
+  restart(): void {
+    this.startedAt = Date.now();
+    this.playedIds.clear();
+  }
+
+  /** Stories and music that are on the device and will follow, and when the last of them ends. */
+  planOnDevice(track: Track) {
+    return this.plan(track, ({ id }) => this.parts.sources.has(id));
+  }
+
+  /** What to play now that `track` has ended. A locked phone can't count on a stream. */
+  takeNext(track: Track, canStream: boolean): AudioItem | undefined {
+    this.playedIds.add(track.item.id);
+    return (canStream ? this.plan(track) : this.planOnDevice(track)).items[0];
+  }
+
+  /** Fetches what will follow, one at a time, so that it needs no network when its turn comes. */
+  async prefetch(track: Track): Promise<void> {
+    const count = (this.prefetchCount += 1);
+    const upcoming = this.plan(track).items.slice(0, MAX_PREFETCHED);
+    for (const { id } of [track.item, ...upcoming]) {
+      if (count !== this.prefetchCount) return;
+      await this.parts.sources.cache(id);
+    }
+  }
+
+  stopPrefetching(): void {
+    this.prefetchCount += 1;
+  }
+
+  private plan({ item, place }: Track, canPlay = (_item: AudioItem) => true) {
+    const { stopsAt } = this.parts.timer;
+    const order = this.orderAfter(item).filter(canPlay);
+    const items: AudioItem[] = [];
+    let endsAt = Date.now() + msLeftIn(place);
+    const lengthMs = ({ duration_sec }: AudioItem) => 1000 * Math.max(1, duration_sec);
+    const add = (next: AudioItem) => {
+      items.push(next);
+      endsAt += lengthMs(next);
+    };
+
+    if (stopsAt === null) {
+      const limit = item.kind === 'story' ? this.startedAt + MAX_STORY_RUN_MS : Infinity;
+      for (const next of order) {
+        const isNew = next.id !== item.id && !this.playedIds.has(next.id);
+        if (isNew && endsAt + lengthMs(next) <= limit) add(next);
+      }
+    } else if (item.kind !== 'story' || order.some(({ id }) => id !== item.id)) {
+      // Round again if need be, but never one story twice in a row.
+      while (endsAt < stopsAt && order.length > 0) add(order[items.length % order.length]!);
+    }
+    return { items, endsAt };
+  }
+
+  /** The item's collection in the order that it would follow, with the item itself last. */
+  private orderAfter(item: AudioItem): AudioItem[] {
+    const { afterStory, heardIds } = this.parts.listening.getState();
+    const collection = collectionOf(item);
+    const continues = collection === 'stories' ? afterStory === 'next' : collection === 'music';
+    if (!continues || item.loop) return [];
+
+    const all = this.parts
+      .items()
+      .filter(hasAudio)
+      .filter((other) => collectionOf(other) === collection && !other.loop);
+    const at = all.findIndex(({ id }) => id === item.id);
+    const others = [...all.slice(at + 1), ...all.slice(0, Math.max(0, at))];
+    // Unheard stories come first, and then those heard longest ago.
+    others.sort((a, b) => heardIds.indexOf(a.id) - heardIds.indexOf(b.id));
+    return at < 0 ? others : [...others, item];
+  }
+}
