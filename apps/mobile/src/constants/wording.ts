@@ -30,4 +30,9 @@ export const REPLY_TIME_LABELS: Record<ReplyTime, string> = {
   week: 'within a week',
 };
 
-export const describeReplyTime = (time: ReplyTime) => `Usually replies ${REPLY_TIME_LABELS[time]}`;
+// A newer server may send a value that has no label here.
+export const describeFormat = (format: SessionFormat) =>
+  FORMAT_LABELS[format] ?? format.replaceAll('_', ' ');
+
+export const describeReplyTime = (time: ReplyTime) =>
+  `Usually replies ${REPLY_TIME_LABELS[time] ?? 'when they can'}`;

@@ -7,7 +7,7 @@ interface Props<Option> {
   options: readonly Option[];
   chosen: readonly Option[];
   onChange(chosen: Option[]): void;
-  labelOf?(option: Option): string;
+  labelOf?(option: Option): string | undefined;
   /** At most one. Pressing the chosen one again clears it. */
   single?: boolean;
 }
@@ -31,11 +31,12 @@ export function ChipGroup<Option extends string>({
       aria-label={label}
       className="flex-row flex-wrap gap-x-2"
     >
-      {options.map((option) => (
+      {/* A chosen value that is not among the options can still be removed. */}
+      {[...new Set([...options, ...chosen])].map((option) => (
         <Chip
           key={option}
           role={single ? 'radio' : 'checkbox'}
-          label={labelOf(option)}
+          label={labelOf(option) ?? option}
           selected={chosen.includes(option)}
           onPress={() => toggle(option)}
         />

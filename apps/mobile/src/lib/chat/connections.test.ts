@@ -65,6 +65,20 @@ describe('connections', () => {
     await eventually(() => desk.connection().status).toBe('active');
   });
 
+  it('follows a connection into and out of a status that only a newer server knows', async () => {
+    const { deviceOf, client } = chatScene();
+    const phone = await deviceOf(client);
+    const mend = phone.network.rewrite('listConnections', (page) => ({
+      ...page,
+      items: page.items.map((item) => ({ ...item, status: 'paused' })),
+    }));
+    await phone.engine.refresh();
+    expect(phone.connection().status).toBe('paused');
+    mend();
+    await phone.engine.refresh();
+    expect(phone.connection().status).toBe('active');
+  });
+
   it('lists every page of a large practice, latest activity first', async () => {
     const { deviceOf, server, connection, client, therapist, id } = chatScene();
     for (let count = 0; count < 130; count++) server.addConnection(server.addClient(), therapist);

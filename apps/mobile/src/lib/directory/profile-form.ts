@@ -3,13 +3,25 @@ import {
   therapistEditsSchema,
   type Profile,
   type ProfileEdits,
+  type TherapistEdits,
 } from '@therapist-finder/contract';
 import * as z from 'zod';
+
+/** Chosen from a list, so any value that this app doesn't know came from a newer server. */
+const CHOICES = {
+  specialties: z.custom<TherapistEdits['specialties']>(),
+  languages: z.custom<TherapistEdits['languages']>(),
+  licensed_in: z.custom<TherapistEdits['licensed_in']>(),
+  format: z.custom<TherapistEdits['format']>(),
+  reply_time: z.custom<TherapistEdits['reply_time']>(),
+};
 
 // The accepting switch and the away date are not here: they take effect at once.
 export const profileFormSchema = z.object({
   display_name: displayNameSchema,
-  therapist: z.object(therapistEditsSchema.omit({ accepting: true, away_until: true }).shape),
+  therapist: z
+    .object(therapistEditsSchema.omit({ accepting: true, away_until: true }).shape)
+    .extend(CHOICES),
 });
 
 export type ProfileValues = z.infer<typeof profileFormSchema>;
