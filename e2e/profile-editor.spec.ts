@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { expect, expectAccessible, OPERATOR_EMAIL, test } from './support';
@@ -151,6 +152,58 @@ test('a required field can’t be emptied', async ({ open, people }) => {
   await page.getByRole('button', { name: 'Discard' }).click();
   await page.getByRole('button', { name: 'Discard changes' }).click();
   await expect(page.getByText(/not leave it empty/)).toBeHidden();
+});
+
+test('a therapist who has chosen no region is asked to', async ({ open, people }) => {
+  const { page } = await open(await people.therapist({ licensed_in: [] }));
+  await expect(page.getByText('Choose where you’re licensed')).toBeVisible();
+  await page.getByRole('button', { name: 'Open your profile' }).click();
+  await expect(page.getByLabel('Licence region')).toHaveValue('California');
+  await expect(page.getByText('Clients can see you in Find.')).toBeVisible();
+});
+
+test('time away replaces the reply time everywhere, shows to its owner, and ends by itself', async ({
+  open,
+  people,
+}) => {
+  const therapist = await people.therapist({ reply_time: 'day' });
+  const [client, asker] = [await people.client(), await people.client()];
+  await people.connect(client, therapist);
+  await people.request(asker, therapist);
+  const [{ page }, { page: chat }, { page: waiting }] = await Promise.all([
+    open(therapist, { path: '/app/profile' }),
+    open(client, { path: '/app/chat' }),
+    open(asker, { path: '/app/chat' }),
+  ]);
+  const shown = (on: Page, text: RegExp) => on.getByText(text).filter({ visible: true });
+  const inDays = (days: number) => new Date(Date.now() + days * 86_400_000);
+  await expect(shown(chat, /Usually replies/)).toBeVisible();
+
+  await page.getByRole('button', { name: /^Time away/ }).click();
+  await page.getByLabel('First day back').fill('2001-01-31');
+  await expect(page.getByRole('button', { name: 'Set date' })).toBeDisabled();
+  await page.getByLabel('First day back').fill(inDays(5).toISOString().slice(0, 10));
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Set date' }).click();
+  for (const tab of ['Profile', 'Requests', 'Clients']) {
+    await page.getByRole('tab', { name: tab }).click();
+    await expect(page.getByRole('button', { name: 'I’m back' })).toBeVisible();
+  }
+
+  async function expectAway(on: Page) {
+    await expect(shown(on, /Away until/)).toBeVisible();
+    await expect(shown(on, /Usually replies/)).toHaveCount(0);
+  }
+  await expectAway(chat);
+  await expectAway(waiting);
+  await waiting.goto(`/app/therapists/${therapist.id}`);
+  await expectAway(waiting);
+
+  await waiting.clock.setFixedTime(inDays(7));
+  await waiting.reload();
+  await expect(shown(waiting, /Usually replies/)).toBeVisible();
+  await page.getByRole('button', { name: 'I’m back' }).click();
+  await expect(shown(chat, /Usually replies/)).toBeVisible();
 });
 
 test('edits outlast the accepting switch, a restart and a save in flight, until discarded', async ({

@@ -19,14 +19,18 @@ export async function seedDemo(dataDir: string) {
     const therapists = await Promise.all(
       THERAPISTS.map((sample, index) =>
         people.therapist({
+          licence_region: '',
           ...sample,
           email: index === 0 ? THERAPIST_EMAIL : `therapist${index + 1}@example.org`,
-          bio: `${SAMPLE_NOTICE} ${sample.bio}`,
+          bio: `${sample.bio}\n\n${SAMPLE_NOTICE}`,
           credentials: 'Sample credentials',
         }),
       ),
     );
     const members = { client: await people.client(CLIENT), therapist: therapists[0]! };
+    for (const { id } of therapists.slice(3, 5)) {
+      await members.client.api.saveTherapist({ params: { id } });
+    }
     const connection = await people.connect(members.client, members.therapist, REQUEST);
     for (const [from, text] of CONVERSATION) await people.say(members[from], connection, text);
 

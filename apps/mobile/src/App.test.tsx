@@ -10,6 +10,6 @@ test('when Android rebuilds the window, the account and its audio keep running',
   const { signal } = currentAccount();
   screen.unmount();
   render(<App />);
-  await screen.findByLabelText('Search by name');
+  await screen.findByLabelText('Search by name or topic');
   expect(signal.aborted).toBe(false);
 });

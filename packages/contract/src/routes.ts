@@ -18,7 +18,7 @@ import {
   waveOffSchema,
 } from './connections';
 import { contentItemSchema } from './content';
-import { directoryQuerySchema, therapistSchema } from './directory';
+import { directoryQuerySchema, searchTextSchema, therapistSchema } from './directory';
 import { dataExportSchema } from './export';
 import {
   journalChangeSchema,
@@ -171,6 +171,31 @@ export const routes = {
     summary: 'A listed therapist, or one the caller has a connection with',
     params: idParamsSchema,
     reply: therapistSchema,
+  },
+  listTowns: {
+    method: 'GET',
+    path: '/towns',
+    summary: 'A few towns that begin with the text, where listed therapists work in person',
+    query: z.object({ q: searchTextSchema }),
+    reply: pageOf(z.string()),
+  },
+  listShortlist: {
+    method: 'GET',
+    path: '/me/shortlist',
+    summary: 'The listed therapists whom the caller has saved, whole and newest first',
+    reply: pageOf(therapistSchema),
+  },
+  saveTherapist: {
+    method: 'PUT',
+    path: '/me/shortlist/:id',
+    summary: 'Save a therapist to the caller’s shortlist',
+    params: idParamsSchema,
+  },
+  unsaveTherapist: {
+    method: 'DELETE',
+    path: '/me/shortlist/:id',
+    summary: 'Take a therapist off the caller’s shortlist',
+    params: idParamsSchema,
   },
 
   listConnections: {

@@ -24,6 +24,7 @@ export type StackParams = {
   Privacy: undefined;
   Devices: undefined;
   TherapistProfile: { therapistId: string };
+  Shortlist: undefined;
   Conversation: { connectionId: string };
   SearchConversation: { connectionId: string };
   ChooseItem: { connectionId: string };

@@ -6,6 +6,7 @@ import { ReportScreen } from '@/screens/chat/ReportScreen';
 import { SearchConversationScreen } from '@/screens/chat/SearchConversationScreen';
 import { SendItemScreen } from '@/screens/chat/SendItemScreen';
 import { SharedItemScreen } from '@/screens/chat/SharedItemScreen';
+import { ShortlistScreen } from '@/screens/directory/ShortlistScreen';
 import { TherapistProfileScreen } from '@/screens/directory/TherapistProfileScreen';
 import { EntryScreen } from '@/screens/journal/EntryScreen';
 import { DevicesScreen } from '@/screens/settings/DevicesScreen';
@@ -52,6 +53,7 @@ export function SignedInStack() {
           {isClient && (
             <Stack.Group>
               <Stack.Screen name="TherapistProfile" component={TherapistProfileScreen} />
+              <Stack.Screen name="Shortlist" component={ShortlistScreen} />
               <Stack.Screen name="Collection" component={CollectionScreen} />
               <Stack.Screen name="JournalEntry" component={EntryScreen} />
             </Stack.Group>

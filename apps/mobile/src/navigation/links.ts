@@ -55,6 +55,7 @@ export const SIGNED_IN_LINKS: LinkingOptions<StackParams> = {
       Exercise: 'app/exercises/:itemId',
       JournalEntry: 'app/journal/:entryId',
       TherapistProfile: 'app/therapists/:therapistId',
+      Shortlist: 'app/shortlist',
       Conversation: 'app/conversations/:connectionId',
       SearchConversation: 'app/conversations/:connectionId/search',
       ChooseItem: 'app/conversations/:connectionId/share',

@@ -10,9 +10,10 @@ interface RegionState {
   region?: string;
   /** True when they have neither chosen a region nor declined to. */
   shouldAsk: boolean;
+  isLoaded: boolean;
 }
 
-const INITIAL: RegionState = { region: undefined, shouldAsk: false };
+const INITIAL: RegionState = { region: undefined, shouldAsk: false, isLoaded: false };
 const savedRegion = storedValue<{ region?: string }>('region');
 
 export const useRegionStore = create<RegionState>(() => INITIAL);
@@ -29,7 +30,11 @@ export const regionService: AccountService = {
     void savedRegion
       .read(db)
       .catch(() => undefined)
-      .then((saved) => signal.aborted || useRegionStore.setState({ ...saved, shouldAsk: !saved }));
+      .then(
+        (saved) =>
+          signal.aborted ||
+          useRegionStore.setState({ ...saved, shouldAsk: !saved, isLoaded: true }),
+      );
     return () => useRegionStore.setState(INITIAL);
   },
 };

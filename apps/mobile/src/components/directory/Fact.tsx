@@ -1,9 +1,9 @@
-import type { SessionFormat } from '@therapist-finder/contract';
+import type { Therapist } from '@therapist-finder/contract';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { FORMAT_LABELS } from '@/constants/wording';
+import { describeFormat } from '@/constants/wording';
 
 interface Props {
   icon: IconName;
@@ -26,10 +26,15 @@ export function Fact({ icon, text, small }: Props) {
   );
 }
 
-export function formatFact(formats: SessionFormat[]): Omit<Props, 'small'> {
-  const labels = formats.map((format) => FORMAT_LABELS[format]);
+/** "Online, in person in Cork" */
+export function formatFact({ format, town }: Therapist): Omit<Props, 'small'> {
+  const onlineFirst = [...format].sort((a, b) => Number(b === 'online') - Number(a === 'online'));
+  const labels = onlineFirst.map((one, index) => {
+    const label = index ? describeFormat(one).toLowerCase() : describeFormat(one);
+    return one === 'in_person' && town ? `${label} in ${town}` : label;
+  });
   return {
-    icon: formats.includes('online') ? 'videocam-outline' : 'location-outline',
-    text: labels.map((label, index) => (index ? label.toLowerCase() : label)).join(', '),
+    icon: format.includes('online') ? 'videocam-outline' : 'location-outline',
+    text: labels.join(', '),
   };
 }

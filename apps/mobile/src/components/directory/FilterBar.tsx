@@ -1,17 +1,22 @@
 import {
   LANGUAGES,
+  regionName,
   SESSION_FORMATS,
   SPECIALTIES,
   type DirectoryFilters,
 } from '@therapist-finder/contract';
 import { useState, type ComponentProps } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { FORMAT_LABELS } from '@/constants/wording';
+
+import { NotSureSheet } from './NotSureSheet';
 
 /** A chip that opens its choices in a sheet, and names what is chosen. */
 function Filter<Option extends string>(choices: ComponentProps<typeof ChipGroup<Option>>) {
@@ -60,19 +65,21 @@ function Filter<Option extends string>(choices: ComponentProps<typeof ChipGroup<
 interface Props {
   filters: DirectoryFilters;
   onChange(filters: DirectoryFilters): void;
+  onChooseRegion(): void;
 }
 
-export function FilterBar({ filters, onChange }: Props) {
-  const { specialty = [], language, format, accepting } = filters;
+export function FilterBar({ filters, onChange, onChooseRegion }: Props) {
+  const { specialty = [], language, format, accepting, region, town } = filters;
+  const [asking, setAsking] = useState(false);
   const set = (change: DirectoryFilters) => onChange({ ...filters, ...change });
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="-mx-6 -my-1"
-      contentContainerClassName="gap-2 px-6"
-    >
+    <View className="-my-1 flex-row flex-wrap gap-x-2">
+      <Chip
+        role="button"
+        label={region ? regionName(region) : 'Region'}
+        selected={Boolean(region)}
+        onPress={onChooseRegion}
+      />
       <Filter
         label="Specialty"
         options={SPECIALTIES}
@@ -99,6 +106,16 @@ export function FilterBar({ filters, onChange }: Props) {
         selected={Boolean(accepting)}
         onPress={() => set({ accepting: accepting ? undefined : true })}
       />
-    </ScrollView>
+      {town && <Chip label={`In ${town}`} selected onPress={() => set({ town: undefined })} />}
+      <Touchable
+        className="min-h-11 justify-center rounded-xl px-1"
+        onPress={() => setAsking(true)}
+      >
+        <Text variant="captionStrong" tone="sage">
+          Not sure?
+        </Text>
+      </Touchable>
+      {asking && <NotSureSheet onAnswer={set} onClose={() => setAsking(false)} />}
+    </View>
   );
 }

@@ -9,10 +9,15 @@ import { TagList } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { NOT_ACCEPTING } from '@/constants/wording';
 import { useLargeText } from '@/hooks/useLargeText';
+import { useRegion } from '@/hooks/useRegion';
+import { useToday } from '@/hooks/useToday';
+import { describeAway, describeLicence, openingOf } from '@/lib/directory/therapist-wording';
 
 import { Fact, formatFact } from './Fact';
+import { LicenceCaution } from './LicenceCaution';
 
 const TOP_SPECIALTIES = 3;
+const TOP_REGIONS = 2;
 
 interface Props {
   therapist: Therapist;
@@ -26,6 +31,8 @@ export function TherapistCard({ therapist, wanted = [] }: Props) {
   const specialties = [...therapist.specialties].sort(
     (a, b) => Number(wanted.includes(b)) - Number(wanted.includes(a)),
   );
+  const region = useRegion();
+  const away = describeAway(therapist, useToday());
   const others = specialties.length - TOP_SPECIALTIES;
 
   return (
@@ -50,13 +57,21 @@ export function TherapistCard({ therapist, wanted = [] }: Props) {
         </View>
         {!largeText && <Icon name="chevron-forward" color="quiet" />}
       </View>
+      {therapist.bio ? (
+        <Text variant="caption" numberOfLines={2}>
+          {openingOf(therapist.bio)}
+        </Text>
+      ) : null}
       <TagList
         labels={[...specialties.slice(0, TOP_SPECIALTIES), ...(others > 0 ? [`+${others}`] : [])]}
       />
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+        <Fact small icon="earth-outline" text={describeLicence(therapist, TOP_REGIONS, region)} />
         <Fact small icon="language-outline" text={therapist.languages.join(', ')} />
-        <Fact small {...formatFact(therapist.format)} />
+        <Fact small {...formatFact(therapist)} />
+        <Fact small icon="moon-outline" text={away ?? ''} />
       </View>
+      <LicenceCaution small therapist={therapist} />
       {!therapist.accepting && (
         <Text variant="caption" tone="quiet">
           {NOT_ACCEPTING}

@@ -7,9 +7,11 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Tag, TagList } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { describeReplyTime } from '@/constants/wording';
+import { useToday } from '@/hooks/useToday';
+import { describeAway, describeLicence, describeReply } from '@/lib/directory/therapist-wording';
 
 import { Fact, formatFact } from './Fact';
+import { LicenceCaution } from './LicenceCaution';
 
 function Essay({ title, text }: { title: string; text: string }) {
   if (!text) return null;
@@ -23,8 +25,10 @@ function Essay({ title, text }: { title: string; text: string }) {
 }
 
 export function TherapistDetails({ therapist }: { therapist: Therapist }) {
-  const { credentials, licence_region, reply_time, specialties, away_note } = therapist;
-  const licence = [credentials, licence_region && `Licensed in ${licence_region}`];
+  const { credentials, licence_region, specialties, away_note } = therapist;
+  const today = useToday();
+  const away = describeAway(therapist, today);
+  const licence = describeLicence(therapist);
   return (
     <>
       <View className="items-center gap-1">
@@ -46,19 +50,26 @@ export function TherapistDetails({ therapist }: { therapist: Therapist }) {
           text="These credentials are not verified at the moment."
         />
       )}
-      {away_note ? <Notice icon="moon-outline" title="Away" text={away_note} /> : null}
+      <LicenceCaution therapist={therapist} />
+      {away_note ? (
+        <Notice icon="moon-outline" title={away ?? 'Away'} text={away_note} />
+      ) : (
+        away && <Notice icon="moon-outline" text={away} />
+      )}
+      <Essay title="About" text={therapist.bio} />
       <Card className="gap-3">
-        <Fact icon="ribbon-outline" text={licence.filter(Boolean).join(' · ')} />
+        <Fact icon="ribbon-outline" text={[credentials, licence].filter(Boolean).join(' · ')} />
+        {!licence.includes(licence_region) && <Fact icon="earth-outline" text={licence_region} />}
         <Fact icon="language-outline" text={therapist.languages.join(', ')} />
-        <Fact {...formatFact(therapist.format)} />
-        {reply_time && <Fact icon="time-outline" text={describeReplyTime(reply_time)} />}
+        <Fact {...formatFact(therapist)} />
+        <Fact icon="wallet-outline" text={therapist.fees} />
+        {!away && <Fact icon="time-outline" text={describeReply(therapist, today) ?? ''} />}
       </Card>
       {specialties.length > 0 && (
         <Section title="Specialties">
           <TagList labels={specialties} />
         </Section>
       )}
-      <Essay title="About" text={therapist.bio} />
       <Essay title="Approach" text={therapist.approach} />
     </>
   );

@@ -1,29 +1,43 @@
-import type { DirectoryFilters } from '@therapist-finder/contract';
+import { useNavigation } from '@react-navigation/native';
+import { regionName } from '@therapist-finder/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import { FilterBar } from '@/components/directory/FilterBar';
+import { RegionQuestion } from '@/components/directory/RegionQuestion';
+import { RegionSheet } from '@/components/directory/RegionSheet';
+import { Suggestions } from '@/components/directory/Suggestions';
 import { TherapistCard } from '@/components/directory/TherapistCard';
+import { Button } from '@/components/ui/Button';
 import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { LoadingCards } from '@/components/ui/LoadingCards';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { TabList } from '@/components/ui/TabScreen';
-import { useDirectory } from '@/hooks/useDirectory';
+import { useFind } from '@/hooks/useFind';
 
-const TYPING_PAUSE_MS = 120;
+type Find = ReturnType<typeof useFind>;
 
-function describeCount(count: number, more: boolean): string {
+function describeResults({ therapists = [], query, isSearching }: Find): string {
+  const count = therapists.length;
+  if (isSearching) return 'Searching…';
   if (count === 0) return 'Every therapist here is verified';
-  return `${count}${more ? '+' : ''} verified ${count === 1 ? 'therapist' : 'therapists'}`;
+  return `${count}${query.hasNextPage ? '+' : ''} verified ${count === 1 ? 'therapist' : 'therapists'}`;
+}
+
+function explainNoMatch({ searchProblem, isNarrowed, filters: { region } }: Find): string {
+  if (searchProblem) return searchProblem;
+  if (isNarrowed) return 'Try fewer filters, or another spelling.';
+  return region
+    ? `Nobody here is licensed in ${regionName(region)} yet. Clear the filters to see everyone.`
+    : 'Therapists appear here once their credentials are verified.';
 }
 
 export function FindScreen() {
-  const [filters, setFilters] = useState<DirectoryFilters>({});
-  const [search, setSearch] = useState('');
-  const [q] = useDebounce(search.trim() || undefined, TYPING_PAUSE_MS);
-  const { query, therapists } = useDirectory({ ...filters, q });
+  const navigation = useNavigation();
+  const find = useFind();
+  const { therapists, filters } = find;
   const {
     error,
     hasNextPage,
@@ -31,29 +45,19 @@ export function FindScreen() {
     isFetchingNextPage,
     isFetchNextPageError,
     fetchNextPage,
-    refetch,
-  } = query;
-  const narrowed = Boolean(q) || Object.values(filters).some(Boolean);
-
-  function clearFilters() {
-    setFilters({});
-    setSearch('');
-    if (!narrowed) void refetch();
-  }
+  } = find.query;
+  const [choosingRegion, setChoosingRegion] = useState(false);
+  const chooseRegion = () => setChoosingRegion(true);
 
   const inPlaceOfList = therapists ? (
     <EmptyState
       icon="search-outline"
       title="No therapists match these filters"
-      text={
-        narrowed
-          ? 'Try fewer filters, or another spelling.'
-          : 'Therapists appear here once their credentials are verified.'
-      }
-      action={{ label: 'Clear filters', onPress: clearFilters }}
+      text={explainNoMatch(find)}
+      action={{ label: 'Clear filters', onPress: find.clear }}
     />
   ) : error ? (
-    <ErrorState error={error} onRetry={refetch} />
+    <ErrorState error={error} onRetry={find.refresh} />
   ) : (
     <LoadingCards />
   );
@@ -61,17 +65,36 @@ export function FindScreen() {
   return (
     <TabList
       title="Find"
-      subtitle={describeCount(therapists?.length ?? 0, hasNextPage)}
+      subtitle={describeResults(find)}
+      action={
+        <IconButton
+          icon="bookmark-outline"
+          label="Shortlist"
+          variant="tinted"
+          onPress={() => navigation.navigate('Shortlist')}
+        />
+      }
       header={
         <>
-          <SearchField label="Search by name" value={search} onChange={setSearch} />
-          <FilterBar filters={filters} onChange={setFilters} />
-          {therapists && !isFetchNextPageError && <ErrorNotice error={error} onRetry={refetch} />}
+          <SearchField
+            label="Search by name or topic"
+            value={find.search}
+            onChange={find.setSearch}
+          />
+          {find.q && <Suggestions search={find.q} onPick={find.takeSuggestion} />}
+          <FilterBar filters={filters} onChange={find.setFilters} onChooseRegion={chooseRegion} />
+          {find.shouldAskRegion && <RegionQuestion onChoose={chooseRegion} />}
+          {therapists && !isFetchNextPageError && (
+            <ErrorNotice error={error} onRetry={find.refresh} />
+          )}
+          {choosingRegion && <RegionSheet onClose={() => setChoosingRegion(false)} />}
         </>
       }
       data={therapists}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <TherapistCard therapist={item} wanted={filters.specialty} />}
+      refreshing={find.isRefreshing}
+      onRefresh={find.refresh}
       onEndReachedThreshold={2}
       onEndReached={() => hasNextPage && !isFetchingNextPage && fetchNextPage()}
       ListEmptyComponent={inPlaceOfList}
@@ -81,6 +104,16 @@ export function FindScreen() {
             <ErrorNotice error={error} onRetry={fetchNextPage} />
           )}
           {isFetchingNextPage && <LoadingCards count={1} />}
+          {therapists && !hasNextPage && !find.searchProblem && (
+            <Button
+              label="Refresh"
+              icon="refresh"
+              variant="plain"
+              compact
+              busy={find.isRefreshing}
+              onPress={find.refresh}
+            />
+          )}
         </View>
       }
     />

@@ -5,7 +5,7 @@ import { MEDICAL_NOTICE } from '@/constants/wording';
 import { phone, removeApp } from '../../../test/jest/phone';
 import { press, renderApp, server, setOnline, type } from '../../../test/jest/render-app';
 
-const FIND_IS_OPEN = 'Search by name';
+const FIND_IS_OPEN = 'Search by name or topic';
 
 async function enterCodeFor(email: string) {
   await type('Email', email);

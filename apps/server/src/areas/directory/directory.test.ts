@@ -68,6 +68,19 @@ test.each([
   for (const q of misses) expect(await find({ q }), q).not.toContain(id);
 });
 
+test('a town is offered and searched only for those who work there in person', async () => {
+  const [format, town] = [['in_person'], 'São Paulo'];
+  const local = await server.listedTherapist({ format, town });
+  const precise = await server.listedTherapist({ format, town: 'sao paulo, SP' });
+  await server.listedTherapist({ format: ['online'], town: 'São Carlos' });
+  const towns = async (q) => (await client.call('listTowns', { query: { q } })).items;
+
+  expect(await towns(' SAO')).toEqual([town, 'sao paulo, SP']);
+  expect([await towns('%'), await towns('-')]).toEqual([[], []]);
+  expect((await find({ town })).sort()).toEqual([local.id, precise.id].sort());
+  expect([await find({ town: 'São Carlos' }), await find({ town: 'São Pa' })]).toEqual([[], []]);
+});
+
 test('equals come in an order of each client’s own, which stays put', async () => {
   for (const name of 'ABCDEF') await server.listedTherapist({ name, languages: ['Czech'] });
   const order = (asker) => find({ language: 'Czech' }, asker);
