@@ -5,7 +5,7 @@ import { Unreachable, type Api } from './api';
 import { readRefusal } from './read-refusal';
 
 const TIMEOUT_MS = 15_000;
-const UPLOAD_TIMEOUT_MS = 120_000;
+const TRANSFER_TIMEOUT_MS = 120_000;
 
 export interface Credentials {
   token: string;
@@ -47,7 +47,7 @@ export function createHttpApi(baseURL: string, credentials?: Credentials): Api {
       url: route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name]!)),
       params: query,
       data: body,
-      timeout: route.upload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+      timeout: route.upload || route === routes.exportMe ? TRANSFER_TIMEOUT_MS : TIMEOUT_MS,
       headers: {
         'Content-Type':
           body !== undefined && (route.upload ? 'application/octet-stream' : 'application/json'),

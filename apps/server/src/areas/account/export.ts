@@ -1,70 +1,106 @@
-import type { Connection, DataExport } from '@therapist-finder/contract';
-import { eq, inArray } from 'drizzle-orm';
+import type { DataExport } from '@therapist-finder/contract';
+import { and, between, eq, isNotNull } from 'drizzle-orm';
 
-import type { Caller } from '../../platform/caller';
+import type { Queryable } from '../../platform/database/database';
+import { streamJson } from '../../platform/json-stream';
+import type { Store } from '../../platform/store/store';
 import { messages } from '../chat/schema';
 import { decryptMessage } from '../chat/stored-message';
-import type { Cipher } from '../../platform/cipher';
-import { involving } from '../connections/members';
+import { involving, type Member } from '../connections/members';
 import { connections } from '../connections/schema';
 import { viewConnections } from '../connections/views';
-import type { Queryable } from '../../platform/database/database';
 import { journalOf } from '../journal/queries';
 import { moodsOf } from '../mood/queries';
+import { moodEntries } from '../mood/schema';
 import { readProfile } from '../profiles/queries';
 import { photos } from '../profiles/schema';
 import { readBlocks } from '../safety/queries';
 import { reasonContext } from '../safety/report-reason';
 import { reports } from '../safety/schema';
-import type { Store } from '../../platform/store/store';
 
-async function allConnections(tx: Queryable, cipher: Cipher, caller: Caller) {
-  const all: Connection[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await viewConnections(tx, cipher, caller, cursor);
-    all.push(...page.items);
-    cursor = page.next ?? undefined;
-  } while (cursor);
-  return all;
+/** A few megabytes at most. Each page is its own transaction, so other requests get a turn. */
+const PAGE_ROWS = { messages: 250, moods: 250, journal: 25 };
+
+function* inPages<Item>(items: Item[], size: number) {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
 }
 
-async function allMessages(tx: Queryable, cipher: Cipher, caller: Caller) {
-  const threads = tx.select({ id: connections.id }).from(connections).where(involving(caller.id));
-  const rows = await tx
-    .select()
-    .from(messages)
-    .where(inArray(messages.connection_id, threads))
-    .orderBy(messages.connection_id, messages.seq);
-  return rows.map((row) => decryptMessage(cipher, row));
-}
+/** Everything that is kept about a person, as pieces of JSON. Only the lists are read later. */
+export async function exportAccount({ db, cipher }: Store, person: Member) {
+  const read = <Result>(work: (tx: Queryable) => Promise<Result>) => db.asUser(person.id, work);
 
-async function allReports(tx: Queryable, cipher: Cipher, caller: Caller) {
-  const rows = await tx
+  async function* connectionPages() {
+    let cursor: string | undefined;
+    do {
+      const page = await read((tx) => viewConnections(tx, cipher, person, cursor));
+      yield page.items;
+      cursor = page.next ?? undefined;
+    } while (cursor);
+  }
+
+  async function* messagePages() {
+    const threads = await read((tx) =>
+      tx
+        .select({ id: connections.id, last: connections.last_seq })
+        .from(connections)
+        .where(involving(person.id))
+        .orderBy(connections.id),
+    );
+    for (const { id, last } of threads) {
+      for (let first = 1; first <= last; first += PAGE_ROWS.messages) {
+        const isOnPage = between(messages.seq, first, first + PAGE_ROWS.messages - 1);
+        const rows = await read((tx) =>
+          tx
+            .select()
+            .from(messages)
+            .where(and(eq(messages.connection_id, id), isOnPage))
+            .orderBy(messages.seq),
+        );
+        yield rows.map((row) => decryptMessage(cipher, row));
+      }
+    }
+  }
+
+  async function* moodPages() {
+    const days = await read((tx) =>
+      tx
+        .select({ day: moodEntries.day })
+        .from(moodEntries)
+        .where(and(eq(moodEntries.user_id, person.id), isNotNull(moodEntries.rating)))
+        .orderBy(moodEntries.day),
+    );
+    for (const page of inPages(days, PAGE_ROWS.moods)) {
+      const [from, to] = [page[0]!.day, page.at(-1)!.day];
+      yield await read((tx) => moodsOf(tx, cipher, person.id).between(from, to));
+    }
+  }
+
+  async function* journalPages() {
+    const ids = await read((tx) => journalOf(tx, cipher, person.id).allIds());
+    for (const page of inPages(ids, PAGE_ROWS.journal)) {
+      yield await read((tx) => journalOf(tx, cipher, person.id).withIds(page));
+    }
+  }
+
+  const [photo] = await db.owner.select().from(photos).where(eq(photos.user_id, person.id));
+  const made = await db.owner
     .select()
     .from(reports)
-    .where(eq(reports.reporter_id, caller.id))
+    .where(eq(reports.reporter_id, person.id))
     .orderBy(reports.created_at);
-  return rows.map(({ id, reason, created_at }) => ({
-    reason: cipher.decrypt(reason, reasonContext(id)),
-    created_at,
-  }));
-}
-
-export async function exportAccount({ db, cipher }: Store, caller: Caller): Promise<DataExport> {
-  const [photo] = await db.owner.select().from(photos).where(eq(photos.user_id, caller.id));
-  return {
+  return streamJson<DataExport>({
     format: 1,
     exported_at: new Date().toISOString(),
-    profile: await readProfile(db.owner, caller.id),
+    profile: await readProfile(db.owner, person.id),
     photo: photo ? `data:image/jpeg;base64,${photo.jpeg.toString('base64')}` : null,
-    reports: await allReports(db.owner, cipher, caller),
-    ...(await db.asUser(caller.id, async (tx) => ({
-      connections: await allConnections(tx, cipher, caller),
-      messages: await allMessages(tx, cipher, caller),
-      blocks: await readBlocks(tx, caller.id),
-      mood: await moodsOf(tx, cipher, caller.id).between(),
-      journal: await journalOf(tx, cipher, caller.id).all(),
-    }))),
-  };
+    reports: made.map(({ id, reason, created_at }) => ({
+      reason: cipher.decrypt(reason, reasonContext(id)),
+      created_at,
+    })),
+    blocks: await read((tx) => readBlocks(tx, person.id)),
+    connections: connectionPages(),
+    messages: messagePages(),
+    mood: moodPages(),
+    journal: journalPages(),
+  });
 }

@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+
 import { RATE_LIMITS } from '@therapist-finder/contract';
 
 import type { Api } from '../../platform/http/api';
@@ -7,12 +9,15 @@ import { deleteAccount } from './deletion';
 import { exportAccount } from './export';
 
 export function accountRoutes(api: Api, services: Services): void {
-  const { db, cipher, events, background, settings } = services;
+  const { db, cipher, events, background, settings, log } = services;
   const countExport = memoryLimit('exports', scaled(RATE_LIMITS.exports, settings));
 
-  api.handle('exportMe', ({ caller }) => {
+  api.handle('exportMe', async ({ caller, reply }) => {
     countExport(caller.id);
-    return exportAccount(services, caller);
+    const json = Readable.from(await exportAccount(services, caller), { objectMode: false });
+    reply.type('application/json; charset=utf-8');
+    // The status has gone out by then, so the reply is cut short, which no client takes for whole.
+    return json.on('error', (error) => log.failure('export', error));
   });
 
   api.handle('deleteMe', async ({ caller }) => {

@@ -4,7 +4,7 @@ import {
   type JournalRecord,
   type JournalStore,
 } from '@therapist-finder/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { v5 as uuidFromName } from 'uuid';
 
 import type { Cipher } from '../../platform/cipher';
@@ -14,6 +14,8 @@ import { readEpoch } from '../../platform/store/server-state';
 import { journalEntries } from './schema';
 
 type JournalRow = typeof journalEntries.$inferSelect;
+
+const OLDEST_FIRST = [journalEntries.created_at, journalEntries.id];
 
 function withText(
   { id, title, body }: Pick<JournalRecord, 'id' | 'title' | 'body'>,
@@ -28,6 +30,7 @@ function withText(
 /** One person's journal. `tx` acts as that person. */
 export function journalOf(tx: Queryable, cipher: Cipher, user_id: string) {
   const isOwn = eq(journalEntries.user_id, user_id);
+  const isKept = and(isOwn, eq(journalEntries.deleted, false));
   const fingerprint = (text: string) => uuidFromName(cipher.keyedHash('journal', text), user_id);
 
   function toRecord({ user_id: _owner, change_number: _number, ...row }: JournalRow) {
@@ -43,12 +46,21 @@ export function journalOf(tx: Queryable, cipher: Cipher, user_id: string) {
 
   return {
     /** Oldest first. */
-    async all() {
+    async allIds(): Promise<string[]> {
+      const rows = await tx
+        .select({ id: journalEntries.id })
+        .from(journalEntries)
+        .where(isKept)
+        .orderBy(...OLDEST_FIRST);
+      return rows.map(({ id }) => id);
+    },
+
+    async withIds(ids: string[]) {
       const rows = await tx
         .select()
         .from(journalEntries)
-        .where(and(isOwn, eq(journalEntries.deleted, false)))
-        .orderBy(journalEntries.created_at);
+        .where(and(isKept, inArray(journalEntries.id, ids)))
+        .orderBy(...OLDEST_FIRST);
       return rows.map(toChange) as JournalEntry[];
     },
 
