@@ -6,6 +6,7 @@ import { sql } from 'drizzle-orm';
 
 import { createCipher, type Cipher } from '../../platform/cipher';
 import { publishedFolderIn } from '../../areas/content/media';
+import { profiles } from '../../areas/profiles/schema';
 import {
   lockNames,
   openDatabase,
@@ -15,20 +16,25 @@ import {
 import { encryptWaitingText } from '../../platform/database/waiting-text';
 import { createLog } from '../../platform/log';
 import { OperatorError } from '../../platform/operator-error';
-import type { StandaloneCommand } from '../../platform/commands/command';
+import type { CommandContext, StandaloneCommand } from '../../platform/commands/command';
 import type { Settings } from '../../platform/settings';
 import { serverState } from '../../platform/store/schema';
 import { prepareDataDir } from '../../platform/store/data-dir';
 import { keyFileIn } from '../../platform/store/data-key';
+import type { Store } from '../../platform/store/store';
 import { readArchive, type Manifest } from './archive';
+import { createBackupFolder } from './backup-folder';
 import { explainFailure } from './explain-failure';
 import { inspectBackup } from './inspect';
 import { stageMedia } from './media';
 import { holdsData, rebuildDatabase } from './rebuild';
 import { readDecisions, reapplyDecisions, signEveryoneOut } from './since-backup';
 import { listTables, loadRows, loadSequence } from './tables';
+import { writeBackup } from './write-backup';
 
 const REPLACE = '--replace';
+const ALL_UNDONE =
+  'Nothing here knew of later changes. So any later deletion, suspension, rejection, block, report or ended connection is undone.';
 
 async function findKey({ dataKey, dataDir }: Settings): Promise<string> {
   if (dataKey) return dataKey;
@@ -38,24 +44,59 @@ async function findKey({ dataKey, dataDir }: Settings): Promise<string> {
   throw new OperatorError(`The backup’s key is missing. Put it in ${file}, or set DATA_KEY.`);
 }
 
+interface Request extends Omit<CommandContext, keyof Store> {
+  mayReplace: boolean;
+}
+
 interface Backup {
   file: FileHandle;
   cipher: Cipher;
   manifest: Manifest;
 }
 
-async function isServerRunning(db: Database, tx: Queryable): Promise<boolean> {
-  if (db.isEmbedded) return db.engine === null;
-  // A server that starts from now on waits for this lock, and so for the restore.
+async function requireNoServer(db: Database, tx: Queryable): Promise<void> {
+  // A server that starts from now on waits for this lock, and so for the transaction.
   await lockNames(tx, 'migrations');
   const { rowCount } = await tx.execute(sql`
     select from pg_stat_activity
     where datname = current_database() and application_name = 'therapist-finder server'`);
-  return Boolean(rowCount);
+  if (db.isEmbedded ? db.hasSharedSession : rowCount) {
+    throw new OperatorError('A server is using this data. Stop every server process first.');
+  }
+}
+
+/** Returns whether there is data to replace, having saved it as a backup of its own. */
+async function saveExistingData({ db, cipher }: Store, { settings, mayReplace, print }: Request) {
+  const isWorthSaving = await db.transaction(async (tx) => {
+    await requireNoServer(db, tx);
+    if (!(await holdsData(tx))) return false;
+    if (!mayReplace) {
+      throw new OperatorError(`There is data here already. To replace it, add ${REPLACE}.`);
+    }
+    const [state] = await tx.select().from(serverState);
+    if (state?.key_id === cipher.keyId) return encryptWaitingText(tx, cipher).then(() => true);
+    // A new server that was started once has made a key of its own.
+    if ((await tx.$count(profiles)) === 0) return false;
+    throw new OperatorError(
+      'The accounts here are under another key than the backup, so they cannot be saved first. ' +
+        'Restore into an empty DATA_DIR or database.',
+    );
+  });
+  if (!isWorthSaving) return false;
+
+  const { backupDir, dataDir } = settings;
+  try {
+    const path = await createBackupFolder(backupDir, cipher).newPath('replaced');
+    const contents = await writeBackup({ db, cipher }, { dataDir, path });
+    print(`Saved the present data as ${path}: ${contents}. Delete it once you no longer need it.`);
+  } catch (error) {
+    explainFailure(`the present data could not first be saved in BACKUP_DIR, ${backupDir}`)(error);
+  }
+  return true;
 }
 
 /** One transaction: if anything fails, the data stays as it was. Returns what to tell the operator. */
-async function replaceData(db: Database, backup: Backup, dataDir: string, mayReplace: boolean) {
+async function replaceData(db: Database, backup: Backup, dataDir: string, isReplacing: boolean) {
   const notes = new Set<string>();
   const media = stageMedia(publishedFolderIn(dataDir));
 
@@ -73,22 +114,13 @@ async function replaceData(db: Database, backup: Backup, dataDir: string, mayRep
   }
 
   await db.transaction(async (tx) => {
-    if (await isServerRunning(db, tx)) {
-      throw new OperatorError('A server is using this data. Stop every server process first.');
-    }
-    const isReplacing = await holdsData(tx);
-    if (isReplacing && !mayReplace) {
-      throw new OperatorError(`There is data here already. To erase it, add ${REPLACE}.`);
-    }
-    const decisions = await readDecisions(tx);
+    await requireNoServer(db, tx);
+    const decisions = isReplacing && (await readDecisions(tx));
     try {
       await rebuildDatabase(tx, db.roles, backup.manifest, () => load(tx));
       await encryptWaitingText(tx, backup.cipher);
-      notes.add(
-        isReplacing
-          ? `Kept from the data that was replaced: ${await reapplyDecisions(tx, backup.cipher, decisions)}.`
-          : 'Any account deleted or suspended after that time is back, and later blocks are gone.',
-      );
+      const kept = decisions ? await reapplyDecisions(tx, backup.cipher, decisions) : [ALL_UNDONE];
+      for (const note of kept) notes.add(note);
       await signEveryoneOut(tx);
       await tx.update(serverState).set({ epoch: sql`default` });
       await media.moveIn();
@@ -99,13 +131,18 @@ async function replaceData(db: Database, backup: Backup, dataDir: string, mayRep
   return { notes, tidy: media.removeOthers };
 }
 
-async function restore(file: FileHandle, settings: Settings, mayReplace: boolean) {
+async function restore(file: FileHandle, request: Request) {
+  const { settings } = request;
   const cipher = createCipher(await findKey(settings));
   const backup = { file, cipher, ...(await inspectBackup(file, cipher)) };
   await prepareDataDir(settings.dataDir);
   const db = await openDatabase(settings, 'command', createLog());
-  const done = await replaceData(db, backup, settings.dataDir, mayReplace).finally(db.close);
-  return { ...backup, ...done };
+  try {
+    const isReplacing = await saveExistingData({ db, cipher }, request);
+    return { ...backup, ...(await replaceData(db, backup, settings.dataDir, isReplacing)) };
+  } finally {
+    await db.close();
+  }
 }
 
 export const restoreCommand: StandaloneCommand = {
@@ -121,11 +158,8 @@ export const restoreCommand: StandaloneCommand = {
     }
     const path = resolve(name);
     const file = await open(path).catch(explainFailure(`Cannot read ${path}`));
-    const { manifest, contents, notes, tidy } = await restore(
-      file,
-      settings,
-      args.includes(REPLACE),
-    )
+    const request = { settings, print, mayReplace: args.includes(REPLACE) };
+    const { manifest, contents, notes, tidy } = await restore(file, request)
       .catch(explainFailure('Nothing was restored'))
       .finally(() => file.close());
     await tidy();

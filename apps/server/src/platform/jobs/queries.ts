@@ -9,6 +9,9 @@ export type Job = typeof jobs.$inferSelect;
 /** After this long, a job whose process died is taken by another. */
 const LEASE_MS = 120_000;
 
+/** The kind of every job that sends an email begins with `mail_`. */
+export const IS_EMAIL = sql`starts_with(${jobs.kind}, 'mail_')`;
+
 export async function enqueueJob(tx: Queryable, kind: string, subjectId: string): Promise<void> {
   await tx.execute(sql`select enqueue_job(${kind}, ${subjectId})`);
 }
