@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 
+import { createTestData } from '../../test/databases';
 import { startTestServer } from '../../test/test-server';
 import { openDatabase } from '../platform/database/database';
 import { createLog } from '../platform/log';
@@ -88,4 +89,18 @@ test('an endless statement is stopped, changes nothing, and holds up no request'
   // Had it reached the embedded database, that would never answer again.
   expect((await therapist.call('getMe')).display_name).toBe('Sample therapist');
   expect(existsSync(join(server.settings.dataDir, 'copy/database'))).toBe(false);
+});
+
+test('a change to over 1,000 rows of the embedded database needs the server stopped', async () => {
+  const data = await createTestData(null);
+  onTestFinished(data.remove);
+  const embedded = await startTestServer({}, data);
+  onTestFinished(embedded.close);
+  await embedded.query(`insert into profiles (role, display_name, email)
+    select 'client', 'Old', n || '@example.org' from generate_series(1, 1001) n`);
+  const renameAll = () => embedded.operator('sql', `update profiles set display_name = 'New'`);
+
+  await expect(renameAll()).rejects.toThrow('Changing 1001 rows would hold up the server');
+  expect(await embedded.query(`select from profiles where display_name = 'New'`)).toEqual([]);
+  await embedded.restart(async () => expect(await renameAll()).toBe('1001 rows changed'));
 });

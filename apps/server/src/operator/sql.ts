@@ -4,18 +4,23 @@ import type { Command, CommandContext } from '../platform/commands/command';
 import { counted, formatRows } from '../platform/commands/terminal';
 import type { Queryable } from '../platform/database/database';
 import { withCopy } from '../platform/database/embedded/copy';
+import { OperatorError } from '../platform/operator-error';
 import { ROW_LIMIT, runInSandbox, TIME_LIMIT_MS, tookTooLong, type Outcome } from './sql-sandbox';
 
-async function hasChangedRows(tx: Queryable): Promise<boolean> {
-  const { rowCount } = await tx.execute(
-    sql`select from pg_stat_xact_user_tables where n_tup_ins + n_tup_upd + n_tup_del > 0`,
+/** Changing this many rows holds the embedded database for a fraction of a second. */
+const LIVE_CHANGE_LIMIT = 1000;
+
+/** In the table where the transaction has changed the most. */
+async function countChangedRows(tx: Queryable): Promise<number> {
+  const { rows } = await tx.execute<{ most: string }>(
+    sql`select max(n_tup_ins + n_tup_upd + n_tup_del) as most from pg_stat_xact_user_tables`,
   );
-  return Boolean(rowCount);
+  return Number(rows[0]!.most);
 }
 
 /**
  * Nothing can interrupt the embedded database, so beside a server a statement runs on a copy first.
- * Only one that changes rows, and has proved quick, goes on to the live database.
+ * Only one that changes a few rows, and has proved quick, goes on to the live database.
  */
 async function runStatement({ db, settings }: CommandContext, statement: string): Promise<Outcome> {
   const run = (tx: Queryable) => runInSandbox(tx, db.roles.operator, statement);
@@ -24,10 +29,16 @@ async function runStatement({ db, settings }: CommandContext, statement: string)
   const limit = new AbortController();
   async function rehearse(tx: Queryable) {
     setTimeout(() => limit.abort(tookTooLong()), TIME_LIMIT_MS).unref();
-    return { outcome: await run(tx), isChange: await hasChangedRows(tx) };
+    return { outcome: await run(tx), changed: await countChangedRows(tx) };
   }
-  const { outcome, isChange } = await withCopy(db.owner, settings.dataDir, rehearse, limit.signal);
-  return isChange ? db.transaction(run) : outcome;
+  const { outcome, changed } = await withCopy(db.owner, settings.dataDir, rehearse, limit.signal);
+  if (changed > LIVE_CHANGE_LIMIT) {
+    throw new OperatorError(
+      `Nothing was changed. Changing ${changed} rows would hold up the server. ` +
+        `Change ${LIVE_CHANGE_LIMIT} or fewer at a time, or stop the server first.`,
+    );
+  }
+  return changed > 0 ? db.transaction(run) : outcome;
 }
 
 function describe(outcome: Outcome): string {
