@@ -14,7 +14,7 @@ import { counted } from '../platform/commands/terminal';
 
 const reasonSchema = lineOfText(TEXT_LIMITS.profileEssay).min(1, 'Say why, for the therapist.');
 
-async function accountAt(tx: Queryable, typed: string) {
+export async function accountAt(tx: Queryable, typed: string) {
   const email = parseArgument('EMAIL', emailSchema, typed);
   const account = await findAccount(tx, email);
   if (!account) throw new OperatorError(`No account has the address ${email}.`);

@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 
 import { peerOf } from '../connections/members';
 import { connections } from '../connections/schema';
-import type { Mail } from '../../platform/mail';
+import { operatorMail, type Mail } from '../../platform/mail';
 import { profiles, therapistProfiles } from '../profiles/schema';
 import { blockBetween } from '../safety/queries';
 import type { Services } from '../../platform/services';
@@ -15,10 +15,8 @@ export type Compose = (services: Services, subjectId: string) => Promise<Mail | 
 type Person = typeof profiles.$inferSelect;
 
 function toOperator({ settings }: Services, subject: string, command: string): Mail | undefined {
-  // Without a mail server it is printed, and needs no address.
-  const to = settings.contactEmail ?? (settings.smtpUrl ? undefined : 'the operator');
   const text = `${subject}. To see it, run the operator command "${command}".`;
-  return to ? { to, subject, text } : undefined;
+  return operatorMail(settings, subject, text);
 }
 
 async function findTherapist({ db }: Services, id: string) {
@@ -36,6 +34,14 @@ export const applicationEmail: Compose = async (services, therapistId) =>
 
 export const reportEmail: Compose = async (services) =>
   toOperator(services, 'A report is waiting', 'reports');
+
+export const exportEmail: Compose = async ({ db }, userId) => {
+  const [person] = await db.owner.select().from(profiles).where(eq(profiles.id, userId));
+  const text =
+    'Your account is suspended, and the operator has made a copy of your data to send to you. ' +
+    'It includes your messages, moods and journal. If you did not ask for it, ask the operator why.';
+  return person && { to: person.email, subject: 'A copy of your data was made', text };
+};
 
 export const decisionEmail: Compose = async (services, therapistId) => {
   const found = await findTherapist(services, therapistId);

@@ -3,6 +3,7 @@ import type { Services } from '../../platform/services';
 import {
   applicationEmail,
   decisionEmail,
+  exportEmail,
   reminderEmail,
   reportEmail,
   unseenEmail,
@@ -12,10 +13,11 @@ import { queueReminders, queueUnseenEmails } from './queries';
 
 const UNSEEN_SWEEP_MS = 5000;
 
-/** By the kind of job. Its subject is a therapist, a report or a connection. */
+/** By the kind of job. Its subject is a person, a report or a connection. */
 const EMAILS: Record<string, Compose> = {
   mail_application: applicationEmail,
   mail_decision: decisionEmail,
+  mail_export: exportEmail,
   mail_reminder: reminderEmail,
   mail_report: reportEmail,
   mail_unseen_client: unseenEmail('client'),

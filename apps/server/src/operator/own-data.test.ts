@@ -1,0 +1,57 @@
+import { existsSync } from 'node:fs';
+import { readFile, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { afterAll, expect, test } from 'vitest';
+
+import { startTestServer } from '../../test/test-server';
+
+const server = await startTestServer();
+afterAll(server.close);
+const fileFor = ({ id }) => join(server.settings.dataDir, `${id}.json`);
+
+test('a suspended person’s export is what they would have got, and they are told', async () => {
+  const { client, id, change } = await server.activePair();
+  await (await client.connect()).send(id, 'A message');
+  await client.call('putMood', { params: { day: '2030-01-15' }, body: { score: 2 } });
+  await change(client, 'ended');
+  const own = await client.call('exportMe');
+  await server.operator('suspend', client.email);
+
+  const file = fileFor(client);
+  await server.operator('export', ` ${client.email.toUpperCase()}`, file);
+  expect(JSON.parse(await readFile(file, 'utf8'))).toEqual({
+    ...own,
+    exported_at: expect.any(String),
+  });
+  expect((await stat(file)).mode & 0o777).toBe(0o600);
+  await expect(server.operator('export', client.email, file)).rejects.toThrow('already exists');
+
+  await server.settle();
+  const notices = server
+    .mailTo(client.email)
+    .filter(({ subject }) => subject.includes('your data'));
+  expect(notices).toHaveLength(1);
+  expect((await client.attempt('getMe')).body.error.code).toBe('account_suspended');
+});
+
+test('deleting a suspended person erases their devices, and sheds no report', async () => {
+  const { client, therapist, params } = await server.activePair();
+  await therapist.call('reportPeer', { params, body: { reason: 'Threats' } });
+  await server.operator('suspend', client.email);
+  expect(await server.operator('delete', client.email)).toContain('Deleted the account');
+
+  expect((await client.attempt('getMe')).body.error.code).toBe('account_deleted');
+  expect((await therapist.call('getConnection', { params })).peer.deleted).toBe(true);
+  await server.signUp('client', client);
+  expect(await server.operator('reports')).toContain(`about   ${client.email}`);
+});
+
+test('neither command touches a person who is not suspended', async () => {
+  const client = await server.signUp('client');
+  const file = fileFor(client);
+  await expect(server.operator('export', client.email, file)).rejects.toThrow('is not suspended');
+  await expect(server.operator('delete', client.email)).rejects.toThrow('is not suspended');
+  expect(existsSync(file)).toBe(false);
+  expect((await client.call('getMe')).id).toBe(client.id);
+});

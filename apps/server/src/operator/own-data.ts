@@ -1,0 +1,57 @@
+import { open, rm, writeFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
+
+import { deleteAccount } from '../areas/account/deletion';
+import { exportAccount } from '../areas/account/export';
+import type { Command } from '../platform/commands/command';
+import type { Queryable } from '../platform/database/database';
+import { enqueueJob } from '../platform/jobs/queries';
+import { OperatorError } from '../platform/operator-error';
+import { explainFailure } from './backup/explain-failure';
+import { accountAt } from './people';
+
+/** Anyone else can sign in, so the operator has no cause to touch their data. */
+async function suspendedAccountAt(tx: Queryable, typed: string) {
+  const account = await accountAt(tx, typed);
+  if (account.suspended_at) return account;
+  throw new OperatorError(
+    `${account.email} is not suspended, so they can do this themselves, in Settings.`,
+  );
+}
+
+export const exportCommand: Command = {
+  usage: 'EMAIL FILE',
+  summary: 'Save a suspended person’s data for them. They are emailed that you did',
+  takes: [2, 2],
+  async run({ db, cipher, print }, address, name) {
+    const account = await suspendedAccountAt(db.owner, address);
+    const path = resolve(name);
+    const file = await open(path, 'wx', 0o600).catch(explainFailure(`Cannot write ${path}`));
+    try {
+      // First, so that not even part of it can be read without their knowing.
+      await enqueueJob(db.owner, 'mail_export', account.id);
+      await writeFile(file, await exportAccount({ db, cipher }, account));
+    } catch (error) {
+      await rm(path);
+      explainFailure('Nothing was exported')(error);
+    } finally {
+      await file.close();
+    }
+    print(`Saved the data of ${account.email} to ${path}. The server emails them that you did.`);
+    print(
+      'It is not encrypted, and holds their private writing. Pass it on unread, then delete it.',
+    );
+  },
+};
+
+export const deleteCommand: Command = {
+  usage: 'EMAIL',
+  summary: 'Delete a suspended person’s account, as they could have in Settings',
+  takes: [1, 1],
+  async run({ db, cipher, print }, address) {
+    const { id, email } = await suspendedAccountAt(db.owner, address);
+    await db.transaction((tx) => deleteAccount(tx, cipher, id));
+    print(`Deleted the account of ${email}.`);
+    print('The address can join again, unsuspended. Blocks and open reports then apply to it.');
+  },
+};
