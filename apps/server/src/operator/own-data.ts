@@ -1,9 +1,9 @@
 import { open, rm, writeFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
 
 import { deleteAccount } from '../areas/account/deletion';
 import { exportAccount } from '../areas/account/export';
 import type { Command } from '../platform/commands/command';
+import { resolveTypedPath } from '../platform/commands/typed-path';
 import type { Queryable } from '../platform/database/database';
 import { enqueueJob } from '../platform/jobs/queries';
 import { OperatorError } from '../platform/operator-error';
@@ -25,7 +25,7 @@ export const exportCommand: Command = {
   takes: [2, 2],
   async run({ db, cipher, print }, address, name) {
     const account = await suspendedAccountAt(db.owner, address);
-    const path = resolve(name);
+    const path = resolveTypedPath(name);
     const file = await open(path, 'wx', 0o600).catch(explainFailure(`Cannot write ${path}`));
     try {
       // First, so that not even part of it can be read without their knowing.

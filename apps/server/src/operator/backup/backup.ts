@@ -1,6 +1,5 @@
-import { resolve } from 'node:path';
-
 import type { Command } from '../../platform/commands/command';
+import { resolveTypedPath } from '../../platform/commands/typed-path';
 import { keyFileIn } from '../../platform/store/data-key';
 import { explainFailure } from './explain-failure';
 import { refuseToOverwrite, writeBackup } from './write-backup';
@@ -11,7 +10,7 @@ export const backupCommand: Command = {
   takes: [1, 1],
 
   async run({ settings: { dataDir, dataKey }, print, ...store }, name) {
-    const path = resolve(name);
+    const path = resolveTypedPath(name);
     refuseToOverwrite(path);
     const contents = await writeBackup(store, { dataDir, path }).catch(
       explainFailure(`No backup was made at ${path}`),

@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import { open, readFile, type FileHandle } from 'node:fs/promises';
-import { resolve } from 'node:path';
 
 import { sql } from 'drizzle-orm';
 
@@ -17,6 +16,7 @@ import { encryptWaitingText } from '../../platform/database/waiting-text';
 import { createLog } from '../../platform/log';
 import { OperatorError } from '../../platform/operator-error';
 import type { CommandContext, StandaloneCommand } from '../../platform/commands/command';
+import { resolveTypedPath } from '../../platform/commands/typed-path';
 import type { Settings } from '../../platform/settings';
 import { serverState } from '../../platform/store/schema';
 import { prepareDataDir } from '../../platform/store/data-dir';
@@ -156,7 +156,7 @@ export const restoreCommand: StandaloneCommand = {
     if (!name || unknown.length > 0) {
       throw new OperatorError(`Usage: operator restore ${restoreCommand.usage}`);
     }
-    const path = resolve(name);
+    const path = resolveTypedPath(name);
     const file = await open(path).catch(explainFailure(`Cannot read ${path}`));
     const request = { settings, print, mayReplace: args.includes(REPLACE) };
     const { manifest, contents, notes, tidy } = await restore(file, request)
