@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { useScheme } from '@/hooks/useScheme';
+import { useSideBySide } from '@/hooks/useSideBySide';
 import { Root } from '@/navigation/Root';
 import { CrashBoundary } from '@/screens/start/CrashBoundary';
 import { playback } from '@/stores/playback';
@@ -19,6 +20,7 @@ function noteTouch() {
 
 export function App() {
   const scheme = useScheme();
+  const width = useSideBySide() ? 'max-w-[960px]' : 'max-w-column';
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -30,7 +32,7 @@ export function App() {
               className="flex-1 items-center bg-page"
               onStartShouldSetResponderCapture={noteTouch}
             >
-              <View role="main" className="w-full max-w-column flex-1 border-divider sm:border-x">
+              <View role="main" className={`w-full flex-1 border-divider sm:border-x ${width}`}>
                 <CrashBoundary>
                   <Root />
                 </CrashBoundary>

@@ -10,7 +10,8 @@ export type TabParams = {
   Mood: undefined;
   Journal: undefined;
   Requests: undefined;
-  Clients: undefined;
+  /** The thread that is open beside the list, in a wide window. */
+  Clients: { connectionId: string } | undefined;
   Profile: undefined;
 };
 
@@ -31,6 +32,8 @@ export type StackParams = {
   SendItem: { connectionId: string; itemId: string };
   SharedItem: { itemId: string };
   PastConversations: undefined;
+  ClosedRequests: undefined;
+  Blocked: undefined;
   Report: { connectionId: string };
   Collection: { collection: CollectionName };
   Player: undefined;

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { hasThread, unreadElsewhere, waitingRequests } from '@/lib/chat/selectors';
@@ -6,6 +5,7 @@ import { onChatAlertOpened } from '@/lib/notifications/chat-alerts';
 import { useChat } from '@/stores/chat';
 
 import { useAccount } from './useAccount';
+import { useOpenConversation } from './useOpenConversation';
 import { useOpenTab } from './useOpenTab';
 
 /** The badge on Chat or Clients. An answer to a request counts, until it has been seen. */
@@ -19,7 +19,7 @@ export function useRequestsBadge(): number {
 
 /** Takes a tap on an alert to what the alert is about. */
 export function useAlertTaps(): void {
-  const navigation = useNavigation();
+  const openConversation = useOpenConversation();
   const openTab = useOpenTab();
   const isClient = useAccount().role === 'client';
   const loaded = useChat((state) => state.loaded);
@@ -30,10 +30,10 @@ export function useAlertTaps(): void {
       const connection = useChat.getState().connections[connectionId];
       const inChatTab = isClient && connection?.status === 'active';
       if (connection && hasThread(connection) && !inChatTab) {
-        navigation.navigate('Conversation', { connectionId }, { pop: true });
+        openConversation(connectionId);
       } else {
         openTab(isClient ? 'Chat' : 'Requests');
       }
     });
-  }, [navigation, openTab, isClient, loaded]);
+  }, [openConversation, openTab, isClient, loaded]);
 }

@@ -1,9 +1,12 @@
 import type { Connection } from '@therapist-finder/contract';
 import { useShallow } from 'zustand/react/shallow';
 
+import { clientList, joinedLabels, type ClientListItem } from '@/lib/chat/client-list';
 import {
-  activeConversations,
+  closedRequests,
   currentConnection,
+  endedWithUnseen,
+  needingReply,
   openConnection,
   pastConversations,
   waitingRequests,
@@ -32,10 +35,39 @@ export function useWaitingRequests(): Connection[] {
   return useChat(useShallow(waitingRequests));
 }
 
-export function useActiveConversations(): Connection[] {
-  return useChat(useShallow(activeConversations));
+// These work from the connections alone, so that typing in a thread doesn't sort its clients again.
+const useConnections = () => useChat((state) => state.connections);
+
+export function useActiveCount(): number {
+  return Object.values(useConnections()).filter(({ status }) => status === 'active').length;
 }
 
 export function usePastConversations(): Connection[] {
-  return useChat(useShallow(pastConversations));
+  return pastConversations({ connections: useConnections() });
+}
+
+export function useClosedRequests(): Connection[] {
+  return closedRequests({ connections: useConnections() });
+}
+
+export function useNeedingReply(): Connection[] {
+  return needingReply({ connections: useConnections() });
+}
+
+export function useEndedWithUnseen(): Connection[] {
+  return useChat(useShallow(endedWithUnseen));
+}
+
+export function useClientList(search: string): ClientListItem[] {
+  return clientList(useConnections(), useEndedWithUnseen(), search);
+}
+
+export function useJoinedLabels(): Record<string, string> {
+  return joinedLabels(useConnections());
+}
+
+export function useHasBlocked(personId: string): boolean {
+  return Object.values(useConnections()).some(
+    ({ peer, blocked }) => blocked && peer.id === personId,
+  );
 }

@@ -89,3 +89,10 @@ export function formatTimeAgo(input: DateInput, now: number): string {
   if (now - date.getTime() < 60_000) return 'just now';
   return formatDistanceStrict(date, now, { addSuffix: true, roundingMethod: 'floor' });
 }
+
+/** "Waiting 3 hours". */
+export function formatWait(since: DateInput, now: number): string {
+  const date = new Date(since);
+  if (now - date.getTime() < 60_000) return 'Waiting a moment';
+  return `Waiting ${formatDistanceStrict(date, now, { roundingMethod: 'floor' })}`;
+}

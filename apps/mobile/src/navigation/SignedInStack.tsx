@@ -1,5 +1,6 @@
 import { useAccount } from '@/hooks/useAccount';
 import { ChooseItemScreen } from '@/screens/chat/ChooseItemScreen';
+import { ClosedRequestsScreen } from '@/screens/chat/ClosedRequestsScreen';
 import { ConversationScreen } from '@/screens/chat/ConversationScreen';
 import { PastConversationsScreen } from '@/screens/chat/PastConversationsScreen';
 import { ReportScreen } from '@/screens/chat/ReportScreen';
@@ -10,6 +11,7 @@ import { ShortlistScreen } from '@/screens/directory/ShortlistScreen';
 import { TherapistProfileScreen } from '@/screens/directory/TherapistProfileScreen';
 import { EntryScreen } from '@/screens/journal/EntryScreen';
 import { DevicesScreen } from '@/screens/settings/DevicesScreen';
+import { BlockedScreen } from '@/screens/settings/BlockedScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { BreathingScreen } from '@/screens/wellbeing/BreathingScreen';
@@ -40,6 +42,8 @@ export function SignedInStack() {
           <Stack.Screen name="SendItem" component={SendItemScreen} />
           <Stack.Screen name="SharedItem" component={SharedItemScreen} />
           <Stack.Screen name="PastConversations" component={PastConversationsScreen} />
+          <Stack.Screen name="ClosedRequests" component={ClosedRequestsScreen} />
+          <Stack.Screen name="Blocked" component={BlockedScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen
             name="Player"

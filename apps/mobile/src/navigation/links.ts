@@ -62,6 +62,8 @@ export const SIGNED_IN_LINKS: LinkingOptions<StackParams> = {
       SendItem: 'app/conversations/:connectionId/share/:itemId',
       SharedItem: 'app/try/:itemId',
       PastConversations: 'app/conversations',
+      ClosedRequests: 'app/closed-requests',
+      Blocked: 'app/blocked',
       Report: 'app/report/:connectionId',
     },
   },

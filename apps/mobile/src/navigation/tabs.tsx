@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MiniPlayer } from '@/components/sleep/MiniPlayer';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { TabParams } from '@/constants/routes';
 import { usePalette } from '@/hooks/usePalette';
@@ -24,6 +25,24 @@ const BAR_HEIGHT = 58;
 
 type Filled<Name> = Name extends `${infer Base}-outline` ? Base : never;
 
+/** The navigator's own covers the icon, and is cut to the icon's width. */
+function Badge({ count }: { count: number }) {
+  return (
+    <View className="absolute -top-0.5 left-[25px] w-10 items-start">
+      <View testID="badge" className="min-w-[18px] items-center rounded-full bg-caution px-1 py-px">
+        <Text
+          variant="smallStrong"
+          tone="on-action"
+          maxFontSizeMultiplier={1}
+          className="web:text-[12px] web:leading-[16px]"
+        >
+          {badgeText(count)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
 /** The icon fills when its tab is chosen. `waiting` shows as a badge. */
 export function tabOptions(
   name: keyof TabParams,
@@ -32,13 +51,15 @@ export function tabOptions(
 ): BottomTabNavigationOptions {
   return {
     tabBarIcon: ({ focused }) => (
-      <Icon
-        name={focused ? icon : `${icon}-outline`}
-        size={24}
-        color={focused ? 'action' : 'quiet'}
-      />
+      <View>
+        <Icon
+          name={focused ? icon : `${icon}-outline`}
+          size={24}
+          color={focused ? 'action' : 'quiet'}
+        />
+        {waiting > 0 && <Badge count={waiting} />}
+      </View>
     ),
-    tabBarBadge: waiting ? badgeText(waiting) : undefined,
     tabBarAccessibilityLabel: waiting ? `${name}, ${waiting} new` : name,
   };
 }
@@ -86,7 +107,6 @@ function useTabBarOptions(): BottomTabNavigationOptions {
     tabBarLabelPosition: 'below-icon',
     // On the narrowest phones the longest label needs its tab's padding too.
     tabBarLabelStyle: { fontSize: 12, lineHeight: 16, marginHorizontal: -5, maxWidth: 80 },
-    tabBarBadgeStyle: { color: palette['on-action'], fontWeight: '600' },
     tabBarStyle: { height: BAR_HEIGHT + useSafeAreaInsets().bottom, paddingTop: 2 },
   };
 }

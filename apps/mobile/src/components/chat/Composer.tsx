@@ -26,7 +26,14 @@ function isPlainEnter({ nativeEvent }: TextInputKeyPressEvent): boolean {
   return key === 'Enter' && !shiftKey && !isComposing && keyCode !== 229;
 }
 
-export function Composer({ connectionId, enabled }: { connectionId: string; enabled: boolean }) {
+interface Props {
+  connectionId: string;
+  enabled: boolean;
+  /** In a browser, where it raises no keyboard on a laptop. */
+  autoFocus?: boolean;
+}
+
+export function Composer({ connectionId, enabled, autoFocus }: Props) {
   const navigation = useNavigation();
   const palette = usePalette();
   const largeText = useLargeText();
@@ -47,7 +54,8 @@ export function Composer({ connectionId, enabled }: { connectionId: string; enab
   function sendOnEnter(event: TextInputKeyPressEvent) {
     if (!isPlainEnter(event)) return;
     event.preventDefault();
-    send();
+    // A held Enter may be the one that opened this thread.
+    if (!(event.nativeEvent as Partial<KeyboardEvent>).repeat) send();
   }
 
   return (
@@ -90,7 +98,7 @@ export function Composer({ connectionId, enabled }: { connectionId: string; enab
             largeText ? 'py-1' : 'py-3',
           )}
           onChangeText={(typed) => chat().editDraft(connectionId, typed)}
-          {...(IN_BROWSER && { rows: 1, onKeyPress: sendOnEnter })}
+          {...(IN_BROWSER && { rows: 1, autoFocus, onKeyPress: sendOnEnter })}
         />
         <Touchable
           aria-label="Send"

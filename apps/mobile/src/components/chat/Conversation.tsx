@@ -4,10 +4,15 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { EndedWithUnseen } from '@/components/connections/EndedWithUnseen';
 import { explainClosing } from '@/components/connections/explain-closing';
+import { ClosingNote } from '@/components/connections/Quote';
+import { ReplyBar } from '@/components/connections/ReplyBar';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
+import { useMarkSeen } from '@/hooks/useOnScreen';
 import { useThread } from '@/hooks/useThread';
+import { isClientIn } from '@/lib/chat/selectors';
 
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
@@ -16,18 +21,19 @@ import { ThreadNotices } from './ThreadNotices';
 
 interface Props {
   connection: Connection;
-  /** Over the tabs, with a way back, and not inside one. */
-  pushed?: boolean;
+  /** It fills a tab, is pushed over the tabs, or is a pane beside the list of clients. */
+  place?: 'tab' | 'pushed' | 'pane';
   /** What to do next, shown once the connection has ended. */
   afterEnding?: ReactNode;
 }
 
 /** A thread with its header and composer, for either role. Give it the connection's id as key. */
-export function Conversation({ connection, pushed = false, afterEnding }: Props) {
+export function Conversation({ connection, place = 'tab', afterEnding }: Props) {
   const { thread, rows, watched } = useThread(connection);
   const insets = useSafeAreaInsets();
-  const homeBar = pushed ? Math.max(insets.bottom, 8) : 0;
+  const homeBar = place === 'pushed' ? Math.max(insets.bottom, 8) : 0;
   const active = connection.status === 'active';
+  useMarkSeen(connection, connection.note_unseen);
 
   // The view pads itself by as much of it as the keyboard covers, which allows for a tab bar
   // below it. The keyboard also covers the home bar, so that room is given back.
@@ -39,13 +45,14 @@ export function Conversation({ connection, pushed = false, afterEnding }: Props)
       style={{ flex: 1 }}
     >
       <Page>
-        <ThreadHeader connection={connection} pushed={pushed} />
+        <ThreadHeader connection={connection} place={place} />
         <ThreadNotices connection={connection} />
         {thread ? (
           <MessageList connection={connection} thread={thread} rows={rows} watched={watched}>
             {!active && (
               <View className="gap-3 px-4 pt-2">
                 <Notice role="status" text={explainClosing(connection)} />
+                <ClosingNote connection={connection} />
                 {afterEnding}
               </View>
             )}
@@ -53,7 +60,9 @@ export function Conversation({ connection, pushed = false, afterEnding }: Props)
         ) : (
           <View className="flex-1" />
         )}
-        <Composer connectionId={connection.id} enabled={active} />
+        {!isClientIn(connection) && <ReplyBar connection={connection} />}
+        {place === 'tab' && <EndedWithUnseen insideId={connection.id} />}
+        <Composer connectionId={connection.id} enabled={active} autoFocus={place === 'pane'} />
         <View style={{ height: homeBar }} />
       </Page>
     </KeyboardAvoidingView>

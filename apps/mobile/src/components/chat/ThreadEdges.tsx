@@ -2,7 +2,8 @@ import type { Connection } from '@therapist-finder/contract';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { RequestMessage } from '@/components/connections/RequestMessage';
+import { RequestMessage } from '@/components/connections/Quote';
+import { SharedRegion } from '@/components/connections/SharedRegion';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useChatOffline } from '@/hooks/useConnections';
@@ -46,6 +47,7 @@ export function ThreadStart({ connection, thread }: { connection: Connection; th
         This is the start of your conversation.
         {last_seq === 0 && status === 'active' && '\nWrite whenever you’re ready.'}
       </Text>
+      <SharedRegion connection={connection} />
       <RequestMessage connection={connection} />
     </View>
   );

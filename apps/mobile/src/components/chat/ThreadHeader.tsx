@@ -9,6 +9,7 @@ import { BackButton } from '@/components/ui/StackScreen';
 import { SettingsButton } from '@/components/ui/TabScreen';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useJoinedLabels } from '@/hooks/useConnections';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useToday } from '@/hooks/useToday';
 import { hasProfile } from '@/lib/chat/selectors';
@@ -22,12 +23,20 @@ function subtitleOf({ status, blocked, peer }: Connection, today: string): strin
   return describeReply(peer, today);
 }
 
-export function ThreadHeader({ connection, pushed }: { connection: Connection; pushed: boolean }) {
+interface Props {
+  connection: Connection;
+  place: 'tab' | 'pushed' | 'pane';
+}
+
+export function ThreadHeader({ connection, place }: Props) {
+  const pushed = place === 'pushed';
   const navigation = useNavigation();
   const { peer } = connection;
   const largeText = useLargeText();
   const today = useToday();
-  const subtitle = largeText ? describeAway(peer, today) : subtitleOf(connection, today);
+  const joined = useJoinedLabels()[connection.id];
+  const subtitle =
+    (largeText ? describeAway(peer, today) : subtitleOf(connection, today)) ?? joined;
 
   const who = (
     <>
@@ -66,7 +75,7 @@ export function ThreadHeader({ connection, pushed }: { connection: Connection; p
         <View className={WHO}>{who}</View>
       )}
       <ConnectionMenuButton connection={connection} />
-      {!pushed && <SettingsButton />}
+      {place === 'tab' && <SettingsButton />}
     </View>
   );
 }

@@ -38,14 +38,21 @@ function Strip({ icon, tone, text, role }: StripProps) {
   );
 }
 
+const UNVERIFIED = {
+  pending: (name: string) => `${name}’s credentials are being checked again.`,
+  rejected: (name: string) =>
+    `This service could not verify ${name}’s credentials, and no longer lists them. You can still write, or end the connection in Settings and find someone else.`,
+};
+
 interface FoldedProps {
+  unverified: boolean;
   away: boolean;
   offline: boolean;
   children: ReactNode;
 }
 
 /** Large text leaves room for one line, which opens the notices. */
-function FoldedNotices({ away, offline, children }: FoldedProps) {
+function FoldedNotices({ unverified, away, offline, children }: FoldedProps) {
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -57,6 +64,7 @@ function FoldedNotices({ away, offline, children }: FoldedProps) {
         <Text variant="small" tone="caution" className="flex-1">
           Not for emergencies
         </Text>
+        {unverified && <Icon name="alert-circle" color="caution" label="Not verified" />}
         {away && <Icon name="moon" color="caution" label="Away note" />}
         {offline && <Icon name="cloud-offline-outline" color="caution" label="Offline" />}
         <Icon name="chevron-forward" color="caution" />
@@ -89,13 +97,28 @@ export function ThreadNotices({ connection }: { connection: Connection }) {
   const awayNote = active && Boolean(peer.away_note) && (
     <Strip icon="moon" tone="sage" text={`Away note: ${peer.away_note}`} />
   );
+  const { verification } = peer;
+  const unverifiedNotice = active &&
+    (verification === 'pending' || verification === 'rejected') && (
+      <Strip
+        role="status"
+        icon="alert-circle"
+        tone="second"
+        text={UNVERIFIED[verification](peer.display_name)}
+      />
+    );
   const alertsOffer = awaitsReply && <AlertsOffer reason="Get an alert when they reply?" />;
 
   if (useLargeText()) {
     return (
-      <FoldedNotices away={Boolean(awayNote)} offline={Boolean(offlineNotice)}>
+      <FoldedNotices
+        unverified={Boolean(unverifiedNotice)}
+        away={Boolean(awayNote)}
+        offline={Boolean(offlineNotice)}
+      >
         <SafetyBanner />
         {offlineNotice}
+        {unverifiedNotice}
         {awayNote}
         {alertsOffer}
       </FoldedNotices>
@@ -104,7 +127,8 @@ export function ThreadNotices({ connection }: { connection: Connection }) {
   return (
     <View role="region" aria-label="Notices" className="gap-2 border-b border-divider px-4 pb-2">
       <SafetyBanner />
-      {/* Only the first that applies is shown. */}
+      {!typing && unverifiedNotice}
+      {/* Of these, only the first that applies is shown. */}
       {offlineNotice || (!typing && (awayNote || alertsOffer))}
     </View>
   );

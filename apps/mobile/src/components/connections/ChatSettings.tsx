@@ -3,11 +3,13 @@ import { useMutation } from '@tanstack/react-query';
 import type { Connection } from '@therapist-finder/contract';
 import { useState } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/Confirmation';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Row, RowGroup, SwitchRow } from '@/components/ui/Rows';
+import { Sheet } from '@/components/ui/Sheet';
 import { useProfile } from '@/hooks/useAccount';
 import {
+  useClosedRequests,
+  useConnection,
   useConnectionsKnown,
   useOpenConnection,
   usePastConversations,
@@ -16,29 +18,19 @@ import { useOpenTab } from '@/hooks/useOpenTab';
 import { alertsAreOn, chooseAlerts, useAlertSettings } from '@/stores/chat-alerts';
 import { updateProfile } from '@/stores/profile';
 
-import { endingQuestion } from './questions';
+import { CancelRequestSheet } from './CancelRequestSheet';
+import { ClosingForm, CLOSINGS } from './ClosingForm';
+import { PastLink } from './PastLink';
 
-function OpenConnectionRows({ connection }: { connection: Connection }) {
-  const navigation = useNavigation();
-  const [asking, setAsking] = useState(false);
-  const { status, peer } = connection;
-  const question = endingQuestion(connection);
+/** Asks about the connection as it stood at the tap, so that an answer meanwhile changes no question. */
+function LeavingSheet({ asked, onClose }: { asked: Connection; onClose(): void }) {
+  const connection = useConnection(asked.id) ?? asked;
+  if (asked.status === 'pending')
+    return <CancelRequestSheet request={connection} onClose={onClose} />;
   return (
-    <>
-      <Row
-        icon={status === 'active' ? 'people-outline' : 'time-outline'}
-        label={status === 'active' ? 'Connected' : 'Request pending'}
-        detail={peer.display_name}
-        onPress={() => navigation.navigate('TherapistProfile', { therapistId: peer.id })}
-      />
-      <Row
-        icon="exit-outline"
-        label={question.confirmLabel}
-        danger
-        onPress={() => setAsking(true)}
-      />
-      {asking && <ConfirmSheet {...question} onClose={() => setAsking(false)} />}
-    </>
+    <Sheet title={CLOSINGS.ended.title} onClose={onClose}>
+      <ClosingForm connection={connection} status="ended" onClose={onClose} />
+    </Sheet>
   );
 }
 
@@ -49,11 +41,28 @@ export function ConnectionSettings() {
   const connection = useOpenConnection();
   const known = useConnectionsKnown();
   const hasPast = usePastConversations().length > 0;
+  const hasClosed = useClosedRequests().length > 0;
+  const [leaving, setLeaving] = useState<Connection>();
+  const active = connection?.status === 'active';
   return (
     <RowGroup title="Your therapist">
       {connection ? (
-        // An answer that arrives closes the question, which would otherwise end more than it asked.
-        <OpenConnectionRows key={connection.status} connection={connection} />
+        <>
+          <Row
+            icon={active ? 'people-outline' : 'time-outline'}
+            label={active ? 'Connected' : 'Request pending'}
+            detail={connection.peer.display_name}
+            onPress={() =>
+              navigation.navigate('TherapistProfile', { therapistId: connection.therapist_id })
+            }
+          />
+          <Row
+            icon="exit-outline"
+            label={active ? 'End connection' : 'Cancel request'}
+            danger
+            onPress={() => setLeaving(connection)}
+          />
+        </>
       ) : (
         <Row
           icon="people-outline"
@@ -62,18 +71,15 @@ export function ConnectionSettings() {
           onPress={() => openTab('Find')}
         />
       )}
-      {hasPast && (
-        <Row
-          icon="chatbubbles-outline"
-          label="Past conversations"
-          onPress={() => navigation.navigate('PastConversations')}
-        />
-      )}
+      {hasPast && <PastLink to="PastConversations" />}
+      {hasClosed && <PastLink to="ClosedRequests" />}
+      {leaving && <LeavingSheet asked={leaving} onClose={() => setLeaving(undefined)} />}
     </RowGroup>
   );
 }
 
 export function AlertSettings() {
+  const navigation = useNavigation();
   const { email_alerts } = useProfile();
   const on = useAlertSettings(alertsAreOn);
   const alerts = useMutation({ mutationFn: chooseAlerts });
@@ -96,6 +102,11 @@ export function AlertSettings() {
           detail="One short email after 15 minutes unseen, with no name and no text."
           value={email.isPending ? email.variables : email_alerts}
           onChange={email.mutate}
+        />
+        <Row
+          icon="ban-outline"
+          label="Blocked people"
+          onPress={() => navigation.navigate('Blocked')}
         />
       </RowGroup>
       {alerts.isSuccess && alerts.variables === 'on' && !on && (

@@ -10,14 +10,16 @@ import { useProfile } from '@/hooks/useAccount';
 import { usePastConversations } from '@/hooks/useConnections';
 import { hasProfile, hasThread, isClientIn } from '@/lib/chat/selectors';
 
-import { blockingQuestion, endingQuestion } from './questions';
+import { ClosingForm, CLOSINGS } from './ClosingForm';
+import { blockingQuestion } from './questions';
 import { savingQuestion } from './saving-question';
 
-type Question = ReturnType<typeof endingQuestion | typeof blockingQuestion | typeof savingQuestion>;
+type Question = ReturnType<typeof blockingQuestion | typeof savingQuestion>;
 
 function ConnectionMenu({ connection, onClose }: { connection: Connection; onClose(): void }) {
   const navigation = useNavigation();
   const [question, setQuestion] = useState<Question>();
+  const [ending, setEnding] = useState(false);
   const ownName = useProfile().display_name;
   const hasPast = usePastConversations().length > 0;
   const { id, peer, status, blocked } = connection;
@@ -27,6 +29,13 @@ function ConnectionMenu({ connection, onClose }: { connection: Connection; onClo
     go();
   };
 
+  if (ending) {
+    return (
+      <Sheet title={CLOSINGS.ended.title} onClose={onClose}>
+        <ClosingForm connection={connection} status="ended" onClose={onClose} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={question?.title ?? peer.display_name} onClose={onClose}>
       {question ? (
@@ -65,12 +74,14 @@ function ConnectionMenu({ connection, onClose }: { connection: Connection; onClo
               onPress={leaveFor(() => navigation.navigate('PastConversations'))}
             />
           )}
-          <Row
-            icon="flag-outline"
-            label="Report"
-            onPress={leaveFor(() => navigation.navigate('Report', { connectionId: id }))}
-          />
           {!peer.deleted && (
+            <Row
+              icon="flag-outline"
+              label="Report"
+              onPress={leaveFor(() => navigation.navigate('Report', { connectionId: id }))}
+            />
+          )}
+          {(blocked || !peer.deleted) && (
             <Row
               icon="ban-outline"
               label={blocked ? 'Unblock' : 'Block'}
@@ -83,7 +94,7 @@ function ConnectionMenu({ connection, onClose }: { connection: Connection; onClo
               icon="exit-outline"
               label="End connection"
               danger
-              onPress={() => setQuestion(endingQuestion(connection))}
+              onPress={() => setEnding(true)}
             />
           )}
         </RowGroup>
@@ -94,6 +105,7 @@ function ConnectionMenu({ connection, onClose }: { connection: Connection; onClo
 
 export function ConnectionMenuButton({ connection }: { connection: Connection }) {
   const [open, setOpen] = useState(false);
+  if (connection.peer.deleted && !connection.blocked && !hasThread(connection)) return null;
   return (
     <>
       <IconButton

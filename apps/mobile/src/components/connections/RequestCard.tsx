@@ -6,30 +6,32 @@ import { View } from 'react-native';
 import { MessageText } from '@/components/chat/MessageText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ConfirmSheet } from '@/components/ui/Confirmation';
 import { ErrorNotice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useMinute } from '@/hooks/useMinute';
 import { useMarkSeen } from '@/hooks/useOnScreen';
 import { formatTimeAgo } from '@/lib/dates';
 import { chat } from '@/stores/chat';
 
+import { ClosingForm, CLOSINGS } from './ClosingForm';
 import { PeerLine } from './PeerLine';
-import { decliningQuestion } from './questions';
+import { SharedRegion } from './SharedRegion';
 
 interface Props {
   request: Connection;
   inView: boolean;
   canAccept: boolean;
-  onAccepted(id: string): void;
+  /** The card may be gone by the time the server has answered. */
+  onAccepting(id: string): void;
 }
 
-export function RequestCard({ request, inView, canAccept, onAccepted }: Props) {
+export function RequestCard({ request, inView, canAccept, onAccepting }: Props) {
   const { id, peer, created_at, request_message } = request;
   const [declining, setDeclining] = useState(false);
   const accept = useMutation({
     mutationFn: () => chat().setStatus(id, 'active'),
-    onSuccess: () => onAccepted(id),
+    onMutate: () => onAccepting(id),
   });
   const now = useMinute();
   useMarkSeen(request, inView);
@@ -37,6 +39,7 @@ export function RequestCard({ request, inView, canAccept, onAccepted }: Props) {
   return (
     <Card role="group" aria-label={`Request from ${peer.display_name}`} className="gap-3">
       <PeerLine request={request} detail={`Asked ${formatTimeAgo(created_at, now)}`} />
+      <SharedRegion connection={request} />
       {request_message ? (
         <MessageText body={request_message} />
       ) : (
@@ -61,7 +64,9 @@ export function RequestCard({ request, inView, canAccept, onAccepted }: Props) {
         />
       </View>
       {declining && (
-        <ConfirmSheet {...decliningQuestion(request)} onClose={() => setDeclining(false)} />
+        <Sheet title={CLOSINGS.declined.title} onClose={() => setDeclining(false)}>
+          <ClosingForm connection={request} status="declined" onClose={() => setDeclining(false)} />
+        </Sheet>
       )}
     </Card>
   );

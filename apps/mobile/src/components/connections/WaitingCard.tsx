@@ -1,31 +1,31 @@
 import type { Connection } from '@therapist-finder/contract';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ConfirmSheet } from '@/components/ui/Confirmation';
 import { Notice } from '@/components/ui/Notice';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { describeReplyTime } from '@/constants/wording';
-import { useTherapist } from '@/hooks/useDirectory';
 import { useMinute } from '@/hooks/useMinute';
-import { formatTimeAgo } from '@/lib/dates';
+import { isOverdue } from '@/lib/chat/selectors';
+import { formatTimeAgo, localDay } from '@/lib/dates';
+import { describeAway, describeReply } from '@/lib/directory/therapist-wording';
 
 import { PeerLine } from './PeerLine';
-import { endingQuestion } from './questions';
-import { RequestMessage } from './RequestMessage';
+import { RequestMessage } from './Quote';
+import { SharedRegion } from './SharedRegion';
 
 /** A client's request that has no answer yet. */
-export function WaitingCard({ request }: { request: Connection }) {
+export function WaitingCard({ request, onCancel }: { request: Connection; onCancel(): void }) {
   const { peer, created_at } = request;
-  const [cancelling, setCancelling] = useState(false);
-  const therapist = useTherapist(peer.id).data;
-  const cannotAccept = therapist && therapist.verification !== 'verified';
+  const now = useMinute();
+  const reply = describeReply(peer, localDay(now));
+  const away = describeAway(peer, localDay(now));
+  const overdue = isOverdue(request, now);
+  const cannotAccept = peer.verification === 'pending';
   return (
     <Card className="gap-3">
-      <PeerLine request={request} detail={`Sent ${formatTimeAgo(created_at, useMinute())}`} />
+      <PeerLine request={request} detail={`Sent ${formatTimeAgo(created_at, now)}`} />
       <View className="flex-row">
         <Tag icon="time-outline" label="Waiting for an answer" />
       </View>
@@ -35,23 +35,28 @@ export function WaitingCard({ request }: { request: Connection }) {
           icon="time-outline"
           text="Their credentials aren’t verified at the moment, so they can’t accept yet. You can wait, or cancel and ask someone else."
         />
+      ) : overdue ? (
+        <Notice
+          variant="caution"
+          icon="time-outline"
+          title={away}
+          text="It has been more than three days, which is no reflection on you. You can keep waiting, or cancel and choose someone else."
+        />
       ) : (
         <Text variant="caption" tone="second">
-          {peer.reply_time && `${describeReplyTime(peer.reply_time)}. `}
+          {reply && `${reply}. `}
           Your chat opens here as soon as they accept.
         </Text>
       )}
       {peer.away_note ? <Notice icon="moon" text={`Away note: ${peer.away_note}`} /> : null}
       <RequestMessage connection={request} />
+      <SharedRegion connection={request} />
       <Button
-        label="Cancel request"
+        label={overdue ? 'Cancel and choose again' : 'Cancel request'}
         variant="secondary"
         compact
-        onPress={() => setCancelling(true)}
+        onPress={onCancel}
       />
-      {cancelling && (
-        <ConfirmSheet {...endingQuestion(request)} onClose={() => setCancelling(false)} />
-      )}
     </Card>
   );
 }

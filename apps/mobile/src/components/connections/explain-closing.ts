@@ -1,15 +1,17 @@
 import type { Connection } from '@therapist-finder/contract';
 
-import { hasThread, isClientIn } from '@/lib/chat/selectors';
+import { closedByMe, hasThread, isClientIn } from '@/lib/chat/selectors';
 
 /** Why a connection is no longer open, in words for the member who is looking. */
 export function explainClosing(connection: Connection): string {
-  const { status, ended_by, blocked, peer } = connection;
+  const { status, blocked, peer } = connection;
   const name = peer.display_name;
-  const byMe = ended_by === (isClientIn(connection) ? 'client' : 'therapist');
+  const byMe = closedByMe(connection);
 
   if (blocked) return `You blocked ${name}. Neither of you can message the other.`;
   if (status === 'declined') {
+    if (connection.note)
+      return `${name} isn’t able to take you on. It doesn’t mean you were wrong to ask.`;
     return `${name} isn’t able to take you on. That often comes down to time or specialty, and it doesn’t mean you were wrong to ask. Another therapist may be a good fit.`;
   }
   if (!hasThread(connection)) {
@@ -19,6 +21,8 @@ export function explainClosing(connection: Connection): string {
   }
 
   const stillReadable = 'You can still read your conversation.';
+  // A restored server can forget that it was accepted.
+  if (status === 'pending') return `This request is waiting for an answer again. ${stillReadable}`;
   if (peer.deleted) return `The other person deleted their account. ${stillReadable}`;
   if (byMe) return `You ended your connection with ${name}. ${stillReadable}`;
   const ended = `Your connection with ${name} has ended. ${stillReadable}`;

@@ -1,26 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  connectionRequestSchema,
-  TEXT_LIMITS,
-  type Connection,
-  type Therapist,
-} from '@therapist-finder/contract';
+import { type Connection, type Therapist } from '@therapist-finder/contract';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
-import { FormField } from '@/components/ui/FormField';
-import { ErrorNotice } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { NOT_ACCEPTING } from '@/constants/wording';
-import { useOpenConnection } from '@/hooks/useConnections';
-import { useFormDraft } from '@/hooks/useFormDraft';
-import { useSubmit } from '@/hooks/useSubmit';
-import { chat } from '@/stores/chat';
-import { requestDraft } from '@/stores/form-drafts';
+import { useHasBlocked, useOpenConnection } from '@/hooks/useConnections';
 
-const schema = connectionRequestSchema.pick({ request_message: true });
+import { RequestSheet } from './RequestSheet';
 
 /** Why Connect is disabled, if it is. */
 function obstacleTo(
@@ -51,15 +37,15 @@ interface Props {
 export function ConnectAction({ therapist, stale }: Props) {
   const obstacle = obstacleTo(therapist, useOpenConnection());
   const [asking, setAsking] = useState(false);
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { request_message: '' } });
-  useFormDraft(form, requestDraft);
-  const { submit, busy, error } = useSubmit(form, async ({ request_message }) => {
-    await chat().request({ therapist_id: therapist.id, request_message });
-    form.reset();
-    setAsking(false);
-  });
   const bothObstacles = !therapist.accepting && obstacle?.label !== NOT_ACCEPTING;
 
+  if (useHasBlocked(therapist.id)) {
+    return (
+      <Text variant="caption" tone="second" className="text-center">
+        You blocked this therapist. You can unblock them in Settings.
+      </Text>
+    );
+  }
   return (
     <>
       {(obstacle?.note || bothObstacles) && (
@@ -72,24 +58,7 @@ export function ConnectAction({ therapist, stale }: Props) {
         disabled={Boolean(obstacle) || stale}
         onPress={() => setAsking(true)}
       />
-      {asking && (
-        <Sheet
-          title={`Connect with ${therapist.display_name}`}
-          onClose={() => setAsking(false)}
-          footer={<Button label="Send request" busy={busy} onPress={submit} />}
-        >
-          <FormField
-            control={form.control}
-            name="request_message"
-            label="Message (optional)"
-            placeholder="What would you like help with?"
-            hint="They’ll see your name and this message, and nothing else."
-            multiline
-            limit={TEXT_LIMITS.requestMessage}
-          />
-          <ErrorNotice error={error} onRetry={submit} />
-        </Sheet>
-      )}
+      {asking && <RequestSheet therapist={therapist} onClose={() => setAsking(false)} />}
     </>
   );
 }

@@ -8,10 +8,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_MARGIN } from '@/constants/theme';
 
-/** The ground of every screen: clear of the status bar. */
+/** The ground of every screen: a column, clear of the status bar. */
 export function Page({ children }: { children: ReactNode }) {
   return (
-    <View className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
+    <View
+      className="w-full max-w-column flex-1 self-center bg-page"
+      style={{ paddingTop: useSafeAreaInsets().top }}
+    >
       {children}
     </View>
   );

@@ -39,9 +39,13 @@ export function mergeConnection(
   // A newer server's status has no stage here, and then the later copy stands.
   const progress = STAGE[incoming.status] - STAGE[known.status] || 0;
   const longer = incoming.last_seq >= known.last_seq ? incoming : known;
+  const newer = progress > 0 || (progress === 0 && !isStale) ? incoming : known;
+  const { waiting_since } = incoming.last_seq === known.last_seq ? newer : longer;
   return withUnread(
     {
-      ...(progress > 0 || (progress === 0 && !isStale) ? incoming : known),
+      ...newer,
+      waiting_since: newer.status === 'active' ? waiting_since : null,
+      note_unseen: newer.note_unseen && (progress !== 0 || known.note_unseen),
       // A restored server can forget that there was a thread, whose messages the device still has.
       accepted_at: incoming.accepted_at ?? known.accepted_at,
       last_seq: longer.last_seq,
@@ -55,9 +59,12 @@ export function mergeConnection(
 
 export function withMessage(connection: Connection, message: Message): Connection {
   if (message.seq <= connection.last_seq) return connection;
+  const fromPeer = message.sender_id === connection.peer.id;
+  const waits = fromPeer && connection.status === 'active' && !isClientIn(connection);
+  const waiting_since = waits ? (connection.waiting_since ?? message.created_at) : null;
   return withUnread(
-    { ...connection, last_seq: message.seq, last_message: message },
-    connection.unread_count + (message.sender_id === connection.peer.id ? 1 : 0),
+    { ...connection, last_seq: message.seq, last_message: message, waiting_since },
+    connection.unread_count + (fromPeer ? 1 : 0),
   );
 }
 
@@ -77,6 +84,7 @@ export function alertKindFor(before: Connection | undefined, after: Connection):
   ) {
     return 'message';
   }
+  if (after.note_unseen && before && !before.note_unseen) return 'message';
   if (!isClientIn(after)) return !before && after.status === 'pending' ? 'request' : null;
   const answered = after.status === 'active' || after.status === 'declined';
   return before?.status === 'pending' && answered ? 'answer' : null;

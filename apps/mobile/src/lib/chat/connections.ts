@@ -3,6 +3,7 @@ import type { Connection } from '@therapist-finder/contract';
 import { createJob } from '../jobs';
 import { countMessagesAfter, saveConnections, storedUnseenAnswer } from './cache';
 import { mergeConnection, alertKindFor, ownReadSeq, type AlertKind } from './connection-rules';
+import { isClientIn } from './selectors';
 import type { OwnerContext } from './state';
 
 export interface ConnectionAlert {
@@ -19,6 +20,7 @@ const byId = (connections: Connection[]) =>
 export function createConnections(
   context: OwnerContext<'connections' | 'unseenAnswer'>,
   onAlert: (alert: ConnectionAlert) => void,
+  refetch: (id: string) => void,
 ) {
   const { getState, setState, db, conditions } = context;
   const unsaved = new Set<string>();
@@ -86,11 +88,19 @@ export function createConnections(
     }
   }
 
+  /** For when messages were skipped or overtook a copy, so that only the server knows the wait. */
+  function recheckWait(connection: Connection) {
+    if (connection.status === 'active' && !isClientIn(connection)) refetch(connection.id);
+  }
+
   function merge(incoming: Connection[], askedAt: number, live: boolean) {
     const merged = incoming.map((connection) => {
       const isStale = (receivedAt.get(connection.id) ?? 0) > askedAt;
       if (!isStale) receivedAt.set(connection.id, askedAt);
-      return mergeConnection(get(connection.id), connection, isStale);
+      const known = get(connection.id);
+      const isBehind = known && connection.last_seq < known.last_seq;
+      if (isBehind && connection.waiting_since !== known.waiting_since) recheckWait(known);
+      return mergeConnection(known, connection, isStale);
     });
     put(merged, live);
   }
@@ -111,7 +121,10 @@ export function createConnections(
     },
     update(id: string, change: (connection: Connection) => Connection, live = true) {
       const connection = get(id);
-      if (connection) put([change(connection)], live);
+      if (!connection) return;
+      const changed = change(connection);
+      put([changed], live);
+      if (changed.last_seq > connection.last_seq + 1) recheckWait(changed);
     },
     flush: () => Promise.all([save.idle(), saveUnseenAnswer.idle()]),
   };

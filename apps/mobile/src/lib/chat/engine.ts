@@ -1,14 +1,9 @@
-import type {
-  Connection,
-  ConnectionStatus,
-  Message,
-  RouteInput,
-  ServerEvents,
-} from '@therapist-finder/contract';
+import type { Connection, Message, ServerEvents } from '@therapist-finder/contract';
 
 import type { Account } from '../account/account';
 import { onReturn } from '../conditions/conditions';
 import { createJob, jitteredBackoff } from '../jobs';
+import { createChanges } from './changes';
 import { withRead } from './connection-rules';
 import { createConnections, type ConnectionAlert } from './connections';
 import { createDrafts } from './drafts';
@@ -45,7 +40,11 @@ export function startChatEngine(options: ChatOptions) {
   const context = { ...account, signal, backoffMs, getState, setState };
 
   const socket = createSocketManager(context, transport);
-  const connections = createConnections(context, (alert) => signal.aborted || onAlert(alert));
+  const connections = createConnections(
+    context,
+    (alert) => signal.aborted || onAlert(alert),
+    (id) => void sync.one(id),
+  );
   const drafts = createDrafts(context);
   const typing = createTyping(context, socket);
   const outbox = createOutbox(context, socket, newId, receiveMessage);
@@ -141,19 +140,6 @@ export function startChatEngine(options: ChatOptions) {
   });
   const ready = start.request();
 
-  async function change(call: () => Promise<Connection>): Promise<Connection> {
-    await ready;
-    try {
-      const connection = await call();
-      receiveConnection(connection);
-      return connection;
-    } catch (error) {
-      // Either this device's copy was out of date, or the change went through and its reply was lost.
-      void sync.all();
-      throw error;
-    }
-  }
-
   return {
     store,
     ready,
@@ -161,15 +147,7 @@ export function startChatEngine(options: ChatOptions) {
     flush: () => Promise.all([drafts.flush(), outbox.flush(), connections.flush()]),
     refresh: () => (getState().loaded ? catchUp() : start.request()),
 
-    request: (body: RouteInput<'requestConnection'>['body']) =>
-      change(() => api.requestConnection({ body })),
-    setStatus: (id: string, status: ConnectionStatus) =>
-      change(() => api.changeConnection({ params: { id }, body: { status } })),
-    async setBlocked(id: string, blocked: boolean): Promise<void> {
-      await change(() => api[blocked ? 'blockPeer' : 'unblockPeer']({ params: { id } }));
-      // A block is between two people, so their other connections have changed too.
-      void sync.all();
-    },
+    ...createChanges(context, { ready, receive: receiveConnection, refresh: sync.all }),
 
     openThread: threads.open,
     moveThread: threads.moveTo,

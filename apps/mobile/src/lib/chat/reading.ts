@@ -70,18 +70,20 @@ export function createReading(
       void report.request(id);
     },
 
-    /** Says that a request, or the answer to one, is on screen, so no email about it is due. */
-    markSeen({ id, status }: Connection) {
+    /** Says that a request, its answer or a closing note is on screen, so no email about it is due. */
+    markSeen({ id, status, note_unseen }: Connection) {
+      if (note_unseen) connections.update(id, (known) => ({ ...known, note_unseen: false }));
       if (getState().unseenAnswer === id) connections.setUnseenAnswer(null);
       if (seen.has(`${id} ${status}`)) return;
       seen.add(`${id} ${status}`);
       void reportSeen.request(id);
     },
 
-    /** Sends the position again if the server's copy shows that it never arrived. */
+    /** Sends again whatever the server's copy shows never arrived. */
     reconcile(serverCopy: Connection) {
       const known = connections.get(serverCopy.id);
       if (known && ownReadSeq(known) > ownReadSeq(serverCopy)) void report.request(known.id);
+      if (serverCopy.note_unseen && known && !known.note_unseen) void reportSeen.request(known.id);
     },
   };
 }

@@ -1,6 +1,6 @@
-import { isOpen, type Connection } from '@therapist-finder/contract';
+import { closedBy, isOpen, REQUEST_OVERDUE_MS, type Connection } from '@therapist-finder/contract';
 
-import type { ChatState } from './state';
+import { hasFailed, type ChatState } from './state';
 
 type WithConnections = Pick<ChatState, 'connections'>;
 
@@ -9,7 +9,8 @@ export function lastActivity({ last_message, updated_at }: Connection): number {
 }
 
 function latestFirst(connections: Connection[]): Connection[] {
-  return connections.sort((a, b) => lastActivity(b) - lastActivity(a));
+  const timed = connections.map((connection) => ({ connection, at: lastActivity(connection) }));
+  return timed.sort((a, b) => b.at - a.at).map(({ connection }) => connection);
 }
 
 /** Whether there is, or once was, a thread. */
@@ -45,12 +46,49 @@ export function pastConversations({ connections }: WithConnections): Connection[
   );
 }
 
-/** Unread messages outside the thread that is on screen, which shows its own. */
-export function unreadElsewhere({ connections, watched }: ChatState): number {
-  return Object.values(connections).reduce(
-    (sum, { id, unread_count }) => sum + (id === watched?.id ? 0 : unread_count),
-    0,
+/** A therapist's clients who wait for an answer, longest first. */
+export function needingReply({ connections }: WithConnections): Connection[] {
+  return Object.values(connections)
+    .filter(({ status, waiting_since }) => status === 'active' && waiting_since)
+    .sort((a, b) => Date.parse(a.waiting_since!) - Date.parse(b.waiting_since!));
+}
+
+/** Those with a deleted account are left out, since nothing remains to read or report. */
+export function closedRequests({ connections }: WithConnections): Connection[] {
+  return latestFirst(
+    Object.values(connections).filter((it) => !hasThread(it) && !isOpen(it) && !it.peer.deleted),
   );
+}
+
+export function isOverdue({ created_at }: Connection, now: number): boolean {
+  return now - Date.parse(created_at) >= REQUEST_OVERDUE_MS;
+}
+
+export function hasFailedIn({ outbox }: Pick<ChatState, 'outbox'>, id: string): boolean {
+  return outbox.some((unsent) => unsent.connection_id === id && hasFailed(unsent));
+}
+
+/** A closing note counts as a message. Nobody is prompted to read a person they have blocked. */
+export function unreadCount({ blocked, unread_count, note_unseen }: Connection): number {
+  return blocked ? 0 : unread_count + (note_unseen ? 1 : 0);
+}
+
+/** Past conversations that hold something unread, or a message that never left this device. */
+export function endedWithUnseen(state: Pick<ChatState, 'connections' | 'outbox'>): Connection[] {
+  return latestFirst(
+    Object.values(state.connections).filter(
+      (it) =>
+        it.status !== 'active' && !it.blocked && (unreadCount(it) > 0 || hasFailedIn(state, it.id)),
+    ),
+  );
+}
+
+/** What a tab's badge counts. The thread that is on screen shows its own. */
+export function unreadElsewhere(state: ChatState): number {
+  const ended = endedWithUnseen(state);
+  return Object.values(state.connections)
+    .filter(({ id }) => id !== state.watched?.id)
+    .reduce((sum, it) => sum + (unreadCount(it) || (ended.includes(it) ? 1 : 0)), 0);
 }
 
 export function badgeText(count: number): string {
@@ -65,4 +103,8 @@ export function isClientIn({ peer, therapist_id }: Connection): boolean {
 /** Whether the other member is a therapist whose profile can be opened. */
 export function hasProfile(connection: Connection): boolean {
   return isClientIn(connection) && !connection.peer.deleted;
+}
+
+export function closedByMe(connection: Connection): boolean {
+  return closedBy(connection) === (isClientIn(connection) ? 'client' : 'therapist');
 }

@@ -9,7 +9,7 @@ import { hasThread } from '@/lib/chat/selectors';
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
   const connection = useConnection(route.params.connectionId);
   if (connection && hasThread(connection)) {
-    return <Conversation key={connection.id} connection={connection} pushed />;
+    return <Conversation key={connection.id} connection={connection} place="pushed" />;
   }
   return (
     <StackScreen>

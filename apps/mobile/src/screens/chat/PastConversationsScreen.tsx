@@ -1,16 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OnceKnown } from '@/components/connections/ConnectionsStatus';
-import { ConversationCard } from '@/components/connections/ConversationCard';
+import { ConversationRow } from '@/components/connections/ConversationRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCell } from '@/components/ui/ListCell';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { PAGE_MARGIN } from '@/constants/theme';
-import { usePastConversations } from '@/hooks/useConnections';
+import { useJoinedLabels, usePastConversations } from '@/hooks/useConnections';
 
 export function PastConversationsScreen() {
+  const navigation = useNavigation();
+  const open = (connectionId: string) => navigation.navigate('Conversation', { connectionId });
+  const joined = useJoinedLabels();
   const { bottom } = useSafeAreaInsets();
   return (
     <StackScreen title="Past conversations" scroll={false}>
@@ -19,9 +22,7 @@ export function PastConversationsScreen() {
         CellRendererComponent={ListCell}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <View className="pb-3">
-            <ConversationCard connection={item} />
-          </View>
+          <ConversationRow connection={item} joined={joined[item.id]} onOpen={open} />
         )}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: bottom }}

@@ -1,23 +1,31 @@
-import { useNavigation } from '@react-navigation/native';
-import { isListed } from '@therapist-finder/contract';
+import { isOpen } from '@therapist-finder/contract';
 import { useState } from 'react';
 
 import { AlertsOffer } from '@/components/connections/AlertsOffer';
 import { OnceKnown, StaleNotice } from '@/components/connections/ConnectionsStatus';
+import { PastLinkFooter } from '@/components/connections/PastLink';
 import { RequestCard } from '@/components/connections/RequestCard';
+import { AwayNotice } from '@/components/therapist/AwayNotice';
+import { RegionsPrompt } from '@/components/therapist/RegionsPrompt';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { TabList } from '@/components/ui/TabScreen';
 import { useProfile } from '@/hooks/useAccount';
-import { useConnection, useWaitingRequests } from '@/hooks/useConnections';
+import { useClosedRequests, useConnection, useWaitingRequests } from '@/hooks/useConnections';
+import { useOpenConversation } from '@/hooks/useOpenConversation';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useVerificationWatch } from '@/hooks/useVerificationWatch';
+import { closedByMe, hasThread } from '@/lib/chat/selectors';
 
 const IN_VIEW = { viewAreaCoveragePercentThreshold: 10 };
 
 function JustAccepted({ id }: { id: string }) {
-  const navigation = useNavigation();
+  const openConversation = useOpenConversation();
   const connection = useConnection(id);
+  if (connection && !isOpen(connection) && !hasThread(connection) && !closedByMe(connection)) {
+    const text = `${connection.peer.display_name}’s request was withdrawn before you accepted.`;
+    return <Notice role="status" text={text} />;
+  }
   if (connection?.status !== 'active' || connection.last_seq > 0) return null;
   return (
     <Notice
@@ -27,7 +35,7 @@ function JustAccepted({ id }: { id: string }) {
       action={{
         label: 'Open chat',
         variant: 'primary',
-        onPress: () => navigation.navigate('Conversation', { connectionId: id }),
+        onPress: () => openConversation(id),
       }}
     />
   );
@@ -54,6 +62,7 @@ function NoRequests({ obstacle }: { obstacle: string | null }) {
 export function RequestsScreen() {
   const { therapist } = useProfile();
   const requests = useWaitingRequests();
+  const hasClosed = useClosedRequests().length > 0;
   const [accepted, setAccepted] = useState<string>();
   // The list reports places and not requests: it stays silent when one takes another's place.
   const [placesInView, setPlacesInView] = useState<(number | null)[]>([]);
@@ -61,12 +70,11 @@ export function RequestsScreen() {
   const verified = therapist?.verification === 'verified';
   useVerificationWatch(!verified);
 
-  const obstacle =
-    !therapist || !isListed(therapist)
-      ? 'People can ask to connect once your profile is verified and listed in Find.'
-      : therapist.accepting
-        ? null
-        : 'You aren’t taking new clients, so nobody can ask to connect.';
+  const obstacle = !therapist?.listed
+    ? 'People can ask to connect once your profile is verified and listed in Find.'
+    : therapist.accepting
+      ? null
+      : 'You aren’t taking new clients, so nobody can ask to connect.';
 
   return (
     <TabList
@@ -75,6 +83,8 @@ export function RequestsScreen() {
       header={
         <>
           <StaleNotice />
+          <AwayNotice />
+          <RegionsPrompt action={openProfile} />
           {!obstacle && <AlertsOffer reason="Get an alert when someone writes?" />}
           {!verified && requests.length > 0 && (
             <Notice
@@ -95,13 +105,14 @@ export function RequestsScreen() {
           request={item}
           inView={placesInView.includes(index)}
           canAccept={verified}
-          onAccepted={setAccepted}
+          onAccepting={setAccepted}
         />
       )}
       viewabilityConfig={IN_VIEW}
       onViewableItemsChanged={({ viewableItems }) =>
         setPlacesInView(viewableItems.map(({ index }) => index))
       }
+      ListFooterComponent={hasClosed ? <PastLinkFooter to="ClosedRequests" /> : null}
       ListEmptyComponent={
         <OnceKnown>
           <NoRequests obstacle={obstacle} />

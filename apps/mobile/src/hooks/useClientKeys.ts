@@ -1,0 +1,2 @@
+/** Only a browser has these shortcuts. */
+export function useClientKeys(_openNext: () => void): void {}

@@ -1,0 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Connection } from '@therapist-finder/contract';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OnceKnown } from '@/components/connections/ConnectionsStatus';
+import { PeerLine } from '@/components/connections/PeerLine';
+import { ClosingNote, RequestMessage } from '@/components/connections/Quote';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListCell } from '@/components/ui/ListCell';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { PAGE_MARGIN } from '@/constants/theme';
+import { useClosedRequests } from '@/hooks/useConnections';
+import { useMinute } from '@/hooks/useMinute';
+import { formatTimeAgo } from '@/lib/dates';
+
+function ClosedRequest({ request }: { request: Connection }) {
+  const { status, ended_by, blocked, updated_at, peer } = request;
+  const outcome = status === 'declined' ? 'Declined' : ended_by ? 'Cancelled' : 'Closed';
+  const detail = `${outcome} ${formatTimeAgo(updated_at, useMinute())}`;
+  return (
+    <Card role="group" aria-label={peer.display_name} className="gap-3">
+      <PeerLine request={request} detail={blocked ? `${detail} · Blocked` : detail} />
+      <RequestMessage connection={request} />
+      <ClosingNote connection={request} />
+    </Card>
+  );
+}
+
+/** Requests that never became a conversation. The other person can still be reported or blocked. */
+export function ClosedRequestsScreen() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <StackScreen title="Closed requests" scroll={false}>
+      <FlashList
+        data={useClosedRequests()}
+        CellRendererComponent={ListCell}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <View className="pb-3">
+            {/* A recycled card must not inherit another request's open menu. */}
+            <ClosedRequest key={item.id} request={item} />
+          </View>
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: bottom }}
+        ListEmptyComponent={
+          <OnceKnown>
+            <EmptyState
+              icon="archive-outline"
+              title="No closed requests"
+              text="A request that is declined or cancelled is kept here."
+            />
+          </OnceKnown>
+        }
+      />
+    </StackScreen>
+  );
+}
