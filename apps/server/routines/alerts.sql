@@ -1,5 +1,5 @@
 -- The one rule for what a member has yet to see, whichever statement changed the connection.
--- Looking clears it: see recordLook.
+-- Looking clears it: see recordSeen.
 create or replace function track_unseen() returns trigger language plpgsql as $$
 begin
   if new.status = 'pending' or new.therapist_unread > old.therapist_unread

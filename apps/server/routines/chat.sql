@@ -36,14 +36,14 @@ begin
   return query
   with fresh as (
     select distinct on (connection_id, sender_id, client_temp_id)
-      connection_id, sender_id, ordinality::integer as turn
+      connection_id, sender_id, ordinality::integer as pos
     from unnest(drafts) with ordinality as draft
     where (
       select m.id from messages m
       where (m.connection_id, m.sender_id, m.client_temp_id)
         = (draft.connection_id, draft.sender_id, draft.client_temp_id)
     ) is null
-    order by connection_id, sender_id, client_temp_id, turn
+    order by connection_id, sender_id, client_temp_id, pos
   ),
   threads as (
     update connections set
@@ -51,28 +51,28 @@ begin
       client_unread = client_unread + occurrences(senders, therapist_id),
       therapist_unread = therapist_unread + occurrences(senders, client_id)
     from (
-      select connection_id, array_agg(sender_id) as senders, array_agg(turn) as turns
+      select connection_id, array_agg(sender_id) as senders, array_agg(pos) as positions
       from fresh group by connection_id
     ) as sent
     where id = connection_id and status = 'active' and senders && array[client_id, therapist_id]
-    returning id, client_id, therapist_id, last_seq, turns
+    returning id, client_id, therapist_id, last_seq, positions
   ),
   numbered as (
-    select turn, threads.id as thread_id,
-      last_seq + 1 - row_number() over (partition by threads.id order by turn desc) as seq,
-      case when drafts[turn].sender_id = client_id then therapist_id else client_id end as peer_id
-    from threads, unnest(turns) as turn
-    where drafts[turn].sender_id in (client_id, therapist_id)
+    select pos, threads.id as thread_id,
+      last_seq + 1 - row_number() over (partition by threads.id order by pos desc) as seq,
+      case when drafts[pos].sender_id = client_id then therapist_id else client_id end as peer_id
+    from threads, unnest(positions) as pos
+    where drafts[pos].sender_id in (client_id, therapist_id)
   ),
   inserted as (
     insert into messages (id, connection_id, sender_id, seq, body, created_at, client_temp_id)
-    select drafts[turn].id, thread_id, drafts[turn].sender_id, seq, drafts[turn].body, locked_at,
-      drafts[turn].client_temp_id
+    select drafts[pos].id, thread_id, drafts[pos].sender_id, seq, drafts[pos].body, locked_at,
+      drafts[pos].client_temp_id
     from numbered
   )
-  select turn - 1, 'stored', peer_id, seq::integer,
+  select pos - 1, 'stored', peer_id, seq::integer,
     to_char(locked_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), null::json
-  from numbered order by turn;
+  from numbered order by pos;
 
   get diagnostics stored_count = row_count;
   if stored_count = cardinality(drafts) then return; end if;

@@ -4,7 +4,7 @@ language sql as $$
   select greatest(clock_timestamp(), previous + interval '1 millisecond')
 $$;
 
--- Ends a person's connections on nobody's say: they were deleted, suspended or delisted.
+-- Ends a person's connections with neither member as the author: they were deleted, suspended or delisted.
 -- Returns their ids.
 create or replace function end_connections(person uuid, statuses connection_status[])
 returns setof uuid language plpgsql as $$

@@ -29,7 +29,7 @@ $$;
 create or replace function relist(ids uuid[]) returns void
 language plpgsql as $$
 begin
-  -- A rename and an edit take turns, so that the second sees the first.
+  -- A rename and an edit run one at a time, so that the second sees the first.
   perform from therapist_profiles where user_id = any(ids) for no key update;
   delete from listings where user_id = any(ids);
   insert into listings

@@ -10,7 +10,7 @@ import { startTestServer } from '../test/test-server';
 const server = await startTestServer();
 afterAll(server.close);
 
-test('a server that is stopping takes no new caller, and finishes the request in hand', async () => {
+test('a server that is stopping takes no new caller, and finishes the request in flight', async () => {
   const client = await server.signUp('client');
   const slow = request(`${server.url}/mood/2030-01-31`, {
     method: 'PUT',

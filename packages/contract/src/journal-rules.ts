@@ -26,7 +26,7 @@ export interface JournalContext {
 
 export interface JournalOutcome {
   /** The very record passed in, if nothing changes. */
-  standing: JournalRecord;
+  stored: JournalRecord;
   /** Text that would otherwise be lost. Store it unless its id is taken, so that it is kept once. */
   recovered?: JournalRecord;
   /** A recovered copy of the version that the caller went on from. Delete it, unless it was edited. */
@@ -81,74 +81,74 @@ function hasSeen(version: JournalRecord, base: string | null, baseEpoch: string 
 
 /** Decides what a write does to an entry. */
 export function settleJournalWrite(
-  standing: JournalRecord | undefined,
+  stored: JournalRecord | undefined,
   write: JournalWrite,
   context: JournalContext,
 ): JournalOutcome {
   const { base_updated_at: base, base_epoch: baseEpoch, ...version } = write;
   const fingerprint = fingerprintOf(write, context);
-  if (standing?.writes.includes(fingerprint)) return { standing };
+  if (stored?.writes.includes(fingerprint)) return { stored };
 
   // After a restore, devices hand back the versions they hold, unedited.
   const isHandedBack = baseEpoch !== undefined && base === write.updated_at;
   const epoch = isHandedBack ? baseEpoch : context.epoch;
-  const writes = [...(standing?.writes ?? []), fingerprint].slice(-REMEMBERED_WRITES);
+  const writes = [...(stored?.writes ?? []), fingerprint].slice(-REMEMBERED_WRITES);
   const written = { ...version, epoch, deleted: false, writes };
-  if (!standing) return { standing: written };
-  if (isHandedBack && hasSeen(written, standing.updated_at, standing.epoch)) return { standing };
+  if (!stored) return { stored: written };
+  if (isHandedBack && hasSeen(written, stored.updated_at, stored.epoch)) return { stored };
 
   const outdated = isHandedBack ? undefined : copyOfBase(write.id, base, baseEpoch, context);
   const loses = () => ({
-    standing: { ...standing, writes },
+    stored: { ...stored, writes },
     recovered: recoveredCopy(fingerprint, write, context),
     outdated,
   });
-  if (standing.deleted) return loses();
+  if (stored.deleted) return loses();
 
   const successor = {
     ...written,
-    created_at: standing.created_at,
-    updated_at: stampAfter(standing.updated_at, write.updated_at),
+    created_at: stored.created_at,
+    updated_at: stampAfter(stored.updated_at, write.updated_at),
   };
-  if (hasSeen(standing, base, baseEpoch)) return { standing: successor };
+  if (hasSeen(stored, base, baseEpoch)) return { stored: successor };
 
-  const isNewer = write.updated_at > standing.updated_at;
-  if (isSameText(write, standing)) {
-    return { standing: isNewer ? successor : { ...standing, writes }, outdated };
+  const isNewer = write.updated_at > stored.updated_at;
+  if (isSameText(write, stored)) {
+    return { stored: isNewer ? successor : { ...stored, writes }, outdated };
   }
   if (!isNewer) return loses();
-  const recovered = recoveredCopy(copyIdOf(standing, context), standing, context);
-  return { standing: successor, recovered, outdated };
+  const recovered = recoveredCopy(copyIdOf(stored, context), stored, context);
+  return { stored: successor, recovered, outdated };
 }
 
 /** Decides what a deletion does to an entry. Without a base, it takes whatever stands. */
 export function settleJournalRemoval(
-  standing: JournalRecord | undefined,
+  stored: JournalRecord | undefined,
   { id, base_updated_at: base, base_epoch: baseEpoch }: JournalRemoval & { id: string },
   context: JournalContext,
 ): JournalOutcome {
   const outdated = copyOfBase(id, base, baseEpoch, context);
-  if (standing?.deleted) return { standing, outdated };
+  if (stored?.deleted) return { stored, outdated };
 
   // With a base, an unknown entry is one that a restore dropped, and another device may hand it back.
-  const lastSeen = base ?? standing?.updated_at;
+  const lastSeen = base ?? stored?.updated_at;
   if (!lastSeen) throw journalEntryNotFound();
 
-  const hasUnseenText = standing && !hasSeen(standing, lastSeen, base ? baseEpoch : undefined);
+  const hasUnseenText = stored && !hasSeen(stored, lastSeen, base ? baseEpoch : undefined);
   return {
-    standing: {
+    stored: {
       id,
       title: null,
       body: '',
       created_at: lastSeen,
       updated_at: lastSeen,
-      epoch: baseEpoch ?? standing?.epoch ?? context.epoch,
+      epoch: baseEpoch ?? stored?.epoch ?? context.epoch,
       recovered: false,
       deleted: true,
-      writes: standing?.writes ?? [],
+      writes: stored?.writes ?? [],
     },
     recovered: hasUnseenText
-      ? recoveredCopy(copyIdOf(standing, context), standing, context)
+      ? recoveredCopy(copyIdOf(stored, context), stored, context)
       : undefined,
     outdated,
   };

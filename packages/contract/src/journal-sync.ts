@@ -28,20 +28,20 @@ export interface JournalStore extends JournalContext {
 async function apply(
   store: JournalStore,
   before: JournalRecord | undefined,
-  { standing, recovered, outdated }: JournalOutcome,
+  { stored, recovered, outdated }: JournalOutcome,
 ) {
   // The copy comes first, so a device never learns of the change without it.
   if (recovered) await store.insert(recovered);
   if (!before) {
     // An id that is taken, yet out of sight, is someone else's.
-    if (!(await store.insert(standing))) throw journalEntryNotFound();
-  } else if (standing !== before) {
-    await store.update(standing);
+    if (!(await store.insert(stored))) throw journalEntryNotFound();
+  } else if (stored !== before) {
+    await store.update(stored);
   }
   if (!outdated) return;
   const copy = await store.find(outdated.id);
   if (copy?.updated_at === outdated.base_updated_at && !copy.deleted) {
-    await store.update(settleJournalRemoval(copy, { id: copy.id }, store).standing);
+    await store.update(settleJournalRemoval(copy, { id: copy.id }, store).stored);
   }
 }
 
@@ -54,16 +54,16 @@ export async function writeJournalEntry(
   const outcome = settleJournalWrite(before, write, store);
   await apply(store, before, outcome);
 
-  const standing = toJournalChange(outcome.standing, store.userId);
+  const stored = toJournalChange(outcome.stored, store.userId);
   const holdsText = (record: JournalRecord) => !record.deleted && isSameText(record, write);
-  if (holdsText(outcome.standing)) return standing;
+  if (holdsText(outcome.stored)) return stored;
   for (const id of copyIdsOf(write, store)) {
     const copy = await store.find(id);
     if (copy && holdsText(copy)) {
-      return { ...standing, recovered_as: toJournalChange(copy, store.userId) as JournalEntry };
+      return { ...stored, recovered_as: toJournalChange(copy, store.userId) as JournalEntry };
     }
   }
-  return standing;
+  return stored;
 }
 
 export async function removeJournalEntry(

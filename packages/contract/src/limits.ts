@@ -61,7 +61,7 @@ export const PAGE_LIMITS = {
 /** Real failures, not counting time offline, before a message shows as not sent. */
 export const SEND_ATTEMPTS = 3;
 
-/** How long news stays unseen before the server sends its one neutral email. */
+/** How long a change stays unseen before the server sends its one neutral email. */
 export const UNSEEN_EMAIL_DELAY_MS = 15 * MINUTE_MS;
 
 /** How long a request waits before the client is told so, and the therapist reminded. */

@@ -60,11 +60,11 @@ export type MoodChange = z.infer<typeof moodChangeSchema>;
 
 /** The stamp under which a mood's write or deletion stands, or null if what stands outranks it. */
 export function winningMoodStamp(
-  standing: string | undefined,
+  stored: string | undefined,
   { updated_at: given, base_updated_at: base }: MoodStamps,
 ) {
-  if (base && standing && base !== standing) return null;
-  if (base && given) return stampAfter(standing, given);
-  if (!given) return stampAfter(standing, new Date().toISOString());
-  return !standing || given > standing ? given : null;
+  if (base && stored && base !== stored) return null;
+  if (base && given) return stampAfter(stored, given);
+  if (!given) return stampAfter(stored, new Date().toISOString());
+  return !stored || given > stored ? given : null;
 }

@@ -9,7 +9,7 @@ import { blockBetween } from '../safety/queries';
 import type { Services } from '../../platform/services';
 import { findUnawareMember, IS_OVERDUE_REQUEST } from './queries';
 
-/** Writes an email from the rows as they now stand, or nothing if it is no longer called for. */
+/** Writes an email from the rows as they are now, or nothing if it is no longer called for. */
 export type Compose = (services: Services, subjectId: string) => Promise<Mail | undefined>;
 
 type Person = typeof profiles.$inferSelect;

@@ -25,10 +25,10 @@ const columnsOf = (role: Role) => ({
 });
 
 /**
- * The member has looked, so the next news can bring an email again. Messages that they still have
+ * The member has looked, so the next change can bring an email again. Messages that they still have
  * not read keep their own deadline, unless an email already went out for them.
  */
-export async function recordLook(tx: Queryable, member: Member, connectionId: string) {
+export async function recordSeen(tx: Queryable, member: Member, connectionId: string) {
   const { readSeq, unread, unseenSince, emailed } = columnsOf(member.role);
   const firstUnreadAt = sql`(
     select ${messages.created_at} from ${messages}

@@ -1,15 +1,15 @@
 import { Refusal, SIGN_IN_LIMITS } from '@therapist-finder/contract';
 
 import type { Queryable } from '../../platform/database/database';
-import { scaled, storedLimit, type Limit } from '../../platform/limits/limits';
+import { scaled, createStoredLimit, type Limit } from '../../platform/limits/limits';
 import type { Services } from '../../platform/services';
 
 const { unusedCodesPerNetwork, furtherCodesPerNetwork } = SIGN_IN_LIMITS;
 
 /** Keeps one network from having the server mail strangers in bulk. */
-export function networkLimit({ cipher, settings }: Services, network: string) {
+export function createNetworkLimit({ cipher, settings }: Services, network: string) {
   const limitOf = (key: string, limit: Limit) =>
-    storedLimit(
+    createStoredLimit(
       'codes were asked for from this network',
       cipher.keyedHash(key, network),
       scaled(limit, settings),

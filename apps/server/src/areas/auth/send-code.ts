@@ -6,7 +6,7 @@ import type { Services } from '../../platform/services';
 import { findAccount } from '../profiles/queries';
 import { isUsable, planNextCode } from './code-rules';
 import { addCode, DATABASE_NOW, lockCodes, removeCode, type NewCode } from './codes';
-import { networkLimit } from './network-limit';
+import { createNetworkLimit } from './network-limit';
 
 function textFor({ code, isLong }: NewCode): string {
   const whyLong = `It is long because many codes were asked for or tried, perhaps by someone else. Paste it, or type it as ${code.match(/\d{3}/g)!.join(' ')}.`;
@@ -47,7 +47,7 @@ function pointToLongCode({ detail }: Refusal, advice: string): Refusal {
 /** Answers the same whether or not the address has an account. */
 export async function sendCode(services: Services, email: string, network: string) {
   const { db, cipher, settings, log } = services;
-  const perNetwork = networkLimit(services, network);
+  const perNetwork = createNetworkLimit(services, network);
 
   const code = await db.transaction(async (tx) => {
     const codes = await lockCodes(tx, cipher, email);

@@ -8,12 +8,12 @@ import {
 } from '@therapist-finder/contract';
 
 import type { Queryable } from '../../platform/database/database';
-import { scaled, storedLimit } from '../../platform/limits/limits';
+import { scaled, createStoredLimit } from '../../platform/limits/limits';
 import type { Services } from '../../platform/services';
 import { createAccount, findAccount, readProfile } from '../profiles/queries';
 import { inheritBlocksAndReports } from '../safety/rejoining';
 import { redeemCode } from './codes';
-import { networkLimit } from './network-limit';
+import { createNetworkLimit } from './network-limit';
 import { startSession, suspended } from './sessions';
 
 type Attempt = RouteRequest<'signIn'>['body'];
@@ -31,7 +31,7 @@ export async function withCode<Result>(
   const outcome = await services.db.transaction(async (tx) => {
     const { problem, kind } = await redeemCode(tx, services.cipher, email, code);
     if (problem) return Refusal.ofFields({ code: problem });
-    if (kind !== 'spare') await networkLimit(services, network).refund(tx);
+    if (kind !== 'spare') await createNetworkLimit(services, network).refund(tx);
     return work(tx);
   });
   if (outcome instanceof Refusal) throw outcome;
@@ -44,7 +44,7 @@ async function signUp(
   attempt: Attempt,
   network: string,
 ) {
-  await storedLimit(
+  await createStoredLimit(
     'accounts were made from this network today',
     cipher.keyedHash('new accounts', network),
     scaled(QUOTAS.newAccountsPerNetwork, settings),

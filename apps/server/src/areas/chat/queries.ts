@@ -2,18 +2,18 @@ import { PAGE_LIMITS, type HistoryQuery, type ReadPosition } from '@therapist-fi
 import { and, asc, desc, eq, gt, lt, lte, ne, sql } from 'drizzle-orm';
 import * as z from 'zod';
 
-import { recordLook } from '../alerts/queries';
+import { recordSeen } from '../alerts/queries';
 import type { Caller } from '../../platform/caller';
 import type { Cipher } from '../../platform/cipher';
 import { findConnection, lockConnection, peerOf } from '../connections/members';
 import { connections } from '../connections/schema';
 import { NOW } from '../../platform/database/columns';
 import type { Queryable } from '../../platform/database/database';
-import { cursorOf, pageFrom } from '../../platform/http/cursor';
+import { createCursorCodec, pageFrom } from '../../platform/http/cursor';
 import { messages } from './schema';
 import { decryptMessage } from './stored-message';
 
-const cursors = cursorOf(z.object({ before: z.int32(), after: z.int32() }).partial());
+const cursors = createCursorCodec(z.object({ before: z.int32(), after: z.int32() }).partial());
 
 export async function readHistory(tx: Queryable, cipher: Cipher, query: HistoryQuery) {
   const { connection_id, limit = PAGE_LIMITS.messages } = query;
@@ -82,6 +82,6 @@ export async function markRead(tx: Queryable, reader: Caller, position: ReadPosi
       .set({ [`${reader.role}_read_seq`]: upTo, [`${reader.role}_unread`]: Math.max(0, unread) })
       .where(eq(connections.id, connection.id));
   }
-  await recordLook(tx, reader, connection.id);
+  await recordSeen(tx, reader, connection.id);
   return { upTo, hasMoved: upTo > from, peerId: peerOf(connection, reader.id) };
 }

@@ -21,7 +21,7 @@ export const messages = pgTable(
     client_temp_id: text().notNull(),
   },
   (table) => {
-    // The rules of connections apply inside these subqueries, and hide other people's threads.
+    // The policies of connections apply inside these subqueries, and hide other people's threads.
     const thread = sql`select from ${connections} where ${connections.id} = ${table.connection_id}`;
     const isOpenToSender = sql`${connections.status} = 'active' and ${table.sender_id} in (${connections.client_id}, ${connections.therapist_id})`;
     return [

@@ -10,7 +10,7 @@ import {
 } from '@therapist-finder/contract';
 import { and, eq, inArray, isNull, notExists, sql } from 'drizzle-orm';
 
-import { recordLook } from '../alerts/queries';
+import { recordSeen } from '../alerts/queries';
 import { deleted, suspended } from '../auth/sessions';
 import type { Caller } from '../../platform/caller';
 import type { Cipher } from '../../platform/cipher';
@@ -26,7 +26,7 @@ import { connections, type ConnectionRow } from './schema';
 
 export const IS_OPEN = inArray(connections.status, ['pending', 'active']);
 
-async function readStanding(tx: Queryable, id: string) {
+async function readAccountState(tx: Queryable, id: string) {
   const { verification, listed, accepting } = therapistDetailColumns;
   const [person] = await tx
     .select({
@@ -40,11 +40,11 @@ async function readStanding(tx: Queryable, id: string) {
 }
 
 async function checkMayAsk(tx: Queryable, clientId: string, therapistId: string): Promise<void> {
-  const client = await readStanding(tx, clientId);
+  const client = await readAccountState(tx, clientId);
   if (!client) throw deleted();
   if (client.suspendedAt) throw suspended();
 
-  const { therapist } = (await readStanding(tx, therapistId)) ?? {};
+  const { therapist } = (await readAccountState(tx, therapistId)) ?? {};
   if (!therapist?.listed) throw notFound('therapist');
 
   const [open] = await tx
@@ -94,7 +94,7 @@ function refusalOf({ status }: ConnectionRow, to: ConnectionStatus): Refusal {
   return new Refusal('wrong_state', message);
 }
 
-/** The caller decided on a status that no longer stands, and might now decide otherwise. */
+/** The caller decided on a status that has since changed, and might now decide otherwise. */
 function outOfDate({ status }: ConnectionRow): Refusal {
   const message =
     status === 'active'
@@ -112,7 +112,7 @@ export async function changeStatus(
   words?: Pick<ConnectionRow, 'note' | 'referral'>,
 ): Promise<void> {
   if (status === 'active' && caller.role === 'therapist') {
-    const { therapist } = (await readStanding(tx, caller.id)) ?? {};
+    const { therapist } = (await readAccountState(tx, caller.id)) ?? {};
     if (therapist?.verification !== 'verified') {
       throw new Refusal('not_verified', 'You can accept requests once your profile is verified.');
     }
@@ -130,7 +130,7 @@ export async function changeStatus(
       ...(status === 'ended' && { ended_by: caller.role }),
     })
     .where(eq(connections.id, connection.id));
-  await recordLook(tx, caller, connection.id);
+  await recordSeen(tx, caller, connection.id);
 }
 
 /** A change that a member asked for. `connection` must be locked. */
@@ -150,7 +150,7 @@ export async function applyChange(
 
 /** `connection` must be locked. Returns whether that cleared a closing note's mark. */
 export async function markSeen(tx: Queryable, caller: Member, connection: ConnectionRow) {
-  await recordLook(tx, caller, connection.id);
+  await recordSeen(tx, caller, connection.id);
   if (!connection.note_unseen || closedBy(connection) === caller.role) return false;
   await tx.update(connections).set({ note_unseen: false }).where(eq(connections.id, connection.id));
   return true;

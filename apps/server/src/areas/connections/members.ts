@@ -22,7 +22,7 @@ export const involving = (userId: string) =>
 export const lockPeople = (tx: Queryable, ...userIds: string[]) =>
   lockNames(tx, ...userIds.map((id) => `person ${id}`));
 
-export function theOneFound<Row>([row]: Row[]): Row {
+export function requireConnection<Row>([row]: Row[]): Row {
   if (!row) throw notFound('conversation');
   return row;
 }
@@ -32,10 +32,10 @@ const byId = (tx: Queryable, id: string) =>
 
 /** Call it inside `asUser`, where row-level security makes someone else's connection not found. */
 export async function findConnection(tx: Queryable, id: string): Promise<ConnectionRow> {
-  return theOneFound(await byId(tx, id));
+  return requireConnection(await byId(tx, id));
 }
 
 /** The same, held against every other change and message until the transaction ends. */
 export async function lockConnection(tx: Queryable, id: string): Promise<ConnectionRow> {
-  return theOneFound(await byId(tx, id).for('no key update'));
+  return requireConnection(await byId(tx, id).for('no key update'));
 }

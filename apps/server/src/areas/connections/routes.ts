@@ -3,7 +3,7 @@ import { RATE_LIMITS, Refusal } from '@therapist-finder/contract';
 import { requireRole } from '../auth/sessions';
 import type { Api } from '../../platform/http/api';
 import type { Services } from '../../platform/services';
-import { personalLimit } from '../../platform/limits/limits';
+import { createPersonalLimit } from '../../platform/limits/limits';
 import { readEpoch } from '../../platform/store/server-state';
 import { pushConnection, registerAnnouncements } from './announcements';
 import { applyChange, markSeen, requestConnection } from './lifecycle';
@@ -13,7 +13,7 @@ import { waveOff } from './waiting';
 
 export function connectionRoutes(api: Api, services: Services): void {
   const { db, cipher } = services;
-  const requestLimit = personalLimit(
+  const requestLimit = createPersonalLimit(
     services,
     { key: 'requests', wording: 'requests' },
     RATE_LIMITS.connectionRequests,

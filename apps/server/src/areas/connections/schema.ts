@@ -44,7 +44,7 @@ export const connections = pgTable(
     reminded: boolean().notNull().default(false),
 
     // For each member: how far they have read, how many of the other's messages lie past that,
-    // since when news has waited for them, and whether they have had the one email about it.
+    // since when a change has been unseen, and whether they have had the one email about it.
     client_read_seq: integer().notNull().default(0),
     client_unread: integer().notNull().default(0),
     client_unseen_since: instant(),

@@ -13,16 +13,16 @@ import { messages } from '../chat/schema';
 import { decryptMessage } from '../chat/stored-message';
 import type { Cipher } from '../../platform/cipher';
 import type { Queryable } from '../../platform/database/database';
-import { cursorOf, pageFrom } from '../../platform/http/cursor';
+import { createCursorCodec, pageFrom } from '../../platform/http/cursor';
 import { therapistDetailColumns } from '../profiles/queries';
 import { profiles, therapistProfiles } from '../profiles/schema';
 import { blocks } from '../safety/schema';
-import { peerOf, theOneFound, type Member } from './members';
+import { peerOf, requireConnection, type Member } from './members';
 import { decryptTexts } from './private-text';
 import { connections } from './schema';
 import { WAITING_SINCE } from './waiting';
 
-const cursors = cursorOf(z.tuple([stampSchema, idSchema]));
+const cursors = createCursorCodec(z.tuple([stampSchema, idSchema]));
 
 /** Connections as one member sees them, newest first. */
 async function readViews(
@@ -88,7 +88,7 @@ async function readViews(
 
 export async function viewConnection(tx: Queryable, cipher: Cipher, viewer: Member, id: string) {
   const where = eq(connections.id, id);
-  return theOneFound(await readViews(tx, cipher, viewer, { where, limit: 1 }));
+  return requireConnection(await readViews(tx, cipher, viewer, { where, limit: 1 }));
 }
 
 export async function viewConnections(

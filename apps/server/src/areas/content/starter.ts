@@ -70,7 +70,7 @@ export async function loadStarterCatalog(db: Database, folder: string): Promise<
       .map(({ row }) => ({ ...row, published: true }));
     if (fresh.length > 0) await tx.insert(contentItems).values(fresh).onConflictDoNothing();
 
-    // Locked, so that processes that start together take turns.
+    // Locked, so that processes that start together run one at a time.
     const loaded = await tx
       .select()
       .from(starterItemsLoaded)

@@ -11,7 +11,7 @@ import { and, arrayContains, arrayOverlaps, count, desc, eq, or, sql } from 'dri
 import * as z from 'zod';
 
 import type { Queryable } from '../../platform/database/database';
-import { cursorOf, pageFrom } from '../../platform/http/cursor';
+import { createCursorCodec, pageFrom } from '../../platform/http/cursor';
 import { profiles, therapistProfiles } from '../profiles/schema';
 import { isShownTo, THERAPIST } from './queries';
 import { listings } from './schema';
@@ -20,7 +20,7 @@ import { listings } from './schema';
 const SHORTEST_JOINED_NAME = 4;
 const TOWNS_OFFERED = 3;
 
-const cursors = cursorOf(z.tuple([z.int32(), z.int32(), idSchema]));
+const cursors = createCursorCodec(z.tuple([z.int32(), z.int32(), idSchema]));
 
 /** Each word, in any order: "vankirk" finds Van Kirk, and "Dr Lee" finds Bo Lee. */
 function isNamed(typed: string) {

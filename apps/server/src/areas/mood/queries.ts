@@ -59,15 +59,15 @@ export function moodsOf(tx: Queryable, cipher: Cipher, user_id: string) {
     changes: (cursor?: string) =>
       readChanges(tx, moodEntries, { userId: user_id, cursor }, toChange),
 
-    /** Writes a day, or deletes it given null, unless what is there outranks it. Returns what stands. */
+    /** Writes a day, or deletes it given null, unless what is there outranks it. Returns what is stored. */
     async set(day: string, mood: Mood | null, stamps: MoodStamps): Promise<MoodChange> {
       await lockDiariesToWrite(tx, user_id);
-      const [standing] = await tx
+      const [stored] = await tx
         .select()
         .from(moodEntries)
         .where(and(isOwn, eq(moodEntries.day, day)));
-      const updated_at = winningMoodStamp(standing?.updated_at, stamps);
-      if (!updated_at) return toChange(standing!);
+      const updated_at = winningMoodStamp(stored?.updated_at, stamps);
+      if (!updated_at) return toChange(stored!);
 
       const columns = {
         ...(mood ? encrypt(day, mood) : { rating: null, note: null }),

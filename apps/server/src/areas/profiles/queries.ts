@@ -55,7 +55,7 @@ export async function readProfile(tx: Queryable, id: string): Promise<Profile> {
   return { ...profile, reminder_time: profile.reminder_time?.slice(0, 'HH:MM'.length) ?? null };
 }
 
-/** Reads a profile and holds it still, so that an edit and a verdict cannot pass each other. */
+/** Reads a profile and locks it, so that an edit and a review cannot overlap. */
 export async function lockProfile(tx: Queryable, id: string): Promise<Profile> {
   await tx
     .select({ id: profiles.id })

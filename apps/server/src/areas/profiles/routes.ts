@@ -7,7 +7,7 @@ import type { Queryable } from '../../platform/database/database';
 import type { Api } from '../../platform/http/api';
 import { notFound } from '../../platform/http/refusals';
 import type { Services } from '../../platform/services';
-import { personalLimit } from '../../platform/limits/limits';
+import { createPersonalLimit } from '../../platform/limits/limits';
 import { createQueues } from '../../platform/limits/queues';
 import { findPhoto, PHOTO_PATH, reencodePhoto, savePhoto } from './photo';
 import { editProfile, readProfile, resubmit } from './queries';
@@ -17,7 +17,7 @@ const UPLOADS_AT_ONCE = 8;
 
 export function profileRoutes(api: Api, services: Services): void {
   const { db } = services;
-  const photoLimit = personalLimit(
+  const photoLimit = createPersonalLimit(
     services,
     { key: 'photos', wording: 'photos' },
     RATE_LIMITS.photos,

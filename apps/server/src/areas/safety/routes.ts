@@ -14,7 +14,7 @@ import type { Api } from '../../platform/http/api';
 import { enqueueJob } from '../../platform/jobs/queries';
 import { profiles } from '../profiles/schema';
 import type { Services } from '../../platform/services';
-import { personalLimit } from '../../platform/limits/limits';
+import { createPersonalLimit } from '../../platform/limits/limits';
 import { addBlock, between, removeBlock } from './blocking';
 import { readBlocks } from './queries';
 import { reasonContext } from './report-reason';
@@ -43,7 +43,7 @@ async function isRepeat(tx: Queryable, cipher: Cipher, by: string, about: string
 
 export function safetyRoutes(api: Api, services: Services): void {
   const { db, cipher, background } = services;
-  const reportLimit = personalLimit(
+  const reportLimit = createPersonalLimit(
     services,
     { key: 'reports', wording: 'reports' },
     RATE_LIMITS.reports,

@@ -6,7 +6,7 @@ import pg from 'pg';
 import type { Queryable } from '../../platform/database/database';
 import type { ArchiveRecord, Manifest } from './archive';
 
-// Tables are found in the database's own catalog, so a new one is backed up without a word here.
+// Tables are found in the database's own catalog, so a new one is backed up with no change here.
 // Rows travel as JSON, which every version of PostgreSQL writes and reads alike.
 
 const BATCH_BYTES = 2 ** 20;
@@ -61,7 +61,7 @@ async function* dumpTable({ $client: client }: Queryable, table: string) {
 
 /** The whole database as of one moment. Give it a transaction that has run nothing yet. */
 export async function* dumpDatabase(tx: Queryable): AsyncGenerator<ArchiveRecord> {
-  // With row security off, a rule that would hide rows is an error, not a smaller backup.
+  // With row-level security off, a policy that would hide rows is an error, not a smaller backup.
   await tx.$client.query(`
     set transaction isolation level repeatable read, read only;
     set local row_security = off`);

@@ -5,7 +5,7 @@ import pg from 'pg';
 import { causesOf, type Log } from '../log';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
-import type { Holder } from './embedded/folder-lock';
+import type { ProcessKind } from './embedded/folder-lock';
 import { openEmbedded } from './embedded/open-embedded';
 import { migrate } from './migrate';
 import { roleNamesFor } from './roles';
@@ -42,7 +42,7 @@ function createPool(connection: pg.PoolConfig, log: Log): pg.Pool {
   return (
     new pg.Pool(connection)
       .on('error', (error) => log.failure('database connection lost', error))
-      // A borrowed client reports a lost connection to its query. Unheard here too, it would crash.
+      // A borrowed client reports a lost connection to its query. With no listener here, it would also crash the process.
       .on('connect', (client) => client.on('error', () => {}))
   );
 }
@@ -65,15 +65,15 @@ async function runTransaction<Result>(pool: pg.Pool, begin: string, work: Work<R
 }
 
 /** Opens PostgreSQL or the embedded database, and brings it up to date. */
-export async function openDatabase(settings: Settings, holder: Holder, log: Log) {
-  const embedded = settings.databaseUrl ? null : await openEmbedded(settings.dataDir, holder);
+export async function openDatabase(settings: Settings, processKind: ProcessKind, log: Log) {
+  const embedded = settings.databaseUrl ? null : await openEmbedded(settings.dataDir, processKind);
   const connection: pg.PoolConfig = embedded?.connection ?? {
     connectionString: settings.databaseUrl,
-    application_name: `therapist-finder ${holder}`,
+    application_name: `therapist-finder ${processKind}`,
     keepAlive: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   };
-  const timeout = holder === 'server' && !embedded ? SERVER_QUERY_TIMEOUT_MS : undefined;
+  const timeout = processKind === 'server' && !embedded ? SERVER_QUERY_TIMEOUT_MS : undefined;
   const pool = createPool({ ...connection, query_timeout: timeout }, log);
   const close = async () => {
     await pool.end();
@@ -106,7 +106,7 @@ export async function openDatabase(settings: Settings, holder: Holder, log: Log)
     /** This process's embedded engine, if it runs one. */
     engine: embedded?.engine ?? null,
     /** Whether a server's requests wait for each transaction made here. See `withCopy`. */
-    hasSharedSession: embedded !== null && (holder === 'server' || !embedded.engine),
+    hasSharedSession: embedded !== null && (processKind === 'server' || !embedded.engine),
 
     /** Single statements as the tables' owner, whom row-level security does not apply to. */
     owner: drizzle(pool) as Queryable,

@@ -46,7 +46,7 @@ test('while the database is down callers are told to retry, and all recovers una
   expect((await phone.send(id, 'Hello', 'one')).error.code).toBe('unavailable');
   await expect(therapist.connect()).rejects.toMatchObject({ detail: { code: 'unavailable' } });
 
-  // Other processes may have had news meanwhile, so devices are sent to reconnect and catch up.
+  // Other processes may have published events meanwhile, so devices are sent to reconnect and catch up.
   const dropped = new Promise((resolve) => phone.socket.on('disconnect', resolve));
   link.setUp(true);
   expect(await dropped).toBe('transport close');

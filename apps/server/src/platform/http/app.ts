@@ -19,8 +19,8 @@ function inUnits(bytes: number): string {
   return bytes < 2 ** 20 ? `${bytes / 2 ** 10} KB` : `${bytes / 2 ** 20} MB`;
 }
 
-/** Puts Fastify's own objections to a request into the API's words. */
-function objectionTo(request: FastifyRequest, { statusCode = 500, code }: FastifyError) {
+/** Converts Fastify's own errors to the API's. */
+function refusalForFastify(request: FastifyRequest, { statusCode = 500, code }: FastifyError) {
   if (code === 'FST_ERR_CTP_INVALID_JSON_BODY') {
     return new Refusal('malformed', 'The body is not valid JSON.');
   }
@@ -63,7 +63,7 @@ export async function createApp(
 ): Promise<FastifyInstance> {
   const handleError = (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
     const event = `${request.method} ${request.routeOptions.url}`;
-    sendRefusal(reply, refusalFor(objectionTo(request, error) ?? error, event));
+    sendRefusal(reply, refusalFor(refusalForFastify(request, error) ?? error, event));
   };
   const app = Fastify({
     bodyLimit: BYTE_LIMITS.requestBody,

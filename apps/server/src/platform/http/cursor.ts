@@ -2,7 +2,7 @@ import { Refusal } from '@therapist-finder/contract';
 import type * as z from 'zod';
 
 /** Turns a place in a list into the opaque `next` of a page, and back. */
-export function cursorOf<Schema extends z.ZodType>(schema: Schema) {
+export function createCursorCodec<Schema extends z.ZodType>(schema: Schema) {
   return {
     write: (place: z.output<Schema>) => Buffer.from(JSON.stringify(place)).toString('base64url'),
     read(cursor: string | undefined): z.output<Schema> | undefined {

@@ -32,7 +32,7 @@ export function tooMany(wording: string, waitMs: number): Refusal {
 }
 
 /** A limit that is counted in the database, and so holds across processes and restarts. */
-export function storedLimit(wording: string, key: string, { max, windowMs }: Limit) {
+export function createStoredLimit(wording: string, key: string, { max, windowMs }: Limit) {
   /** Refuses if the limit is reached. Others then wait on this limit until the transaction ends. */
   async function check(tx: Queryable): Promise<void> {
     await lockNames(tx, key);
@@ -71,13 +71,13 @@ export function storedLimit(wording: string, key: string, { max, windowMs }: Lim
 }
 
 /** A stored limit on what one person does. Changing its `key` resets everyone's count. */
-export function personalLimit(
+export function createPersonalLimit(
   { cipher, settings }: Store & { settings: Settings },
   { key, wording }: { key: string; wording: string },
   limit: Limit,
 ) {
   return (userId: string) =>
-    storedLimit(wording, cipher.keyedHash(key, userId), scaled(limit, settings));
+    createStoredLimit(wording, cipher.keyedHash(key, userId), scaled(limit, settings));
 }
 
 export async function deleteExpiredHits(tx: Queryable): Promise<void> {

@@ -86,7 +86,7 @@ test('wrong guesses add up across processes', async () => {
   expect((await guess(two, code)).status).toBe(422);
 });
 
-test('unseen news brings one email, not one for each process', async () => {
+test('an unseen message brings one email, not one for each process', async () => {
   const pairs = await Promise.all(Array.from({ length: 10 }, () => one.pendingPair()));
   await one.query(`update connections set therapist_unseen_since = now() - interval '16 minutes'`);
   await Promise.all([one.settle(), two.settle()]);

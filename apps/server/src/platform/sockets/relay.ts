@@ -25,7 +25,7 @@ export const NO_RELAY: Relay = { publish() {}, async close() {} };
  * A pool as the adapter sees it. Given a real one, the adapter lets its notifications overtake each
  * other, crashes on losing its listening connection, and never says when it is listening.
  */
-function poolForAdapter(db: Database, log: Log, onListening: () => void) {
+function createAdapterPool(db: Database, log: Log, onListening: () => void) {
   let listener: pg.Client | undefined;
   let isClosed = false;
   const mutex = new Mutex();
@@ -64,7 +64,7 @@ export async function openRelay(db: Database, sockets: Sockets, log: Log): Promi
 
   let onFirstListening: () => void;
   const listening = new Promise<void>((resolve) => (onFirstListening = resolve));
-  const adapterPool = poolForAdapter(db, log, () => {
+  const adapterPool = createAdapterPool(db, log, () => {
     onFirstListening();
     // Whatever was published while this process was not listening is gone, sign-outs included.
     sockets.resync();

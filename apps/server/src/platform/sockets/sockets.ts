@@ -141,7 +141,7 @@ export function createSockets(
       }
     },
 
-    /** Answers what has already arrived, then sends every device off to reconnect. */
+    /** Answers what has already arrived, then disconnects every device so that it reconnects. */
     async close(): Promise<void> {
       isClosing = true;
       await Promise.all(inFlight);

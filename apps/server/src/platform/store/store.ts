@@ -1,6 +1,6 @@
 import type { Cipher } from '../cipher';
 import { openDatabase, type Database } from '../database/database';
-import type { Holder } from '../database/embedded/folder-lock';
+import type { ProcessKind } from '../database/embedded/folder-lock';
 import { encryptWaitingText } from '../database/waiting-text';
 import type { Log } from '../log';
 import { OperatorError } from '../operator-error';
@@ -28,19 +28,23 @@ function dataIsMissing({ databaseUrl, dataDir }: Settings): OperatorError {
   );
 }
 
-export async function openStore(settings: Settings, holder: Holder, log: Log): Promise<Store> {
+export async function openStore(
+  settings: Settings,
+  processKind: ProcessKind,
+  log: Log,
+): Promise<Store> {
   await prepareDataDir(settings.dataDir);
   // Read first: a process that starts at the same time marks the folder only after the database.
   const expectsData = wasUsed(settings.dataDir);
   if (expectsData && !settings.databaseUrl && !hasEmbeddedDatabase(settings.dataDir)) {
     throw dataIsMissing(settings);
   }
-  const db = await openDatabase(settings, holder, log);
+  const db = await openDatabase(settings, processKind, log);
   try {
     const isNew = (await db.owner.$count(serverState)) === 0;
     if (isNew && expectsData) throw dataIsMissing(settings);
     const cipher = await loadCipher(db, settings, isNew);
-    if (holder === 'server') await refuseKeyBesideData(settings);
+    if (processKind === 'server') await refuseKeyBesideData(settings);
     await markUsed(settings.dataDir);
     await db.transaction((tx) => encryptWaitingText(tx, cipher));
     return { db, cipher };

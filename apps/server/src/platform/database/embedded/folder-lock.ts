@@ -13,7 +13,7 @@ import { OperatorError } from '../../operator-error';
 // It is also how the operator command reaches the database of a running server.
 
 /** A server keeps the folder until it is stopped; a command, for a moment. */
-export type Holder = 'server' | 'command';
+export type ProcessKind = 'server' | 'command';
 
 export interface FolderClaim {
   socketPath: string;
@@ -71,7 +71,7 @@ async function claimPipe(folder: string): Promise<FolderClaim> {
 }
 
 /** Takes the folder, waiting for any command that has it, or else finds the server that holds it. */
-export async function claimFolder(folder: string, holder: Holder): Promise<FolderClaim> {
+export async function claimFolder(folder: string, processKind: ProcessKind): Promise<FolderClaim> {
   if (process.platform === 'win32') return claimPipe(folder);
   const short = await shortPathTo(folder);
   const claim = (name: string, listener: Server | null): FolderClaim => ({
@@ -87,14 +87,14 @@ export async function claimFolder(folder: string, holder: Holder): Promise<Folde
   let serverSeenBefore: string | undefined;
   for (const deadline = Date.now() + PATIENCE_MS; Date.now() < deadline; await pause()) {
     const holders = await findHolders(short.path);
-    // One that is seen twice has won the folder, and is not a rival about to step back.
+    // One that is seen twice has the lock, and is not a competing start that will retry.
     const server = holders.find((name) => name.startsWith('server'));
     if (server && server === serverSeenBefore) return claim(server, null);
     serverSeenBefore = server;
     if (holders.length > 0) continue;
 
-    // Announce first and look second: of two that start together, at least one sees the other.
-    const name = `${holder}-${randomBytes(4).toString('hex')}.sock`;
+    // Listen first and check second: of two that start together, at least one sees the other.
+    const name = `${processKind}-${randomBytes(4).toString('hex')}.sock`;
     const listener = await listenAt(join(short.path, name));
     if ((await findHolders(short.path)).join() === name) {
       await chmod(join(folder, name), 0o600);

@@ -5,7 +5,7 @@ import type { PoolConfig } from 'pg';
 
 import { OperatorError } from '../../operator-error';
 import { startEngine } from './engine';
-import { claimFolder, type Holder } from './folder-lock';
+import { claimFolder, type ProcessKind } from './folder-lock';
 import { createSessionGate } from './session-gate';
 
 /** Settings that take pg to the folder's socket, whatever PG* variables the environment holds. */
@@ -28,10 +28,10 @@ export function connectionTo(socketPath: string): PoolConfig {
  * Makes the embedded database reachable by the ordinary pg driver. A command that finds a server
  * running uses that server's database, and `engine` is then null.
  */
-export async function openEmbedded(dataDir: string, holder: Holder) {
-  const { socketPath, listener, release } = await claimFolder(dataDir, holder);
+export async function openEmbedded(dataDir: string, processKind: ProcessKind) {
+  const { socketPath, listener, release } = await claimFolder(dataDir, processKind);
   const connection = connectionTo(socketPath);
-  if (!listener && holder === 'command') return { connection, engine: null, close: release };
+  if (!listener && processKind === 'command') return { connection, engine: null, close: release };
   if (!listener) {
     await release();
     throw new OperatorError(

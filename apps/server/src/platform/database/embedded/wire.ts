@@ -19,7 +19,7 @@ export const leavesSessionIdle = (reply: Buffer) => reply.at(-1) === 'I'.charCod
 
 /** Yields a client's greeting, then each whole request: everything up to a Query or a Sync. */
 export async function* requestsFrom(client: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
-  // The greeting alone has no type letter, so it is lent one.
+  // The greeting alone has no type letter, so one is added.
   let unread: Buffer = Buffer.from('Q');
   let scanned = 0;
   for await (const chunk of client) {
