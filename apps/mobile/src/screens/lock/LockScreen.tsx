@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { HelpNowButton } from '@/components/help/HelpNow';
 import { BiometricsKey } from '@/components/lock/BiometricsKey';
 import { EnterPin } from '@/components/lock/EnterPin';
 import { Button } from '@/components/ui/Button';
@@ -23,13 +24,28 @@ function leaveAppOnBack() {
   return () => subscription.remove();
 }
 
+/** It names nothing, and resumes only what was playing under the lock. */
+function AudioButton() {
+  const isPlaying = usePlayback(({ playing }) => playing);
+  const [hasPlayed, setPlayed] = useState(false);
+  if (isPlaying && !hasPlayed) setPlayed(true);
+  if (!hasPlayed) return null;
+  return (
+    <Button
+      label={isPlaying ? 'Pause audio' : 'Resume audio'}
+      icon={isPlaying ? 'pause' : 'play'}
+      variant="plain"
+      compact
+      onPress={() => playback.toggle()}
+    />
+  );
+}
+
 export function LockScreen() {
   const { bottom } = useSafeAreaInsets();
   const biometrics = useBiometrics();
   const allowsBiometrics = useAppLock(({ lock }) => lock?.biometrics);
   const isAutomatic = useAppLock(({ isByHand }) => !isByHand);
-  const hasAudio = usePlayback(({ item }) => item !== null);
-  const isPlaying = usePlayback(({ playing }) => playing);
   useEffect(leaveAppOnBack, []);
 
   return (
@@ -54,17 +70,9 @@ export function LockScreen() {
         </View>
       </PageScroll>
       <PageFooter bottomInset={bottom}>
-        <View className="flex-row flex-wrap gap-2">
-          {hasAudio && (
-            <Button
-              label={isPlaying ? 'Pause audio' : 'Resume audio'}
-              icon={isPlaying ? 'pause' : 'play'}
-              variant="secondary"
-              compact
-              className="grow"
-              onPress={() => playback.toggle()}
-            />
-          )}
+        <View className="flex-row flex-wrap justify-center gap-2">
+          <AudioButton />
+          <HelpNowButton />
         </View>
       </PageFooter>
     </Page>

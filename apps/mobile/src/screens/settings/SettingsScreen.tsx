@@ -5,6 +5,7 @@ import { ContactRow } from '@/components/settings/ContactRow';
 import { DeleteAccountRow } from '@/components/settings/DeleteAccountRow';
 import { ProfileCard } from '@/components/settings/ProfileCard';
 import { ReminderSection } from '@/components/settings/ReminderSection';
+import { SecuritySection } from '@/components/settings/SecuritySection';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { YourDataSection } from '@/components/settings/YourDataSection';
 import { StorageSection } from '@/components/sleep/StorageSection';
@@ -25,6 +26,7 @@ export function SettingsScreen() {
       {isClient && <ReminderSection />}
       <AppearanceSection />
       <StorageSection />
+      <SecuritySection />
       <YourDataSection />
       <RowGroup title="Account">
         <ContactRow />

@@ -17,6 +17,7 @@ import { useAbout } from '@/hooks/useAbout';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useSession } from '@/stores/session';
 import { requestCode } from '@/stores/sign-in';
+import { useSignInProgress } from '@/stores/sign-in-progress';
 
 export function WelcomeScreen() {
   const { clinic_name } = useAbout();
@@ -24,7 +25,11 @@ export function WelcomeScreen() {
   const whySignedOut = useSession((session) =>
     session.status === 'signed-out' ? session.notice : undefined,
   );
-  const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { email: '' } });
+  const progress = useSignInProgress();
+  const form = useForm({
+    resolver: zodResolver(codeRequestSchema),
+    defaultValues: { email: progress.email },
+  });
   const { submit, busy, error } = useSubmit(form, async ({ email }) => {
     await requestCode(email);
     navigation.navigate('Code');
@@ -72,6 +77,13 @@ export function WelcomeScreen() {
           onSubmitEditing={submit}
         />
         <Button label="Email me a code" busy={busy} onPress={submit} />
+        {progress.sent && (
+          <Button
+            label="Enter the code we sent"
+            variant="plain"
+            onPress={() => navigation.navigate('Code')}
+          />
+        )}
         <ErrorNotice error={error} onRetry={submit} />
         <Notice text={MEDICAL_NOTICE} className="mt-auto" />
       </PageScroll>
