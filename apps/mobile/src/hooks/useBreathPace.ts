@@ -31,8 +31,8 @@ export function useBreathPace(pattern: BreathingPattern) {
     // Whether the circle moves under reduced motion is its own affair. Time passes either way.
     const evenly = { easing: Easing.linear, reduceMotion: ReduceMotion.Never };
     clock.set(withTiming(totalMs, { duration: totalMs - elapsed(), ...evenly }));
-    const stopWatching = deviceConditions.subscribe(({ foreground }) => {
-      if (!foreground) setStartedAt(undefined);
+    const stopWatching = deviceConditions.subscribe((now, before) => {
+      if (before.foreground && !now.foreground) setStartedAt(undefined);
     });
 
     return () => {

@@ -31,7 +31,7 @@ export async function saveSignInProgress(db: Queries, awaited: AwaitedCode): Pro
 
 export async function clearSignInProgress(db: Queries): Promise<void> {
   await awaitedCode.remove(db);
-  useSignInProgress.setState({ code: '', heldSession: undefined });
+  useSignInProgress.setState({ heldSession: undefined });
 }
 
 /** Starts afresh, unless a code that was asked for can still be used. */

@@ -5,7 +5,7 @@ import { askForCode } from '@/lib/account/sent-code';
 import { connectApi } from '@/lib/backend';
 
 import { deviceDatabase, signIn, wouldEraseOthersWork } from './session-lifecycle';
-import { saveSignInProgress, useSignInProgress } from './sign-in-progress';
+import { clearSignInProgress, saveSignInProgress, useSignInProgress } from './sign-in-progress';
 
 export async function requestCode(email: string): Promise<void> {
   const sent = await askForCode(connectApi(), email);
@@ -16,8 +16,9 @@ export async function verify(attempt: { code: string } & Partial<NewAccount>): P
   const { email } = useSignInProgress.getState();
   const body = { email, ...attempt, device_label: deviceLabel() };
   const session = await connectApi().signIn({ body });
-  if (await wouldEraseOthersWork(session)) useSignInProgress.setState({ heldSession: session });
-  else await signIn(session);
+  if (!(await wouldEraseOthersWork(session))) return signIn(session);
+  await clearSignInProgress(deviceDatabase());
+  useSignInProgress.setState({ heldSession: session });
 }
 
 export async function submitCode(code: string): Promise<'accepted' | 'new-address'> {

@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { Refusal } from '@therapist-finder/contract';
+import { Platform } from 'react-native';
 
 import { MEDICAL_NOTICE } from '@/constants/wording';
 
@@ -56,6 +58,41 @@ test('a bad address, a failed call and a wrong code each say so, and keep what w
   await type('Code', wrong);
   expect(await screen.findByRole('alert')).toHaveTextContent(/code/i);
   expect(screen.getByLabelText('Code')).toHaveDisplayValue(wrong);
+});
+
+test('the code screen outlives a restart for as long as its code does', async () => {
+  await renderApp();
+  await type('Email', 'sam@example.org');
+  await press('Email me a code');
+  await screen.findByText('Check your email');
+  await renderApp();
+  await screen.findByText('sam@example.org');
+
+  const now = Date.now;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => now() + 10 * 60_000);
+  await renderApp();
+  clock.mockRestore();
+  expect(await screen.findByLabelText('Email')).toHaveDisplayValue('');
+});
+
+test('a phone names itself, and erases its data once another device has signed it out', async () => {
+  server.addTherapist();
+  const client = server.addClient();
+  const signIn = jest.fn(() => client.session);
+  server.stub('signIn', signIn);
+  await renderApp();
+  await enterCodeFor(client.email);
+  await leaveARequestUnsent();
+  expect(signIn.mock.lastCall[0].body.device_label).toMatch(
+    Platform.OS === 'ios' ? /^iPhone$/ : /^Android /,
+  );
+
+  server.stub('getMe', () => {
+    throw new Refusal('unauthorized', 'Signed out.', { erase: true });
+  });
+  await renderApp();
+  await screen.findByText(/^This device was signed out from another one/);
+  expect(await (await phone.sql)('select * from stored_values', [])).toEqual([]);
 });
 
 test('a 401 returns to Welcome, and unsent writing waits for the same account', async () => {
