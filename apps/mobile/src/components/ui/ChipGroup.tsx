@@ -7,7 +7,7 @@ interface Props<Option> {
   options: readonly Option[];
   chosen: readonly Option[];
   onChange(chosen: Option[]): void;
-  labelOf?(option: Option): string | undefined;
+  labelOf?(option: Option): string;
   /** At most one. Pressing the chosen one again clears it. */
   single?: boolean;
 }
