@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { signedInDeviceSchema } from './auth';
 import { timestampSchema } from './common';
 import { blockSchema, connectionSchema } from './connections';
 import { journalEntrySchema } from './journal';
@@ -17,6 +18,7 @@ export const dataExportSchema = z.object({
   reports: z
     .array(z.object({ reason: z.string(), created_at: timestampSchema }))
     .describe('Those that the caller made'),
+  devices: z.array(signedInDeviceSchema),
   blocks: z.array(blockSchema),
   mood: z.array(moodEntrySchema),
   journal: z.array(journalEntrySchema),

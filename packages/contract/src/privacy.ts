@@ -26,7 +26,7 @@ export const PRIVACY_SECTIONS: readonly { heading: string; paragraphs: readonly 
     heading: 'How it is protected',
     paragraphs: [
       'Messages, requests, reports, moods and journal entries are encrypted in the server’s database. Names, email addresses, dates, and who is connected to whom are not. Emails and notifications never include what you wrote.',
-      'The server holds the key. The operator’s tools do not show your private writing, but someone who controls both the server and its key could read it.',
+      'The server holds the key. The operator’s tools do not show your private writing, with one exception: if your account is suspended, the operator can export your data to send to you, and you are emailed when they do. Someone who controls both the server and its key could read it all.',
       'A copy stays on your device so that the app works offline. Signing out erases that copy. In Settings you can also sign out a lost device, which erases its copy when it next connects. For that list, the server keeps each device’s kind and when it was first and last used.',
       'On a device that you share, turn on the app lock in Settings. It is a lock and not encryption: it stops someone who opens the app, but not someone who can read the device’s files, or your email.',
     ],

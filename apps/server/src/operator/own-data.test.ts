@@ -23,6 +23,7 @@ test('a suspended person’s export is what they would have got, and they are to
   expect(JSON.parse(await readFile(file, 'utf8'))).toEqual({
     ...own,
     exported_at: expect.any(String),
+    devices: [{ ...own.devices[0], current: false }],
   });
   expect((await stat(file)).mode & 0o777).toBe(0o600);
   await expect(server.operator('export', client.email, file)).rejects.toThrow('already exists');

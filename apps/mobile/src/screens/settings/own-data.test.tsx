@@ -25,7 +25,7 @@ test('the export holds the latest mood, and deleting the account wipes the phone
   const client = server.addClient();
   server.stub('exportMe', async ({ caller }) => ({
     ...{ format: 1, exported_at: caller.created_at, profile: caller, photo: null },
-    ...{ reports: [], connections: [], messages: [], journal: [] },
+    ...{ reports: [], devices: [], blocks: [], connections: [], messages: [], journal: [] },
     mood: (await client.api.listMoods({ query: {} })).items,
   }));
   await renderApp(client);

@@ -4,6 +4,7 @@ import { and, between, eq, isNotNull } from 'drizzle-orm';
 import type { Queryable } from '../../platform/database/database';
 import { streamJson } from '../../platform/json-stream';
 import type { Store } from '../../platform/store/store';
+import { listSessions } from '../auth/sessions';
 import { messages } from '../chat/schema';
 import { decryptMessage } from '../chat/stored-message';
 import { involving, type Member } from '../connections/members';
@@ -97,6 +98,7 @@ export async function exportAccount({ db, cipher }: Store, person: Member) {
       reason: cipher.decrypt(reason, reasonContext(id)),
       created_at,
     })),
+    devices: await listSessions(db.owner, person),
     blocks: await read((tx) => readBlocks(tx, person.id)),
     connections: connectionPages(),
     messages: messagePages(),

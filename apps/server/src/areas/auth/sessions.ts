@@ -35,7 +35,10 @@ export async function endSession(tx: Queryable, { tokenHash }: Caller): Promise<
   await tx.delete(sessions).where(eq(sessions.token_hash, tokenHash));
 }
 
-export function listSessions(tx: Queryable, { id, tokenHash }: Caller) {
+export function listSessions(
+  tx: Queryable,
+  { id, tokenHash = '' }: { id: string; tokenHash?: string },
+) {
   return tx
     .select({
       id: sessions.id,
