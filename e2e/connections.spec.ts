@@ -1,16 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { expect, expectAccessible, test } from './support';
 import { bubble, composer, sendMessage } from './support/chat';
+import { button, press, tab } from './support/controls';
 
 const INVITATION = 'Connect with a therapist to start chatting';
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const tab = (page: Page, name: string | RegExp) => page.getByRole('tab', { name, exact: true });
-
-async function press(page: Page, ...names: string[]) {
-  for (const name of names) await button(page, name).last().click();
-}
 
 test('Acceptance check 3: a request is pending for the client, and appears live for the therapist', async ({
   people,

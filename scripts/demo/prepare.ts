@@ -25,6 +25,7 @@ The demo holds sample people only, and nobody answers unless you do. Open both s
   Client      http://localhost:${port}   sign in as ${CLIENT.email}
   Therapist   http://127.0.0.1:${port}   sign in as ${THERAPIST_EMAIL}
 
+Two more clients: waiting@example.org has no answer yet, and declined@example.org was declined.
 Sign-in codes appear below. To start afresh, stop the demo and delete ${path.basename(DATA_DIR)}/.
 `);
 }

@@ -2,6 +2,7 @@ import { cp, rename, rm } from 'node:fs/promises';
 
 import { peopleOf } from '../../e2e/support/people';
 import { startServer } from '../../e2e/support/server';
+import { addPractice, backdate } from './practice';
 import {
   CLIENT,
   CONVERSATION,
@@ -33,10 +34,12 @@ export async function seedDemo(dataDir: string) {
     }
     const connection = await people.connect(members.client, members.therapist, REQUEST);
     for (const [from, text] of CONVERSATION) await people.say(members[from], connection, text);
+    const ages = await addPractice(people, members.therapist);
 
     // Mail that is still queued would be printed among the demo's sign-in codes.
     await Promise.all(therapists.map(({ email }) => server.mailbox.next(email, /verified/)));
     await server.stop();
+    await backdate(server.dataDir, ages);
     // The folder appears whole or not at all, however this is interrupted.
     const draft = `${dataDir}-draft`;
     await rm(draft, { recursive: true, force: true });
