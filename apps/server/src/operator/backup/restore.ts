@@ -115,11 +115,13 @@ async function replaceData(db: Database, backup: Backup, dataDir: string, isRepl
 
   await db.transaction(async (tx) => {
     await requireNoServer(db, tx);
-    const decisions = isReplacing && (await readDecisions(tx));
+    const decisions = isReplacing ? await readDecisions(tx) : null;
     try {
       await rebuildDatabase(tx, db.roles, backup.manifest, () => load(tx));
       await encryptWaitingText(tx, backup.cipher);
-      const kept = decisions ? await reapplyDecisions(tx, backup.cipher, decisions) : [ALL_UNDONE];
+      // A server that nobody ever joined knows no more than an empty database.
+      const wasInUse = decisions && decisions.accounts.length + decisions.deletions.length > 0;
+      const kept = wasInUse ? await reapplyDecisions(tx, backup.cipher, decisions) : [ALL_UNDONE];
       for (const note of kept) notes.add(note);
       await signEveryoneOut(tx);
       await tx.update(serverState).set({ epoch: sql`default` });
