@@ -7,9 +7,12 @@ import {
   randomBytes,
 } from 'node:crypto';
 
+import { sql, type Column } from 'drizzle-orm';
+
 const FORMAT = 'v1';
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
+const KEY_ID_BYTES = 4;
 const NONCES_PER_DRAW = 256;
 
 let unusedNonces = Buffer.alloc(0);
@@ -30,7 +33,7 @@ export function createCipher(secret: string) {
   const derive = (purpose: string) => Buffer.from(hkdfSync('sha256', secret, '', purpose, 32));
   const textKey = createSecretKey(derive('private text'));
   const hashKey = createSecretKey(derive('keyed hash'));
-  const keyId = derive('key id').toString('hex', 0, 4);
+  const keyId = derive('key id').toString('hex', 0, KEY_ID_BYTES);
   const prefix = `${FORMAT}.${keyId}.`;
 
   return {
@@ -60,6 +63,13 @@ export function createCipher(secret: string) {
       return createHmac('sha256', hashKey).update(JSON.stringify(parts)).digest('base64url');
     },
   };
+}
+
+/** The size that an encrypted column's text has as UTF-8, without reading it. Zero if it is empty. */
+export function plainBytesOf(column: Column) {
+  const prefixLength = `${FORMAT}..`.length + 2 * KEY_ID_BYTES;
+  const overhead = NONCE_BYTES + TAG_BYTES;
+  return sql`greatest((octet_length(${column}) - ${prefixLength}) * 3 / 4 - ${overhead}, 0)`;
 }
 
 export type Cipher = ReturnType<typeof createCipher>;

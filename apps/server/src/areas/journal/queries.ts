@@ -11,6 +11,7 @@ import type { Cipher } from '../../platform/cipher';
 import type { Queryable } from '../../platform/database/database';
 import { lockDiariesToWrite, nextChangeNumber, readChanges } from '../diaries/changes';
 import { readEpoch } from '../../platform/store/server-state';
+import { entryBytes, recordGrowth } from './quota';
 import { journalEntries } from './schema';
 
 type JournalRow = typeof journalEntries.$inferSelect;
@@ -65,13 +66,15 @@ export function journalOf(tx: Queryable, cipher: Cipher, user_id: string) {
     },
 
     changes: (cursor?: string) =>
-      readChanges(tx, journalEntries, { userId: user_id, cursor }, toChange),
+      readChanges(tx, journalEntries, { userId: user_id, cursor, rowBytes: entryBytes }, toChange),
 
-    /** For the contract's write and removal, until the transaction ends. */
-    async lock(): Promise<JournalStore> {
+    /** Runs the contract's write or removal, and holds the result to the quota. */
+    async edit<Result>(work: (store: JournalStore) => Promise<Result>): Promise<Result> {
       await lockDiariesToWrite(tx, user_id);
       const withId = (id: string) => and(isOwn, eq(journalEntries.id, id));
-      return {
+      const size = { bytes: entryBytes };
+      let growth = 0;
+      const result = await work({
         userId: user_id,
         epoch: await readEpoch(tx),
         fingerprint,
@@ -81,14 +84,27 @@ export function journalOf(tx: Queryable, cipher: Cipher, user_id: string) {
         },
         async insert(record) {
           const row = await toRow(record);
-          const { rowCount } = await tx.insert(journalEntries).values(row).onConflictDoNothing();
-          return rowCount === 1;
+          const [added] = await tx
+            .insert(journalEntries)
+            .values(row)
+            .onConflictDoNothing()
+            .returning(size);
+          growth += added?.bytes ?? 0;
+          return added !== undefined;
         },
         async update(record) {
           const row = await toRow(record);
-          await tx.update(journalEntries).set(row).where(withId(record.id));
+          const [before] = await tx.select(size).from(journalEntries).where(withId(record.id));
+          const [after] = await tx
+            .update(journalEntries)
+            .set(row)
+            .where(withId(record.id))
+            .returning(size);
+          growth += after!.bytes - before!.bytes;
         },
-      };
+      });
+      await recordGrowth(tx, user_id, growth);
+      return result;
     },
   };
 }

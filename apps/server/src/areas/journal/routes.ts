@@ -10,14 +10,14 @@ export function journalRoutes(api: Api, { db, cipher }: Services): void {
   );
 
   api.handle('putJournalEntry', ({ caller, body }) =>
-    db.asUser(caller.id, async (tx) =>
-      writeJournalEntry(await journalOf(tx, cipher, caller.id).lock(), body),
+    db.asUser(caller.id, (tx) =>
+      journalOf(tx, cipher, caller.id).edit((store) => writeJournalEntry(store, body)),
     ),
   );
 
   api.handle('deleteJournalEntry', async ({ caller, params: { id }, query }) => {
-    await db.asUser(caller.id, async (tx) =>
-      removeJournalEntry(await journalOf(tx, cipher, caller.id).lock(), { id, ...query }),
+    await db.asUser(caller.id, (tx) =>
+      journalOf(tx, cipher, caller.id).edit((store) => removeJournalEntry(store, { id, ...query })),
     );
   });
 }

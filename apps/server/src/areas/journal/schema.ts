@@ -1,4 +1,4 @@
-import { boolean, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, ownerOnly } from '../../platform/database/columns';
 import { ownedBy } from '../profiles/schema';
@@ -26,4 +26,11 @@ export const journalEntries = pgTable(
     unique('journal_changes').on(table.user_id, table.change_number),
     ownerOnly('only_the_owner', table.user_id),
   ],
+);
+
+/** The size of a person's journal, so that a write need not add up every entry. */
+export const journalSizes = pgTable(
+  'journal_sizes',
+  { user_id: ownedBy().primaryKey(), bytes: bigint({ mode: 'number' }).notNull() },
+  (table) => [ownerOnly('only_the_owner', table.user_id)],
 );

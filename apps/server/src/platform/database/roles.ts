@@ -12,7 +12,7 @@ const APP_GRANTS = [
    ) on connections`,
   'update (read_at) on messages',
   'select, insert, delete on blocks, shortlists',
-  'select, insert, update on mood_entries, journal_entries',
+  'select, insert, update on mood_entries, journal_entries, journal_sizes',
 ];
 
 /** What the operator's `sql` command may touch. */
