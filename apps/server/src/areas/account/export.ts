@@ -10,8 +10,8 @@ import { decryptMessage } from '../chat/stored-message';
 import { involving, type Member } from '../connections/members';
 import { connections } from '../connections/schema';
 import { viewConnections } from '../connections/views';
-import { journalOf } from '../journal/queries';
-import { moodsOf } from '../mood/queries';
+import { createJournal } from '../journal/queries';
+import { createMoodLog } from '../mood/queries';
 import { moodEntries } from '../mood/schema';
 import { readProfile } from '../profiles/queries';
 import { photos } from '../profiles/schema';
@@ -72,14 +72,14 @@ export async function exportAccount({ db, cipher }: Store, person: Member) {
     );
     for (const page of inPages(days, PAGE_ROWS.moods)) {
       const [from, to] = [page[0]!.day, page.at(-1)!.day];
-      yield await read((tx) => moodsOf(tx, cipher, person.id).between(from, to));
+      yield await read((tx) => createMoodLog(tx, cipher, person.id).between(from, to));
     }
   }
 
   async function* journalPages() {
-    const ids = await read((tx) => journalOf(tx, cipher, person.id).allIds());
+    const ids = await read((tx) => createJournal(tx, cipher, person.id).allIds());
     for (const page of inPages(ids, PAGE_ROWS.journal)) {
-      yield await read((tx) => journalOf(tx, cipher, person.id).withIds(page));
+      yield await read((tx) => createJournal(tx, cipher, person.id).withIds(page));
     }
   }
 

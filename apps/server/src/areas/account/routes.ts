@@ -4,13 +4,13 @@ import { RATE_LIMITS } from '@therapist-finder/contract';
 
 import type { Api } from '../../platform/http/api';
 import type { Services } from '../../platform/services';
-import { memoryLimit, scaled } from '../../platform/limits/limits';
+import { createMemoryLimit, scaled } from '../../platform/limits/limits';
 import { deleteAccount } from './deletion';
 import { exportAccount } from './export';
 
 export function accountRoutes(api: Api, services: Services): void {
   const { db, cipher, events, background, settings, log } = services;
-  const countExport = memoryLimit('exports', scaled(RATE_LIMITS.exports, settings));
+  const countExport = createMemoryLimit('exports', scaled(RATE_LIMITS.exports, settings));
 
   api.handle('exportMe', async ({ caller, reply }) => {
     countExport(caller.id);

@@ -7,7 +7,7 @@ import { operatorMail, type Mail } from '../../platform/mail';
 import { profiles, therapistProfiles } from '../profiles/schema';
 import { blockBetween } from '../safety/queries';
 import type { Services } from '../../platform/services';
-import { findUnawareMember, IS_OVERDUE_REQUEST } from './queries';
+import { findMemberWithUnseen, IS_OVERDUE_REQUEST } from './queries';
 
 /** Writes an email from the rows as they are now, or nothing if it is no longer called for. */
 export type Compose = (services: Services, subjectId: string) => Promise<Mail | undefined>;
@@ -78,7 +78,7 @@ function neutralEmail({ settings }: Services, person: Person, subject: string): 
 export function unseenEmail(role: Role): Compose {
   return async (services, connectionId) => {
     const { owner } = services.db;
-    const { person, connection } = (await findUnawareMember(owner, role, connectionId)) ?? {};
+    const { person, connection } = (await findMemberWithUnseen(owner, role, connectionId)) ?? {};
     if (!connection || !person) return undefined;
     if (await blockBetween(owner, person.id, peerOf(connection, person.id))) return undefined;
     return neutralEmail(services, person, 'Something new is waiting for you');

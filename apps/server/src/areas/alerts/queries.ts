@@ -79,7 +79,7 @@ export async function queueReminders(tx: Queryable): Promise<void> {
 }
 
 /** The member, if they have still not looked. */
-export async function findUnawareMember(tx: Queryable, role: Role, connectionId: string) {
+export async function findMemberWithUnseen(tx: Queryable, role: Role, connectionId: string) {
   const { member, emailed } = columnsOf(role);
   const [found] = await tx
     .select({ person: profiles, connection: connections })

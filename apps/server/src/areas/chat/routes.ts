@@ -10,7 +10,7 @@ import {
 import { findConnection, peerOf } from '../connections/members';
 import type { Api } from '../../platform/http/api';
 import type { Services } from '../../platform/services';
-import { memoryLimit, scaled } from '../../platform/limits/limits';
+import { createMemoryLimit, scaled } from '../../platform/limits/limits';
 import { createMessagePusher } from './events';
 import { createMessageWriter } from './message-writer';
 import { markRead, readHistory } from './queries';
@@ -19,10 +19,10 @@ export function chatRoutes(api: Api, services: Services): void {
   const { db, cipher, settings, sockets, events, writeGuard, queues } = services;
   const write = createMessageWriter(services);
   const pushMessage = createMessagePusher(services);
-  const limitSends = memoryLimit('messages', scaled(RATE_LIMITS.messages, settings));
-  const limitDailySends = memoryLimit('messages today', scaled(QUOTAS.messages, settings));
-  const limitReads = memoryLimit('requests', scaled(RATE_LIMITS.chatSignals, settings));
-  const limitTyping = memoryLimit('requests', scaled(RATE_LIMITS.chatSignals, settings));
+  const limitSends = createMemoryLimit('messages', scaled(RATE_LIMITS.messages, settings));
+  const limitDailySends = createMemoryLimit('messages today', scaled(QUOTAS.messages, settings));
+  const limitReads = createMemoryLimit('requests', scaled(RATE_LIMITS.chatSignals, settings));
+  const limitTyping = createMemoryLimit('requests', scaled(RATE_LIMITS.chatSignals, settings));
   const queuedAs: typeof db.asUser = (id, work) =>
     queues.byPerson.run(id, () => db.asUser(id, work));
 

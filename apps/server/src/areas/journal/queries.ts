@@ -29,7 +29,7 @@ function withText(
 }
 
 /** One person's journal. `tx` acts as that person. */
-export function journalOf(tx: Queryable, cipher: Cipher, user_id: string) {
+export function createJournal(tx: Queryable, cipher: Cipher, user_id: string) {
   const isOwn = eq(journalEntries.user_id, user_id);
   const isKept = and(isOwn, eq(journalEntries.deleted, false));
   const fingerprint = (text: string) => uuidFromName(cipher.keyedHash('journal', text), user_id);

@@ -19,7 +19,7 @@ type Mood = Rating & Pick<MoodEntry, 'note'>;
 const RATING_LENGTH = 128;
 
 /** One person's moods. `tx` acts as that person. */
-export function moodsOf(tx: Queryable, cipher: Cipher, user_id: string) {
+export function createMoodLog(tx: Queryable, cipher: Cipher, user_id: string) {
   const isOwn = eq(moodEntries.user_id, user_id);
   const contextOf = (column: 'rating' | 'note', day: string) => `mood ${column}:${user_id}:${day}`;
 

@@ -1,13 +1,13 @@
 import type { Caller } from '../../platform/caller';
 import type { Api } from '../../platform/http/api';
 import type { Services } from '../../platform/services';
-import { moodsOf } from './queries';
+import { createMoodLog } from './queries';
 
 export function moodRoutes(api: Api, { db, cipher }: Services): void {
   const withMoods = <Result>(
     { id }: Caller,
-    work: (moods: ReturnType<typeof moodsOf>) => Promise<Result>,
-  ) => db.asUser(id, (tx) => work(moodsOf(tx, cipher, id)));
+    work: (moods: ReturnType<typeof createMoodLog>) => Promise<Result>,
+  ) => db.asUser(id, (tx) => work(createMoodLog(tx, cipher, id)));
 
   api.handle('listMoods', async ({ caller, query }) => ({
     items: await withMoods(caller, (moods) => moods.between(query.from, query.to)),

@@ -18,7 +18,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import type { Authenticate, Caller } from '../caller';
 import type { Services } from '../services';
-import { memoryLimit, scaled } from '../limits/limits';
+import { createMemoryLimit, scaled } from '../limits/limits';
 
 /** A call that has passed its route's checks. */
 export type Call<Name extends RouteName> = RouteRequest<Name> & {
@@ -70,8 +70,8 @@ export function createApi(
   const callers = new WeakMap<FastifyRequest, Caller>();
   const { max, windowMs } = scaled(RATE_LIMITS.requestsPerNetwork, settings);
   const limitNetwork = app.rateLimit({ max, timeWindow: windowMs });
-  const limitDevice = memoryLimit('requests', { max, windowMs });
-  const limitWrites = memoryLimit('changes today', scaled(QUOTAS.writtenBytes, settings));
+  const limitDevice = createMemoryLimit('requests', { max, windowMs });
+  const limitWrites = createMemoryLimit('changes today', scaled(QUOTAS.writtenBytes, settings));
 
   // It runs before the body is read, so a stranger cannot make the server take an upload. A device
   // that is signed in has its own limit, so that nobody else on its network can use that up.

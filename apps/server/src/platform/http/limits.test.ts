@@ -1,7 +1,7 @@
 import { afterAll, expect, test, vi } from 'vitest';
 
 import { startTestServer } from '../../../test/test-server';
-import { memoryLimit } from '../limits/limits';
+import { createMemoryLimit } from '../limits/limits';
 
 const server = await startTestServer({ RATE_LIMIT_SCALE: '1' });
 afterAll(server.close);
@@ -20,7 +20,7 @@ test('a sender gets 120 messages a minute over all their devices, and is told ho
 
 test('a limit in memory lifts when it said it would', () => {
   using clock = vi.spyOn(Date, 'now').mockReturnValue(0);
-  const use = memoryLimit('messages', { max: 1, windowMs: 60_000 });
+  const use = createMemoryLimit('messages', { max: 1, windowMs: 60_000 });
   use('someone');
   clock.mockReturnValue(45_000);
   expect(() => use('someone')).toThrow('Try again in 15 seconds');

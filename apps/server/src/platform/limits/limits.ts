@@ -85,7 +85,7 @@ export async function deleteExpiredHits(tx: Queryable): Promise<void> {
 }
 
 /** A limit that each process counts for itself, for what is too frequent to store. */
-export function memoryLimit(wording: string, { max, windowMs }: Limit) {
+export function createMemoryLimit(wording: string, { max, windowMs }: Limit) {
   // Oldest first, since every window is equally long.
   const windows = new Map<string, { endsAt: number; used: number }>();
   return (key: string, cost = 1): void => {

@@ -12,7 +12,7 @@ import { Server, type Socket } from 'socket.io';
 
 import type { Authenticate, Caller } from '../caller';
 import type { RefusalFor } from '../http/refusals';
-import { memoryLimit, scaled, tooMany } from '../limits/limits';
+import { createMemoryLimit, scaled, tooMany } from '../limits/limits';
 import type { Settings } from '../settings';
 
 type UncheckedEvents = Record<keyof ClientEvents, (...args: unknown[]) => void>;
@@ -52,7 +52,7 @@ export function createSockets(
   const handlers = new Map<keyof ClientEvents, Handler>();
   const devicesByUser = new Map<string, readonly Device[]>();
   const inFlight = new Set<Promise<void>>();
-  const limitEvents = memoryLimit('events', scaled(QUOTAS.socketEvents, settings));
+  const limitEvents = createMemoryLimit('events', scaled(QUOTAS.socketEvents, settings));
   let signOuts = 0;
   let isClosing = false;
 
