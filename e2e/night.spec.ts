@@ -69,7 +69,8 @@ test('a story over three sounds, offline after a restart, moves on to the next s
   );
   await page.getByRole('heading', { name: 'Wellbeing' }).click();
   await moveStoryTo(page, -1);
-  await expect(miniPlayer(page)).toContainText(`${next.title}Stops in 60 min`);
+  await expect(miniPlayer(page)).toContainText(next.title);
+  await expect(miniPlayer(page)).toContainText('Stops in 60 min');
   await expect.poll(() => unrolled(page), { timeout: 60_000 }).toEqual([false, true, true, true]);
   expect(await volumes(page)).toEqual(mixed);
   expect(await page.evaluate(() => navigator.mediaSession.metadata?.title)).toBe(next.title);
