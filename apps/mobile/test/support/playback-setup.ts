@@ -11,7 +11,7 @@ import { phone } from './fake-expo-audio';
 import { MemoryMediaFiles } from './memory-media-files';
 import { moreContent, sampleContent } from './sample-content';
 
-export const TICK_SECONDS = 0.5;
+const TICK_SECONDS = 0.5;
 const items = Object.values({ ...sampleContent, ...moreContent });
 
 /** Lets queued events and promises run, with no time passing. */

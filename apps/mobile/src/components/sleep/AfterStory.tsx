@@ -13,7 +13,7 @@ import { PlayerLink } from './PlayerLink';
 
 const CHOICES = {
   silence: { label: 'Silence', detail: 'Any sounds fade out as the story ends.' },
-  sounds: { label: 'Sounds only', detail: 'Any sounds go on until you pause or the timer ends.' },
+  sounds: { label: 'Sounds only', detail: 'They go on until you pause or the timer ends.' },
   next: {
     label: 'Next story',
     detail: 'Unheard ones first, until the timer ends. With no timer, for an hour at most.',
@@ -46,7 +46,9 @@ export function AfterStory() {
                 <View className="flex-1">
                   <Text tone={choice === chosen ? 'sage' : 'main'}>{CHOICES[choice].label}</Text>
                   <Text variant="caption" tone="quiet">
-                    {CHOICES[choice].detail}
+                    {choice === 'sounds' && !hasSounds
+                      ? 'None is added yet, so silence follows.'
+                      : CHOICES[choice].detail}
                   </Text>
                 </View>
                 <Icon

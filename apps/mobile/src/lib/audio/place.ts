@@ -14,3 +14,5 @@ export function positionIn(duration: number, place: Place): number {
   if (isSameLength || !duration || !place.duration) return place.position;
   return (place.position * duration) / place.duration;
 }
+
+export const msLeftIn = ({ position, duration }: Place) => 1000 * Math.max(0, duration - position);

@@ -10,7 +10,7 @@ import type { CreatePlayer, PlayerState } from './media-player';
 import type { Mix } from './mixes';
 import type { Place } from './place';
 import { IDLE, NO_PROGRESS, setIfChanged, type PlaybackState } from './playback-state';
-import { msLeftIn, Queue } from './queue';
+import { Queue } from './queue';
 import { SavedPlaces } from './saved-places';
 import { readSelection, saveSelection, withBackground } from './saved-selection';
 import {
@@ -18,7 +18,6 @@ import {
   isSelected,
   isSound,
   NO_SELECTION,
-  volumeOf,
   withBackgroundMix,
   withLevel,
   withSoundToggled,
@@ -26,10 +25,8 @@ import {
   type Selection,
   type Sound,
 } from './selection';
-import { fadeGain, SleepTimer, type TimerMinutes } from './sleep-timer';
-
-// The time at which the audio runs out wavers from tick to tick. Screens hear of no less than this.
-const ESTIMATE_MARGIN_MS = 2000;
+import { SleepTimer, type TimerMinutes } from './sleep-timer';
+import { setVolumes } from './volumes';
 
 export interface PlaybackParts {
   createPlayer: CreatePlayer;
@@ -202,11 +199,6 @@ export class Playback {
     return this.state.getState();
   }
 
-  private get endsInSilence(): boolean {
-    const { afterStory } = this.parts.listening.getState();
-    return this.now.item?.kind === 'story' && !this.now.item.loop && afterStory === 'silence';
-  }
-
   private update(changes: Partial<PlaybackState>): void {
     setIfChanged(this.state, changes);
   }
@@ -291,11 +283,13 @@ export class Playback {
     this.refresh();
   }
 
-  /** The lock screen, a call or a headset acted on one layer, and the others follow. */
+  /**
+   * The lock screen, a call or a headset acted on one layer, and the others follow. It is no sign that
+   * the listener is awake: on Android another app's chime does the same.
+   */
   private followSystem(layer: Layer): void {
     const playing = layer.state === 'playing';
     this.update({ playing });
-    this.noteTouch();
     for (const other of this.layers.live) if (other !== layer) other[playing ? 'play' : 'pause']();
     // Sounds that were added during the pause have no player yet.
     if (playing) this.startSounds();
@@ -322,7 +316,7 @@ export class Playback {
     }
     this.update({ outcome: 'ended' });
     this.showProgress({ position: Math.round(duration), duration });
-    if (this.endsInSilence) this.releaseAll();
+    if (this.queue.endsInSilence(item)) this.releaseAll();
   }
 
   /** Obeys the timer, and brings volumes, the lock screen and screens into line with the layers. */
@@ -334,41 +328,14 @@ export class Playback {
     }
     if (this.timer.isUp || this.layers.live.length === 0) this.releaseAll();
 
-    this.setVolumes();
+    setVolumes(this.layers, this.now, this.timer, this.queue.endsInSilence(this.now.item));
     this.lockScreen.update(this.layers, this.now, this.parts.conditions.getState().foreground);
     const leading = track ? [track] : this.layers.live;
     this.update({
       buffering: this.now.playing && leading.every(({ state }) => state === 'waiting'),
       stopsAt: this.timer.stopsAt,
-      runsOutAt: this.estimateRunOut(),
+      runsOutAt:
+        track && this.queue.runsOutAt(track, this.layers.live.length > 1, this.now.runsOutAt),
     });
-  }
-
-  private setVolumes(): void {
-    const { playing, sounds } = this.now;
-    const { track, liveTrack } = this.layers;
-    const setVolume = (layer: Layer | null | undefined, level: number, msLeft: number) => {
-      if (!layer) return;
-      // What the system may start by itself waits in silence, in case that is after the deadline.
-      const isHeld = this.timer.stopsAt !== null && (!playing || layer.isWaitingForStream);
-      layer.player.setVolume(isHeld ? 0 : fadeGain(msLeft) * volumeOf(level, this.now));
-    };
-    const storyLeft = liveTrack && this.endsInSilence ? msLeftIn(liveTrack.place) : Infinity;
-    setVolume(track, 1, this.timer.msLeft);
-    for (const { item, level } of sounds) {
-      setVolume(this.layers.sounds.get(item.id), level, Math.min(this.timer.msLeft, storyLeft));
-    }
-  }
-
-  /** Counts only what is on the device, so that it holds without a network. */
-  private estimateRunOut(): number | null {
-    const { liveTrack: track, live } = this.layers;
-    const { stopsAt } = this.timer;
-    const soundsGoOn = live.length > 1 && !this.endsInSilence;
-    if (stopsAt === null || !track || track.item.loop || soundsGoOn) return null;
-    const { endsAt } = this.queue.planOnDevice(track);
-    if (endsAt >= stopsAt) return null;
-    const shown = this.now.runsOutAt;
-    return shown && Math.abs(shown - endsAt) < ESTIMATE_MARGIN_MS ? shown : endsAt;
   }
 }

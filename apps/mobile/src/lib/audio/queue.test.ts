@@ -110,7 +110,12 @@ describe.each(['android', 'ios'] as const)('on %s, locked and offline', (os) => 
     await pass(5 * MINUTE - 5);
     setLocked(false);
     setLocked(true);
-    await pass(8 * MINUTE);
+    await pass(MINUTE);
+    // Another app's chime, which the listener sleeps through.
+    phone.startCall();
+    await pass(1);
+    phone.endCall();
+    await pass(7 * MINUTE);
     setLocked(false);
     const { touched, stopped } = listening.getState().lastNight;
     expect([touched.position, stopped.position]).toEqual([5 * MINUTE, 720]);

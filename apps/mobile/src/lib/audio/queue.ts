@@ -3,13 +3,15 @@ import type { ContentItem } from '@therapist-finder/contract';
 import { collectionOf } from '../catalog/collections';
 import type { AudioSources } from './layer';
 import type { ListeningStore } from './listening';
-import type { Place } from './place';
+import { msLeftIn, type Place } from './place';
 import { hasAudio, type AudioItem } from './selection';
 import type { SleepTimer } from './sleep-timer';
 
 const MAX_STORY_RUN_MS = 60 * 60_000;
 // More than an hour of short pieces. Later ones are fetched as these are played.
 const MAX_PREFETCHED = 20;
+// The time at which the audio runs out wavers from tick to tick. Screens hear of no less than this.
+const ESTIMATE_MARGIN_MS = 2000;
 
 interface Track {
   item: AudioItem;
@@ -22,8 +24,6 @@ interface QueueParts {
   sources: AudioSources;
   timer: SleepTimer;
 }
-
-export const msLeftIn = ({ position, duration }: Place) => 1000 * Math.max(0, duration - position);
 
 /** What follows a story or a piece of music. */
 export class Queue {
@@ -39,9 +39,21 @@ export class Queue {
     this.playedIds.clear();
   }
 
-  /** Stories and music that are on the device and will follow, and when the last of them ends. */
-  planOnDevice(track: Track) {
-    return this.plan(track, ({ id }) => this.parts.sources.has(id));
+  /** Whether the sounds stop when this item does. */
+  endsInSilence(item: AudioItem | null): boolean {
+    const { afterStory } = this.parts.listening.getState();
+    return item?.kind === 'story' && !item.loop && afterStory === 'silence';
+  }
+
+  /** When there will be nothing left to play without a network, if that is before the deadline. */
+  runsOutAt(track: Track, hasSounds: boolean, lastEstimate: number | null): number | null {
+    const { stopsAt } = this.parts.timer;
+    const isEndless = track.item.loop || (hasSounds && !this.endsInSilence(track.item));
+    if (stopsAt === null || isEndless) return null;
+    const { endsAt } = this.planOnDevice(track);
+    if (endsAt >= stopsAt) return null;
+    const isSame = lastEstimate && Math.abs(lastEstimate - endsAt) < ESTIMATE_MARGIN_MS;
+    return isSame ? lastEstimate : endsAt;
   }
 
   /** What to play now that `track` has ended. A locked phone can't count on a stream. */
@@ -64,6 +76,11 @@ export class Queue {
     this.prefetchCount += 1;
   }
 
+  private planOnDevice(track: Track) {
+    return this.plan(track, ({ id }) => this.parts.sources.has(id));
+  }
+
+  /** The items that will follow, and when the last of them ends. */
   private plan({ item, place }: Track, canPlay = (_item: AudioItem) => true) {
     const { stopsAt } = this.parts.timer;
     const order = this.orderAfter(item).filter(canPlay);

@@ -58,16 +58,6 @@ export function subtitleOf({ item, sounds, mixName }: Selection): string {
   return sounds.length > 1 ? 'Mix' : (sounds[0]?.item.category ?? '');
 }
 
-/**
- * The volume for a level in this selection, where the item's level is 1. The volumes never add up to
- * more than 1, so no recordings can clip. An item counts after its end too, or the sounds would jump.
- */
-export function volumeOf(level: number, { item, sounds }: Selection): number {
-  // Squared, so that a slider's steps sound even.
-  const total = sounds.reduce((sum, sound) => sum + sound.level ** 2, item ? 1 : 0);
-  return level ** 2 / Math.max(1, total);
-}
-
 /** Whether `selection` is the item, mix or lone sound that `current` holds, whatever its levels. */
 export function isSelected(selection: Selection, current: Selection): boolean {
   if (selection.item || current.item) return selection.item?.id === current.item?.id;
