@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { join } from 'node:path';
 
 import pg from 'pg';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
@@ -106,7 +107,8 @@ test('a database owner who is no superuser can run it all', async () => {
     password: name,
     pathname: name,
   });
-  const server = await startTestServer({ DATABASE_URL: url.href }, data);
+  const DATA_DIR = join(data.env.DATA_DIR, name);
+  const server = await startTestServer({ DATABASE_URL: url.href, DATA_DIR }, data);
   onTestFinished(async () => {
     await server.close();
     await queryAt(TEST_DATABASE_URL, `drop database ${name} with (force)`);
