@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import type { RouteReply } from '@therapist-finder/contract';
 
 import { connectApi } from '@/lib/backend';
@@ -14,13 +14,20 @@ async function fetchAbout(): Promise<About> {
   return about;
 }
 
-/** The clinic's name and contacts. They are kept on the device, since a crisis line must work offline. */
+const aboutQuery = queryOptions({
+  queryKey: [KEY],
+  queryFn: fetchAbout,
+  initialData: (): About => JSON.parse(preferences.getItem(KEY) ?? '{}'),
+  initialDataUpdatedAt: 0,
+  staleTime: 3_600_000,
+});
+
+/** Keeps the clinic's name and contacts on the device, since a crisis line must work offline. */
+export function useAboutRefresh(): void {
+  useQuery(aboutQuery);
+}
+
+/** Asks the server nothing, so it can't tell that Help now was opened. */
 export function useAbout(): About {
-  return useQuery({
-    queryKey: [KEY],
-    queryFn: fetchAbout,
-    initialData: (): About => JSON.parse(preferences.getItem(KEY) ?? '{}'),
-    initialDataUpdatedAt: 0,
-    staleTime: 3_600_000,
-  }).data;
+  return useQuery({ ...aboutQuery, enabled: false }).data;
 }

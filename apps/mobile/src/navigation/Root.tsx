@@ -1,7 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
-import { useAbout } from '@/hooks/useAbout';
+import { useAboutRefresh } from '@/hooks/useAbout';
 import { SignedInContext } from '@/hooks/useAccount';
 import { useBrowserKeys } from '@/hooks/useBrowserKeys';
 import { StartProblemScreen } from '@/screens/start/StartProblemScreen';
@@ -15,8 +15,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export function Root() {
   useBrowserKeys();
-  // Fetched now, so that Help now has the clinic's line when it is needed offline.
-  useAbout();
+  useAboutRefresh();
   const session = useSession();
   const starting = session.status === 'starting';
   useEffect(() => {
