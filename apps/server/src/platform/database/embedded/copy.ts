@@ -42,11 +42,13 @@ async function runOn<Result>(
   const { signal } = ending;
   stopped?.addEventListener('abort', () => ending.abort(stopped.reason), { signal });
   const thread = new Worker(paths.databaseCopyWorker, { workerData: folder, execArgv: [] });
-  const silence = setTimeout(
-    () => ending.abort(new OperatorError('The copy of the database stopped answering.')),
-    SILENCE_MS,
-  );
-  thread.on('message', () => silence.refresh()).on('error', (error) => ending.abort(error));
+  const giveUp = () =>
+    ending.abort(new OperatorError('The copy of the database stopped answering.'));
+  const silence = setTimeout(giveUp, SILENCE_MS);
+  thread
+    .on('message', () => silence.refresh())
+    .on('error', (error) => ending.abort(error))
+    .on('exit', giveUp);
 
   async function* answer(client: AsyncIterable<Buffer>) {
     const requests = requestsFrom(client);
