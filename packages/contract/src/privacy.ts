@@ -10,14 +10,15 @@ export const PRIVACY_SECTIONS: readonly { heading: string; paragraphs: readonly 
   {
     heading: 'What is kept',
     paragraphs: [
-      'Your email address, your display name and your settings, and what you write: requests, messages, reports, moods and journal entries. For a therapist, also the profile and photo.',
-      'It is kept on the server that this app talks to. The app has no adverts and no analytics, and it contacts no other company.',
+      'Your email address, your display name and your settings, and what you write: requests, messages, reports, moods and journal entries. For a client, also the shortlist. For a therapist, also the profile, the photo and the reason for the last rejection.',
+      'Where you say you are stays on your device. It is sent with each search in Find, and is stored on the server only if you add it to a request.',
+      'The rest is kept on the server that this app talks to. The app has no adverts and no analytics, and it contacts no other company.',
     ],
   },
   {
     heading: 'Who can see it',
     paragraphs: [
-      'Your moods and your journal are shown only to you. No therapist can open them.',
+      'Your moods, your journal and your shortlist are shown only to you. No therapist can open them.',
       'A therapist you ask to connect with sees your display name, your request and your messages, and where you are only if you choose to share it. A verified therapist’s profile is shown to everyone who is signed in. No client or therapist sees another’s email address.',
       'The operator, who runs the server, sees names, email addresses, therapist profiles and any report you send.',
     ],
