@@ -122,10 +122,6 @@ export type TherapistEdits = z.infer<typeof therapistEditsSchema>;
 export type Profile = z.infer<typeof profileSchema>;
 export type ProfileEdits = z.infer<typeof profileEditsSchema>;
 
-export function isListed(therapist: Pick<TherapistDetails, 'verification' | 'specialties'>) {
-  return therapist.verification === 'verified' && therapist.specialties.length > 0;
-}
-
 /** What the operator checks, and so what "verified" vouches for. */
 export function credentialsOf(name: string, therapist: TherapistDetails) {
   const { title, credentials, licence_region, licensed_in } = therapist;

@@ -4,6 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import { peerOf } from '../connections/members';
 import { connections } from '../connections/schema';
 import { operatorMail, type Mail } from '../../platform/mail';
+import { ownDetailColumns } from '../profiles/queries';
 import { profiles, therapistProfiles } from '../profiles/schema';
 import { blockBetween } from '../safety/queries';
 import type { Services } from '../../platform/services';
@@ -21,7 +22,7 @@ function toOperator({ settings }: Services, subject: string, command: string): M
 
 async function findTherapist({ db }: Services, id: string) {
   const [found] = await db.owner
-    .select({ email: profiles.email, therapist: therapistProfiles })
+    .select({ email: profiles.email, therapist: ownDetailColumns })
     .from(therapistProfiles)
     .innerJoin(profiles, eq(profiles.id, therapistProfiles.user_id))
     .where(eq(profiles.id, id));
@@ -46,12 +47,11 @@ export const exportEmail: Compose = async ({ db }, userId) => {
 export const decisionEmail: Compose = async (services, therapistId) => {
   const found = await findTherapist(services, therapistId);
   if (!found || found.therapist.verification === 'pending') return undefined;
-  const { verification, specialties, rejection_reason } = found.therapist;
+  const { verification, listed, rejection_reason } = found.therapist;
   if (verification === 'verified') {
-    const listing =
-      specialties.length > 0
-        ? 'Clients can now find you and ask to connect.'
-        : 'Add a specialty to your profile, and clients will be able to find you.';
+    const listing = listed
+      ? 'Clients can now find you and ask to connect.'
+      : 'Add a specialty to your profile, and clients will be able to find you.';
     const subject = 'Your profile is verified';
     return { to: found.email, subject, text: `${subject}. ${listing}` };
   }
