@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { signedInDeviceSchema } from './auth';
-import { timestampSchema } from './common';
+import { idSchema, timestampSchema } from './common';
 import { blockSchema, connectionSchema } from './connections';
 import { journalEntrySchema } from './journal';
 import { messageSchema } from './messages';
@@ -20,6 +20,16 @@ export const dataExportSchema = z.object({
     .describe('Those that the caller made'),
   devices: z.array(signedInDeviceSchema),
   blocks: z.array(blockSchema),
+  shortlist: z.array(
+    z.object({ id: idSchema, display_name: z.string(), saved_at: timestampSchema }),
+  ),
+  review: z
+    .object({
+      shown_credentials: z.record(z.string(), z.string()).nullable(),
+      last_rejection: z.string().nullable(),
+    })
+    .nullable()
+    .describe('What the operator last saw of a therapist, and why they last rejected them'),
   mood: z.array(moodEntrySchema),
   journal: z.array(journalEntrySchema),
 });

@@ -62,7 +62,10 @@ export function TherapistDetails({ therapist }: { therapist: Therapist }) {
         {!licence.includes(licence_region) && <Fact icon="earth-outline" text={licence_region} />}
         <Fact icon="language-outline" text={therapist.languages.join(', ')} />
         <Fact {...formatFact(therapist)} />
-        <Fact icon="wallet-outline" text={therapist.fees} />
+        <Fact
+          icon="wallet-outline"
+          text={therapist.fees || 'Ask about fees. The app is free, but sessions may not be.'}
+        />
         {!away && <Fact icon="time-outline" text={describeReply(therapist, today) ?? ''} />}
       </Card>
       {specialties.length > 0 && (

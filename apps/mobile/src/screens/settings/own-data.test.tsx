@@ -26,6 +26,8 @@ test('the export holds the latest mood, and deleting the account wipes the phone
   server.stub('exportMe', async ({ caller }) => ({
     ...{ format: 1, exported_at: caller.created_at, profile: caller, photo: null },
     ...{ reports: [], devices: [], blocks: [], connections: [], messages: [], journal: [] },
+    shortlist: [],
+    review: null,
     mood: (await client.api.listMoods({ query: {} })).items,
   }));
   await renderApp(client);

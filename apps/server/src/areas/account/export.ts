@@ -10,11 +10,12 @@ import { decryptMessage } from '../chat/stored-message';
 import { involving, type Member } from '../connections/members';
 import { connections } from '../connections/schema';
 import { viewConnections } from '../connections/views';
+import { exportShortlist } from '../directory/shortlist';
 import { createJournal } from '../journal/queries';
 import { createMoodLog } from '../mood/queries';
 import { moodEntries } from '../mood/schema';
 import { readProfile } from '../profiles/queries';
-import { photos } from '../profiles/schema';
+import { photos, reviews } from '../profiles/schema';
 import { readBlocks } from '../safety/queries';
 import { reasonContext } from '../safety/report-reason';
 import { reports } from '../safety/schema';
@@ -84,6 +85,13 @@ export async function exportAccount({ db, cipher }: Store, person: Member) {
   }
 
   const [photo] = await db.owner.select().from(photos).where(eq(photos.user_id, person.id));
+  const [review] = await db.owner
+    .select({
+      shown_credentials: reviews.shown_credentials,
+      last_rejection: reviews.last_rejection,
+    })
+    .from(reviews)
+    .where(eq(reviews.user_id, person.id));
   const made = await db.owner
     .select()
     .from(reports)
@@ -100,6 +108,8 @@ export async function exportAccount({ db, cipher }: Store, person: Member) {
     })),
     devices: await listSessions(db.owner, person),
     blocks: await read((tx) => readBlocks(tx, person.id)),
+    shortlist: await read((tx) => exportShortlist(tx, person.id)),
+    review: review ?? null,
     connections: connectionPages(),
     messages: messagePages(),
     mood: moodPages(),

@@ -43,3 +43,35 @@ test('a full shortlist says so', async () => {
   for (const other of [...others, others[0]]) expect((await save(client, other)).status).toBe(204);
   expect((await save(client, last)).body.error.message).toContain('Remove one');
 });
+
+test('shortlists and reviews are exported to their subjects, and go with the account', async () => {
+  const [client, leaver] = [await server.signUp('client'), await server.signUp('client')];
+  const therapist = await server.listedTherapist({ town: 'Cork', licensed_in: ['IE'] });
+  for (const one of [client, leaver]) await save(one, therapist);
+  await server.operator('pending', therapist.email);
+  await server.operator('reject', therapist.email, 'Lapsed');
+
+  expect(await client.call('exportMe')).toMatchObject({
+    shortlist: [{ id: therapist.id, display_name: 'Sample therapist' }],
+    review: null,
+  });
+  expect(await therapist.call('exportMe')).toMatchObject({
+    profile: { therapist: { town: 'Cork', licensed_in: ['IE'] } },
+    review: { last_rejection: 'Lapsed', shown_credentials: { licensed_in: 'Ireland' } },
+    shortlist: [],
+  });
+
+  await server.operator('verify', therapist.email);
+  const rowsLeft = () =>
+    server.query(
+      `select from shortlists where therapist_id = $1
+       union all select from reviews where user_id = $1
+       union all select from listings where user_id = $1`,
+      therapist.id,
+    );
+  expect(await rowsLeft()).toHaveLength(4);
+  await leaver.call('deleteMe');
+  expect(await rowsLeft()).toHaveLength(3);
+  await therapist.call('deleteMe');
+  expect(await rowsLeft()).toEqual([]);
+});
