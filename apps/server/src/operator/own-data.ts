@@ -7,7 +7,7 @@ import { resolveTypedPath } from '../platform/commands/typed-path';
 import type { Queryable } from '../platform/database/database';
 import { enqueueJob } from '../platform/jobs/queries';
 import { OperatorError } from '../platform/operator-error';
-import { explainFailure } from './backup/explain-failure';
+import { explainFailure } from './explain-failure';
 import { accountAt } from './people';
 
 /** Anyone else can sign in, so the operator has no cause to touch their data. */

@@ -1,7 +1,7 @@
 import type { Command } from '../../platform/commands/command';
 import { resolveTypedPath } from '../../platform/commands/typed-path';
 import { keyFileIn } from '../../platform/store/data-key';
-import { explainFailure } from './explain-failure';
+import { explainFailure } from '../explain-failure';
 import { refuseToOverwrite, writeBackup } from './write-backup';
 
 export const backupCommand: Command = {

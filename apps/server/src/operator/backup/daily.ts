@@ -4,13 +4,12 @@ import { BACKUPS_KEPT } from '@therapist-finder/contract';
 import { sql } from 'drizzle-orm';
 
 import { counted } from '../../platform/commands/terminal';
-import type { Database } from '../../platform/database/database';
-import { databaseBytes } from '../../platform/database/embedded/copy';
+import { databaseBytes, type Database } from '../../platform/database/database';
 import { freeBytes, requireRoom, RESERVED_BYTES } from '../../platform/disk-room';
 import { operatorMail } from '../../platform/mail';
 import type { Services } from '../../platform/services';
 import { createBackupFolder } from './backup-folder';
-import { reasonFor } from './explain-failure';
+import { reasonFor } from '../explain-failure';
 import { backupBytes, shareDisk, writeBackup } from './write-backup';
 
 export const BACKUP_INTERVAL_MS = 86_400_000;

@@ -24,7 +24,7 @@ import { keyFileIn } from '../../platform/store/data-key';
 import type { Store } from '../../platform/store/store';
 import { readArchive, type Manifest } from './archive';
 import { createBackupFolder } from './backup-folder';
-import { explainFailure } from './explain-failure';
+import { explainFailure } from '../explain-failure';
 import { inspectBackup } from './inspect';
 import { stageMedia } from './media';
 import { holdsData, rebuildDatabase } from './rebuild';

@@ -4,8 +4,8 @@ import { open, rename, stat, type FileHandle } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
 import { publishedFolderIn } from '../../areas/content/media';
-import type { Queryable } from '../../platform/database/database';
-import { databaseBytes, withCopy } from '../../platform/database/embedded/copy';
+import { databaseBytes, type Queryable } from '../../platform/database/database';
+import { withCopy } from '../../platform/database/embedded/copy';
 import { requireRoom } from '../../platform/disk-room';
 import { OperatorError } from '../../platform/operator-error';
 import type { Store } from '../../platform/store/store';

@@ -12,7 +12,7 @@ import { roleNamesFor } from './roles';
 
 /** A transaction, or `db.owner`. `$client` is the pg driver underneath. */
 export type Queryable = Omit<NodePgDatabase, 'transaction'> & { $client: pg.Pool | pg.PoolClient };
-type Work<Result> = (tx: Queryable) => Promise<Result>;
+export type Work<Result> = (tx: Queryable) => Promise<Result>;
 
 const CONNECT_TIMEOUT_MS = 5000;
 const SERVER_QUERY_TIMEOUT_MS = 20_000;
@@ -36,6 +36,13 @@ export async function lockNames(tx: Queryable, ...names: string[]): Promise<void
   await tx.execute(sql`
     select pg_advisory_xact_lock(hashtextextended(name, 0))
     from unnest(${sql.param(names.toSorted())}::text[]) as name`);
+}
+
+export async function databaseBytes({ $client: client }: Queryable): Promise<number> {
+  const { rows } = await client.query<{ bytes: string }>(
+    'select pg_database_size(current_database()) as bytes',
+  );
+  return Number(rows[0]!.bytes);
 }
 
 function createPool(connection: pg.PoolConfig, log: Log): pg.Pool {

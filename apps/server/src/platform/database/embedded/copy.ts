@@ -12,23 +12,14 @@ import pg from 'pg';
 import { requireRoom } from '../../disk-room';
 import { OperatorError } from '../../operator-error';
 import { paths } from '../../paths';
-import type { Queryable } from '../database';
+import { databaseBytes, type Queryable, type Work } from '../database';
 import { copyDatabaseFiles } from './copy-files';
 import { claimFolder, type FolderClaim } from './folder-lock';
 import { connectionTo } from './open-embedded';
 import { requestsFrom, WELCOME } from './wire';
 
-type Work<Result> = (tx: Queryable) => Promise<Result>;
-
 /** An engine that is silent for this long has hung. */
 const SILENCE_MS = 600_000;
-
-export async function databaseBytes({ $client: client }: Queryable): Promise<number> {
-  const { rows } = await client.query<{ bytes: string }>(
-    'select pg_database_size(current_database()) as bytes',
-  );
-  return Number(rows[0]!.bytes);
-}
 
 /** Starts an engine on `folder` for one transaction. Ending its thread stops any statement. */
 async function runOn<Result>(

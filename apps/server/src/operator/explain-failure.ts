@@ -1,7 +1,7 @@
 import { getSystemErrorMap } from 'node:util';
 
-import { causesOf } from '../../platform/log';
-import { OperatorError } from '../../platform/operator-error';
+import { causesOf } from '../platform/log';
+import { OperatorError } from '../platform/operator-error';
 
 /** The reason that the disk or the database gave. */
 export function reasonFor(error: unknown): string | undefined {
