@@ -1,4 +1,4 @@
-// Stands in for expo-notifications, after its types. It shows what the app asks of the system.
+// A fake of expo-notifications, after its types. It shows what the app asks of the system.
 
 type Permission = 'granted' | 'undetermined' | 'denied';
 

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { Cover } from '@/components/wellbeing/Cover';
 import { useOpenItem } from '@/hooks/useOpenItem';
+import { opensInPlayer } from '@/lib/audio/selection';
 import { itemSummary } from '@/lib/catalog/labels';
 
 export function ItemPreview({ item }: { item: ContentItem }) {
@@ -20,8 +21,8 @@ export function ItemPreview({ item }: { item: ContentItem }) {
       </View>
       {item.description ? <Text tone="second">{item.description}</Text> : null}
       <Button
-        label={item.audio_url ? 'Listen' : 'Try it'}
-        icon={item.audio_url ? 'play' : undefined}
+        label={opensInPlayer(item) ? 'Listen' : 'Try it'}
+        icon={opensInPlayer(item) ? 'play' : undefined}
         variant="secondary"
         compact
         className="max-w-full self-start"

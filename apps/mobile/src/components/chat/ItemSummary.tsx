@@ -7,11 +7,12 @@ import { Cover } from '@/components/wellbeing/Cover';
 import { OFFLINE_AUDIO } from '@/constants/wording';
 import { useNeedsNetwork } from '@/hooks/useDownloads';
 import { useLargeText } from '@/hooks/useLargeText';
+import { opensInPlayer } from '@/lib/audio/selection';
 import { itemSummary } from '@/lib/catalog/labels';
 
 /** A catalog item on one row, with an icon for what a tap does. */
 export function ItemSummary({ item, icon }: { item: ContentItem; icon: IconName }) {
-  const needsNetwork = useNeedsNetwork(item);
+  const needsNetwork = useNeedsNetwork(item) && opensInPlayer(item);
   return (
     <View className="flex-row items-center gap-3 p-2">
       {!useLargeText() && <Cover item={item} className="h-14 w-14 rounded-md" />}

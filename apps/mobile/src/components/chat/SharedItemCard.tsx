@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { OFFLINE_AUDIO } from '@/constants/wording';
 import { useCatalog, useCatalogItem } from '@/hooks/useCatalog';
 import { useOpenItem } from '@/hooks/useOpenItem';
+import { opensInPlayer } from '@/lib/audio/selection';
 import { refreshCatalog } from '@/stores/catalog';
 
 import { ItemSummary } from './ItemSummary';
@@ -40,7 +41,7 @@ function KnownItem({ item, onLongPress }: { item: ContentItem; onLongPress?(): v
   const openItem = useOpenItem();
   return (
     <Touchable className={CARD} onPress={() => openItem(item)} onLongPress={onLongPress}>
-      <ItemSummary item={item} icon={item.audio_url ? 'play-circle' : 'chevron-forward'} />
+      <ItemSummary item={item} icon={opensInPlayer(item) ? 'play-circle' : 'chevron-forward'} />
     </Touchable>
   );
 }

@@ -124,12 +124,13 @@ export function ThreadNotices({ connection }: { connection: Connection }) {
       </FoldedNotices>
     );
   }
+  // Beside the safety line there is room for one notice, and being offline always takes it.
+  const isRejected = verification === 'rejected';
+  const byPriority = [isRejected && unverifiedNotice, awayNote, unverifiedNotice, alertsOffer];
   return (
     <View role="region" aria-label="Notices" className="gap-2 border-b border-divider px-4 pb-2">
       <SafetyBanner />
-      {!typing && unverifiedNotice}
-      {/* Of these, only the first that applies is shown. */}
-      {offlineNotice || (!typing && (awayNote || alertsOffer))}
+      {offlineNotice || (!typing && byPriority.find(Boolean))}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page, PageScroll } from '@/components/ui/Page';
 
-/** Stands in for the whole app when it can't be shown. */
+/** Replaces the whole app when it can't be shown. */
 export function StartProblemScreen(problem: ComponentProps<typeof EmptyState>) {
   return (
     <Page>
