@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ContentItem } from '@therapist-finder/contract';
 import { StatusBar } from 'expo-status-bar';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
@@ -28,6 +29,11 @@ import { mainItemsOf, titleOf } from '@/lib/audio/selection';
 
 // What the header, title, controls, timer and mixer's heading take. The cover gets the rest.
 const CONTROLS_HEIGHT = 580;
+
+/** Drawn just after the screen's first frame, which the audio's start has to wait for. */
+function Later({ children }: { children: ReactNode }) {
+  return useDeferredValue(true, false) ? children : null;
+}
 
 function notesOn(item: ContentItem | undefined): string {
   if (!item) return 'Mix · loops until stopped';
@@ -70,14 +76,16 @@ function NowPlaying({ title, items }: { title: string; items: ContentItem[] }) {
         <Transport seekable={seekable} />
       </View>
       <TimerCard />
-      <Mixer />
-      {seekable && item.kind === 'story' && <AfterStory />}
-      {item?.transcript ? <Transcript title={title} text={item.transcript} /> : null}
-      {item?.description ? (
-        <Text variant="caption" tone="quiet" className="text-center">
-          {item.description}
-        </Text>
-      ) : null}
+      <Later>
+        <Mixer />
+        {seekable && item.kind === 'story' && <AfterStory />}
+        {item?.transcript ? <Transcript title={title} text={item.transcript} /> : null}
+        {item?.description ? (
+          <Text variant="caption" tone="quiet" className="text-center">
+            {item.description}
+          </Text>
+        ) : null}
+      </Later>
     </ScrollView>
   );
 }
@@ -94,7 +102,9 @@ export function PlayerScreen() {
       <StatusBar style="light" />
       <IdleDimmer>
         <View className="flex-1 bg-page" style={{ paddingTop: top }}>
-          <Backdrop coverPath={first?.cover_url} />
+          <Later>
+            <Backdrop coverPath={first?.cover_url} />
+          </Later>
           <View className="min-h-14 flex-row items-center gap-1 px-3">
             <IconButton icon="chevron-down" label="Close the player" onPress={navigation.goBack} />
             <View className="flex-1" />
