@@ -44,7 +44,11 @@ const EVENTS = {
   lockScreen: (_night, button) => phone.inCall || phone.pressOnLockScreen(button),
   network: ({ setOnline }) => setOnline(!phone.online),
   fetchesFail: ({ files }) => (files.broken = true),
-  fail: (_night, at) => phone.players[at]?.uri && phone.players[at].fail(),
+  fail({ setLocked }, at, locked) {
+    setLocked(locked);
+    const loaded = phone.players.filter(({ isLoaded }) => isLoaded);
+    loaded[at % loaded.length]?.fail();
+  },
 };
 
 /** Each gives the seconds to live through, having skipped those in which nothing would happen. */
@@ -74,7 +78,7 @@ const anyStep = fc.oneof(
   step('setTimer', fc.constantFrom(15, 30, null)),
   step('setAfterStory', fc.constantFrom(...AFTER_STORY)),
   step('lockScreen', fc.constantFrom('play', 'pause')),
-  { weight: 2, arbitrary: step('fail', fc.nat(3)) },
+  { weight: 2, arbitrary: step('fail', fc.nat(3), fc.boolean()) },
   ...['toggle', 'stop', 'seekToEnd', 'extendTimer', 'removeDownloads'].map((name) => step(name)),
   ...['call', 'unplug', 'network', 'fetchesFail'].map((name) => step(name)),
 );
@@ -82,6 +86,10 @@ const anyStep = fc.oneof(
 const anyNight = fc.record({
   timerMinutes: fc.constantFrom(15, 15, null),
   afterStory: fc.constantFrom(...AFTER_STORY),
+  bedtime: fc.subarray(
+    sounds.map(({ id }) => ({ id, level: 0.5 })),
+    { maxLength: 3 },
+  ),
   steps: fc.array(anyStep, { minLength: 10, maxLength: 40 }),
 });
 
@@ -89,10 +97,10 @@ describe.each(['android', 'ios'] as const)('on %s, with JavaScript timers frozen
   test('whatever happens, the deadline holds, no player leaks and the service stays up', async () => {
     const seen = { deadlines: 0, lockedTrackChanges: 0, lockedFailures: 0 };
 
-    const holds = fc.asyncProperty(anyNight, async ({ steps, ...saved }) => {
+    const holds = fc.asyncProperty(anyNight, async ({ steps, bedtime, ...saved }) => {
       const night = setUpPlayback(os);
       const { playback, now } = night;
-      night.listening.setState(saved);
+      night.listening.setState({ ...saved, backgrounds: { bedtime, other: [] } });
       /** As the listener was last told it. Only another tap can lift it once it has passed. */
       let deadline = Infinity;
       playback.state.subscribe((state, before) => {
@@ -127,8 +135,7 @@ describe.each(['android', 'ios'] as const)('on %s, with JavaScript timers frozen
           TAPS[name](night, ...args);
           deadline = now().stopsAt ?? Infinity;
         } else {
-          if (name === 'fail' && phone.locked && phone.audible().length > 1)
-            seen.lockedFailures += 1;
+          if (name === 'fail' && args[1] && phone.audible().length > 1) seen.lockedFailures += 1;
           EVENTS[name](night, ...args);
           // Before the app has heard of it, too.
           checkDeadline();
