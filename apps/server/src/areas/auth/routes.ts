@@ -37,10 +37,14 @@ export function authRoutes(api: Api, services: Services): void {
     events.signOut(caller.id, caller.tokenHash);
   });
 
-  api.handle('listSessions', async ({ caller }) => ({
-    items: await listSessions(db.owner, caller),
-    next: null,
-  }));
+  // Whoever holds a lost phone must not be able to keep its owner from signing it out.
+  const unmetered = { unmetered: true };
+
+  api.handle(
+    'listSessions',
+    async ({ caller }) => ({ items: await listSessions(db.owner, caller), next: null }),
+    unmetered,
+  );
 
   async function revoke(caller: Caller, id?: string): Promise<number> {
     const tokenHashes = await revokeSessions(db.owner, caller, id);
@@ -48,9 +52,13 @@ export function authRoutes(api: Api, services: Services): void {
     return tokenHashes.length;
   }
 
-  api.handle('revokeSession', async ({ caller, params }) => {
-    if ((await revoke(caller, params.id)) === 0) throw notFound('device');
-  });
+  api.handle(
+    'revokeSession',
+    async ({ caller, params }) => {
+      if ((await revoke(caller, params.id)) === 0) throw notFound('device');
+    },
+    unmetered,
+  );
 
-  api.handle('revokeOtherSessions', async ({ caller }) => void (await revoke(caller)));
+  api.handle('revokeOtherSessions', async ({ caller }) => void (await revoke(caller)), unmetered);
 }

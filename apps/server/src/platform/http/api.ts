@@ -30,6 +30,8 @@ export type Call<Name extends RouteName> = RouteRequest<Name> & {
 interface RouteOptions {
   /** Runs before the body is read, and may refuse or wait. */
   beforeBody?(caller: Caller, reply: FastifyReply): Promise<void>;
+  /** Outside the person's write quota and queue, which another of their devices can fill. */
+  unmetered?: boolean;
 }
 
 /** What even the smallest write costs in rows, indexes and log. */
@@ -100,7 +102,7 @@ export function createApi(
     handle<Name extends RouteName>(
       name: Name,
       handler: (call: Call<Name>) => Promise<RouteReply<Name> | Readable>,
-      { beforeBody }: RouteOptions = {},
+      { beforeBody, unmetered }: RouteOptions = {},
     ): void {
       const route: Route = routes[name];
       const isWrite = route.method !== 'GET';
@@ -117,12 +119,13 @@ export function createApi(
           reply.code(route.reply ? 200 : 204).header('cache-control', 'no-store');
           const parts = validatedParts(route, request);
           const caller = callers.get(request);
-          if (caller && isWrite) {
+          if (caller && isWrite && !unmetered) {
             const bytes = Buffer.byteLength(JSON.stringify(parts.body) ?? '');
             limitWrites(caller.id, Math.max(bytes, MIN_WRITE_BYTES));
           }
           const call: unknown = { ...parts, caller, request, reply };
           const run = () => handler(call as Call<Name>);
+          if (unmetered) return reply.send(await run());
           return reply.send(
             await (caller ? queues.byPerson.run(caller.id, run) : queueByNetwork(request, run)),
           );

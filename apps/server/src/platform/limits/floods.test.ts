@@ -90,5 +90,6 @@ describe('at a hundredth of the daily quotas', () => {
       'Too many changes today',
     );
     await client.call('listJournalChanges');
+    await client.call('revokeOtherSessions');
   });
 });
