@@ -16,6 +16,7 @@ const rendered = (...parts) => path.join(RENDERED_FOLDER, ...parts);
 const catalog = JSON.parse(readFileSync(rendered('catalog.json'), 'utf8'));
 const withAudio = catalog.items.filter((item) => item.audio_file);
 const ofKind = (kind) => catalog.items.filter((item) => item.kind === kind);
+const wordsIn = ({ transcript }) => transcript.split(/\s+/).length;
 
 describe('the rendered folder', () => {
   test('is up to date with its sources (if not, run `npm run content`)', async () => {
@@ -32,9 +33,9 @@ describe('the rendered folder', () => {
     expect(present.filter((file) => !listed.includes(file))).toEqual([]);
   });
 
-  test('keeps its audio within 65 MB', () => {
+  test('keeps its audio within 130 MB', () => {
     const sizes = withAudio.map((item) => statSync(rendered(item.audio_file)).size);
-    expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(65e6);
+    expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(130e6);
   });
 
   test('has 16 looping sounds and 4 pieces of music', () => {
@@ -43,8 +44,26 @@ describe('the rendered folder', () => {
     expect(sounds.filter((item) => item.category === MUSIC_CATEGORY)).toHaveLength(4);
   });
 
+  test('has 7 loops of three to four minutes, each of its own length', () => {
+    const long = ofKind('sleep_sound').filter((item) => item.loop && item.duration_sec >= 180);
+    expect(new Set(long.map((item) => item.duration_sec)).size).toBe(7);
+    for (const item of long) expect(item.duration_sec, item.title).toBeLessThanOrEqual(240);
+  });
+
+  test('has 4 stories of 3,000 words that last half an hour', () => {
+    const long = ofKind('story').filter((item) => wordsIn(item) >= 3000);
+    expect(long.filter((item) => item.duration_sec >= 30 * 60)).toHaveLength(4);
+  });
+
+  test.each(ofKind('story'))('tells $title at a pace for sleep, and suggests a loop', (story) => {
+    const wordsAMinute = Math.round(wordsIn(story) / (story.duration_sec / 60));
+    expect(wordsAMinute).toBeGreaterThanOrEqual(110);
+    expect(wordsAMinute).toBeLessThanOrEqual(125);
+    expect(catalog.items.find(({ id }) => id === story.suggested_sound_id)?.loop).toBe(true);
+  });
+
   test.each([
-    { kind: 'story', count: 8, shortest: 12, longest: 20 },
+    { kind: 'story', count: 12, shortest: 10, longest: 35 },
     { kind: 'meditation', count: 4, shortest: 5, longest: 10 },
   ])('has $count of the kind $kind, lasting $shortest to $longest minutes', (expected) => {
     const items = ofKind(expected.kind);

@@ -1,3 +1,4 @@
+import { longStoryCovers } from './long-stories';
 import { musicCovers } from './music';
 import { noiseCovers } from './noises';
 import { placeCovers } from './places';
@@ -8,6 +9,7 @@ import { weatherCovers } from './weather';
 /** Each item's cover as SVG text, by slug. */
 export const covers: Record<string, () => string> = {
   ...storyCovers,
+  ...longStoryCovers,
   ...weatherCovers,
   ...placeCovers,
   ...noiseCovers,

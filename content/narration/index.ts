@@ -4,10 +4,9 @@ import { fileURLToPath } from 'node:url';
 import type { ItemSource } from '../pipeline/item';
 import { narrate, type NarratedKind } from './narrate';
 import { parseScript, transcriptOf } from './script';
-import { RHVOICE } from './voice';
 
 const FOLDERS: Record<NarratedKind, string> = { story: 'stories', meditation: 'meditations' };
-const SPEECH_BIT_RATE = 40;
+const SPEECH_BIT_RATE = 64;
 
 function readScript(file: URL) {
   try {
@@ -28,11 +27,11 @@ function narrated(kind: NarratedKind, slug: string): ItemSource {
     title: script.title,
     description: script.description,
     category: script.category,
+    suggestedSound: script.sound,
     transcript: transcriptOf(script),
     synthetic_voice: true,
     audio: {
       inputs: [file, new URL('narrate.ts', import.meta.url)],
-      tools: [RHVOICE],
       bitRate: SPEECH_BIT_RATE,
       render: () => narrate(script, kind),
     },
@@ -41,9 +40,13 @@ function narrated(kind: NarratedKind, slug: string): ItemSource {
 
 export const stories = [
   'the-lighthouse-stairs',
+  'the-slow-sleeper',
   'where-the-otters-sleep',
+  'the-library-of-rain',
   'bread-for-the-morning',
+  'the-rocking-chair',
   'the-glasshouse-cat',
+  'an-almanac-of-the-pond',
   'five-locks-down',
   'a-letter-from-the-observatory',
   'the-sheep-come-down',

@@ -1,10 +1,11 @@
-import type { Passage } from './script';
+import { asSpoken, type Passage } from './script';
 
 export interface Pace {
   /** A percentage of the voice's ordinary speed. */
   rate: number;
-  /** Seconds of silence added after each of these. */
-  comma: number;
+  /** Multiplies the pauses that the voice makes within a sentence. */
+  phrase: number;
+  /** Seconds of silence after each of these. */
   sentence: number;
   paragraph: number;
 }
@@ -13,10 +14,12 @@ export interface Pace {
 export type Pacing = readonly [opening: Pace, closing: Pace];
 
 /** One sentence, how to say it, and the seconds of silence that follow. */
-export interface Cue extends Pick<Pace, 'rate' | 'comma'> {
+export interface Cue extends Pick<Pace, 'rate' | 'phrase'> {
   text: string;
   rest: number;
 }
+
+const RATE_STEP = 2;
 
 const sentenceBreaks = new Intl.Segmenter('en', { granularity: 'sentence' });
 
@@ -27,8 +30,9 @@ function paceAt([opening, closing]: Pacing, progress: number): Pace {
   // Squared, so that most of the slowing comes near the end.
   const blend = (key: keyof Pace) => opening[key] + (closing[key] - opening[key]) * progress ** 2;
   return {
-    rate: Math.round(blend('rate')),
-    comma: blend('comma'),
+    // In steps, so that adding a sentence leaves most others at the rate they were cached at.
+    rate: Math.round(blend('rate') / RATE_STEP) * RATE_STEP,
+    phrase: blend('phrase'),
     sentence: blend('sentence'),
     paragraph: blend('paragraph'),
   };
@@ -39,7 +43,7 @@ export function planCues(passages: Passage[], pacing: Pacing): Cue[] {
   const sentences: { text: string; endsParagraph: boolean; pause?: number }[] = [];
   for (const passage of passages) {
     if ('text' in passage) {
-      const texts = sentencesOf(passage.text);
+      const texts = sentencesOf(asSpoken(passage.text));
       sentences.push(...texts.map((text, i) => ({ text, endsParagraph: i === texts.length - 1 })));
     } else {
       const previous = sentences.at(-1)!;
@@ -47,10 +51,10 @@ export function planCues(passages: Passage[], pacing: Pacing): Cue[] {
     }
   }
   return sentences.map(({ text, endsParagraph, pause }, index) => {
-    const { rate, comma, sentence, paragraph } = paceAt(
+    const { rate, phrase, sentence, paragraph } = paceAt(
       pacing,
       index / (sentences.length - 1 || 1),
     );
-    return { text, rate, comma, rest: pause ?? (endsParagraph ? paragraph : sentence) };
+    return { text, rate, phrase, rest: pause ?? (endsParagraph ? paragraph : sentence) };
   });
 }

@@ -1,63 +1,32 @@
 import { execFileSync } from 'node:child_process';
 
 import type { Pcm } from '../pipeline/item';
+import { type Narrator, NARRATORS } from './narrators';
 import type { Cue } from './pacing';
-import { requireVoice, SAMPLE_RATE, speak } from './voice';
+import { phrasesOf } from './phrases';
+import { createVoice, SAMPLE_RATE } from './voice';
 
+const LEAD_IN_SECONDS = 1.5;
+
+const SOFTENING = [
+  'highpass=f=60',
+  // Turns down the top band only while an "s" is loud in it.
+  'acrossover=split=4200[low][high];' +
+    '[high]acompressor=threshold=-36dB:ratio=2.5:attack=1:release=50[eased];' +
+    '[low][eased]amix=normalize=0',
+  // Catches the odd loud syllable. Compressing the whole voice would make it less natural.
+  'alimiter=limit=-7dB:level=0',
+];
+
+const speak = createVoice();
 const toSamples = (seconds: number) => Math.round(seconds * SAMPLE_RATE);
 const silence = (seconds: number) => new Float32Array(toSamples(seconds));
 
-const LEAD_IN_SECONDS = 1.5;
-const EDGE_FADE = toSamples(0.015);
-
-// The voice's own gap at a comma is about this long. It lies this far before the point where
-// the same words would end, were they spoken alone.
-const COMMA_GAP = { length: toSamples(0.09), earliest: toSamples(0.5), latest: toSamples(0.12) };
-const SEARCH_STEP = toSamples(0.005);
-
-// More chest, less hiss, and no syllable much louder than its neighbours.
-const WARMTH = [
-  'highpass=f=60',
-  'lowshelf=f=220:g=2.5',
-  'highshelf=f=4500:g=-4',
-  'acompressor=threshold=-24dB:ratio=2:attack=4:release=120',
-];
-
-/** The middle of the gap that follows a clause, given how long the words up to it last alone. */
-export function findCommaGap(speech: Float32Array, clauseEnd: number): number {
-  const { length, earliest, latest } = COMMA_GAP;
-  let quietest = { start: 0, energy: Infinity };
-  const last = Math.min(clauseEnd - latest, speech.length - length);
-  for (let start = Math.max(0, clauseEnd - earliest); start <= last; start += SEARCH_STEP) {
-    const energy = speech.subarray(start, start + length).reduce((sum, x) => sum + x * x, 0);
-    if (energy < quietest.energy) quietest = { start, energy };
-  }
-  return quietest.start + length / 2;
-}
-
-const fadeEdges = (samples: Float32Array) =>
-  samples.map((x, i) => x * Math.min(1, i / EDGE_FADE, (samples.length - 1 - i) / EDGE_FADE));
-
-/**
- * The voice hurries past commas and ignores SSML breaks, and a clause spoken alone falls in pitch
- * like a sentence. So the sentence is spoken whole, then opened up at each comma.
- */
-function sayCue({ text, rate, comma, rest }: Cue): Float32Array[] {
-  const speech = speak(text, rate);
-  const cuts = Array.from(text.matchAll(/, /g), ({ index }) =>
-    findCommaGap(speech, speak(text.slice(0, index), rate).length),
-  );
-  return [0, ...cuts].flatMap((start, clause) => [
-    fadeEdges(speech.subarray(start, cuts[clause])),
-    silence(clause < cuts.length ? comma : rest),
-  ]);
-}
-
-function warm(pieces: Float32Array[]): Float32Array {
+function soften(pieces: Float32Array[]): Float32Array {
   const raw = ['-f', 'f32le', '-ar', String(SAMPLE_RATE), '-ac', '1'];
   const output = execFileSync(
     'ffmpeg',
-    ['-v', 'error', ...raw, '-i', 'pipe:0', '-af', WARMTH.join(), ...raw, 'pipe:1'],
+    ['-v', 'error', ...raw, '-i', 'pipe:0', '-filter_complex', SOFTENING.join(), ...raw, 'pipe:1'],
     {
       input: Buffer.concat(pieces.map(({ buffer }) => new Uint8Array(buffer))),
       maxBuffer: Infinity,
@@ -66,8 +35,34 @@ function warm(pieces: Float32Array[]): Float32Array {
   return new Float32Array(new Uint8Array(output).buffer);
 }
 
-export function perform(cues: Cue[]): Pcm {
-  requireVoice();
-  const pieces = [silence(LEAD_IN_SECONDS), ...cues.flatMap(sayCue)];
-  return { sampleRate: SAMPLE_RATE, channels: [warm(pieces)] };
+/** A phrase, and the seconds of silence that follow it. */
+interface Spoken {
+  samples: Float32Array;
+  rest: number;
+}
+
+const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+
+/** Lengthens or shortens every pause in proportion, so that the whole takes `seconds`. */
+export function fitPauses(spoken: Spoken[], seconds: number): Spoken[] {
+  const speaking = sum(spoken.map(({ samples }) => samples.length)) / SAMPLE_RATE;
+  const scale = (seconds - speaking) / sum(spoken.map(({ rest }) => rest));
+  return spoken.map(({ samples, rest }) => ({ samples, rest: rest * scale }));
+}
+
+/** Each sentence is spoken whole, for its intonation. The slow pace comes from longer pauses. */
+export async function perform(cues: Cue[], narrator: Narrator, seconds?: number): Promise<Pcm> {
+  const { voice, extraRate, onset, tail } = NARRATORS[narrator];
+  const spoken: Spoken[] = [];
+  for (const { text, rate, phrase, rest } of cues) {
+    const speed = (rate + extraRate) / 100;
+    const take = await speak(text, { voice, speed });
+    const speech = take.subarray(toSamples(onset / speed), take.length - toSamples(tail));
+    for (const { samples, pause } of phrasesOf(speech)) {
+      spoken.push({ samples, rest: pause ? pause * phrase : rest });
+    }
+  }
+  const timed = seconds ? fitPauses(spoken, seconds - LEAD_IN_SECONDS) : spoken;
+  const pieces = timed.flatMap(({ samples, rest }) => [samples, silence(rest)]);
+  return { sampleRate: SAMPLE_RATE, channels: [soften([silence(LEAD_IN_SECONDS), ...pieces])] };
 }

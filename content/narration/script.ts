@@ -1,12 +1,23 @@
 import * as z from 'zod';
 
+import { type Narrator, NARRATORS } from './narrators';
+
 /** A paragraph to be spoken, or a silence in seconds. */
 export type Passage = { text: string } | { pause: number };
+
+/** `{wind|wined}` is written as the first word and pronounced as the second. */
+const RESPELLING = /\{([^{|}]+)\|([^{|}]+)\}/g;
+
+export const asWritten = (text: string) => text.replace(RESPELLING, '$1');
+export const asSpoken = (text: string) => text.replace(RESPELLING, '$2');
 
 const headingSchema = z.strictObject({
   title: z.string().min(1),
   description: z.string().min(1),
   category: z.string().min(1),
+  narrator: z.enum(Object.keys(NARRATORS) as Narrator[]),
+  /** The slug of a sleep sound to suggest behind it. */
+  sound: z.string().min(1).optional(),
 });
 
 export type Script = z.infer<typeof headingSchema> & { passages: Passage[] };
@@ -18,7 +29,7 @@ function parseHeading(block: string) {
   });
   const heading = headingSchema.safeParse(Object.fromEntries(fields));
   if (heading.success) return heading.data;
-  throw new Error('it must open with three lines: "title:", "description:" and "category:"');
+  throw new Error(`its heading is wrong:\n${z.prettifyError(heading.error)}`);
 }
 
 function parsePassage(part: string): Passage {
@@ -27,6 +38,9 @@ function parsePassage(part: string): Passage {
   if (seconds) return { pause: Number(seconds) };
   // A mistyped mark would otherwise be read aloud.
   if (/[[\]]/.test(text)) throw new Error(`"${text}" is not a pause mark such as [pause 20]`);
+  if (/[{|}]/.test(asWritten(text))) {
+    throw new Error(`"${text}" holds a brace or bar outside a respelling such as {wind|wined}`);
+  }
   return { text };
 }
 
@@ -43,4 +57,4 @@ export function parseScript(source: string): Script {
 }
 
 export const transcriptOf = ({ passages }: Script) =>
-  passages.flatMap((passage) => ('text' in passage ? [passage.text] : [])).join('\n\n');
+  passages.flatMap((passage) => ('text' in passage ? [asWritten(passage.text)] : [])).join('\n\n');

@@ -1,39 +1,33 @@
-import { execFileSync } from 'node:child_process';
-import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 
-import which from 'which';
-
-import type { Tool } from '../pipeline/item';
+import { type Delivery, type Kokoro, loadKokoro, MODEL } from './kokoro';
 
 export const SAMPLE_RATE = 24_000;
 
-// The clearest of RHVoice's English voices. Several of the others forbid commercial use.
-const VOICE = 'bdl';
-const WAV_HEADER_BYTES = 44;
+// Kokoro silently drops whatever follows its 510th phoneme.
+const LONGEST_SENTENCE = 400;
+const CACHE_FOLDER = fileURLToPath(new URL('../../.cache/speech', import.meta.url));
 
-export const RHVOICE: Tool = {
-  command: 'RHVoice-test',
-  install: '`apt install rhvoice rhvoice-english`, from Debian’s non-free component',
-};
+/** Keeps each sentence as the model spoke it, so that only new or changed ones cost time. */
+export function createVoice(folder = CACHE_FOLDER, load = loadKokoro) {
+  let kokoro: Promise<Kokoro> | undefined;
 
-/** Asked for a voice that it lacks, RHVoice speaks in another and reports success. */
-export function requireVoice(): void {
-  const folder = path.join(which.sync(RHVOICE.command), '../../share/RHVoice/voices', VOICE);
-  if (!existsSync(folder)) throw new Error(`the voice ${folder} is missing: ${RHVOICE.install}`);
-}
-
-/** `rate` is a percentage of the voice's ordinary speed. */
-export function speak(text: string, rate: number): Float32Array {
-  const folder = mkdtempSync(path.join(tmpdir(), 'narration-'));
-  try {
-    const file = path.join(folder, 'speech.wav');
-    const options = ['-p', VOICE, '-r', rate, '-R', SAMPLE_RATE, '-q', 'max', '-o', file];
-    execFileSync(RHVOICE.command, options.map(String), { input: text });
-    const samples = new Int16Array(new Uint8Array(readFileSync(file)).buffer, WAV_HEADER_BYTES);
-    return Float32Array.from(samples, (sample) => sample / 2 ** 15);
-  } finally {
-    rmSync(folder, { recursive: true });
-  }
+  return async function speak(text: string, { voice, speed }: Delivery): Promise<Float32Array> {
+    if (text.length > LONGEST_SENTENCE) {
+      throw new Error(`this sentence is over ${LONGEST_SENTENCE} characters: "${text}"`);
+    }
+    const key = createHash('sha256').update(JSON.stringify([MODEL, voice, speed, text]));
+    const file = path.join(folder, `${key.digest('hex')}.f32`);
+    if (!existsSync(file)) {
+      const { audio } = await (await (kokoro ??= load())).generate(text, { voice, speed });
+      await mkdir(folder, { recursive: true });
+      await writeFile(`${file}.${process.pid}`, audio);
+      await rename(`${file}.${process.pid}`, file);
+    }
+    return new Float32Array(new Uint8Array(await readFile(file)).buffer);
+  };
 }

@@ -1,8 +1,8 @@
 import { execFileSync } from 'node:child_process';
 
-import type { Pcm, Tool } from './item';
+import type { Pcm } from './item';
 
-export const FFMPEG: Tool = {
+export const FFMPEG = {
   command: 'ffmpeg',
   install: 'version 5 or later, from `apt install ffmpeg` or `brew install ffmpeg`',
 };

@@ -6,19 +6,12 @@ export interface Pcm {
   channels: Float32Array[];
 }
 
-/** A program that rendering needs, and how a person gets it. */
-export interface Tool {
-  command: string;
-  install: string;
-}
-
 export interface AudioSource {
   /**
    * The files that decide how it sounds: when one changes, the item is rendered again. A TypeScript
    * file counts with everything that it imports, and without its comments and layout.
    */
   inputs: URL[];
-  tools?: Tool[];
   /** AAC bit rate for all channels together, in kbit/s. */
   bitRate: number;
   /** Whether it is made of held, pure tones, which are encoded differently from noise and speech. */

@@ -4,9 +4,9 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import { encode, FFMPEG } from './encode';
+import { encode } from './encode';
 import { fingerprint } from './fingerprint';
-import type { AudioSource, ItemSource, Tool } from './item';
+import type { AudioSource, ItemSource } from './item';
 import { master } from './master';
 
 const COVER = { width: 768, quality: 86 };
@@ -18,7 +18,6 @@ export interface Output {
   /** Relative to the rendered folder. */
   file: string;
   fingerprint: string;
-  tools: Tool[];
   write: (destination: string) => Promise<unknown>;
 }
 
@@ -30,7 +29,6 @@ async function audioOutput(slug: string, audio: AudioSource, loop = false): Prom
   return {
     file: audioFile(slug),
     fingerprint: await fingerprint([...audio.inputs, ...FINISHING], encoding),
-    tools: [FFMPEG, ...(audio.tools ?? [])],
     write: async (destination) => encode(master(await audio.render()), encoding, destination),
   };
 }
@@ -39,7 +37,6 @@ async function coverOutput(slug: string, svg: string): Promise<Output> {
   return {
     file: coverFile(slug),
     fingerprint: await fingerprint([], [svg, COVER]),
-    tools: [],
     write: (destination) =>
       sharp(Buffer.from(svg))
         .resize({ width: COVER.width })

@@ -1,10 +1,12 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import which from 'which';
+
+import { FFMPEG } from './encode';
 import type { ItemSource } from './item';
 import { listCatalog } from './listing';
 import { isCurrent, type Output, outputsOf, writeOutput } from './outputs';
-import { requireTools } from './tools';
 
 export interface Catalog {
   sources: ItemSource[];
@@ -32,7 +34,10 @@ export async function renderCatalog(
   report: (line: string) => void,
 ): Promise<void> {
   const stale = await staleOutputs(folder, catalog);
-  requireTools(stale.flatMap(({ tools }) => tools));
+  const needsAudio = stale.some(({ file }) => file.endsWith('.m4a'));
+  if (needsAudio && !which.sync(FFMPEG.command, { nothrow: true })) {
+    throw new Error(`Rendering audio needs ffmpeg: ${FFMPEG.install}`);
+  }
   for (const output of stale) {
     report(`Rendering ${output.file}`);
     await writeOutput(folder, output);

@@ -1,11 +1,13 @@
 import { ease, swell, wander } from '../synth/curves';
 import { paced, scatter, tick } from '../synth/events';
 import { lowPass } from '../synth/filters';
+import { startAtLull } from '../synth/lull';
 import { noise } from '../synth/noise';
 import type { Random } from '../synth/random';
 import { synthesised } from '../synth/recipe';
 import { mix, place, shape, silence, tame } from '../synth/signal';
 
+const SECONDS = 238.4;
 const ROLL_SECONDS = 24;
 
 /**
@@ -31,15 +33,20 @@ export const farThunder = synthesised({
   seed: 14,
   bitRate: 128,
   make(random) {
-    const thunder = silence();
-    for (const time of paced(random, 4, 0.3)) {
+    const thunder = silence(SECONDS);
+    for (const time of paced(random, 9, 0.3, SECONDS)) {
       place(thunder, time - 6, roll(random), { gain: random.between(0.7, 1) });
     }
-    const fields = noise(random, { 60: -8, 300: -3, 900: 0, 2500: -5, 6000: -15, 12000: -30 });
-    const drops = scatter(random, { rate: 260, reach: 8 }, () =>
+    const fields = noise(
+      random,
+      { 60: -8, 300: -3, 900: 0, 2500: -5, 6000: -15, 12000: -30 },
+      SECONDS,
+    );
+    const drops = scatter(random, { rate: 260, reach: 8, seconds: SECONDS }, () =>
       tick(random, random.scale(900, 4200), random.scale(0.0006, 0.002), 1.5),
     );
     const rain = mix([fields, 0], [lowPass(tame(drops, 18), 6000), -6]);
-    return mix([shape(rain, wander(random, 10, [0.85, 1.1])), 0], [thunder, -2]);
+    const showers = shape(rain, wander(random, 10, [0.85, 1.1], SECONDS));
+    return startAtLull(mix([showers, 0], [thunder, -2]));
   },
 });

@@ -8,6 +8,7 @@ import { synthesised } from '../synth/recipe';
 import { inRoom } from '../synth/room';
 import { type Curve, mix, place, shape, silence, tame } from '../synth/signal';
 
+const SECONDS = 209.6;
 const LAP_SECONDS = 5;
 
 /** A ripple slides up the stones, traps a few big pockets of air, and trickles back. */
@@ -38,21 +39,22 @@ export const lakeJetty = synthesised({
   seed: 23,
   bitRate: 128,
   make(random) {
-    const sets = wander(random, 6, [0.7, 1]);
-    const laps = silence();
+    const sets = wander(random, 6, [0.7, 1], SECONDS);
+    const laps = silence(SECONDS);
     for (const { count, pan, gain } of [
-      { count: 37, pan: -0.4, gain: 1 },
-      { count: 31, pan: 0.5, gain: 0.7 },
+      { count: 81, pan: -0.4, gain: 1 },
+      { count: 68, pan: 0.5, gain: 0.7 },
     ]) {
-      for (const time of paced(random, count, 0.25)) {
+      for (const time of paced(random, count, 0.25, SECONDS)) {
         place(laps, time, lap(random), { gain: gain * sets(time) * random.between(0.75, 1), pan });
       }
     }
-    const shoreline = scatter(random, { rate: wander(random, 0.8, [60, 400]), reach: 4 }, () =>
+    const ripples = wander(random, 0.8, [60, 400], SECONDS);
+    const shoreline = scatter(random, { rate: ripples, reach: 4, seconds: SECONDS }, () =>
       bubble(random.scale(350, 2400), 0.08),
     );
-    const air = noise(random, { 50: 0, 200: 0, 1000: -10, 8000: -30 });
+    const air = noise(random, { 50: 0, 200: 0, 1000: -10, 8000: -30 }, SECONDS);
     const jetty = inRoom(random, tame(laps, 17), { seconds: 0.5, level: -7, brightness: 2500 });
-    return startAtLull(mix([jetty, 0], [shoreline, -9], [air, -7]));
+    return startAtLull(mix([jetty, 0], [shoreline, -7.5], [air, -5.5]));
   },
 });

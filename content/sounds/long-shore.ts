@@ -7,6 +7,7 @@ import type { Random } from '../synth/random';
 import { synthesised } from '../synth/recipe';
 import { mix, place, shape, silence } from '../synth/signal';
 
+const SECONDS = 222.4;
 const WAVE_SECONDS = 20;
 
 /** A wave gathers, breaks along the beach from one side, runs up the sand, and drains in foam. */
@@ -38,17 +39,17 @@ function wave(random: Random) {
   return shape(mix([crest, 0], [wash, -2], [foam, -11]), fade(WAVE_SECONDS, 0.5, 4));
 }
 
-/** Nine waves to a loop, each its own, over the steady roar of the surf farther out. */
+/** Twenty-one waves to a loop, each its own, over the steady roar of the surf farther out. */
 export const longShore = synthesised({
   file: import.meta.url,
   seed: 21,
   bitRate: 112,
   make(random) {
-    const waves = silence();
-    for (const time of paced(random, 9, 0.12)) {
+    const waves = silence(SECONDS);
+    for (const time of paced(random, 21, 0.12, SECONDS)) {
       place(waves, time - 4.5, wave(random), { gain: random.between(0.65, 1) });
     }
-    const sea = noise(random, { 40: 0, 200: 0, 700: -7, 2500: -20, 9000: -38 });
-    return startAtLull(mix([waves, 0], [shape(sea, wander(random, 5, [0.8, 1.1])), -6.5]));
+    const sea = noise(random, { 40: 0, 200: 0, 700: -7, 2500: -20, 9000: -38 }, SECONDS);
+    return startAtLull(mix([waves, 0], [shape(sea, wander(random, 5, [0.8, 1.1], SECONDS)), -6.5]));
   },
 });

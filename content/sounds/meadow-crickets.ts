@@ -6,6 +6,8 @@ import { synthesised } from '../synth/recipe';
 import { inRoom } from '../synth/room';
 import { amplify, mix, place, RATE, samplesIn, shape, silence, TURN } from '../synth/signal';
 
+const SECONDS = 180.8;
+
 interface Song {
   hertz: number;
   /** Wing strokes in a chirp, and in a second. */
@@ -28,7 +30,7 @@ function chirp({ hertz, strokes, strokeRate }: Song) {
 
 /** Singers spread over the field, each chirping at the moments that `rhythm` gives it. */
 function chorus(random: Random, singers: number, song: Song, rhythm: () => number[]) {
-  const track = silence();
+  const track = silence(SECONDS);
   for (let singer = 0; singer < singers; singer++) {
     const sound = chirp({
       ...song,
@@ -36,7 +38,7 @@ function chorus(random: Random, singers: number, song: Song, rhythm: () => numbe
       strokeRate: song.strokeRate * random.between(0.92, 1.08),
     });
     const [distance, pan] = [random.between(1, 3), ((singer + 0.5) / singers) * 1.7 - 0.85];
-    const effort = wander(random, 7, [-0.1, 1.5]);
+    const effort = wander(random, 7, [-0.1, 1.5], SECONDS);
     for (const time of rhythm()) {
       const gain = (ease(effort(time)) * random.between(0.85, 1)) / distance;
       place(track, time, sound, { gain, pan });
@@ -51,16 +53,16 @@ export const meadowCrickets = synthesised({
   seed: 51,
   bitRate: 112,
   make(random) {
-    const beat = paced(random, 150, 0.03);
+    const beat = paced(random, 283, 0.03, SECONDS);
     const tree = chorus(random, 7, { hertz: 2350, strokes: 8, strokeRate: 42 }, () => {
       const lag = random.between(0, 0.09);
       return beat.map((time) => time + lag + random.between(0, 0.012));
     });
     const field = chorus(random, 5, { hertz: 4300, strokes: 4, strokeRate: 28 }, () =>
-      paced(random, Math.round(random.between(130, 220)), 0.08),
+      paced(random, Math.round(random.between(245, 415)), 0.08, SECONDS),
     );
     const far = chorus(random, 14, { hertz: 3200, strokes: 60, strokeRate: 50 }, () =>
-      paced(random, 64, 0.3),
+      paced(random, 121, 0.3, SECONDS),
     );
     const near = inRoom(random, mix([tree, 0], [field, -7]), {
       seconds: 0.9,
@@ -68,7 +70,7 @@ export const meadowCrickets = synthesised({
       brightness: 7000,
     });
     const horizon = inRoom(random, far, { seconds: 1.5, level: 8, brightness: 6000 });
-    const air = noise(random, { 45: 0, 200: 0, 800: -9, 3000: -24, 10000: -38 });
-    return mix([near, 0], [horizon, -9], [shape(air, gusts(random, 9, 0.15)), -3]);
+    const air = noise(random, { 45: 0, 200: 0, 800: -9, 3000: -24, 10000: -38 }, SECONDS);
+    return mix([near, 0], [horizon, -9], [shape(air, gusts(random, 9, 0.15, SECONDS)), -3]);
   },
 });

@@ -6,6 +6,8 @@ import { synthesised } from '../synth/recipe';
 import { inRoom } from '../synth/room';
 import { mix, shape, type Stereo } from '../synth/signal';
 
+const SECONDS = 219.2;
+
 /** The same gust reaches each tree a little later. */
 const TREES = [
   { pan: -0.7, lag: 0, leafHertz: 2600 },
@@ -19,14 +21,19 @@ export const treetopWind = synthesised({
   seed: 31,
   bitRate: 128,
   make(random) {
-    const wind = gusts(random, 6, 0.32);
+    const wind = gusts(random, 6, 0.32, SECONDS);
 
     const crowns = TREES.map(({ pan, lag, leafHertz }): [Stereo, number] => {
-      const branches = wander(random, 0.35, [0.88, 1.12]);
+      const branches = wander(random, 0.35, [0.88, 1.12], SECONDS);
       const speed = (time: number) => wind(time - lag) * branches(time);
       const leaves = scatter(
         random,
-        { rate: (time) => 420 * speed(time) ** 2, reach: 3, across: [pan - 0.25, pan + 0.25] },
+        {
+          rate: (time) => 420 * speed(time) ** 2,
+          reach: 3,
+          across: [pan - 0.25, pan + 0.25],
+          seconds: SECONDS,
+        },
         () => tick(random, leafHertz * random.scale(0.5, 2), random.scale(0.002, 0.007), 1.3),
       );
       return [
@@ -37,7 +44,7 @@ export const treetopWind = synthesised({
         0,
       ];
     });
-    const air = noise(random, { 50: 0, 400: 0, 4000: -10 });
+    const air = noise(random, { 50: 0, 400: 0, 4000: -10 }, SECONDS);
     const sough = shape(
       bandPass(air, (time) => 520 * wind(time - 0.6), 0.8),
       (time) => wind(time - 0.6) ** 0.8,

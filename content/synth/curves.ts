@@ -24,9 +24,9 @@ export function wander(
 }
 
 /** Wind speed around 1: slow gusts, with ever smaller and quicker eddies inside them. */
-export function gusts(random: Random, pace: number, depth: number): Curve {
+export function gusts(random: Random, pace: number, depth: number, seconds = LOOP_SECONDS): Curve {
   const eddies = [1, 2.3, 5.1, 11].map((speed) =>
-    wander(random, pace / speed, [-depth / speed, depth / speed]),
+    wander(random, pace / speed, [-depth / speed, depth / speed], seconds),
   );
   return (time) => Math.exp(eddies.reduce((sum, eddy) => sum + eddy(time), 0));
 }

@@ -86,10 +86,10 @@ export function* moments(random: Random, rate: number | Curve, seconds = LOOP_SE
 }
 
 /** `count` moments around the loop, each up to `looseness` of a gap away from even spacing. */
-export const paced = (random: Random, count: number, looseness: number) =>
+export const paced = (random: Random, count: number, looseness: number, seconds = LOOP_SECONDS) =>
   Array.from(
     { length: count },
-    (_, index) => ((index + 0.5 + random.between(-looseness, looseness)) * LOOP_SECONDS) / count,
+    (_, index) => ((index + 0.5 + random.between(-looseness, looseness)) * seconds) / count,
   );
 
 export interface Scattering {

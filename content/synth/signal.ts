@@ -4,7 +4,10 @@ import { fromDecibels, integratedLoudness } from '../pipeline/loudness';
 // memory, carries on at its start. So a loop has no seam to hide.
 
 export const RATE = 48_000;
-/** A whole number of AAC frames at this rate. */
+/**
+ * The length of a loop that has no events to recognise. The others set their own: a multiple of
+ * 1.6 s, which is whole AAC frames, that shares no factor with another's, so that a mix never repeats.
+ */
 export const LOOP_SECONDS = 96;
 export const TURN = 2 * Math.PI;
 
