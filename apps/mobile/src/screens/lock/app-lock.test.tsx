@@ -235,7 +235,7 @@ test('ten wrong guesses outlast a restart, and only an emailed code ends them', 
   await screen.findByLabelText('Code');
   await type('Code', server.lastCode(client.email));
   await enter('13791379');
-  await screen.findByLabelText('Search by name');
+  await screen.findByLabelText('Search by name or topic');
   expect(confirm.mock.lastCall[0].body.code).toBe(server.lastCode(client.email));
 });
 
@@ -258,5 +258,5 @@ test('signing out takes the lock with it', async () => {
   await act(signOut);
   await renderApp(server.addClient());
   await renderApp();
-  await screen.findByLabelText('Search by name');
+  await screen.findByLabelText('Search by name or topic');
 });
