@@ -57,9 +57,9 @@ export class Playback {
       isForeground: () => parts.conditions.getState().foreground,
       onStatus: (layer, previous) => this.handleStatus(layer, previous),
     });
-    this.queue = new Queue({ ...parts, timer: this.timer });
-    this.lockScreen = new LockScreen(parts.findCover);
     this.places = new SavedPlaces(parts.listening);
+    this.queue = new Queue({ ...parts, timer: this.timer, places: this.places });
+    this.lockScreen = new LockScreen(parts.findCover);
     parts.conditions.subscribe((now, before) => this.handleConditions(now, before));
   }
 
@@ -312,7 +312,7 @@ export class Playback {
     const next = this.queue.takeNext({ item, place: end }, foreground && online);
     if (next) {
       this.select({ ...this.now, item: next });
-      return this.startTrack(next, { position: 0, duration: next.duration_sec });
+      return this.startTrack(next, this.queue.startOf(next));
     }
     this.update({ outcome: 'ended' });
     this.showProgress({ position: Math.round(duration), duration });

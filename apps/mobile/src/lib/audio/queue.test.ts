@@ -64,6 +64,14 @@ describe.each(['android', 'ios'] as const)('on %s, locked and offline', (os) => 
     expect(listening.getState().heardIds).toEqual([tale.id, story.id, fable.id]);
   });
 
+  test('a story that was left part-way waits for the new ones, and then carries on from its place', async () => {
+    const recent = [{ id: tale.id, position: 400, duration: 780 }];
+    const saved = { timerMinutes: 60, afterStory: 'next', heardIds: [saga.id], recent };
+    const { listen } = await goToBed(story, saved);
+    expect((await listen(42 * MINUTE)).titles).toEqual([story.title, fable.title, tale.title]);
+    expect(playerOf(tale).position).toBe(405);
+  });
+
   test('when all are heard, the one heard longest ago follows', async () => {
     const heardIds = [saga.id, tale.id, fable.id, story.id];
     const { listen } = await goToBed(story, { timerMinutes: 30, afterStory: 'next', heardIds });

@@ -4,12 +4,14 @@ import { collectionOf } from '../catalog/collections';
 import type { AudioSources } from './layer';
 import type { ListeningStore } from './listening';
 import { msLeftIn, type Place } from './place';
+import type { SavedPlaces } from './saved-places';
 import { hasAudio, type AudioItem } from './selection';
 import type { SleepTimer } from './sleep-timer';
 
 const MAX_STORY_RUN_MS = 60 * 60_000;
 // More than an hour of short pieces. Later ones are fetched as these are played.
 const MAX_PREFETCHED = 20;
+const BARELY_STARTED = 60;
 // The time at which the audio runs out wavers from tick to tick. Screens hear of no less than this.
 const ESTIMATE_MARGIN_MS = 2000;
 
@@ -21,6 +23,7 @@ interface Track {
 interface QueueParts {
   items(): ContentItem[];
   listening: ListeningStore;
+  places: SavedPlaces;
   sources: AudioSources;
   timer: SleepTimer;
 }
@@ -62,6 +65,12 @@ export class Queue {
     return (canStream ? this.plan(track) : this.planOnDevice(track)).items[0];
   }
 
+  /** A story that was left part-way carries on from there, so that its place isn't lost. */
+  startOf(next: AudioItem): Place {
+    const place = this.parts.places.placeOf(next);
+    return next.kind === 'story' ? place : { ...place, position: 0 };
+  }
+
   /** Fetches what will follow, one at a time, so that it needs no network when its turn comes. */
   async prefetch(track: Track): Promise<void> {
     const count = (this.prefetchCount += 1);
@@ -86,7 +95,7 @@ export class Queue {
     const order = this.orderAfter(item).filter(canPlay);
     const items: AudioItem[] = [];
     let endsAt = Date.now() + msLeftIn(place);
-    const lengthMs = ({ duration_sec }: AudioItem) => 1000 * Math.max(1, duration_sec);
+    const lengthMs = (next: AudioItem) => Math.max(1000, msLeftIn(this.startOf(next)));
     const add = (next: AudioItem) => {
       items.push(next);
       endsAt += lengthMs(next);
@@ -118,8 +127,10 @@ export class Queue {
       .filter((other) => collectionOf(other) === collection && !other.loop);
     const at = all.findIndex(({ id }) => id === item.id);
     const others = [...all.slice(at + 1), ...all.slice(0, Math.max(0, at))];
-    // Unheard stories come first, and then those heard longest ago.
-    others.sort((a, b) => heardIds.indexOf(a.id) - heardIds.indexOf(b.id));
+    // New stories come first, then those left part-way, and then those heard longest ago.
+    const rankOf = (other: AudioItem) =>
+      2 * heardIds.indexOf(other.id) + Number(this.startOf(other).position > BARELY_STARTED);
+    others.sort((a, b) => rankOf(a) - rankOf(b));
     return at < 0 ? others : [...others, item];
   }
 }

@@ -5,6 +5,7 @@ import { IdleDimmer } from '@/components/sleep/IdleDimmer';
 import { Scrubber } from '@/components/sleep/Scrubber';
 import { signOut } from '@/stores/session-lifecycle';
 
+import { phone as device } from '../../../test/jest/phone';
 import { openTab, press, renderApp, server, setOnline } from '../../../test/jest/render-app';
 import { phone } from '../../../test/support/fake-expo-audio';
 import { mediaFiles } from '../../../test/support/memory-media-files';
@@ -99,6 +100,32 @@ test('after a restart the last mix waits in the mini player, and one tap plays i
   expect(await screen.findByText(`${rain.title} + ${surf.title}`)).toBeOnTheScreen();
   await press('Play');
   await waitFor(() => expect(phone.audible()).toHaveLength(2));
+});
+
+test('what the first release stored opens whole: its background sound, place and download', async () => {
+  await openWellbeing();
+  await screen.findByText(story.title);
+  const run = await device.sql;
+  const store = (key, value) =>
+    run('insert or replace into stored_values values (?, ?)', [key, JSON.stringify(value)]);
+  await store('listening', {
+    version: 1,
+    timerMinutes: 30,
+    backgroundId: rain.id,
+    backgroundLevel: 0.8,
+    favouriteIds: [],
+    recent: [{ id: story.id, position: 120 }],
+  });
+  const file = { name: '1.m4a', bytes: 1, pinned: true, usedAt: 1 };
+  await store('downloads', { version: 1, kept: { [story.audio_url]: file } });
+  mediaFiles.files.set(file.name, story.audio_url);
+  await renderApp();
+
+  await press(/10 min left/);
+  expect(await screen.findByRole('button', { name: 'Remove download' })).toBeOnTheScreen();
+  expect(await screen.findByLabelText(`${rain.title} volume`)).toHaveAccessibilityValue({
+    text: '80%',
+  });
 });
 
 test('with a timer set, the mini player still tells of a story that fails over its sound', async () => {
