@@ -185,19 +185,19 @@ test('a row can leave the end of the list while its size is being reported', asy
   const therapist = await people.therapist();
   const { connections } = await addClients(people, therapist, 25);
   const { page, faults } = await open(therapist, { path: '/app/clients' });
-  await button(page, /^Client \d+,/)
-    .first()
-    .hover();
-  await page.mouse.wheel(0, 5000);
-  await expect(button(page, /^Client (1|25),/).last()).toBeInViewport();
+  await rows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(button(page, /^Client 25,/)).toBeInViewport({ timeout: 1000 });
+  }).toPass();
 
   // A browser reports a row's size from a timer. These are held until the list is shorter.
-  await page.evaluate(() => {
+  await rows(page).evaluateAll((all) => {
     const [held, setTimer] = [[], setTimeout];
     window.held = held;
     window.setTimeout = (work, ms) => (ms === 0 ? held.push(work) : setTimer(work, ms));
+    for (const row of all) row.style.paddingBottom = '9px';
   });
-  await page.setViewportSize({ width: 380, height: 844 });
   await page.waitForFunction(() => window.held.length > 5);
   await therapist.api.changeConnection({ params: connections[12], body: { status: 'ended' } });
   await expect(page.getByText('24 active')).toBeAttached();

@@ -33,7 +33,7 @@ test('a client in Texas finds a therapist, is declined with a reason, and connec
   const { page: desk } = await open(first);
 
   await phone.getByRole('searchbox').fill('texas');
-  await press(phone, /Texas$/);
+  await press(phone, 'Licensed in Texas');
   await expect(phone.getByText('Kim Elsewhere')).toBeHidden();
   await press(phone, /Alex Example/, 'Connect');
   const form = phone.getByRole('dialog');
