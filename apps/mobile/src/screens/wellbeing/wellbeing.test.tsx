@@ -84,7 +84,7 @@ test('favourites and the catalog survive an offline restart, and uncached audio 
   expect(stories.getByText('Available when online')).toBeOnTheScreen();
   expect(phone.players).toEqual([]);
   await press('See all: Favourites');
-  await press(/^Sample Rain.*Loops/);
+  await press('Loops · Rain');
   await waitFor(() => expect(phone.audible()).toHaveLength(1));
 });
 
