@@ -51,7 +51,7 @@ test('a therapist can read the privacy page, and a deletion that fails says so',
   await renderApp(server.addTherapist());
   await press('Settings');
   await press('Privacy');
-  await screen.findByText(/^Your moods and your journal are shown only to you/);
+  await screen.findByText(/^Your moods, your journal and your shortlist are shown only to you/);
   await press('Back');
   expect(screen.queryByText('Daily mood reminder')).toBeNull();
 
