@@ -91,7 +91,7 @@ export function AppLockRow() {
             <>
               <ChoosePin onSaved={showOptions} />
               <Text variant="caption" tone="quiet" className="text-center">
-                It’s for this device only. If you forget it, we email you a code.
+                For this device only. An emailed code resets it.
               </Text>
             </>
           )}

@@ -69,7 +69,7 @@ export function PinPad({ message, isError, disabled, extraKey, onEntered }: Prop
             key={place}
             className={clsx(
               'h-4 w-4 rounded-full border-2',
-              place < count ? 'border-action bg-action' : 'border-outline',
+              place < count ? 'border-action bg-action' : 'border-quiet',
             )}
           />
         ))}

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HelpNowButton } from '@/components/help/HelpNow';
@@ -43,6 +43,8 @@ function AudioButton() {
 
 export function LockScreen() {
   const { bottom } = useSafeAreaInsets();
+  // On a small phone the keys need the icon's room.
+  const hasRoom = useWindowDimensions().height >= 700;
   const biometrics = useBiometrics();
   const allowsBiometrics = useAppLock(({ lock }) => lock?.biometrics);
   const isAutomatic = useAppLock(({ isByHand }) => !isByHand);
@@ -53,9 +55,11 @@ export function LockScreen() {
       <PageScroll>
         <View className="my-auto gap-4 pt-4">
           <View className="items-center gap-3">
-            <View className="h-14 w-14 items-center justify-center rounded-lg bg-sage-wash">
-              <Icon name="lock-closed" size={26} color="sage" />
-            </View>
+            {hasRoom && (
+              <View className="h-14 w-14 items-center justify-center rounded-lg bg-sage-wash">
+                <Icon name="lock-closed" size={26} color="sage" />
+              </View>
+            )}
             <Text role="heading" variant="title">
               Locked
             </Text>
