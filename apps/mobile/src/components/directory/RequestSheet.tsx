@@ -58,7 +58,12 @@ export function RequestSheet({ therapist, onClose }: { therapist: Therapist; onC
     <Sheet
       title={`Connect with ${therapist.display_name}`}
       onClose={onClose}
-      footer={<Button label="Send request" busy={busy} onPress={submit} />}
+      footer={
+        <>
+          <ErrorNotice error={error} onRetry={submit} />
+          <Button label="Send request" busy={busy} onPress={submit} />
+        </>
+      }
     >
       <RowGroup title="What they’ll see">
         <Row icon="person-outline" label={display_name} detail="Your name" />
@@ -95,7 +100,6 @@ export function RequestSheet({ therapist, onClose }: { therapist: Therapist; onC
         multiline
         limit={TEXT_LIMITS.requestMessage}
       />
-      <ErrorNotice error={error} onRetry={submit} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openTab, press, renderApp, server, type } from '../../../test/jest/render-app';
 
@@ -51,7 +51,8 @@ it('says that a request was accepted, when the cancel comes too late', async () 
   await openTab('Chat');
   await press('Cancel request');
   connection.status = 'active';
-  await press('Cancel request');
+  const inSheet = screen.getAllByRole('button', { name: 'Cancel request' }).at(-1);
+  await act(async () => fireEvent.press(inSheet));
   await screen.findByText('Your request was accepted');
   expect(connection.status).toBe('active');
 });
