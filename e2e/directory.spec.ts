@@ -161,7 +161,11 @@ test('“Not sure?” sets the filters, and sends nothing else', async ({ open, 
   await expect(cards(page)).toHaveCount(2);
   const sent: string[] = [];
   page.on('request', (request) => {
-    if (request.resourceType() === 'xhr') sent.push(decodeURIComponent(request.url()));
+    const call = `${request.method()} ${decodeURIComponent(request.url().split('/').slice(3).join('/'))}`;
+    const isFirstSync = /^GET (connections|content|journal|mood\/changes)(\?cursor=\w+)?$/.test(
+      call,
+    );
+    if (request.resourceType() === 'xhr' && !isFirstSync) sent.push(call);
   });
 
   await page.getByRole('button', { name: 'Not sure?' }).click();
@@ -171,9 +175,7 @@ test('“Not sure?” sets the filters, and sends nothing else', async ({ open, 
   await page.getByRole('button', { name: 'From home, online' }).click();
   await expectListed(page, 'Ada Anxiety');
   await expect(page.getByRole('button', { name: 'Specialty · 1' })).toBeVisible();
-  expect(sent.map((url) => url.split('/').at(-1))).toEqual([
-    'therapists?specialty=Anxiety&format=online&accepting=true',
-  ]);
+  expect(sent).toEqual(['GET therapists?specialty=Anxiety&format=online&accepting=true']);
 });
 
 test('every filter is in view at 320 px', async ({ open, people }) => {

@@ -57,7 +57,8 @@ export function TherapistDetails({ therapist }: { therapist: Therapist }) {
         away && <Notice icon="moon-outline" text={away} />
       )}
       <Essay title="About" text={therapist.bio} />
-      <Card className="gap-3">
+      {/* A keyboard needs somewhere to stop in order to scroll the profile. */}
+      <Card tabIndex={0} className="gap-3">
         <Fact icon="ribbon-outline" text={[credentials, licence].filter(Boolean).join(' · ')} />
         {!licence.includes(licence_region) && <Fact icon="earth-outline" text={licence_region} />}
         <Fact icon="language-outline" text={therapist.languages.join(', ')} />
