@@ -33,7 +33,7 @@ export type ChatEngine = ReturnType<typeof startChatEngine>;
 /** One account's connections and chat on this device. Screens read `store` and call the rest. */
 export function startChatEngine(options: ChatOptions) {
   const { account, transport, newId, onAlert = () => {}, backoffMs = jitteredBackoff } = options;
-  const { api, conditions } = account;
+  const { conditions } = account;
   const controller = new AbortController();
   const { signal } = controller;
   const { store, getState, setState, batch } = createChatStore();
