@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Refusal } from '@therapist-finder/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
@@ -126,4 +127,32 @@ it('shows one notice under the safety line, and being offline comes first', asyn
   expect(shown()).toEqual([true, false, true, false]);
   await setOnline(false);
   expect(shown()).toEqual([true, true, false, false]);
+});
+
+it('marks a message that the server lost in a restore, and still finds it', async () => {
+  const { connection } = await openChat(['In the backup', 'After the backup']);
+  await screen.findByText('After the backup');
+  await setOnline(false);
+  connection.messages.length = connection.client_read_seq = 1;
+  server.state.epoch = 'restored';
+  await setOnline(true);
+  await screen.findByText(/The server was restored from a backup/);
+  expect(screen.getAllByText(/Only on this device/)).toHaveLength(1);
+  expect(screen.getByText('After the backup')).toBeOnTheScreen();
+
+  await press('More options');
+  await press('Search this conversation');
+  await type('Search messages', 'backup');
+  await screen.findByText('2 messages found');
+});
+
+it('says that the daily quota refused a message, and sends it on a later try', async () => {
+  await openChat([]);
+  const refusal = new Refusal('rate_limited', 'Too many messages today.', { retry_after: 3600 });
+  server.network.refuse('message:send', { refusal, times: 1 });
+  await type('Message', 'One more');
+  await press('Send');
+  await screen.findByText('Not sent. Too many messages today.');
+  await press('Try again');
+  await screen.findByLabelText('Sent');
 });
