@@ -2,8 +2,9 @@ import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
 
 import { COMPLETE_PROFILE, startTestServer } from '../../test/test-server';
+import { runOperator } from './run';
 
-const server = await startTestServer({ PUBLIC_URL: 'https://clinic.example.org' });
+const server = await startTestServer();
 afterAll(server.close);
 
 async function applicant() {
@@ -47,7 +48,9 @@ test('pending shows the bio, the photo, and a rejection that no edit wipes', asy
 
   await call('resubmit');
   await edit({ display_name: 'Newer name' });
-  const listing = await server.operator('pending');
+  let listing = '';
+  const settings = { ...server.settings, publicUrl: 'https://clinic.example.org' };
+  await runOperator(settings, ['pending'], (text) => (listing += `${text}\n`));
   expect(listing).toMatch(/^rejected_before +Struck off in 2019$/m);
   expect(listing).toMatch(/^bio +One\n +\| email {2}two$/m);
   expect(listing).toContain(`https://clinic.example.org${edited.photo_url}`);
