@@ -39,7 +39,8 @@ test('a client gets ten requests a day, and ten reports', async () => {
   const { status, headers } = await ask();
   expect([status, Number(headers.get('retry-after')) > 23 * 3600]).toEqual([429, true]);
 
-  const report = () => client.attempt('reportPeer', { params, body: { reason: 'Sample' } });
+  const report = (_, index) =>
+    client.attempt('reportPeer', { params, body: { reason: `Sample ${index}` } });
   const replies = await Promise.all(Array.from({ length: 11 }, report));
   expect(replies.map(({ status }) => status).sort()).toEqual([...Array(10).fill(204), 429]);
 });
