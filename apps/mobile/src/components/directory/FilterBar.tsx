@@ -107,10 +107,7 @@ export function FilterBar({ filters, onChange, onChooseRegion }: Props) {
         onPress={() => set({ accepting: accepting ? undefined : true })}
       />
       {town && <Chip label={`In ${town}`} selected onPress={() => set({ town: undefined })} />}
-      <Touchable
-        className="min-h-11 justify-center rounded-xl px-1"
-        onPress={() => setAsking(true)}
-      >
+      <Touchable className="min-h-11 justify-center rounded-sm" onPress={() => setAsking(true)}>
         <Text variant="captionStrong" tone="sage">
           Not sure?
         </Text>

@@ -104,7 +104,7 @@ export function FindScreen() {
             <ErrorNotice error={error} onRetry={fetchNextPage} />
           )}
           {isFetchingNextPage && <LoadingCards count={1} />}
-          {therapists && !hasNextPage && !find.searchProblem && (
+          {Boolean(therapists?.length) && !hasNextPage && (
             <Button
               label="Refresh"
               icon="refresh"
