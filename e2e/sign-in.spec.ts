@@ -8,6 +8,8 @@ test('signing up works by keyboard alone, and one address is one account however
   const { page } = await open();
   await expect(page.getByText('It does not replace professional medical advice.')).toBeVisible();
   await expectAccessible(page);
+  // Help now comes first.
+  await page.keyboard.press('Tab');
   await page.keyboard.press('Tab');
   await page.keyboard.type('Sam@Example.org ');
   await page.keyboard.press('Enter');
