@@ -1,6 +1,6 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
 
-import { formatDay, formatTime, formatTimeAgo, localDay } from './dates';
+import { formatDay, formatClockTime, formatTimeAgo, localDay } from './dates';
 
 const now = new Date(2030, 0, 10, 0, 30).getTime();
 
@@ -27,7 +27,11 @@ it('follows a change of time zone that only Intl knows of, as on Hermes', () => 
     zone.mockReturnValue({ timeZone });
     vi.advanceTimersByTime(2000);
     const instant = '2030-01-15T23:30:00Z';
-    return [localDay(instant), formatTime(instant).slice(0, 4), formatDay('2030-01-15', instant)];
+    return [
+      localDay(instant),
+      formatClockTime(instant).slice(0, 4),
+      formatDay('2030-01-15', instant),
+    ];
   };
   expect(landIn('Asia/Tokyo')).toEqual(['2030-01-16', '8:30', 'Yesterday']);
   expect(landIn('America/Los_Angeles')).toEqual(['2030-01-15', '3:30', 'Today']);

@@ -64,7 +64,7 @@ export function formatDate(
   return formatter.format(new Date(input));
 }
 
-export function formatTime(input: DateInput): string {
+export function formatClockTime(input: DateInput): string {
   return formatDate(input, 'time');
 }
 
@@ -80,7 +80,7 @@ export function formatDay(input: DateInput, now: DateInput, length: 'short' | 'l
 }
 
 export function formatTimeOrDay(input: DateInput, now: DateInput): string {
-  return localDay(input) === localDay(now) ? formatTime(input) : formatDay(input, now);
+  return localDay(input) === localDay(now) ? formatClockTime(input) : formatDay(input, now);
 }
 
 export function formatTimeAgo(input: DateInput, now: number): string {

@@ -8,7 +8,7 @@ import { useCopy } from '@/hooks/useCopy';
 import { useLargeText } from '@/hooks/useLargeText';
 import { readSharedItem } from '@/lib/chat/shared-items';
 import type { BubbleRow } from '@/lib/chat/thread-rows';
-import { formatTime } from '@/lib/dates';
+import { formatClockTime } from '@/lib/dates';
 
 import { MessageText } from './MessageText';
 import { SharedItemCard } from './SharedItemCard';
@@ -78,7 +78,7 @@ export const Bubble = memo(function Bubble(props: Props) {
       {endsGroup && (
         <View className="flex-row items-center gap-1 pb-1.5 pt-1">
           <Text variant="small" tone="quiet">
-            {delivery === 'sending' ? 'Sending…' : formatTime(createdAt)}
+            {delivery === 'sending' ? 'Sending…' : formatClockTime(createdAt)}
             {delivery === 'lost' && ' · Only on this device'}
           </Text>
           {delivery === 'sent' && <Icon name="checkmark" size={14} color="quiet" label="Sent" />}

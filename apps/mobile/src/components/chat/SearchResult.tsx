@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useMinute } from '@/hooks/useMinute';
 import { excerpt, type SearchEntry } from '@/lib/chat/search';
-import { formatDay, formatTime } from '@/lib/dates';
+import { formatDay, formatClockTime } from '@/lib/dates';
 
 interface Props {
   entry: SearchEntry;
@@ -22,7 +22,7 @@ export function SearchResult({ entry: { message, text }, author, words, onPress 
           {author}
         </Text>
         <Text variant="caption" tone="quiet">
-          {`${formatDay(at, useMinute())} · ${formatTime(at)}`}
+          {`${formatDay(at, useMinute())} · ${formatClockTime(at)}`}
         </Text>
       </View>
       <Text tone="second" numberOfLines={2}>

@@ -5,7 +5,7 @@ import { HeldMark } from '@/components/diary/HeldMark';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { formatDay, formatTime } from '@/lib/dates';
+import { formatDay, formatClockTime } from '@/lib/dates';
 import type { EntrySummary } from '@/lib/journal/entries';
 
 export function EntryCard({ entry, today }: { entry: EntrySummary; today: string }) {
@@ -16,7 +16,7 @@ export function EntryCard({ entry, today }: { entry: EntrySummary; today: string
     <Card className="gap-1" onPress={() => navigation.navigate('JournalEntry', { entryId: id })}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="caption" tone="quiet" className="shrink">
-          {`${formatDay(createdAt, today, 'long')} · ${formatTime(createdAt)}`}
+          {`${formatDay(createdAt, today, 'long')} · ${formatClockTime(createdAt)}`}
         </Text>
         {recovered && <Tag icon="git-branch-outline" label="Recovered" />}
       </View>

@@ -8,12 +8,12 @@ import { Text } from '@/components/ui/Text';
 import { useListening, usePlayback } from '@/hooks/usePlayback';
 import type { PlaybackState } from '@/lib/audio/playback-state';
 import { EXTRA_MINUTES, TIMER_MINUTES } from '@/lib/audio/sleep-timer';
-import { formatTime } from '@/lib/dates';
+import { formatClockTime } from '@/lib/dates';
 import { playback } from '@/stores/playback';
 
 function noteFor({ stopsAt, runsOutAt, stoppedByTimer }: PlaybackState): string {
-  if (runsOutAt) return `Ends early, at ${formatTime(runsOutAt)}`;
-  if (stopsAt) return `Stops at ${formatTime(stopsAt)}`;
+  if (runsOutAt) return `Ends early, at ${formatClockTime(runsOutAt)}`;
+  if (stopsAt) return `Stops at ${formatClockTime(stopsAt)}`;
   return stoppedByTimer ? 'Stopped by the timer' : 'Starts when you play';
 }
 

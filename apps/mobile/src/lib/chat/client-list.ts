@@ -1,6 +1,6 @@
 import { foldForSearch, type Connection } from '@therapist-finder/contract';
 
-import { formatDate, formatTime } from '../dates';
+import { formatDate, formatClockTime } from '../dates';
 import { activeConversations, needingReply } from './selectors';
 
 export type ClientListItem =
@@ -42,7 +42,7 @@ export function nextNeedingReply(waiting: Connection[], currentId?: string) {
 }
 
 const day = (at: string) => formatDate(at, 'dateAndYear');
-const dayAndTime = (at: string) => `${day(at)}, ${formatTime(at)}`;
+const dayAndTime = (at: string) => `${day(at)}, ${formatClockTime(at)}`;
 
 /** When each joined, by connection id, for clients who share a name with another. */
 export function joinedLabels(connections: Record<string, Connection>): Record<string, string> {

@@ -1,6 +1,6 @@
 import type { Connection } from '@therapist-finder/contract';
 
-import { formatDate, formatTime, localDay } from '../dates';
+import { formatDate, formatClockTime, localDay } from '../dates';
 import type { TitleOf } from './search';
 import { isClientIn } from './selectors';
 import { readSharedItem } from './shared-items';
@@ -34,7 +34,7 @@ export function writeTranscript(sources: Sources): string {
   function add(at: string, author: string, text: string) {
     if (localDay(at) !== day) blocks.push(`== ${formatDate(at, 'fullDate')} ==`);
     day = localDay(at);
-    blocks.push(`${formatTime(at)}, ${author}\n${indent(text)}`);
+    blocks.push(`${formatClockTime(at)}, ${author}\n${indent(text)}`);
   }
 
   const clientName = isClientIn(connection) ? ownName : peer.display_name;
