@@ -8,14 +8,19 @@ import type { BrowserContext, Locator } from '@playwright/test';
 export async function paceTaps(context: BrowserContext) {
   await context.addInitScript(() => {
     let last = 0;
-    const redate = (event: MouseEvent) => {
-      if (event.type === 'mouseup') {
-        last = event.detail > 1 ? last + 300 : Math.max(event.timeStamp, last + 1000);
-      }
-      Object.defineProperty(event, 'timeStamp', { value: last });
-    };
-    document.addEventListener('mouseup', redate, true);
-    document.addEventListener('click', redate, true);
+    // The listener has no name, since the benchmarks' loader wraps named functions in a helper.
+    for (const type of ['mouseup', 'click'] as const) {
+      document.addEventListener(
+        type,
+        (event) => {
+          if (type === 'mouseup') {
+            last = event.detail > 1 ? last + 300 : Math.max(event.timeStamp, last + 1000);
+          }
+          Object.defineProperty(event, 'timeStamp', { value: last });
+        },
+        true,
+      );
+    }
   });
 }
 
