@@ -9,6 +9,7 @@ export const QUOTAS = {
   /** Of everything but messages and photos. */
   writtenBytes: { max: 300e6, windowMs: DAY_MS },
   newAccountsPerNetwork: { max: 100, windowMs: DAY_MS },
+  furtherAccountsPerNetwork: { max: 1, windowMs: 5 * 60_000 },
   /** Of any kind, refused ones too. Past this the socket is closed. */
   socketEvents: { max: 3000, windowMs: 60_000 },
 } as const;

@@ -7,7 +7,7 @@ import type { Services } from '../../platform/services';
 import { readProfile } from '../profiles/queries';
 import { deleteOldCodes } from './codes';
 import { labelFor } from './device-label';
-import { sendCode } from './send-code';
+import { createCodeSender } from './send-code';
 import { endSession, listSessions, revokeSessions } from './sessions';
 import { signIn, withCode } from './sign-in';
 import { expireSockets } from './socket-expiry';
@@ -18,14 +18,24 @@ export function authRoutes(api: Api, services: Services): void {
   background.addUpkeep(() => deleteOldCodes(db.owner));
   expireSockets(services);
 
-  api.handle('requestCode', ({ body, request }) =>
-    sendCode(services, body.email, normalizeIP(request.ip)),
+  // Nobody on the same network, or holding a lost phone, may keep a person from signing in or out.
+  const unmetered = { unmetered: true };
+  const sendCode = createCodeSender(services);
+
+  api.handle(
+    'requestCode',
+    ({ body, request }) => sendCode(body.email, normalizeIP(request.ip)),
+    unmetered,
   );
 
-  api.handle('signIn', ({ body, request }) => {
-    const device_label = body.device_label || labelFor(request.headers['user-agent']);
-    return signIn(services, { ...body, device_label }, normalizeIP(request.ip));
-  });
+  api.handle(
+    'signIn',
+    ({ body, request }) => {
+      const device_label = body.device_label || labelFor(request.headers['user-agent']);
+      return signIn(services, { ...body, device_label }, normalizeIP(request.ip));
+    },
+    unmetered,
+  );
 
   api.handle('confirmCode', async ({ body, caller, request }) => {
     const { email } = await readProfile(db.owner, caller.id);
@@ -36,9 +46,6 @@ export function authRoutes(api: Api, services: Services): void {
     await endSession(db.owner, caller);
     events.signOut(caller.id, caller.tokenHash);
   });
-
-  // Whoever holds a lost phone must not be able to keep its owner from signing it out.
-  const unmetered = { unmetered: true };
 
   api.handle(
     'listSessions',

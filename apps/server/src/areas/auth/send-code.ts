@@ -1,12 +1,13 @@
 import { codeLifetimeMs, Refusal, SIGN_IN_LIMITS } from '@therapist-finder/contract';
 
+import { createDuplicateFilter } from '../../platform/duplicate-filter';
 import { scaled, tooMany } from '../../platform/limits/limits';
 import { isRefusedAddress } from '../../platform/mail';
 import type { Services } from '../../platform/services';
 import { findAccount } from '../profiles/queries';
 import { isUsable, planNextCode } from './code-rules';
 import { addCode, DATABASE_NOW, lockCodes, removeCode, type NewCode } from './codes';
-import { createNetworkLimit } from './network-limit';
+import { codesPerNetwork, retriesPerNetwork } from './network-limits';
 
 function textFor({ code, isLong }: NewCode): string {
   const whyLong = `It is long because many codes were asked for or tried, perhaps by someone else. Paste it, or type it as ${code.match(/\d{3}/g)!.join(' ')}.`;
@@ -45,35 +46,42 @@ function pointToLongCode({ detail }: Refusal, advice: string): Refusal {
 }
 
 /** Answers the same whether or not the address has an account. */
-export async function sendCode(services: Services, email: string, network: string) {
+export function createCodeSender(services: Services) {
   const { db, cipher, settings, log } = services;
-  const perNetwork = createNetworkLimit(services, network);
+  const isFirstRefusal = createDuplicateFilter();
 
-  const code = await db.transaction(async (tx) => {
-    const codes = await lockCodes(tx, cipher, email);
-    const plan = planNextCode(codes, scaled(SIGN_IN_LIMITS.unusedCodes, settings), DATABASE_NOW);
-    if (!plan.kind) {
-      const refusal = tooMany('codes were asked for', plan.waitMs);
-      throw pointToLongCode(refusal, 'Use the long code that we have already emailed you.');
+  return async function sendCode(email: string, network: string) {
+    const perNetwork = codesPerNetwork(services, network);
+    const code = await db.transaction(async (tx) => {
+      const codes = await lockCodes(tx, cipher, email);
+      const plan = planNextCode(codes, scaled(SIGN_IN_LIMITS.unusedCodes, settings), DATABASE_NOW);
+      if (!plan.kind) {
+        const refusal = tooMany('codes were asked for', plan.waitMs);
+        throw pointToLongCode(refusal, 'Use the long code that we have already emailed you.');
+      }
+      let refusal = await perNetwork.spend(tx);
+      if (refusal && !isFirstRefusal(cipher.keyedHash('refused', network, email))) {
+        refusal = await retriesPerNetwork(services, network).spend(tx);
+      }
+      return refusal ?? addCode(tx, cipher, email, plan.kind);
+    });
+
+    if (code instanceof Refusal) {
+      // Not awaited, or the reply's timing would show whether the account exists.
+      sendSpareCode(services, email).catch((error) => log.failure('sending a spare code', error));
+      throw pointToLongCode(code, 'If you have an account, use the long code that we emailed you.');
     }
-    return (await perNetwork.spend(tx)) ?? addCode(tx, cipher, email, plan.kind);
-  });
 
-  if (code instanceof Refusal) {
-    // Not awaited, or the reply's timing would show whether the account exists.
-    sendSpareCode(services, email).catch((error) => log.failure('sending a spare code', error));
-    throw pointToLongCode(code, 'If you have an account, use the long code that we emailed you.');
-  }
-
-  try {
-    await mailCode(services, email, code);
-  } catch (error) {
-    log.failure('sending a sign-in code', error);
-    if (isRefusedAddress(error)) {
-      throw Refusal.ofFields({ email: 'Mail to this address was refused. Check its spelling.' });
+    try {
+      await mailCode(services, email, code);
+    } catch (error) {
+      log.failure('sending a sign-in code', error);
+      if (isRefusedAddress(error)) {
+        throw Refusal.ofFields({ email: 'Mail to this address was refused. Check its spelling.' });
+      }
+      await perNetwork.refund(db.owner);
+      throw new Refusal('unavailable', 'The email could not be sent. Try again in a moment.');
     }
-    await perNetwork.refund(db.owner);
-    throw new Refusal('unavailable', 'The email could not be sent. Try again in a moment.');
-  }
-  return { sent: true as const, ...(code.isLong && { long_code: true as const }) };
+    return { sent: true as const, ...(code.isLong && { long_code: true as const }) };
+  };
 }

@@ -1,19 +1,17 @@
 import {
   newAccountSchema,
   parseOrRefuse,
-  QUOTAS,
   Refusal,
   type RouteRequest,
   type Session,
 } from '@therapist-finder/contract';
 
 import type { Queryable } from '../../platform/database/database';
-import { scaled, createStoredLimit } from '../../platform/limits/limits';
 import type { Services } from '../../platform/services';
 import { createAccount, findAccount, readProfile } from '../profiles/queries';
 import { inheritBlocksAndReports } from '../safety/rejoining';
 import { redeemCode } from './codes';
-import { createNetworkLimit } from './network-limit';
+import { accountsPerNetwork, codesPerNetwork } from './network-limits';
 import { startSession, suspended } from './sessions';
 
 type Attempt = RouteRequest<'signIn'>['body'];
@@ -31,26 +29,18 @@ export async function withCode<Result>(
   const outcome = await services.db.transaction(async (tx) => {
     const { problem, kind } = await redeemCode(tx, services.cipher, email, code);
     if (problem) return Refusal.ofFields({ code: problem });
-    if (kind !== 'spare') await createNetworkLimit(services, network).refund(tx);
+    if (kind !== 'spare') await codesPerNetwork(services, network).refund(tx);
     return work(tx);
   });
   if (outcome instanceof Refusal) throw outcome;
   return outcome;
 }
 
-async function signUp(
-  { cipher, settings }: Services,
-  tx: Queryable,
-  attempt: Attempt,
-  network: string,
-) {
-  await createStoredLimit(
-    'accounts were made from this network today',
-    cipher.keyedHash('new accounts', network),
-    scaled(QUOTAS.newAccountsPerNetwork, settings),
-  ).spend(tx);
+async function signUp(services: Services, tx: Queryable, attempt: Attempt, network: string) {
+  const refusal = await accountsPerNetwork(services, network).spend(tx);
+  if (refusal) throw refusal;
   const id = await createAccount(tx, attempt.email, parseOrRefuse(newAccountSchema, attempt));
-  await inheritBlocksAndReports(tx, cipher, { id, email: attempt.email });
+  await inheritBlocksAndReports(tx, services.cipher, { id, email: attempt.email });
   return id;
 }
 

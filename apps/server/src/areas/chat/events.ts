@@ -1,24 +1,11 @@
 import type { Message } from '@therapist-finder/contract';
 
+import { createDuplicateFilter } from '../../platform/duplicate-filter';
 import type { Services } from '../../platform/services';
 import type { Device } from '../../platform/sockets/sockets';
 import { readMessagesAt, type MessagePlace } from './queries';
 
-const REMEMBERED_PUSHES = 20_000;
-
 const keyOf = ({ connection_id, seq }: MessagePlace) => `${connection_id} ${seq}`;
-
-/** Returns a test that passes only the first time it sees a key, for as long as it remembers. */
-function createDuplicateFilter(): (key: string) => boolean {
-  let recent = new Set<string>();
-  let older = new Set<string>();
-  return (key) => {
-    if (recent.has(key) || older.has(key)) return false;
-    if (recent.size === REMEMBERED_PUSHES) [older, recent] = [recent, new Set()];
-    recent.add(key);
-    return true;
-  };
-}
 
 /** Other processes get a message's place only, and read it if they have a device to push it to. */
 export function createMessagePusher({ db, cipher, sockets, events }: Services) {

@@ -30,7 +30,7 @@ export type Call<Name extends RouteName> = RouteRequest<Name> & {
 interface RouteOptions {
   /** Runs before the body is read, and may refuse or wait. */
   beforeBody?(caller: Caller, reply: FastifyReply): Promise<void>;
-  /** Outside the person's write quota and queue, which another of their devices can fill. */
+  /** Outside the limits that someone else can use up: a network's, or those a person's devices share. */
   unmetered?: boolean;
 }
 
@@ -110,7 +110,7 @@ export function createApi(
         method: route.method,
         url: route.path,
         bodyLimit: route.upload ? BYTE_LIMITS.photo : BYTE_LIMITS.requestBody,
-        onRequest: route.public ? limitNetwork : identify,
+        onRequest: route.public ? (unmetered ? [] : limitNetwork) : identify,
         async preParsing(request, reply) {
           if (isWrite) writeGuard.requireWritable();
           await beforeBody?.(callers.get(request)!, reply);
@@ -125,10 +125,8 @@ export function createApi(
           }
           const call: unknown = { ...parts, caller, request, reply };
           const run = () => handler(call as Call<Name>);
-          if (unmetered) return reply.send(await run());
-          return reply.send(
-            await (caller ? queues.byPerson.run(caller.id, run) : queueByNetwork(request, run)),
-          );
+          if (!caller) return reply.send(await queueByNetwork(request, run));
+          return reply.send(await (unmetered ? run() : queues.byPerson.run(caller.id, run)));
         },
       });
     },

@@ -123,16 +123,15 @@ test('one network gets 6,000 calls a minute, scaled, and is told how long to wai
   }
 });
 
-test('a device that is signed in has those calls to itself', async () => {
+test('a device that is signed in has those calls to itself, and signing in needs none', async () => {
   const strict = await startTestServer({ RATE_LIMIT_SCALE: '0.01' });
   try {
     const greedy = await strict.signUp('client');
-    // At this scale a network makes one account a day.
-    await strict.query('delete from limit_hits');
     const neighbour = await strict.signUp('client');
     expect((await statusesOf(61, () => greedy.attempt('getMe'))).slice(-2)).toEqual([200, 429]);
     expect((await statusesOf(61, () => strict.stranger.attempt('getMe'))).at(-1)).toBe(429);
     expect((await neighbour.attempt('getMe')).status).toBe(200);
+    expect((await strict.signUp('client', { email: neighbour.email })).id).toBe(neighbour.id);
   } finally {
     await strict.close();
   }

@@ -55,10 +55,13 @@ describe('at a hundredth of the daily quotas', () => {
   // Lets the tests make their people, as if each came from a network of their own.
   const forgetNetwork = () => strict.query('delete from limit_hits');
 
-  test('a network makes one account, and those who have one still sign in', async () => {
+  test('a network makes one account, then one in five minutes, and members still sign in', async () => {
     const { email } = await strict.signUp('client');
+    await strict.signUp('client');
     await expect(strict.signUp('client')).rejects.toThrow('accounts were made from this network');
     await strict.signUp('client', { email });
+    await strict.query(`update limit_hits set expires_at = expires_at - interval '5 min'`);
+    await strict.signUp('client');
   });
 
   test('a person sends 50 messages, and is told how long to wait', async () => {
