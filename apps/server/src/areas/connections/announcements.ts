@@ -14,7 +14,7 @@ export function pushConnection({ events }: Services, id: string, to: string[]): 
 export function registerAnnouncements(services: Services): void {
   const { db, cipher, sockets, events, background } = services;
 
-  events.on<string>('connection', async (batch) => {
+  events.on('connection', async (batch) => {
     for (const { to, data: id } of batch) {
       for (const userId of to) {
         const viewer = sockets.devicesOf(userId)[0]?.data;

@@ -1,11 +1,11 @@
 import { Mutex } from 'async-mutex';
 
 import type { Log } from '../log';
-import type { Relay } from './relay';
-import type { Device, Emission, RelayedEvent, Sockets } from './sockets';
+import { unpack, type Relay, type RelayedEvent } from './relay';
+import type { Device, Emission, Sockets } from './sockets';
 
 /** Pushes events of one kind to the devices on this process. */
-type Handler<Data> = (events: RelayedEvent<Data>[]) => void | Promise<void>;
+type Handler = (events: RelayedEvent[]) => void | Promise<void>;
 
 /** Splits a batch wherever the kind changes. */
 function groupConsecutive(batch: RelayedEvent[]): RelayedEvent[][] {
@@ -20,19 +20,17 @@ function groupConsecutive(batch: RelayedEvent[]): RelayedEvent[][] {
 
 /** Gets what has been committed to people's devices, whichever process they are connected to. */
 export function createEvents(sockets: Sockets, relay: Relay, log: Log) {
-  const handlers = new Map<string, Handler<never>>();
+  const handlers = new Map<string, Handler>();
   const mutex = new Mutex();
 
-  function on<Data>(kind: string, handler: Handler<Data>): void {
-    handlers.set(kind, handler);
-  }
+  const on = (kind: string, handler: Handler) => void handlers.set(kind, handler);
 
   /** One batch at a time, so that an older state never arrives after a newer one. */
   const deliver = (batch: RelayedEvent[]) =>
     mutex
       .runExclusive(async () => {
         for (const group of groupConsecutive(batch)) {
-          await handlers.get(group[0]!.kind)!(group as RelayedEvent<never>[]);
+          await handlers.get(group[0]!.kind)!(group);
         }
       })
       .catch((error: unknown) => {
@@ -40,9 +38,9 @@ export function createEvents(sockets: Sockets, relay: Relay, log: Log) {
         sockets.resync(batch.flatMap(({ to }) => to).flatMap(sockets.devicesOf));
       });
 
-  sockets.io.on('events', deliver);
-  on<Emission>('emit', (events) => events.forEach(({ to, data }) => sockets.emit(to, data)));
-  on<string | undefined>('sign_out', (events) => {
+  sockets.io.on('events', (packed) => deliver(packed.map(unpack)));
+  on('emit', (events) => events.forEach(({ to, data }) => sockets.emit(to, JSON.parse(data))));
+  on('sign_out', (events) => {
     for (const { to, data } of events) sockets.disconnect(to[0]!, data);
   });
 
@@ -61,13 +59,13 @@ export function createEvents(sockets: Sockets, relay: Relay, log: Log) {
     /** Emits a socket event that holds no private text, on every process. */
     emit(to: string[], emission: Emission, except?: Device): void {
       sockets.emit(to, emission, except);
-      relay.publish({ kind: 'emit', to, data: emission });
+      relay.publish({ kind: 'emit', to, data: JSON.stringify(emission) });
     },
 
     /** Closes the sockets of one token, or all of the person's. */
     signOut(userId: string, tokenHash?: string): void {
       sockets.disconnect(userId, tokenHash);
-      relay.publish({ kind: 'sign_out', to: [userId], data: tokenHash });
+      relay.publish({ kind: 'sign_out', to: [userId], data: tokenHash ?? '' });
     },
   };
 }

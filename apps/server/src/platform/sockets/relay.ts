@@ -6,12 +6,27 @@ import pg from 'pg';
 
 import type { Database } from '../database/database';
 import type { Log } from '../log';
-import type { RelayedEvent, Sockets } from './sockets';
+import type { Sockets } from './sockets';
 
 /** A NOTIFY holds 8,000 bytes. Past that the adapter goes through a table, and loses the order. */
 const BATCH_BYTES = 7500;
 /** Batch events for this long. A lone event goes at once. */
 const BATCH_MS = 20;
+
+/** What one process tells the others, for the people in `to`. It carries ids, and never text. */
+export interface RelayedEvent {
+  kind: string;
+  to: string[];
+  data: string;
+}
+
+/** As one line, more events fit a notification. With objects, chat is a tenth slower. */
+const pack = ({ kind, to, data }: RelayedEvent) => `${kind}|${to.join()}|${data}`;
+
+export function unpack(packed: string): RelayedEvent {
+  const [kind, to, ...data] = packed.split('|');
+  return { kind: kind!, to: to!.split(','), data: data.join('|') };
+}
 
 export interface Relay {
   publish(event: RelayedEvent): void;
@@ -59,7 +74,7 @@ function createAdapterPool(db: Database, log: Log, onListening: () => void) {
 /** Carries events between the processes that share a PostgreSQL database. */
 export async function openRelay(db: Database, sockets: Sockets, log: Log): Promise<Relay> {
   const { io } = sockets;
-  const queue: RelayedEvent[] = [];
+  const queue: string[] = [];
   let sending: Promise<void> | undefined;
 
   let onFirstListening: () => void;
@@ -74,7 +89,7 @@ export async function openRelay(db: Database, sockets: Sockets, log: Log): Promi
   );
   await listening;
 
-  function takeBatch(): RelayedEvent[] {
+  function takeBatch(): string[] {
     let bytes = 0;
     const overflow = queue.findIndex(
       (event) => (bytes += JSON.stringify(event).length + 1) > BATCH_BYTES,
@@ -92,7 +107,7 @@ export async function openRelay(db: Database, sockets: Sockets, log: Log): Promi
 
   return {
     publish(event) {
-      queue.push(event);
+      queue.push(pack(event));
       sending ??= send();
     },
     async close() {

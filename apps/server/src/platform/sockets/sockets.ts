@@ -16,14 +16,7 @@ import { createMemoryLimit, scaled, tooMany } from '../limits/limits';
 import type { Settings } from '../settings';
 
 type UncheckedEvents = Record<keyof ClientEvents, (...args: unknown[]) => void>;
-type ProcessEvents = { events: (batch: RelayedEvent[]) => void };
-
-/** What one process tells the others, for the people in `to`. It carries ids, and never text. */
-export interface RelayedEvent<Data = unknown> {
-  kind: string;
-  to: string[];
-  data: Data;
-}
+type ProcessEvents = { events: (packed: string[]) => void };
 
 export type Io = Server<UncheckedEvents, ServerEvents, ProcessEvents, Caller>;
 export type Device = Socket<UncheckedEvents, ServerEvents, ProcessEvents, Caller>;
