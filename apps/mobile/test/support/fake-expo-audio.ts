@@ -17,6 +17,7 @@ class FakePlayer {
   starved = false;
   failed = false;
   private ended = false;
+  private isStopping = false;
   private isReleased = false;
   private sinceTick = 0;
   private listener: ((status: unknown) => void) | null = null;
@@ -49,17 +50,19 @@ class FakePlayer {
           ? 'buffering'
           : 'ready';
     const iosWaiting = phone.os === 'ios' && this.wantsToPlay && short;
+    const androidStalled = phone.os === 'android' && this.wantsToPlay && this.starved;
     return {
       currentTime: this.position,
       duration: this.duration,
       loop: this.loop,
       isLoaded: this.isLoaded && !(phone.os === 'android' && short),
       playbackState: phone.os === 'android' ? androidState : 'readyToPlay',
-      timeControlStatus: this.playing
-        ? 'playing'
-        : iosWaiting
-          ? 'waitingToPlayAtSpecifiedRate'
-          : 'paused',
+      timeControlStatus:
+        this.playing || androidStalled
+          ? 'playing'
+          : iosWaiting
+            ? 'waitingToPlayAtSpecifiedRate'
+            : 'paused',
     };
   }
 
@@ -76,7 +79,7 @@ class FakePlayer {
   replace({ uri }: { uri: string }) {
     this.checkOpen();
     Object.assign(this, { uri, position: 0, isLoaded: false, ended: false, failed: false });
-    this.starved = false;
+    this.starved = this.isStopping = false;
     void Promise.resolve().then(() => {
       if (uri !== this.uri) return;
       if (phone.unplayable(uri) || (this.isStream && !phone.online)) return this.fail();
@@ -163,9 +166,13 @@ class FakePlayer {
       return this.emit();
     }
     this.position = this.duration;
-    this.ended = true;
-    if (phone.os === 'ios') this.setWantsToPlay(false);
-    this.emit({ didJustFinish: true });
+    const isAnnounced = this.isStopping;
+    this.isStopping = phone.announcesEndEarly && !isAnnounced;
+    if (!this.isStopping) {
+      this.ended = true;
+      if (phone.os === 'ios') this.setWantsToPlay(false);
+    }
+    if (!isAnnounced) this.emit({ didJustFinish: true });
   }
 }
 
@@ -180,6 +187,8 @@ function freshPhone() {
     /** Android's foreground service is up, or iOS's audio session is active. */
     playsWhileLocked: false,
     lockScreenClaims: 0,
+    /** iOS may announce a recording's end while it still counts as playing, and stop after. */
+    announcesEndEarly: false,
     durationOf: (_uri: string) => RECORDING_SECONDS,
     unplayable: (_uri: string) => false,
   };

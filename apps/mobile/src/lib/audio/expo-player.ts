@@ -32,7 +32,10 @@ function stateOf(
   status: AudioStatus,
   justFinished = false,
 ): PlayerState | null {
-  // First, since on Android each property of the player blocks on the main thread.
+  const atEnd = status.duration > 0 && status.currentTime >= status.duration - END_MARGIN;
+  // iOS announces the end only once, and may still count as playing then.
+  if (justFinished && atEnd) return 'ended';
+  // Early, since on Android each property of the player blocks on the main thread.
   if (status.timeControlStatus === 'playing' && status.isLoaded) return 'playing';
   if (status.playbackState === 'ended') return 'ended';
   if (status.playbackState === 'buffering' || !player.isLoaded) return 'waiting';
@@ -41,7 +44,6 @@ function stateOf(
   if (!player.paused) return status.currentTime === 0 ? 'playing' : 'waiting';
   if (justFinished) return 'ended';
   // Not yet `ended`: were it unplugged headphones, the next story would start on the speaker.
-  const atEnd = status.duration > 0 && status.currentTime >= status.duration - END_MARGIN;
   return atEnd && !status.loop ? null : 'paused';
 }
 

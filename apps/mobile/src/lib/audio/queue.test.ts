@@ -56,6 +56,15 @@ describe.each(['android', 'ios'] as const)('on %s, locked and offline', (os) => 
     expect(phone.players).toEqual([]);
   });
 
+  if (os === 'ios') {
+    test('the next piece starts when the end is announced before the stop', async () => {
+      const { listen } = await goToBed(music);
+      phone.announcesEndEarly = true;
+      expect((await listen(20 * MINUTE)).titles).toEqual([music.title, harp.title]);
+      expect(phone.players).toEqual([]);
+    });
+  }
+
   test('the next unheard story follows, and the lock screen names it', async () => {
     const saved = { timerMinutes: 60, afterStory: 'next', heardIds: [tale.id] };
     const { listen, listening } = await goToBed(story, saved);
