@@ -21,6 +21,7 @@ jest.mock('expo-audio', () => require('../support/fake-expo-audio').expoAudio);
 jest.mock('expo-sqlite/kv-store', () => require('./phone').keyValueStore);
 jest.mock('expo-secure-store', () => require('./phone').secureStore);
 jest.mock('expo-notifications', () => require('./fake-notifications'));
+jest.mock('expo-screen-capture', () => require('./fake-screen-capture'));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'US' }] }));
 jest.mock('@react-native-community/netinfo', () =>
@@ -35,5 +36,7 @@ jest.mock(
 );
 // On Android the picker looks up its four dialogs as it loads.
 for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
-  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({}));
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({
+    dismiss: async () => false,
+  }));
 }

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
+import { useCloseAndroidPicker } from '@/hooks/useCloseAndroidPicker';
 import { SchemeContext } from '@/hooks/usePalette';
 import { formatDate } from '@/lib/dates';
 
@@ -18,6 +19,7 @@ interface Props {
 export function TimeRow({ time, onChange }: Props) {
   const scheme = use(SchemeContext);
   const [onWheel, setOnWheel] = useState<Date>();
+  useCloseAndroidPicker('time');
   // A time of day is picked in UTC, so that no zone or change of clocks can move it.
   const value = new Date(`2000-01-01T${time}:00Z`);
   const shown = formatDate(value, 'time', 'UTC');

@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { parseISO } from 'date-fns/parseISO';
 import { use } from 'react';
 import { Platform } from 'react-native';
 
+import { useCloseAndroidPicker } from '@/hooks/useCloseAndroidPicker';
 import { SchemeContext, usePalette } from '@/hooks/usePalette';
 import { formatDate, localDay } from '@/lib/dates';
 
@@ -17,18 +17,23 @@ export interface DayFieldProps {
   onChange(day: string): void;
 }
 
-// Hermes keeps the old time zone after a flight, and noon stays on its day through most such errors.
-const noonOf = (day: string) => parseISO(`${day}T12:00`);
+/** A moment that falls on `day` in the phone's present zone, which is the one the picker uses. */
+function momentOn(day: string): Date {
+  const noon = new Date(`${day}T12:00:00Z`);
+  // Noon in UTC is already the next day in zones that are twelve hours or more ahead.
+  return localDay(noon) === day ? noon : new Date(`${day}T00:00:00Z`);
+}
 
 /** Android has a dialog of its own for choosing a day. iOS shows a calendar in place. */
 export function DayField({ label, value, min, max, onChange }: DayFieldProps) {
   const scheme = use(SchemeContext);
   const palette = usePalette();
+  useCloseAndroidPicker('date');
   const picker = {
     mode: 'date',
-    value: noonOf(value),
-    minimumDate: noonOf(min),
-    maximumDate: noonOf(max),
+    value: momentOn(value),
+    minimumDate: momentOn(min),
+    maximumDate: momentOn(max),
     onValueChange: (_: unknown, date: Date) => onChange(localDay(date)),
   } as const;
 

@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Biometrics from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
@@ -7,6 +8,7 @@ import { changeLock, setPin, type AppLock } from '@/stores/app-lock';
 import { signOut } from '@/stores/session-lifecycle';
 
 import { notifications } from '../../../test/jest/fake-notifications';
+import { emit, moveThrough } from '../../../test/jest/native-events';
 import { openTab, press, renderApp, server, type } from '../../../test/jest/render-app';
 import { phone } from '../../../test/support/fake-expo-audio';
 import { sampleContent } from '../../../test/support/sample-content';
@@ -19,12 +21,6 @@ jest.mock('expo-crypto', () => {
     digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
   };
 });
-jest.mock('expo-screen-capture', () => ({
-  preventScreenCaptureAsync: jest.fn(async () => {}),
-  allowScreenCaptureAsync: jest.fn(async () => {}),
-  enableAppSwitcherProtectionAsync: jest.fn(async () => {}),
-  disableAppSwitcherProtectionAsync: jest.fn(async () => {}),
-}));
 jest.mock('expo-local-authentication', () => ({
   AuthenticationType: { FINGERPRINT: 1, FACIAL_RECOGNITION: 2 },
   isEnrolledAsync: async () => true,
@@ -35,18 +31,6 @@ jest.mock('expo-local-authentication', () => ({
 const PIN = '2255';
 const SECRET = 'A private thought';
 const isIos = Platform.OS === 'ios';
-
-/** Calls the listeners that were given to one of React Native's mocks and not yet removed. */
-function emit({ addEventListener: { mock } }, event: string, payload?) {
-  const listeners = mock.calls.filter(
-    ([name], index) => name === event && mock.results[index].value.remove.mock.calls.length === 0,
-  );
-  return act(async () => listeners.forEach(([, listener]) => listener(payload)));
-}
-
-async function moveThrough(...states: string[]) {
-  for (const state of states) await emit(AppState, 'change', (AppState.currentState = state));
-}
 
 const leaveAndReturn = () => moveThrough('inactive', 'background', 'active');
 const expectLocked = () => screen.findByRole('heading', { name: 'Locked' });
@@ -259,4 +243,18 @@ test('signing out takes the lock with it', async () => {
   await renderApp(server.addClient());
   await renderApp();
   await screen.findByLabelText('Search by name or topic');
+});
+
+test('Android’s time dialog does not stay above the lock', async () => {
+  const dismiss = jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true);
+  const client = server.addClient();
+  await client.api.updateMe({ body: { reminder_time: '20:00' } });
+  notifications.permission = 'granted';
+  await openWithLock(client);
+  await press('Settings');
+  await screen.findByRole('button', { name: /^Time/ });
+  dismiss.mockClear();
+  await leaveAndReturn();
+  await expectLocked();
+  expect(dismiss.mock.calls).toEqual(isIos ? [] : [['time']]);
 });
