@@ -54,6 +54,8 @@ export default {
       'expo-notifications',
       { icon: './assets/notification.png', color: '#4A7860', enableRemoteNotifications: false },
     ],
+    // The app is in English, so a phone in Arabic or Hebrew must not mirror it, PIN pad included.
+    ['expo-localization', { supportsRTL: false }],
     // Both plugins write this text, and `false` on either would remove it.
     ['expo-secure-store', { faceIDPermission }],
     ['expo-local-authentication', { faceIDPermission }],

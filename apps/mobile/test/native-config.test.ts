@@ -40,6 +40,11 @@ test('iOS keeps audio going in the background, and asks only for Face ID and pho
   expect(ios.entitlements).toEqual({});
 });
 
+test('a phone in a right-to-left language does not mirror the English screens', () => {
+  expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  expect(manifest.application[0].$['android:supportsRtl']).toBe('false');
+});
+
 test('Android plays through a media foreground service, and has no other', () => {
   expect(manifest.application[0].service.map((service) => service.$)).toEqual([
     {
