@@ -34,7 +34,6 @@ export const chatService: AccountService = {
     return () => {
       stopAlerts();
       stopMirroring();
-      started.stop();
       useChat.setState(EMPTY_CHAT, true);
       engine = undefined;
     };

@@ -28,7 +28,6 @@ export async function startChatDevice({ id, role, api, transport, backoffMs = ()
     /** As when the app is killed: nothing is flushed, and an open transaction is lost. */
     async kill() {
       life.abort();
-      device.engine.stop();
       await sqlite('rollback', []).catch(() => undefined);
     },
 

@@ -3,6 +3,7 @@ import { and, count, desc, eq, gt, lt, lte, max, min, sql } from 'drizzle-orm';
 
 import type { Queries } from '../database/device-database';
 import { storedValue } from '../database/stored-value';
+import { replacing } from '../sync/replacing';
 import { readLostMessages } from './lost-messages';
 import type { ThreadMessage, Unsent } from './state';
 import {
@@ -62,10 +63,7 @@ export async function saveConnections(db: Queries, connections: Connection[]): P
   await db
     .insert(cachedConnections)
     .values(connections.map((connection) => ({ id: connection.id, connection })))
-    .onConflictDoUpdate({
-      target: cachedConnections.id,
-      set: { connection: sql`excluded.connection` },
-    });
+    .onConflictDoUpdate(replacing(cachedConnections, cachedConnections.id));
 }
 
 /** Drops what mirrors the server, and keeps what the person wrote. */

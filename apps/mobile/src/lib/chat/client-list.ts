@@ -1,17 +1,12 @@
 import { foldForSearch, type Connection } from '@therapist-finder/contract';
 
 import { formatDate, formatClockTime } from '../dates';
+import { searchWords } from './search';
 import { activeConversations, needingReply } from './selectors';
 
 export type ClientListItem =
   | { kind: 'heading'; key: string; title: string; count: number }
   | { kind: 'conversation'; key: string; connection: Connection };
-
-function matcherOf(search: string): (connection: Connection) => boolean {
-  const words = foldForSearch(search).split(' ').filter(Boolean);
-  return ({ peer }) =>
-    words.every((word) => foldForSearch(peer.display_name).replaceAll(' ', '').includes(word));
-}
 
 /** The rows of Clients. `ended` are the past conversations that hold something to look at. */
 export function clientList(
@@ -19,7 +14,9 @@ export function clientList(
   ended: Connection[],
   search: string,
 ): ClientListItem[] {
-  const matches = matcherOf(search);
+  const words = searchWords(search);
+  const matches = ({ peer }: Connection) =>
+    words.every((word) => foldForSearch(peer.display_name).replaceAll(' ', '').includes(word));
   const sections = {
     'Ended, with something new': ended,
     'Needs reply': needingReply({ connections }),

@@ -4,7 +4,7 @@ import { createJob } from '../jobs';
 import { countMessagesAfter, saveConnections, storedUnseenAnswer } from './cache';
 import { mergeConnection, alertKindFor, ownReadSeq, type AlertKind } from './connection-rules';
 import { isClientIn } from './selectors';
-import type { OwnerContext } from './state';
+import type { ChatState, OwnerContext } from './state';
 
 export interface ConnectionAlert {
   kind: AlertKind;
@@ -23,7 +23,7 @@ export function createConnections(
   refetch: (id: string) => void,
 ) {
   const { getState, setState, db, conditions } = context;
-  const unsaved = new Set<string>();
+  let onDevice: ChatState['connections'] = {};
   // Orders the server's replies and pushes, so that a slow reply can be recognised as stale.
   let clock = 0;
   const receivedAt = new Map<string, number>();
@@ -31,17 +31,10 @@ export function createConnections(
   const get = (id: string) => getState().connections[id];
 
   const save = createJob(context, async () => {
-    const ids = [...unsaved];
-    unsaved.clear();
-    try {
-      await saveConnections(
-        db,
-        ids.flatMap((id) => get(id) ?? []),
-      );
-    } catch (error) {
-      for (const id of ids) unsaved.add(id);
-      throw error;
-    }
+    const { connections } = getState();
+    const unsaved = Object.values(connections).filter((it) => it !== onDevice[it.id]);
+    await saveConnections(db, unsaved);
+    onDevice = connections;
   });
 
   const saveUnseenAnswer = createJob(context, () =>
@@ -71,14 +64,11 @@ export function createConnections(
       (it) => JSON.stringify(it) !== JSON.stringify(before[it.id]),
     );
     if (changed.length === 0) return;
-    setState({
-      connections: { ...before, ...byId(changed) },
-    });
+    setState({ connections: { ...before, ...byId(changed) } });
     void save.request();
 
     for (const connection of changed) {
       const { id } = connection;
-      unsaved.add(id);
       if (before[id]) void recount.request(id);
       const kind = alertKindFor(before[id], connection);
       if (kind === 'answer') setUnseenAnswer(id);
@@ -109,9 +99,11 @@ export function createConnections(
     get,
     recount: recount.request,
     setUnseenAnswer,
-    /** Replaces them all, with no alert and without saving. */
-    load: (connections: Connection[], unseenAnswer = getState().unseenAnswer) =>
-      setState({ connections: byId(connections), unseenAnswer }),
+    /** Replaces them all with those that the device has, and raises no alert. */
+    load(connections: Connection[], unseenAnswer = getState().unseenAnswer) {
+      onDevice = byId(connections);
+      setState({ connections: onDevice, unseenAnswer });
+    },
     /** Takes in a push, or the reply to this device's own change. */
     receive: (connection: Connection) => merge([connection], ++clock, true),
     /** Call it before asking the server, and pass the reply to the function it returns. */

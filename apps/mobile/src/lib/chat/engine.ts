@@ -19,25 +19,23 @@ import { createThreads } from './threads';
 import type { ChatTransport } from './transport';
 import { createTyping } from './typing';
 
-export interface ChatOptions {
+interface ChatOptions {
   account: Account;
   transport: ChatTransport;
   /** Makes a `client_temp_id`, which must never repeat for this account. */
   newId(): string;
-  onAlert?(alert: ConnectionAlert): void;
+  onAlert(alert: ConnectionAlert): void;
   backoffMs?: ChatContext['backoffMs'];
 }
 
 export type ChatEngine = ReturnType<typeof startChatEngine>;
 
-/** One account's connections and chat on this device. Screens read `store` and call the rest. */
+/** One account's connections and chat, until it leaves. Screens read `store` and call the rest. */
 export function startChatEngine(options: ChatOptions) {
-  const { account, transport, newId, onAlert = () => {}, backoffMs = jitteredBackoff } = options;
-  const { conditions } = account;
-  const controller = new AbortController();
-  const { signal } = controller;
+  const { account, transport, newId, onAlert, backoffMs = jitteredBackoff } = options;
+  const { conditions, signal } = account;
   const { store, getState, setState, batch } = createChatStore();
-  const context = { ...account, signal, backoffMs, getState, setState };
+  const context = { ...account, backoffMs, getState, setState, batch };
 
   const socket = createSocketManager(context, transport);
   const connections = createConnections(
@@ -55,15 +53,7 @@ export function startChatEngine(options: ChatOptions) {
   const threads = createThreads(context, history);
   const reading = createReading(context, socket, connections);
   const restore = createRestore(context, connections, history);
-  const sync = createSync(context, {
-    socket,
-    connections,
-    history,
-    reading,
-    restore,
-    batch,
-    onRestored,
-  });
+  const sync = createSync(context, { socket, connections, history, reading, restore, onRestored });
 
   // A message passes through the next three functions, in order.
 
@@ -85,11 +75,11 @@ export function startChatEngine(options: ChatOptions) {
   }
 
   /** Once cached, it moves from the outbox to the thread in one step, so it shows exactly once. */
-  function showStored({ id, received, added, head, source }: StoredBatch) {
+  function showStored({ id, received, added, source }: StoredBatch) {
     batch(() => {
       if (source === 'fetched') reading.placeDivider(id, added);
       threads.append(id, added);
-      outbox.removeDelivered(id, received, head);
+      outbox.removeDelivered(id, received, history.headOf(id));
     });
   }
 
@@ -143,7 +133,6 @@ export function startChatEngine(options: ChatOptions) {
   return {
     store,
     ready,
-    stop: () => controller.abort(),
     flush: () => Promise.all([drafts.flush(), outbox.flush(), connections.flush()]),
     refresh: () => (getState().loaded ? catchUp() : start.request()),
 
@@ -153,7 +142,7 @@ export function startChatEngine(options: ChatOptions) {
     moveThread: threads.moveTo,
     loadOlder: threads.loadOlder,
     loadNewer: threads.loadNewer,
-    fetchHistory: (id: string) => history.fetchAll(id),
+    fetchHistory: history.fetchAll,
     readHistory: history.readAll,
     watch(id: string): () => void {
       // Brings the peer's name and away note up to date, unless a catch-up is about to.

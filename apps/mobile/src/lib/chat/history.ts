@@ -16,8 +16,6 @@ export interface StoredBatch {
   received: Message[];
   /** Those of `received` that were new and left no hole. */
   added: Message[];
-  /** The newest `seq` that the device now has. */
-  head: number;
   source: 'live' | 'fetched';
 }
 
@@ -51,7 +49,7 @@ export function createHistory(
     const added = fits ? newer : [];
     await saveMessages(db, added);
     if (added.length > 0) heads.set(id, added.at(-1)!.seq);
-    listener.onStored({ id, received, added, head: headOf(id), source });
+    listener.onStored({ id, received, added, source });
     if (source === 'fetched') void connections.recount(id);
   }
 

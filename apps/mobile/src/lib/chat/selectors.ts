@@ -8,8 +8,9 @@ export function lastActivity({ last_message, updated_at }: Connection): number {
   return Math.max(Date.parse(updated_at), last_message ? Date.parse(last_message.created_at) : 0);
 }
 
-function latestFirst(connections: Connection[]): Connection[] {
-  const timed = connections.map((connection) => ({ connection, at: lastActivity(connection) }));
+function latestFirst({ connections }: WithConnections, isWanted: (it: Connection) => boolean) {
+  const wanted = Object.values(connections).filter(isWanted);
+  const timed = wanted.map((connection) => ({ connection, at: lastActivity(connection) }));
   return timed.sort((a, b) => b.at - a.at).map(({ connection }) => connection);
 }
 
@@ -31,19 +32,16 @@ export function openConnection(state: WithConnections): Connection | undefined {
 }
 
 /** Whoever has waited longest comes first. */
-export function waitingRequests({ connections }: WithConnections): Connection[] {
-  const pending = Object.values(connections).filter(({ status }) => status === 'pending');
-  return latestFirst(pending).reverse();
+export function waitingRequests(state: WithConnections): Connection[] {
+  return latestFirst(state, ({ status }) => status === 'pending').reverse();
 }
 
-export function activeConversations({ connections }: WithConnections): Connection[] {
-  return latestFirst(Object.values(connections).filter(({ status }) => status === 'active'));
+export function activeConversations(state: WithConnections): Connection[] {
+  return latestFirst(state, ({ status }) => status === 'active');
 }
 
-export function pastConversations({ connections }: WithConnections): Connection[] {
-  return latestFirst(
-    Object.values(connections).filter((it) => hasThread(it) && it.status !== 'active'),
-  );
+export function pastConversations(state: WithConnections): Connection[] {
+  return latestFirst(state, (it) => hasThread(it) && it.status !== 'active');
 }
 
 /** A therapist's clients who wait for an answer, longest first. */
@@ -54,10 +52,8 @@ export function needingReply({ connections }: WithConnections): Connection[] {
 }
 
 /** Those with a deleted account are left out, since nothing remains to read or report. */
-export function closedRequests({ connections }: WithConnections): Connection[] {
-  return latestFirst(
-    Object.values(connections).filter((it) => !hasThread(it) && !isOpen(it) && !it.peer.deleted),
-  );
+export function closedRequests(state: WithConnections): Connection[] {
+  return latestFirst(state, (it) => !hasThread(it) && !isOpen(it) && !it.peer.deleted);
 }
 
 export function isOverdue({ created_at }: Connection, now: number): boolean {
@@ -75,12 +71,8 @@ export function unreadCount({ blocked, unread_count, note_unseen }: Connection):
 
 /** Past conversations that hold something unread, or a message that never left this device. */
 export function endedWithUnseen(state: Pick<ChatState, 'connections' | 'outbox'>): Connection[] {
-  return latestFirst(
-    Object.values(state.connections).filter(
-      (it) =>
-        it.status !== 'active' && !it.blocked && (unreadCount(it) > 0 || hasFailedIn(state, it.id)),
-    ),
-  );
+  const hasUnseen = (it: Connection) => unreadCount(it) > 0 || hasFailedIn(state, it.id);
+  return latestFirst(state, (it) => it.status !== 'active' && !it.blocked && hasUnseen(it));
 }
 
 /** What a tab's badge counts. The thread that is on screen shows its own. */

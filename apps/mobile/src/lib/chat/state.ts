@@ -93,9 +93,10 @@ export const EMPTY_CHAT: ChatState = {
   typing: {},
 };
 
-/** What every part of the engine shares. Its `signal` aborts when the engine stops. */
+/** What every part of the engine shares. */
 export interface ChatContext extends Account, Required<JobContext> {
   getState(): ChatState;
+  batch(work: () => void): void;
 }
 
 /** The context of the module that owns `Fields`, which are all that it can write. */

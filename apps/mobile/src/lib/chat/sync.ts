@@ -15,17 +15,15 @@ interface SyncParts {
   history: History;
   reading: Reading;
   restore: Restore;
-  batch(work: () => void): void;
   onRestored(kept: Connection[]): void;
 }
 
 /** Loads the device's copy, then compares it with the server's list of connections. */
 export function createSync(
   context: OwnerContext<'loaded' | 'epoch' | 'failure'>,
-  parts: SyncParts,
+  { socket, connections, history, reading, restore, onRestored }: SyncParts,
 ) {
-  const { getState, setState, db, api, signal } = context;
-  const { socket, connections, history, reading, restore, batch } = parts;
+  const { getState, setState, batch, db, api, signal } = context;
   const whileConnected = () => isConnected(getState());
 
   function showFailure(failure: unknown): never {
@@ -42,16 +40,6 @@ export function createSync(
     });
   }
 
-  /** After a restore the server's counters may have gone back, so no copy can be trusted. */
-  const startOver = (epoch: string, listed: Connection[]) =>
-    history.exclusively(async () => {
-      const kept = await restore.setAside(epoch, listed);
-      batch(() => {
-        parts.onRestored(kept);
-        setState({ epoch });
-      });
-    });
-
   // An epoch on the device means that its list of connections is complete.
   const saveEpoch = createJob(context, async (epoch) => {
     await connections.flush();
@@ -64,14 +52,13 @@ export function createSync(
   }
 
   async function listAll() {
-    const { epoch, ...first } = await api.listConnections({ query: {} });
-    let { items, next } = first;
-    while (next) {
-      const page = await api.listConnections({ query: { cursor: next } });
-      items = [...items, ...page.items];
-      next = page.next;
+    let page = await api.listConnections({ query: {} });
+    const list = { epoch: page.epoch, items: [...page.items] };
+    while (page.next) {
+      page = await api.listConnections({ query: { cursor: page.next } });
+      list.items.push(...page.items);
     }
-    return { items, epoch };
+    return list;
   }
 
   async function refreshAll() {
@@ -80,7 +67,14 @@ export function createSync(
     const { items, epoch } = await listAll();
     const known = getState().epoch;
     if (known !== null && known !== epoch) {
-      await startOver(epoch, items);
+      // After a restore the server's counters may have gone back, so no copy can be trusted.
+      await history.exclusively(async () => {
+        const kept = await restore.setAside(epoch, items);
+        batch(() => {
+          onRestored(kept);
+          setState({ epoch });
+        });
+      });
       // Starting over also dropped any push that came after this list was made.
       void all.request();
     }

@@ -14,7 +14,7 @@ function isSameDay(one: string, other: string): boolean {
   return quarterOf(one) === quarterOf(other) || localDay(one) === localDay(other);
 }
 
-export type Delivery = 'received' | 'sending' | 'sent' | 'read' | 'lost';
+type Delivery = 'received' | 'sending' | 'sent' | 'read' | 'lost';
 
 export interface BubbleRow {
   kind: 'bubble';
@@ -78,10 +78,8 @@ export function threadRows(sources: Sources): ThreadRow[] {
   let day: string | undefined;
 
   function markDay(at: string, key: string) {
-    const isSame = day !== undefined && isSameDay(day, at);
+    if (!day || !isSameDay(day, at)) rows.push({ kind: 'day', key: `day ${key}`, at });
     day = at;
-    if (isSame) return;
-    rows.push({ kind: 'day', key: `day ${key}`, at });
   }
 
   function addBubble(bubble: Omit<BubbleRow, 'kind' | 'endsGroup'>) {

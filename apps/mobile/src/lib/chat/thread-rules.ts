@@ -6,8 +6,8 @@ import type { ChatState, Thread, ThreadMessage } from './state';
 const CONTEXT_BEFORE_UNREAD = 10;
 
 /** How many of the latest messages to load: a page, or up to the first unread one if that is near. */
-export function windowSize(connection: Connection | undefined, newestSeq: number): number {
-  if (!connection?.unread_count) return PAGE_LIMITS.messages;
+export function windowSize(connection: Connection, newestSeq: number): number {
+  if (!connection.unread_count) return PAGE_LIMITS.messages;
   const toUnread = newestSeq - ownReadSeq(connection) + CONTEXT_BEFORE_UNREAD;
   return toUnread > PAGE_LIMITS.messagesMax
     ? PAGE_LIMITS.messages

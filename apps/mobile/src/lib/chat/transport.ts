@@ -16,7 +16,7 @@ export interface ChatTransport {
   open(listener: SocketListener): ChatSocket;
 }
 
-export interface SocketListener {
+interface SocketListener {
   events: ServerEvents;
   opened(): void;
   /** The attempt failed or the socket was lost, with the refusal if there was one. Called once. */
