@@ -1,7 +1,7 @@
 const WITHIN_MS = 400;
 const WITHIN_POINTS = 32;
 
-export interface TapEvent {
+interface TapEvent {
   timeStamp: number;
   nativeEvent: { pageX?: number; pageY?: number };
 }

@@ -10,13 +10,6 @@ export interface JobContext {
   backoffMs?(failures: number): number;
 }
 
-export interface Job {
-  /** Settles, never with an error, once a run that began after this call has ended. */
-  request(key?: string): Promise<void>;
-  /** Settles once nothing is running. */
-  idle(): Promise<unknown>;
-}
-
 /** Doubles from half a second to half a minute, spread so that devices don't return together. */
 export function jitteredBackoff(failures: number): number {
   return Math.min(500 * 2 ** failures, 30_000) * (0.5 + Math.random() / 2);
@@ -45,7 +38,7 @@ export function createJob(
   { signal, backoffMs = jitteredBackoff }: JobContext,
   run: (key: string) => Promise<unknown>,
   worthRetrying: () => boolean = () => true,
-): Job {
+) {
   const running = new Map<string, Promise<void>>();
   const requested = new Set<string>();
   const failures = new Map<string, number>();
@@ -71,6 +64,7 @@ export function createJob(
     running.delete(key);
   }
 
+  /** Settles, never with an error, once a run that began after this call has ended. */
   function request(key = ''): Promise<void> {
     requested.add(key);
     if (!running.has(key)) running.set(key, work(key));

@@ -15,7 +15,7 @@ import {
   type NotificationPermission,
 } from '@/lib/notifications/permission';
 
-import { isAudioPlaying } from './playback';
+import { playback } from './playback';
 import { currentAccount } from './session';
 
 // Anyone can read a lock screen, so an alert names nobody and quotes nothing.
@@ -56,7 +56,8 @@ const ignore = () => undefined;
 
 export function showAlert({ kind, connectionId }: ConnectionAlert): void {
   if (alertsAreOn(useAlertSettings.getState())) {
-    showChatAlert({ connectionId, ...WORDING[kind], silent: isAudioPlaying() }).catch(ignore);
+    const silent = playback.state.getState().playing;
+    showChatAlert({ connectionId, ...WORDING[kind], silent }).catch(ignore);
   } else if (deviceConditions.getState().foreground) {
     // Otherwise only a badge would change, which a screen reader passes over.
     announce(WORDING[kind].title);

@@ -6,11 +6,10 @@ import { writeTranscript } from '@/lib/chat/transcript';
 import { localDay } from '@/lib/dates';
 import { offerFile } from '@/lib/export/export-file';
 
-import { catalog } from './catalog';
+import { catalogItems } from './catalog';
 import { chat, useChat } from './chat';
 
-const titleOf = (itemId: string) =>
-  catalog.getState().items?.find(({ id }) => id === itemId)?.title;
+const titleOf = (itemId: string) => catalogItems().find(({ id }) => id === itemId)?.title;
 
 /** All that the device has, newest first. Folding page by page keeps the screen responsive. */
 export async function readConversation(id: string): Promise<SearchEntry[]> {

@@ -14,7 +14,4 @@ export async function exportMyData({ api, db }: Account): Promise<{ isMissingSom
   return { isMissingSome: unsent.includes(true) };
 }
 
-export const dataExportService: AccountService = {
-  start: () => () => {},
-  erase: discardOfferedFiles,
-};
+export const dataExportService: AccountService = { erase: discardOfferedFiles };

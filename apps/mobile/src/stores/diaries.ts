@@ -12,16 +12,11 @@ interface DiaryState {
   /** The last revision that a sync caused. */
   syncRevision: number;
   /** Why the last sync failed, if it did. */
-  failure: unknown;
+  failure?: unknown;
 }
 
 function createDiary<Change>(replica: Replica<Change>) {
-  const state = createStore<DiaryState>(() => ({
-    revision: 0,
-    syncRevision: 0,
-    failure: undefined,
-  }));
-  const revise = () => state.setState(({ revision }) => ({ revision: revision + 1 }));
+  const state = createStore<DiaryState>(() => ({ revision: 0, syncRevision: 0 }));
   const reviseBySync = () =>
     state.setState(({ revision }) => ({ revision: revision + 1, syncRevision: revision + 1 }));
   const editors = new Set<{ save(): Promise<unknown> }>();
@@ -31,12 +26,11 @@ function createDiary<Change>(replica: Replica<Change>) {
     start(account) {
       if (account.role !== 'client') return () => {};
       loop = startSyncLoop(
-        account.conditions,
+        account,
         () => syncReplica(account, replica, reviseBySync),
         (failure) => state.setState({ failure }),
       );
       return () => {
-        loop?.stop();
         loop = undefined;
         state.setState({ failure: undefined });
       };
@@ -55,7 +49,7 @@ function createDiary<Change>(replica: Replica<Change>) {
     editors,
     sync: async () => loop?.now(),
     noteWrite() {
-      revise();
+      state.setState(({ revision }) => ({ revision: revision + 1 }));
       loop?.soon();
     },
   };

@@ -25,7 +25,3 @@ catalog.subscribe(({ items }, before) => {
 playback.state.subscribe((now, before) => {
   if (failedTitleOf(now) && !failedTitleOf(before)) void refreshCatalog();
 });
-
-export function isAudioPlaying(): boolean {
-  return playback.state.getState().playing;
-}

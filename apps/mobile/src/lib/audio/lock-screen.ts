@@ -14,7 +14,6 @@ export type FindCover = (path: string) => Promise<string | undefined>;
  */
 export class LockScreen {
   private owner: Layer | null = null;
-  private selection: Selection | null = null;
   private shown: LockScreenInfo | null = null;
   private cover: { path: string | null; uri?: string } = { path: null };
 
@@ -23,8 +22,6 @@ export class LockScreen {
   update(layers: Layers, selection: Selection, canMove: boolean): void {
     const current = this.owner && layers.all.includes(this.owner) ? this.owner : null;
     const owner = (canMove ? null : current) ?? layers.live[0] ?? null;
-    if (owner === this.owner && selection === this.selection) return;
-    this.selection = selection;
     if (owner !== this.owner) {
       current?.player.showOnLockScreen(null);
       this.owner = owner;

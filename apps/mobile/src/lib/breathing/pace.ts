@@ -1,6 +1,6 @@
 import type { BreathingPattern } from '@therapist-finder/contract';
 
-export interface Breath {
+interface Breath {
   phase: 'inhale' | 'hold' | 'exhale';
   /** Counts from 1. */
   cycle: number;

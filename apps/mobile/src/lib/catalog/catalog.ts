@@ -1,5 +1,5 @@
 import { CONTENT_KINDS, Refusal, type ContentItem } from '@therapist-finder/contract';
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Account } from '../account/account';
 import { Unreachable } from '../api/api';
@@ -16,7 +16,6 @@ export interface CatalogState {
 export const NO_CATALOG: CatalogState = { items: null, error: null };
 
 export const createCatalogStore = () => createStore<CatalogState>(() => NO_CATALOG);
-type CatalogStore = ReturnType<typeof createCatalogStore>;
 
 const cached = storedValue<{ version: 1; items: ContentItem[] }>('catalog');
 
@@ -32,7 +31,7 @@ export type PrepareCatalog = (cachedItems: ContentItem[]) => Promise<unknown>;
 
 /** Returns how to refresh it. The first refresh shows the cached catalog before it asks the server. */
 export function openCatalog(
-  store: CatalogStore,
+  store: StoreApi<CatalogState>,
   { api, db, signal, conditions }: Pick<Account, 'api' | 'db' | 'signal' | 'conditions'>,
   prepare: PrepareCatalog,
 ): () => Promise<void> {

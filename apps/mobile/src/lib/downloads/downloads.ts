@@ -21,7 +21,7 @@ export const PLAYED_BUDGET_BYTES = 250_000_000;
 // Each try fetches the whole file, and a full disk fails them all, so the wait grows this long.
 const MAX_RETRY_MS = 10 * 60_000;
 
-export interface DownloadsParts {
+interface DownloadsParts {
   files: MediaFiles;
   conditions: Conditions;
   /** The catalog. */

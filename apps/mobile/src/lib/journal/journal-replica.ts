@@ -90,9 +90,7 @@ async function sendWrite({ api, db }: SyncContext, write: SentWrite) {
     const answer = await api.putJournalEntry({ body: write });
     return await db.transact((tx) => takeAnswer(tx, write, answer));
   } catch (error) {
-    if (isRowRefusal(error)) {
-      await patchEntryRow(db, write.id, { unanswered: null });
-    }
+    if (isRowRefusal(error)) await patchEntryRow(db, write.id, { unanswered: null });
     throw error;
   }
 }

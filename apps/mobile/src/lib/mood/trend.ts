@@ -1,6 +1,6 @@
 import { addDays, formatDate } from '../dates';
 
-export interface TrendDay {
+interface TrendDay {
   day: string;
   /** Absent on a day with no entry. */
   score?: number;

@@ -11,14 +11,15 @@ async function start({ online = true, round = vi.fn(async () => {}) } = {}) {
   vi.useFakeTimers();
   const conditions = createStore(() => ({ online, foreground: true }));
   const onSettled = vi.fn();
-  const loop = startSyncLoop(conditions, round, onSettled);
-  onTestFinished(loop.stop);
+  const life = new AbortController();
+  const loop = startSyncLoop({ conditions, signal: life.signal }, round, onSettled);
+  onTestFinished(() => life.abort());
   const roundsAfter = async (ms: number) => {
     await vi.advanceTimersByTimeAsync(ms);
     return round.mock.calls.length;
   };
   await roundsAfter(0);
-  return { conditions, loop, onSettled, roundsAfter };
+  return { conditions, life, loop, onSettled, roundsAfter };
 }
 
 describe('the sync loop', () => {
@@ -63,12 +64,12 @@ describe('the sync loop', () => {
 
   it('runs one round at a time, and none once stopped', async () => {
     const round = vi.fn(() => new Promise<void>((resolve) => setTimeout(resolve, 100)));
-    const { loop, roundsAfter } = await start({ round });
+    const { life, loop, roundsAfter } = await start({ round });
     void loop.now();
     void loop.now();
     expect([await roundsAfter(50), await roundsAfter(1000)]).toEqual([1, 2]);
     loop.soon();
-    loop.stop();
+    life.abort();
     expect(await roundsAfter(60_000)).toBe(2);
   });
 });

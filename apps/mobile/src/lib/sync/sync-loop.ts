@@ -1,25 +1,19 @@
-import { hasReturned, type Conditions } from '../conditions/conditions';
+import type { Account } from '../account/account';
+import { hasReturned } from '../conditions/conditions';
 import { createJob } from '../jobs';
 
 const AFTER_EDIT_MS = 1500;
 
 const backoffMs = (failures: number) => Math.min(1000 * 2 ** failures, 60_000);
 
-export interface SyncLoop {
-  /** Syncs in a moment, so that a run of keystrokes makes one request. */
-  soon(): void;
-  /** Resolves, and never rejects, once a round that began after this call has ended. */
-  now(): Promise<void>;
-  stop(): void;
-}
+export type SyncLoop = ReturnType<typeof startSyncLoop>;
 
 /** Runs `round` at the start, after edits and when the person or the network comes or goes. */
 export function startSyncLoop(
-  conditions: Conditions,
+  { conditions, signal }: Pick<Account, 'conditions' | 'signal'>,
   round: () => Promise<void>,
   onSettled: (error: unknown) => void,
-): SyncLoop {
-  const life = new AbortController();
+) {
   let afterEdit: ReturnType<typeof setTimeout> | undefined;
   let failure: unknown;
 
@@ -31,12 +25,12 @@ export function startSyncLoop(
       () => undefined,
       (error: unknown) => error,
     );
-    if (!life.signal.aborted) onSettled(failure);
+    if (!signal.aborted) onSettled(failure);
     if (failure) throw failure;
   }
 
   const isForeground = () => conditions.getState().foreground;
-  const job = createJob({ signal: life.signal, backoffMs }, attempt, isForeground);
+  const job = createJob({ signal, backoffMs }, attempt, isForeground);
   const now = () => job.request();
 
   const stopListening = conditions.subscribe((current, before) => {
@@ -44,15 +38,12 @@ export function startSyncLoop(
     const isLastChance = before.foreground && !current.foreground && (afterEdit || failure);
     if (isLastChance || hasReturned(current, before)) void now();
   });
+  signal.addEventListener('abort', stopListening);
   void now();
 
   return {
+    /** Syncs in a moment, so that a run of keystrokes makes one request. */
     soon: () => void (afterEdit ??= setTimeout(now, AFTER_EDIT_MS)),
     now,
-    stop() {
-      life.abort();
-      clearTimeout(afterEdit);
-      stopListening();
-    },
   };
 }
