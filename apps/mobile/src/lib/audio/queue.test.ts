@@ -113,6 +113,20 @@ describe.each(['android', 'ios'] as const)('on %s, locked and offline', (os) => 
     expect(now().runsOutAt).toBeNull();
   });
 
+  test('the label counts a story once when no other can be kept', async () => {
+    const { playback, downloads, files, setLocked, pass, now } = setUpPlayback(os);
+    await downloads.cache(tale.id);
+    files.broken = true;
+    playback.setAfterStory('next');
+    playback.setTimer(60);
+    playback.play(story);
+    await pass(1);
+    expect(now().runsOutAt).toBe(Date.parse('2030-01-31T22:25:00Z'));
+    setLocked(true);
+    await pass(25 * MINUTE);
+    expect(phone.players).toEqual([]);
+  });
+
   test('tomorrow, one tap returns to where the listener last touched the phone', async () => {
     const { playback, pass, setLocked, listening } = await goToBed(story);
     await pass(5 * MINUTE - 5);

@@ -107,9 +107,13 @@ export class Queue {
         const isNew = next.id !== item.id && !this.playedIds.has(next.id);
         if (isNew && endsAt + lengthMs(next) <= limit) add(next);
       }
-    } else if (item.kind !== 'story' || order.some(({ id }) => id !== item.id)) {
+    } else {
       // Round again if need be, but never one story twice in a row.
-      while (endsAt < stopsAt && order.length > 0) add(order[items.length % order.length]!);
+      while (endsAt < stopsAt) {
+        const next = order[items.length % order.length];
+        if (!next || (next.kind === 'story' && next.id === (items.at(-1) ?? item).id)) break;
+        add(next);
+      }
     }
     return { items, endsAt };
   }
