@@ -15,7 +15,7 @@ async function setUp(listContent, prepare = async () => {}) {
   const conditions = createStore(() => ({ online: true, foreground: true }));
   const db = await memoryDatabase();
   const account = { api: { listContent }, db, signal: life.signal, conditions };
-  return { store, refresh: openCatalog(store, account, prepare) };
+  return { store, account, refresh: openCatalog(store, account, prepare) };
 }
 
 test('the network’s return is not lost on a refresh that was already failing', async () => {
@@ -51,4 +51,19 @@ test('a retry reads the device again if the first read failed', async () => {
   expect(store.getState()).toEqual({ items: null, error: expect.any(Error) });
   await refresh();
   expect(store.getState()).toEqual({ items, error: null });
+});
+
+test('a catalog that the device failed to save is saved by the next refresh', async () => {
+  const listContent = vi.fn(async () => ({ items }));
+  const { account, refresh } = await setUp(listContent);
+  vi.spyOn(account.db, 'insert').mockImplementationOnce(() => {
+    throw new Error('The disk is full.');
+  });
+  await refresh();
+  await refresh();
+
+  listContent.mockRejectedValue(new Unreachable());
+  const restarted = createCatalogStore();
+  await openCatalog(restarted, account, async () => {})();
+  expect(restarted.getState().items).toEqual(items);
 });

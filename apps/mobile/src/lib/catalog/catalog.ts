@@ -36,12 +36,14 @@ export function openCatalog(
   prepare: PrepareCatalog,
 ): () => Promise<void> {
   let isOpen = false;
+  let onDevice: ContentItem[] | undefined;
   const show = (changes: Partial<CatalogState>) => signal.aborted || store.setState(changes);
 
   async function open() {
     const saved = await cached.read(db);
     await prepare(saved?.items ?? []);
     isOpen = true;
+    onDevice = saved?.items;
     if (saved) show({ items: saved.items });
   }
 
@@ -51,9 +53,10 @@ export function openCatalog(
     const items = (await api.listContent()).items.filter(({ kind }) =>
       CONTENT_KINDS.includes(kind),
     );
-    const isNew = JSON.stringify(items) !== JSON.stringify(store.getState().items);
-    show(isNew ? { items, error: null } : { error: null });
-    if (isNew) await cached.write(db, { version: 1, items });
+    const differsFrom = (other: unknown) => JSON.stringify(items) !== JSON.stringify(other);
+    show(differsFrom(store.getState().items) ? { items, error: null } : { error: null });
+    if (differsFrom(onDevice)) await cached.write(db, { version: 1, items });
+    onDevice = items;
   }
 
   const job = createJob(
