@@ -109,6 +109,15 @@ test('a restart sweeps half-written files, and fetches what is unfinished or was
   expect([story, rain, surf].map((item) => next.status(item))).toEqual(['done', 'done', 'done']);
 });
 
+test('a start that can’t list the files forgets no download', async () => {
+  const { files, download, now } = setUp();
+  await download(rain);
+  const next = setUp(files);
+  vi.spyOn(files, 'names').mockRejectedValueOnce(new Error('Storage is unavailable.'));
+  await expect(next.downloads.restore(now())).rejects.toThrow('unavailable');
+  expect(next.now()).toEqual(now());
+});
+
 test('a mix downloads as one, and its removal spares what another download needs', async () => {
   const { files, downloads, download, status } = setUp();
   await download(rain);

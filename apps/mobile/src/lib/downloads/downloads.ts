@@ -46,9 +46,11 @@ export class Downloads implements AudioSources {
 
   /** Takes up a saved index, less what the system has cleared, and removes files it doesn't list. */
   async restore(saved: SavedDownloads): Promise<void> {
+    // First, so that the index isn't lost if the files can't be listed.
+    this.state.setState({ kept: saved.kept, requests: saved.requests });
     const present = new Set(await this.parts.files.names());
     const kept = Object.entries(saved.kept).filter(([, file]) => present.delete(file.name));
-    this.state.setState({ kept: Object.fromEntries(kept), requests: saved.requests });
+    this.state.setState({ kept: Object.fromEntries(kept) });
     await Promise.all([...present].map((name) => this.parts.files.remove(name)));
   }
 
