@@ -1,13 +1,16 @@
 import type { SavedMix } from '@/lib/audio/listening';
 import { isSameName } from '@/lib/audio/mixes';
-import { toSavedSounds } from '@/lib/audio/saved-selection';
+import { findSounds, toSavedSounds } from '@/lib/audio/saved-selection';
 import { isSameRequest } from '@/lib/downloads/downloads-state';
 
+import { catalogItems } from './catalog';
 import { downloads } from './downloads';
 import { listening } from './listening';
 import { playback } from './playback';
 
-const idsOf = ({ sounds }: SavedMix) => sounds.map(({ id }) => id);
+/** A withdrawn sound has left the mix's download, though the saved mix still names it. */
+const idsOf = ({ sounds }: SavedMix) =>
+  findSounds(catalogItems(), sounds).map(({ item }) => item.id);
 
 /** Its download goes too, unless another mix has the same sounds. */
 function forget(mix: SavedMix): void {
