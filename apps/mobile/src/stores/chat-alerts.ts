@@ -5,6 +5,7 @@ import { announce } from '@/lib/announce';
 import type { AlertKind } from '@/lib/chat/connection-rules';
 import type { ConnectionAlert } from '@/lib/chat/connections';
 import type { ChatEngine } from '@/lib/chat/engine';
+import { awaitingAttention } from '@/lib/chat/selectors';
 import { onReturn } from '@/lib/conditions/conditions';
 import { deviceConditions } from '@/lib/conditions/device-conditions';
 import { storedValue } from '@/lib/database/stored-value';
@@ -81,23 +82,15 @@ export function startAlerts(
   const dismiss = (id: string) => void dismissChatAlert(id).catch(ignore);
   const stopFollowing = onReturn(conditions, () => readSettings().catch(ignore));
   const stopDismissing = store.subscribe((now, before) => {
-    if (before.unseenAnswer && !now.unseenAnswer) dismiss(before.unseenAnswer);
-    if (now.connections === before.connections) return;
-    for (const was of Object.values(before.connections)) {
-      const is = now.connections[was.id];
-      const read = was.unread_count > 0 && !is?.unread_count;
-      const answered = was.status === 'pending' && is?.status !== 'pending';
-      if (read || (answered && was.peer.id === was.client_id)) dismiss(was.id);
-    }
+    if (now.connections === before.connections && now.unseenAnswer === before.unseenAnswer) return;
+    const still = new Set(awaitingAttention(now));
+    for (const id of awaitingAttention(before)) if (!still.has(id)) dismiss(id);
   });
 
   return () => {
     stopFollowing();
     stopDismissing();
-    const { connections, unseenAnswer } = store.getState();
-    for (const { id, unread_count, status } of Object.values(connections)) {
-      if (unread_count > 0 || status === 'pending' || id === unseenAnswer) dismiss(id);
-    }
+    awaitingAttention(store.getState()).forEach(dismiss);
     useAlertSettings.setState(UNKNOWN);
   };
 }

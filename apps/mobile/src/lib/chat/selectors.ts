@@ -83,6 +83,16 @@ export function unreadElsewhere(state: ChatState): number {
     .reduce((sum, it) => sum + (unreadCount(it) || (ended.includes(it) ? 1 : 0)), 0);
 }
 
+/** The connections whose alert, if one was raised, has not been dealt with. */
+export function awaitingAttention({ connections, unseenAnswer }: ChatState): string[] {
+  const isRequest = (it: Connection) => it.status === 'pending' && !isClientIn(it);
+  return Object.values(connections)
+    .filter(
+      (it) => it.unread_count > 0 || it.note_unseen || it.id === unseenAnswer || isRequest(it),
+    )
+    .map(({ id }) => id);
+}
+
 export function badgeText(count: number): string {
   return count > 99 ? '99+' : String(count);
 }
