@@ -64,3 +64,19 @@ it('a saved conversation is dated, and no message can pass for the other personâ
     `    ${LINK} (Box breathing)`,
   ]);
 });
+
+it('a saved conversation ends with its closing note and referral', () => {
+  const now = new Date(2030, 0, 3, 9);
+  const connection = {
+    peer: { id: 'alex', display_name: 'Alex' },
+    therapist_id: 'alex',
+    status: 'ended',
+    ended_by: 'therapist',
+    updated_at: now.toISOString(),
+    note: 'Take care',
+    referral: 'Try the clinic',
+  };
+  expect(writeTranscript({ connection, ownName: 'Sam', messages: [], titleOf, now })).toMatch(
+    /Alex \(closing note\)\n {4}Take care\n\n.*Alex \(referral\)\n {4}Try the clinic\n$/,
+  );
+});

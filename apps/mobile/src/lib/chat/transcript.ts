@@ -2,7 +2,7 @@ import type { Connection } from '@therapist-finder/contract';
 
 import { formatDate, formatClockTime, localDay } from '../dates';
 import type { TitleOf } from './search';
-import { isClientIn } from './selectors';
+import { closedByMe, isClientIn } from './selectors';
 import { readSharedItem } from './shared-items';
 import type { ThreadMessage } from './state';
 
@@ -22,7 +22,7 @@ const indent = (text: string) => text.replace(/\r\n?/g, '\n').replace(/^/gm, '  
 /** A conversation as plain text, to be read outside the app. */
 export function writeTranscript(sources: Sources): string {
   const { connection, ownName, messages, isComplete, titleOf, now } = sources;
-  const { peer, request_message, created_at } = connection;
+  const { peer, request_message, created_at, note, referral, updated_at } = connection;
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const blocks = [
     `Conversation between ${ownName} and ${peer.display_name}\n` +
@@ -49,5 +49,8 @@ export function writeTranscript(sources: Sources): string {
       title ? `${body} (${title})` : body,
     );
   }
+  const closer = closedByMe(connection) ? ownName : peer.display_name;
+  if (note) add(updated_at, `${closer} (closing note)`, note);
+  if (referral) add(updated_at, `${closer} (referral)`, referral);
   return `${blocks.join('\n\n')}\n`;
 }
