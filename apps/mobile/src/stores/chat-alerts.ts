@@ -5,6 +5,7 @@ import { announce } from '@/lib/announce';
 import type { AlertKind } from '@/lib/chat/connection-rules';
 import type { ConnectionAlert } from '@/lib/chat/connections';
 import type { ChatEngine } from '@/lib/chat/engine';
+import { awaitingAttention } from '@/lib/chat/selectors';
 import { onReturn } from '@/lib/conditions/conditions';
 import { deviceConditions } from '@/lib/conditions/device-conditions';
 import { storedValue } from '@/lib/database/stored-value';
@@ -15,7 +16,7 @@ import {
   type NotificationPermission,
 } from '@/lib/notifications/permission';
 
-import { isAudioPlaying } from './playback';
+import { playback } from './playback';
 import { currentAccount } from './session';
 
 // Anyone can read a lock screen, so an alert names nobody and quotes nothing.
@@ -56,7 +57,8 @@ const ignore = () => undefined;
 
 export function showAlert({ kind, connectionId }: ConnectionAlert): void {
   if (alertsAreOn(useAlertSettings.getState())) {
-    showChatAlert({ connectionId, ...WORDING[kind], silent: isAudioPlaying() }).catch(ignore);
+    const silent = playback.state.getState().playing;
+    showChatAlert({ connectionId, ...WORDING[kind], silent }).catch(ignore);
   } else if (deviceConditions.getState().foreground) {
     // Otherwise only a badge would change, which a screen reader passes over.
     announce(WORDING[kind].title);
@@ -80,23 +82,15 @@ export function startAlerts(
   const dismiss = (id: string) => void dismissChatAlert(id).catch(ignore);
   const stopFollowing = onReturn(conditions, () => readSettings().catch(ignore));
   const stopDismissing = store.subscribe((now, before) => {
-    if (before.unseenAnswer && !now.unseenAnswer) dismiss(before.unseenAnswer);
-    if (now.connections === before.connections) return;
-    for (const was of Object.values(before.connections)) {
-      const is = now.connections[was.id];
-      const read = was.unread_count > 0 && !is?.unread_count;
-      const answered = was.status === 'pending' && is?.status !== 'pending';
-      if (read || (answered && was.peer.id === was.client_id)) dismiss(was.id);
-    }
+    if (now.connections === before.connections && now.unseenAnswer === before.unseenAnswer) return;
+    const still = new Set(awaitingAttention(now));
+    for (const id of awaitingAttention(before)) if (!still.has(id)) dismiss(id);
   });
 
   return () => {
     stopFollowing();
     stopDismissing();
-    const { connections, unseenAnswer } = store.getState();
-    for (const { id, unread_count, status } of Object.values(connections)) {
-      if (unread_count > 0 || status === 'pending' || id === unseenAnswer) dismiss(id);
-    }
+    awaitingAttention(store.getState()).forEach(dismiss);
     useAlertSettings.setState(UNKNOWN);
   };
 }

@@ -1,5 +1,5 @@
 import { CONTENT_KINDS, Refusal, type ContentItem } from '@therapist-finder/contract';
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Account } from '../account/account';
 import { Unreachable } from '../api/api';
@@ -16,7 +16,6 @@ export interface CatalogState {
 export const NO_CATALOG: CatalogState = { items: null, error: null };
 
 export const createCatalogStore = () => createStore<CatalogState>(() => NO_CATALOG);
-type CatalogStore = ReturnType<typeof createCatalogStore>;
 
 const cached = storedValue<{ version: 1; items: ContentItem[] }>('catalog');
 
@@ -32,17 +31,19 @@ export type PrepareCatalog = (cachedItems: ContentItem[]) => Promise<unknown>;
 
 /** Returns how to refresh it. The first refresh shows the cached catalog before it asks the server. */
 export function openCatalog(
-  store: CatalogStore,
+  store: StoreApi<CatalogState>,
   { api, db, signal, conditions }: Pick<Account, 'api' | 'db' | 'signal' | 'conditions'>,
   prepare: PrepareCatalog,
 ): () => Promise<void> {
   let isOpen = false;
+  let onDevice: ContentItem[] | undefined;
   const show = (changes: Partial<CatalogState>) => signal.aborted || store.setState(changes);
 
   async function open() {
     const saved = await cached.read(db);
     await prepare(saved?.items ?? []);
     isOpen = true;
+    onDevice = saved?.items;
     if (saved) show({ items: saved.items });
   }
 
@@ -52,9 +53,10 @@ export function openCatalog(
     const items = (await api.listContent()).items.filter(({ kind }) =>
       CONTENT_KINDS.includes(kind),
     );
-    const isNew = JSON.stringify(items) !== JSON.stringify(store.getState().items);
-    show(isNew ? { items, error: null } : { error: null });
-    if (isNew) await cached.write(db, { version: 1, items });
+    const differsFrom = (other: unknown) => JSON.stringify(items) !== JSON.stringify(other);
+    show(differsFrom(store.getState().items) ? { items, error: null } : { error: null });
+    if (differsFrom(onDevice)) await cached.write(db, { version: 1, items });
+    onDevice = items;
   }
 
   const job = createJob(
