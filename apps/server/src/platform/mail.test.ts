@@ -9,6 +9,7 @@ import { newEmail, startTestServer } from '../../test/test-server';
 
 const received: string[] = [];
 let isUp = true;
+let replyAfterMs = 0;
 /** What the mail server answers to every recipient, as in `550 Relaying denied`. */
 let refusal: string | undefined;
 const failure = (responseCode: number, message: string) =>
@@ -19,7 +20,8 @@ const smtp = new SMTPServer({
   onConnect: (_session, done) => done(isUp ? null : failure(421, 'Down')),
   onRcptTo: (_address, _session, done) =>
     done(refusal ? failure(Number(refusal.slice(0, 3)), refusal.slice(4)) : null),
-  onData: (stream, _session, done) => text(stream).then((mail) => received.push(mail) && done()),
+  onData: (stream, _session, done) =>
+    text(stream).then((mail) => received.push(mail) && setTimeout(done, replyAfterMs)),
 });
 const listener = smtp.listen(0, '127.0.0.1');
 await once(listener, 'listening');
@@ -27,7 +29,7 @@ await once(listener, 'listening');
 const SMTP_URL = `smtp://127.0.0.1:${listener.address().port}`;
 const server = await startTestServer({ SMTP_URL, RATE_LIMIT_SCALE: '1' });
 afterAll(() => server.close().then(() => smtp.close()));
-afterEach(() => void (refusal = undefined));
+afterEach(() => void ([refusal, replyAfterMs] = [undefined, 0]));
 
 const ask = (email: string) => server.stranger.attempt('requestCode', { body: { email } });
 
@@ -79,4 +81,14 @@ test.each([
   await server.restart();
   [isUp, refusal] = [true, undefined];
   await soon(() => expect(received.at(-1)).toContain('Your profile is verified'));
+});
+
+test('an email that the mail server is slow to confirm counts as sent, and its code works', async () => {
+  const email = newEmail();
+  replyAfterMs = 9000;
+  expect((await ask(email)).body).toEqual({ sent: true });
+  const body = { email, code: received.at(-1).match(/is (\d{6})/)[1] };
+  const account = { role: 'client', display_name: 'A' };
+  const { profile } = await server.stranger.call('signIn', { body: { ...body, ...account } });
+  expect(profile.email).toBe(email);
 });

@@ -10,7 +10,9 @@ export interface Mail {
 
 export type SendMail = (mail: Mail) => Promise<void>;
 
-const TIMEOUT_MS = 8000;
+const CONNECT_TIMEOUT_MS = 8000;
+/** A slow server delivers an email that was given up on, so it would go twice. Under a job's lease. */
+const REPLY_TIMEOUT_MS = 60_000;
 
 // RFC 3463: no such mailbox or domain, bad syntax, moved away, takes no mail, and disabled.
 const BAD_RECIPIENT_STATUSES = ['5.1.1', '5.1.2', '5.1.3', '5.1.6', '5.1.10', '5.2.1'];
@@ -45,9 +47,9 @@ export function createMailer({ smtpUrl, mailFrom }: Settings): SendMail {
   }
   const transport = createTransport({
     url: smtpUrl,
-    connectionTimeout: TIMEOUT_MS,
-    greetingTimeout: TIMEOUT_MS,
-    socketTimeout: TIMEOUT_MS,
+    connectionTimeout: CONNECT_TIMEOUT_MS,
+    greetingTimeout: CONNECT_TIMEOUT_MS,
+    socketTimeout: REPLY_TIMEOUT_MS,
   });
   return async ({ to, subject, text }) => {
     await transport.sendMail({ from: mailFrom, to: { name: '', address: to }, subject, text });
