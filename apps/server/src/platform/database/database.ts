@@ -78,6 +78,8 @@ export async function openDatabase(settings: Settings, processKind: ProcessKind,
     connectionString: settings.databaseUrl,
     application_name: `therapist-finder ${processKind}`,
     keepAlive: true,
+    // The system's own default would take two hours to notice that the relay's connection is dead.
+    keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   };
   const timeout = processKind === 'server' && !embedded ? SERVER_QUERY_TIMEOUT_MS : undefined;

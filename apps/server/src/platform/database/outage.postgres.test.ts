@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { connect, createServer, Socket, type AddressInfo } from 'node:net';
 
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { createTestData } from '../../../test/databases';
 import { soon } from '../../../test/soon';
@@ -53,4 +53,13 @@ test('while the database is down callers are told to retry, and all recovers una
   const [again, desk] = [await client.connect(), await therapist.connect()];
   const hello = await again.send(id, 'Hello', 'one');
   await soon(() => expect(desk.heard('message:new')).toEqual([{ ...hello, seq: 1 }]));
+});
+
+test('an idle connection is probed within seconds, so that a silent loss is noticed', async () => {
+  const setKeepAlive = vi.spyOn(Socket.prototype, 'setKeepAlive');
+  onTestFinished(() => setKeepAlive.mockRestore());
+  const server = await startTestServer();
+  onTestFinished(server.close);
+  expect(setKeepAlive).toHaveBeenCalledWith(true, 10_000);
+  expect(setKeepAlive).not.toHaveBeenCalledWith(true, 0);
 });
