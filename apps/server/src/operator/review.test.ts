@@ -48,12 +48,17 @@ test('pending shows the bio, the photo, and a rejection that no edit wipes', asy
 
   await call('resubmit');
   await edit({ display_name: 'Newer name' });
-  let listing = '';
-  const settings = { ...server.settings, publicUrl: 'https://clinic.example.org' };
-  await runOperator(settings, ['pending'], (text) => (listing += `${text}\n`));
+  async function listAt(publicUrl: string) {
+    let printed = '';
+    const settings = { ...server.settings, publicUrl };
+    await runOperator(settings, ['pending'], (text) => (printed += `${text}\n`));
+    return printed;
+  }
+  const listing = await listAt('https://clinic.example.org');
   expect(listing).toMatch(/^rejected_before +Struck off in 2019$/m);
   expect(listing).toMatch(/^bio +One\n +\| email {2}two$/m);
   expect(listing).toContain(`https://clinic.example.org${edited.photo_url}`);
+  expect(await listAt('https://clinic.example.org/')).toBe(listing);
 });
 
 test('a therapist who is not pending can be shown, and then verified', async () => {

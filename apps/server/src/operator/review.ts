@@ -43,7 +43,7 @@ function describeChanges({ shown, current }: Application): string {
 const withoutBlanks = (record: object) =>
   Object.fromEntries(Object.entries(record).filter(([, value]) => value));
 
-function recordOf(application: Application, publicUrl = '') {
+function recordOf(application: Application, publicUrl?: string) {
   const { person, current, bio, photo_url, missing_for_review: missing, requests } = application;
   return withoutBlanks({
     email: person.email,
@@ -52,7 +52,7 @@ function recordOf(application: Application, publicUrl = '') {
     changed: describeChanges(application),
     rejected_before: application.lastRejection,
     bio,
-    photo: photo_url && publicUrl + photo_url,
+    photo: photo_url && publicUrl ? new URL(photo_url, publicUrl).href : photo_url,
     joined: person.created_at,
     waiting: requests > 0 && `${counted(requests, 'client')}, until you decide`,
   });
