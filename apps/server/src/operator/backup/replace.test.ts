@@ -102,6 +102,7 @@ describe('after a restore with --replace', () => {
       status: 'ended',
       ended_by: 'therapist',
       note: 'A closing note',
+      note_unseen: true,
     });
     expect(
       await server.query(

@@ -56,11 +56,12 @@ async function closeAgain(tx: Queryable, decisions: Decisions) {
   const rows = await tx.select({ id: connections.id }).from(connections).where(IS_OPEN);
   const open = new Set(rows.map(({ id }) => id));
   const closed = decisions.connections.filter((row) => open.has(row.id) && !isOpen(row));
-  for (const { id, status, accepted_at, ended_by, note, referral, updated_at } of closed) {
+  for (const row of closed) {
+    const { status, accepted_at, ended_by, note, referral, note_unseen, updated_at } = row;
     await tx
       .update(connections)
-      .set({ status, accepted_at, ended_by, note, referral, updated_at })
-      .where(eq(connections.id, id));
+      .set({ status, accepted_at, ended_by, note, referral, note_unseen, updated_at })
+      .where(eq(connections.id, row.id));
   }
   return closed.length;
 }
