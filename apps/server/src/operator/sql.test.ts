@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 import { createTestData } from '../../test/databases';
+import { spawnOperator } from '../../test/server-process';
+import { soon } from '../../test/soon';
 import { startTestServer } from '../../test/test-server';
 import { openDatabase } from '../platform/database/database';
 import { createLog } from '../platform/log';
@@ -80,10 +82,11 @@ test('rows past the limit are left out, and it says so', async () => {
   expect(await upTo(52_500)).toMatch(/\nn {2}10000\n\nOnly the first 10000 rows are shown/);
 });
 
+const ENDLESS = `with recursive n (i) as (select 1 union all select i from n)
+  update profiles set display_name = 'Changed' where (select count(*) from n) > 0`;
+
 test('an endless statement is stopped, changes nothing, and holds up no request', async () => {
-  const endless = `with recursive n (i) as (select 1 union all select i from n)
-    update profiles set display_name = 'Changed' where (select count(*) from n) > 0`;
-  await expect(sql(endless)).rejects.toThrow(
+  await expect(sql(ENDLESS)).rejects.toThrow(
     'Nothing was changed. The statement was stopped after 5',
   );
   // Had it reached the embedded database, that would never answer again.
@@ -91,11 +94,34 @@ test('an endless statement is stopped, changes nothing, and holds up no request'
   expect(existsSync(join(server.settings.dataDir, 'copy/database'))).toBe(false);
 });
 
-test('a change to over 1,000 rows of the embedded database needs the server stopped', async () => {
+async function startEmbeddedServer() {
   const data = await createTestData(null);
   onTestFinished(data.remove);
   const embedded = await startTestServer({}, data);
   onTestFinished(embedded.close);
+  // A daily backup would make a working copy of its own.
+  await embedded.services.background.stop('backups');
+  return embedded;
+}
+
+test('Ctrl-C ends a statement beside the embedded server at once, and leaves no copy', async () => {
+  const embedded = await startEmbeddedServer();
+  const person = await embedded.signUp('client');
+  const copy = join(embedded.settings.dataDir, 'copy/database');
+  const command = spawnOperator(embedded.data.env, 'sql', ENDLESS);
+  onTestFinished(() => command.stop('SIGKILL'));
+  // The statement's rows spill into this folder, which shows that it is under way.
+  await soon(() => expect(existsSync(join(copy, 'base/pgsql_tmp'))).toBe(true));
+
+  // Had it waited for the time limit, the exit code would be 1.
+  expect(await command.stop('SIGINT')).toBe(130);
+  expect(existsSync(copy)).toBe(false);
+  expect((await person.call('getMe')).display_name).toBe('Sample client');
+  expect(await embedded.operator('sql', 'select from profiles')).toBe('1 row');
+});
+
+test('a change to over 1,000 rows of the embedded database needs the server stopped', async () => {
+  const embedded = await startEmbeddedServer();
   await embedded.query(`insert into profiles (role, display_name, email)
     select 'client', 'Old', n || '@example.org' from generate_series(1, 1001) n`);
   const renameAll = () => embedded.operator('sql', `update profiles set display_name = 'New'`);
