@@ -2,8 +2,10 @@ import { existsSync } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
+import { spawnOperator } from '../../test/server-process';
+import { soon } from '../../test/soon';
 import { startTestServer } from '../../test/test-server';
 
 const server = await startTestServer();
@@ -34,6 +36,33 @@ test('a suspended person’s export is what they would have got, and they are to
     .filter(({ subject }) => subject.includes('your data'));
   expect(notices).toHaveLength(1);
   expect((await client.attempt('getMe')).body.error.code).toBe('account_suspended');
+});
+
+test('Ctrl-C leaves no part of an export behind', async () => {
+  const { client, id } = await server.activePair();
+  await server.operator('suspend', client.email);
+  // Millions of pages to look through, so that the export is still under way.
+  await server.query('update connections set last_seq = 1e9 where id = $1', id);
+  const file = fileFor(client);
+  const command = spawnOperator(server.data.env, 'export', client.email, file);
+  onTestFinished(() => command.stop('SIGKILL'));
+  await soon(async () => expect(await readFile(file, 'utf8')).toContain(client.email));
+  expect(await command.stop('SIGINT')).toBe(130);
+  expect(existsSync(file)).toBe(false);
+});
+
+test('a person who is deleted straight after an export is still told of it', async () => {
+  const client = await server.signUp('client');
+  await server.operator('suspend', client.email);
+  const printed = vi.spyOn(console, 'log').mockImplementation(() => {});
+  onTestFinished(() => printed.mockRestore());
+  await server.restart(async () => {
+    await server.operator('export', client.email, fileFor(client));
+    await server.operator('delete', client.email);
+  });
+  expect(printed).toHaveBeenCalledExactlyOnceWith(
+    expect.stringContaining(`${client.email} ---\nA copy of your data was made`),
+  );
 });
 
 test('deleting a suspended person erases their devices, and sheds no report', async () => {

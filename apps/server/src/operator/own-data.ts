@@ -1,11 +1,14 @@
-import { open, rm, writeFile } from 'node:fs/promises';
+import { rmSync } from 'node:fs';
+import { open, writeFile } from 'node:fs/promises';
 
 import { deleteAccount } from '../areas/account/deletion';
 import { exportAccount } from '../areas/account/export';
+import { exportNoticeTo } from '../areas/alerts/emails';
 import type { Command } from '../platform/commands/command';
 import { resolveTypedPath } from '../platform/commands/typed-path';
 import type { Queryable } from '../platform/database/database';
-import { enqueueJob } from '../platform/jobs/queries';
+import { enqueueJob, hasJob } from '../platform/jobs/queries';
+import { createMailer, isRefusedAddress } from '../platform/mail';
 import { OperatorError } from '../platform/operator-error';
 import { explainFailure } from './explain-failure';
 import { accountAt } from './people';
@@ -27,14 +30,17 @@ export const exportCommand: Command = {
     const account = await suspendedAccountAt(db.owner, address);
     const path = resolveTypedPath(name);
     const file = await open(path, 'wx', 0o600).catch(explainFailure(`Cannot write ${path}`));
+    const remove = () => rmSync(path, { force: true });
+    process.once('exit', remove);
     try {
       // First, so that not even part of it can be read without their knowing.
       await enqueueJob(db.owner, 'mail_export', account.id);
       await writeFile(file, await exportAccount({ db, cipher }, account));
     } catch (error) {
-      await rm(path);
+      remove();
       explainFailure('Nothing was exported')(error);
     } finally {
+      process.off('exit', remove);
       await file.close();
     }
     print(`Saved the data of ${account.email} to ${path}. The server emails them that you did.`);
@@ -48,8 +54,17 @@ export const deleteCommand: Command = {
   usage: 'EMAIL',
   summary: 'Delete a suspended person’s account, as they could have in Settings',
   takes: [1, 1],
-  async run({ db, cipher, print }, address) {
+  async run({ db, cipher, settings, print }, address) {
     const { id, email } = await suspendedAccountAt(db.owner, address);
+    // The server could not send this afterwards, since the address goes with the account.
+    if (await hasJob(db.owner, 'mail_export', id)) {
+      await createMailer(settings)(exportNoticeTo(email)).catch((error: unknown) => {
+        if (isRefusedAddress(error)) return;
+        explainFailure('Nothing was deleted, since they must first be emailed of the export')(
+          error,
+        );
+      });
+    }
     await db.transaction((tx) => deleteAccount(tx, cipher, id));
     print(`Deleted the account of ${email}.`);
     print('The address can join again, unsuspended. Blocks and open reports then apply to it.');

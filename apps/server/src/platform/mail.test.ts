@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 
 import { SMTPServer } from 'smtp-server';
@@ -91,4 +92,17 @@ test('an email that the mail server is slow to confirm counts as sent, and its c
   const account = { role: 'client', display_name: 'A' };
   const { profile } = await server.stranger.call('signIn', { body: { ...body, ...account } });
   expect(profile.email).toBe(email);
+});
+
+test('an account is not deleted while the email about its export cannot go', async () => {
+  const email = newEmail();
+  await server.query(
+    `insert into profiles (role, display_name, email, suspended_at) values ('client', 'A', $1, now())`,
+    email,
+  );
+  refusal = '550 5.7.1 Relaying denied';
+  await server.operator('export', email, join(server.settings.dataDir, 'export.json'));
+  await expect(server.operator('delete', email)).rejects.toThrow('Nothing was deleted');
+  refusal = '550 5.1.1 User unknown';
+  expect(await server.operator('delete', email)).toContain('Deleted the account');
 });

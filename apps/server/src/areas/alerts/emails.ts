@@ -36,12 +36,16 @@ export const applicationEmail: Compose = async (services, therapistId) =>
 export const reportEmail: Compose = async (services) =>
   toOperator(services, 'A report is waiting', 'reports');
 
-export const exportEmail: Compose = async ({ db }, userId) => {
-  const [person] = await db.owner.select().from(profiles).where(eq(profiles.id, userId));
+export function exportNoticeTo(to: string): Mail {
   const text =
     'Your account is suspended, and the operator has made a copy of your data to send to you. ' +
     'It includes your messages, moods and journal. If you did not ask for it, ask the operator why.';
-  return person && { to: person.email, subject: 'A copy of your data was made', text };
+  return { to, subject: 'A copy of your data was made', text };
+}
+
+export const exportEmail: Compose = async ({ db }, userId) => {
+  const [person] = await db.owner.select().from(profiles).where(eq(profiles.id, userId));
+  return person && exportNoticeTo(person.email);
 };
 
 export const decisionEmail: Compose = async (services, therapistId) => {

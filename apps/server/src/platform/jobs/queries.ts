@@ -16,6 +16,10 @@ export async function enqueueJob(tx: Queryable, kind: string, subjectId: string)
   await tx.execute(sql`select enqueue_job(${kind}, ${subjectId})`);
 }
 
+export async function hasJob(tx: Queryable, kind: string, subjectId: string): Promise<boolean> {
+  return (await tx.$count(jobs, and(eq(jobs.kind, kind), eq(jobs.subject_id, subjectId)))) > 0;
+}
+
 export async function claimJob(tx: Queryable, kinds: string[]): Promise<Job | undefined> {
   const next = tx
     .select({ id: jobs.id })
