@@ -109,4 +109,3 @@ export const reportSchema = z.object({
 export type Connection = z.infer<typeof connectionSchema>;
 export type Block = z.infer<typeof blockSchema>;
 export type StatusChange = z.input<typeof statusChangeSchema>;
-export type Peer = z.infer<typeof peerSchema>;

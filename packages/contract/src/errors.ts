@@ -81,20 +81,16 @@ export class Refusal extends Error {
   static ofFields(fields: Record<string, string>): Refusal {
     return new Refusal('invalid', [...new Set(Object.values(fields))].join(' '), { fields });
   }
-
-  /** Keeps each field's first problem. A nested field is named by its path, as `therapist.bio`. */
-  static ofIssues(issues: readonly z.core.$ZodIssue[]): Refusal {
-    const fields = new Map<string, string>();
-    for (const { path, message } of issues.flatMap(perField)) {
-      const name = path.filter((step) => typeof step === 'string').join('.') || 'request';
-      if (!fields.has(name)) fields.set(name, message);
-    }
-    return Refusal.ofFields(Object.fromEntries(fields));
-  }
 }
 
+/** Keeps each field's first problem. A nested field is named by its path, as `therapist.bio`. */
 export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, input: unknown) {
   const result = schema.safeParse(input);
-  if (!result.success) throw Refusal.ofIssues(result.error.issues);
-  return result.data;
+  if (result.success) return result.data;
+  const fields = new Map<string, string>();
+  for (const { path, message } of result.error.issues.flatMap(perField)) {
+    const name = path.filter((step) => typeof step === 'string').join('.') || 'request';
+    if (!fields.has(name)) fields.set(name, message);
+  }
+  throw Refusal.ofFields(Object.fromEntries(fields));
 }

@@ -14,7 +14,6 @@ export * from './messages';
 export * from './mood';
 export * from './privacy';
 export * from './profiles';
-export * from './quotas';
 export * from './regions';
 export * from './routes';
 export * from './sync';

@@ -1,6 +1,6 @@
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 const KB = 1024;
 
 /** Longest texts, in Unicode code points. */
@@ -66,3 +66,25 @@ export const UNSEEN_EMAIL_DELAY_MS = 15 * MINUTE_MS;
 
 /** How long a request waits before the client is told so, and the therapist reminded. */
 export const REQUEST_OVERDUE_MS = 3 * DAY_MS;
+
+/** Far above real use. They bound what one person can make a server store or do. */
+export const QUOTAS = {
+  /** All of one person's titles and bodies, as UTF-8. */
+  journalBytes: 100e6,
+  messages: { max: 5000, windowMs: DAY_MS },
+  /** Of everything but messages and photos. */
+  writtenBytes: { max: 300e6, windowMs: DAY_MS },
+  newAccountsPerNetwork: { max: 100, windowMs: DAY_MS },
+  furtherAccountsPerNetwork: { max: 1, windowMs: 5 * MINUTE_MS },
+  /** Of any kind, refused ones too. Past this the socket is closed. */
+  socketEvents: { max: 3000, windowMs: MINUTE_MS },
+} as const;
+
+/** For one person, in one server process. */
+export const CONCURRENCY_LIMITS = {
+  sockets: 20,
+  /** Requests running or waiting. */
+  inFlight: 250,
+  running: 4,
+  runningPerNetwork: 8,
+} as const;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { epochSchema, idSchema, timestampSchema } from './common';
-import { TEXT_LIMITS } from './limits';
+import { DAY_MS, TEXT_LIMITS } from './limits';
 import { regionName, regionSchema } from './regions';
 import { foldForSearch, lineOfText, trimmedText } from './text';
 import {
@@ -54,8 +54,7 @@ export const therapistDetailsSchema = z.object({
 
 export const MOST_DAYS_AWAY = 730;
 
-const utcDayIn = (days: number) =>
-  new Date(Date.now() + days * 86_400_000).toISOString().slice(0, 10);
+const utcDayIn = (days: number) => new Date(Date.now() + days * DAY_MS).toISOString().slice(0, 10);
 
 // A day's slack at each end lets in every time zone's first and last day.
 const firstDayBackSchema = z.iso
