@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readFile, stat } from 'node:fs/promises';
+import { readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
@@ -43,12 +43,16 @@ test('Ctrl-C leaves no part of an export behind', async () => {
   await server.operator('suspend', client.email);
   // Millions of pages to look through, so that the export is still under way.
   await server.query('update connections set last_seq = 1e9 where id = $1', id);
-  const file = fileFor(client);
-  const command = spawnOperator(server.data.env, 'export', client.email, file);
+  const command = spawnOperator(server.data.env, 'export', client.email, fileFor(client));
   onTestFinished(() => command.stop('SIGKILL'));
-  await soon(async () => expect(await readFile(file, 'utf8')).toContain(client.email));
+  const written = async () =>
+    (await readdir(server.settings.dataDir)).filter((name) => name.startsWith(client.id));
+  await soon(async () => {
+    const draft = join(server.settings.dataDir, (await written())[0]);
+    expect(await readFile(draft, 'utf8')).toContain(client.email);
+  });
   expect(await command.stop('SIGINT')).toBe(130);
-  expect(existsSync(file)).toBe(false);
+  expect(await written()).toEqual([]);
 });
 
 test('a person who is deleted straight after an export is still told of it', async () => {

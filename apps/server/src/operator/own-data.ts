@@ -1,16 +1,15 @@
-import { rmSync } from 'node:fs';
-import { open, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 
 import { deleteAccount } from '../areas/account/deletion';
 import { exportAccount } from '../areas/account/export';
 import { exportNoticeTo } from '../areas/alerts/emails';
-import type { Command } from '../platform/commands/command';
-import { resolveTypedPath } from '../platform/commands/typed-path';
+import { resolveTypedPath, type Command } from '../platform/commands/command';
 import type { Queryable } from '../platform/database/database';
 import { enqueueJob, hasJob } from '../platform/jobs/queries';
 import { createMailer, isRefusedAddress } from '../platform/mail';
 import { OperatorError } from '../platform/operator-error';
 import { explainFailure } from './explain-failure';
+import { refuseToOverwrite, writeNewFile } from './new-file';
 import { accountAt } from './people';
 
 /** Anyone else can sign in, so the operator has no cause to touch their data. */
@@ -25,24 +24,15 @@ async function suspendedAccountAt(tx: Queryable, typed: string) {
 export const exportCommand: Command = {
   usage: 'EMAIL FILE',
   summary: 'Save a suspended person’s data for them. They are emailed that you did',
-  takes: [2, 2],
   async run({ db, cipher, print }, address, name) {
     const account = await suspendedAccountAt(db.owner, address);
     const path = resolveTypedPath(name);
-    const file = await open(path, 'wx', 0o600).catch(explainFailure(`Cannot write ${path}`));
-    const remove = () => rmSync(path, { force: true });
-    process.once('exit', remove);
-    try {
+    refuseToOverwrite(path);
+    await writeNewFile(path, async (file) => {
       // First, so that not even part of it can be read without their knowing.
       await enqueueJob(db.owner, 'mail_export', account.id);
       await writeFile(file, await exportAccount({ db, cipher }, account));
-    } catch (error) {
-      remove();
-      explainFailure('Nothing was exported')(error);
-    } finally {
-      process.off('exit', remove);
-      await file.close();
-    }
+    }).catch(explainFailure(`Nothing was exported to ${path}`));
     print(`Saved the data of ${account.email} to ${path}. The server emails them that you did.`);
     print(
       'It is not encrypted, and holds their private writing. Pass it on unread, then delete it.',
@@ -53,7 +43,6 @@ export const exportCommand: Command = {
 export const deleteCommand: Command = {
   usage: 'EMAIL',
   summary: 'Delete a suspended person’s account, as they could have in Settings',
-  takes: [1, 1],
   async run({ db, cipher, settings, print }, address) {
     const { id, email } = await suspendedAccountAt(db.owner, address);
     // The server could not send this afterwards, since the address goes with the account.

@@ -23,9 +23,9 @@ export async function accountAt(tx: Queryable, typed: string) {
 
 export async function therapistAt(tx: Queryable, typed: string) {
   const account = await accountAt(tx, typed);
-  const { therapist, display_name, email, id } = await lockProfile(tx, account.id);
-  if (!therapist) throw new OperatorError(`${email} is a client, not a therapist.`);
-  return { ...therapist, display_name, email, id, isSuspended: account.suspended_at !== null };
+  const { therapist } = await lockProfile(tx, account.id);
+  if (!therapist) throw new OperatorError(`${account.email} is a client, not a therapist.`);
+  return account;
 }
 
 export const rejectCommand: Command = {
@@ -50,7 +50,6 @@ export const rejectCommand: Command = {
 export const suspendCommand: Command = {
   usage: 'EMAIL',
   summary: 'End a person’s connections and stop them signing in',
-  takes: [1, 1],
   async run({ db, print }, address) {
     const { id, email } = await accountAt(db.owner, address);
     await db.transaction(async (tx) => {
@@ -64,7 +63,6 @@ export const suspendCommand: Command = {
 export const reinstateCommand: Command = {
   usage: 'EMAIL',
   summary: 'Lift a suspension',
-  takes: [1, 1],
   async run({ db, print }, address) {
     const { id, email, suspended_at } = await accountAt(db.owner, address);
     if (!suspended_at) throw new OperatorError(`${email} is not suspended.`);

@@ -5,8 +5,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { NOW } from '../platform/database/columns';
 import { OperatorError } from '../platform/operator-error';
 import { profiles } from '../areas/profiles/schema';
-import { reasonContext } from '../areas/safety/report-reason';
-import { reports } from '../areas/safety/schema';
+import { reasonContext, reports } from '../areas/safety/schema';
 import { parseArgument, type Command } from '../platform/commands/command';
 import { counted, formatRecords } from '../platform/commands/terminal';
 
@@ -23,7 +22,6 @@ const REJOINED = sql`case when ${reports.address_hash} is not null and ${reporte
 export const reportsCommand: Command = {
   usage: '',
   summary: 'List the open reports',
-  takes: [0, 0],
   async run({ db, cipher, print }) {
     const open = await db.owner
       .select({
@@ -49,7 +47,6 @@ export const reportsCommand: Command = {
 export const resolveCommand: Command = {
   usage: 'ID',
   summary: 'Close a report',
-  takes: [1, 1],
   async run({ db, print }, typed) {
     const id = parseArgument('ID', idSchema, typed.trim());
     const { rowCount } = await db.owner

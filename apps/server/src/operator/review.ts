@@ -69,7 +69,6 @@ async function recordAsShown(tx: Queryable, applications: Application[]): Promis
 export const pendingCommand: Command = {
   usage: '[EMAIL]',
   summary: 'List the therapists who are waiting for review, or show any one therapist',
-  takes: [0, 1],
   async run({ db, settings, print }, address?: string) {
     const applications = await readApplications(
       db.owner,
@@ -91,7 +90,6 @@ export const pendingCommand: Command = {
 export const verifyCommand: Command = {
   usage: 'EMAIL',
   summary: 'Confirm the credentials that "pending" showed, which lists a therapist in Find',
-  takes: [1, 1],
   async run({ db, print }, address) {
     const { person, current, specialties, missing_for_review } = await db.transaction(
       async (tx) => {

@@ -9,14 +9,10 @@ import { forTerminal } from '../platform/commands/terminal';
 const HELP_FLAGS = ['--help', '-h'];
 
 function help(): string {
-  const rows = Object.entries(COMMANDS).map(([name, { usage, summary }]) => ({
-    call: `${name} ${usage}`,
-    summary,
-  }));
-  return [
-    'Operator commands:',
-    ...rows.map((row) => `  ${row.call.padEnd(25)} ${row.summary}`),
-  ].join('\n');
+  const lines = Object.entries(COMMANDS).map(
+    ([name, { usage, summary }]) => `  ${`${name} ${usage}`.padEnd(25)} ${summary}`,
+  );
+  return ['Operator commands:', ...lines].join('\n');
 }
 
 export async function runOperator(
@@ -34,7 +30,9 @@ export async function runOperator(
   if (args.some((arg) => HELP_FLAGS.includes(arg))) {
     return write(command.help ?? `${usage}\n\n${command.summary}.`);
   }
-  const [min, max] = command.takes;
+  const words = command.usage.split(' ').filter(Boolean);
+  const required = words.filter((word) => !word.startsWith('['));
+  const [min, max] = command.takes ?? [required.length, words.length];
   if (args.length < min || args.length > max) throw new OperatorError(usage);
 
   const context = { settings, print: (text: string) => write(forTerminal(text)) };

@@ -53,7 +53,6 @@ function describe(outcome: Outcome): string {
 export const sqlCommand: Command = {
   usage: '"STATEMENT"',
   summary: 'Run one SQL statement on profiles, the catalog or reports',
-  takes: [1, 1],
   run: async (context, statement) =>
     context.print(describe(await runStatement(context, statement))),
 };

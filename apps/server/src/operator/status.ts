@@ -1,7 +1,5 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
-
-import { and, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@therapist-finder/contract';
+import { and, count, eq, isNull, sql } from 'drizzle-orm';
 
 import { connections } from '../areas/connections/schema';
 import { WAITING_SINCE } from '../areas/connections/waiting';
@@ -13,13 +11,9 @@ import { databaseBytes, type Queryable } from '../platform/database/database';
 import { freeBytes } from '../platform/disk-room';
 import { IS_EMAIL } from '../platform/jobs/queries';
 import { jobs } from '../platform/jobs/schema';
-import { paths } from '../platform/paths';
+import { readVersion } from '../platform/version';
 import { createBackupFolder } from './backup/backup-folder';
 import { BACKUP_INTERVAL_MS } from './backup/daily';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 function ago(time: string | Date | null): string {
   if (!time) return 'none';
@@ -31,11 +25,6 @@ function ago(time: string | Date | null): string {
         ? [HOUR_MS, 'hour']
         : [DAY_MS, 'day'];
   return `${counted(Math.floor(ms / size), unit)} ago`;
-}
-
-async function readVersion(): Promise<string> {
-  const manifest = await readFile(join(paths.root, 'package.json'), 'utf8');
-  return (JSON.parse(manifest) as { version: string }).version;
 }
 
 async function describeLastBackup({ settings, cipher }: CommandContext): Promise<string> {
@@ -65,7 +54,7 @@ async function describeServer(context: CommandContext) {
     .innerJoin(profiles, eq(profiles.id, therapistProfiles.user_id))
     .where(and(sql`awaits_review(${therapistProfiles})`, isNull(profiles.suspended_at)));
   return {
-    version: await readVersion(),
+    version: readVersion(),
     database: `${db.isEmbedded ? 'embedded' : 'PostgreSQL'}, ${formatBytes(await databaseBytes(db.owner))}`,
     disk: `${formatBytes(await freeBytes(settings.dataDir))} free in ${settings.dataDir}`,
     'last backup': await describeLastBackup(context),
@@ -83,17 +72,16 @@ async function describeTherapists(tx: Queryable) {
     .innerJoin(profiles, eq(profiles.id, therapistProfiles.user_id))
     .where(isNull(profiles.suspended_at))
     .orderBy(profiles.email);
-  const only = (status: string, value: SQL) =>
-    sql`case when ${connections.status} = ${status} then ${value} end`;
+  const isPending = eq(connections.status, 'pending');
 
   const records = [];
   // One statement each, so that a large clinic's count holds up no request.
   for (const { person, verification } of therapists) {
     const [load] = await tx
       .select({
-        clients: count(only('active', sql`1`)),
-        request: sql<string | null>`min(${only('pending', sql`${connections.created_at}`)})`,
-        message: sql<string | null>`min(${only('active', WAITING_SINCE)})`,
+        clients: count(sql`case when ${connections.status} = 'active' then 1 end`),
+        request: sql<string | null>`min(${connections.created_at}) filter (where ${isPending})`,
+        message: sql<string | null>`min(${WAITING_SINCE})`,
       })
       .from(connections)
       .where(eq(connections.therapist_id, person.id));
@@ -113,7 +101,6 @@ async function describeTherapists(tx: Queryable) {
 export const statusCommand: Command = {
   usage: '',
   summary: 'Show the disk, backups and mail, and who is waiting for whom',
-  takes: [0, 0],
   async run(context) {
     const server = await describeServer(context);
     context.print(formatRecords([server, ...(await describeTherapists(context.db.owner))]));

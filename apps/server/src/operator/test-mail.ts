@@ -16,7 +16,6 @@ const WHAT_TO_CHECK: Record<string, string> = {
 export const testMailCommand: StandaloneCommand = {
   usage: 'EMAIL',
   summary: 'Send a test email, or say why it cannot be sent',
-  takes: [1, 1],
   standalone: true,
 
   async run({ settings, print }, typed) {

@@ -15,7 +15,7 @@ export const publishedFolderIn = (dataDir: string) => join(dataDir, 'media');
 // Nothing that a browser would run.
 const SERVED = /\.(m4a|mp3|wav|webp|jpe?g|png)$/i;
 
-export interface MediaFile {
+interface MediaFile {
   root: string;
   name: string;
 }

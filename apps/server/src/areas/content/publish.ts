@@ -8,8 +8,7 @@ import type * as z from 'zod';
 
 import type { Queryable } from '../../platform/database/database';
 import { OperatorError } from '../../platform/operator-error';
-import type { Command } from '../../platform/commands/command';
-import { resolveTypedPath } from '../../platform/commands/typed-path';
+import { resolveTypedPath, type Command } from '../../platform/commands/command';
 import { MEDIA_URL, publishedFolderIn } from './media';
 import { PUBLISH_USAGE, readPublishOptions, titleSchema } from './publish-options';
 import { contentItems } from './schema';
@@ -71,28 +70,22 @@ async function toTranscript(bytes: Buffer): Promise<string> {
   const text = new TextDecoder().decode(bytes);
   if (/[\0\ufffd]/.test(text)) throw new Error('It is not UTF-8 text. Save it as UTF-8.');
   if (/^\s*<(!doctype|html)/i.test(text)) throw new Error('It is HTML. Save it as plain text.');
-  return checked(
-    transcriptSchema,
-    text
-      .split(/\r\n?|\n/)
-      .map((line) => line.trim())
-      .join('\n'),
-  );
+  const lines = text.split(/\r\n?|\n/).map((line) => line.trim());
+  return checked(transcriptSchema, lines.join('\n'));
+}
+
+function titleFrom(path: string): string {
+  // A name such as "soft_rain" or "soft-rain" stands for words. One with spaces is written already.
+  const words = parse(path).name.replace(/_+/g, ' ');
+  const name = (words.includes(' ') ? words : words.replace(/-+/g, ' ')).trim();
+  const title = name.replace(/^./u, (first) => first.toUpperCase());
+  return checked(titleSchema, title, 'Give it a --title.');
 }
 
 async function toRecording(bytes: Buffer, path: string, needsTitle: boolean) {
   const { prepareRecording } = await import('./recording');
   const { extension, duration_sec, bytes: playable } = await prepareRecording(bytes);
-  // A name such as "soft_rain" or "soft-rain" stands for words. One with spaces is written already.
-  const words = parse(path).name.replace(/_+/g, ' ');
-  const name = (words.includes(' ') ? words : words.replace(/-+/g, ' ')).trim();
-  const title = needsTitle
-    ? checked(
-        titleSchema,
-        name.replace(/^./u, (first) => first.toUpperCase()),
-        'Give it a --title.',
-      )
-    : undefined;
+  const title = needsTitle ? titleFrom(path) : undefined;
   // Named for the original, since repacking an m4a stamps it with the time.
   return { path, file: { ...newFile(bytes, extension), bytes: playable }, duration_sec, title };
 }

@@ -1,14 +1,8 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import type { Api } from '../../platform/http/api';
-import { paths } from '../../platform/paths';
+import { readVersion } from '../../platform/version';
 import { openApiDocument } from './document';
 
-function render(): string {
-  const manifest = readFileSync(join(paths.root, 'package.json'), 'utf8');
-  return JSON.stringify(openApiDocument((JSON.parse(manifest) as { version: string }).version));
-}
+const render = () => JSON.stringify(openApiDocument(readVersion()));
 
 export function openApiRoutes({ app }: Api): void {
   let document: string | undefined;

@@ -50,3 +50,6 @@ export const reports = pgTable(
     index('reports_by_address').on(table.address_hash),
   ],
 );
+
+/** What a report's encrypted reason is bound to. */
+export const reasonContext = (reportId: string) => `report reason:${reportId}`;

@@ -3,7 +3,7 @@ import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { Cipher } from '../../platform/cipher';
-import { DRAFT_SUFFIX } from './write-backup';
+import { DRAFT_SUFFIX } from '../new-file';
 
 /** Made by the server each day, or by `restore` of the data that it replaces. */
 type Kind = 'daily' | 'replaced';

@@ -1,13 +1,12 @@
-import type { Command } from '../../platform/commands/command';
-import { resolveTypedPath } from '../../platform/commands/typed-path';
+import { resolveTypedPath, type Command } from '../../platform/commands/command';
 import { keyFileIn } from '../../platform/store/data-key';
 import { explainFailure } from '../explain-failure';
-import { refuseToOverwrite, writeBackup } from './write-backup';
+import { refuseToOverwrite } from '../new-file';
+import { writeBackup } from './write-backup';
 
 export const backupCommand: Command = {
   usage: 'FILE',
   summary: 'Save all data to a new, encrypted file',
-  takes: [1, 1],
 
   async run({ settings: { dataDir, dataKey }, print, ...store }, name) {
     const path = resolveTypedPath(name);

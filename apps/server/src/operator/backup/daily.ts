@@ -1,6 +1,6 @@
 import { rm } from 'node:fs/promises';
 
-import { BACKUPS_KEPT } from '@therapist-finder/contract';
+import { BACKUPS_KEPT, DAY_MS, HOUR_MS } from '@therapist-finder/contract';
 import { sql } from 'drizzle-orm';
 
 import { counted } from '../../platform/commands/terminal';
@@ -12,9 +12,9 @@ import { createBackupFolder } from './backup-folder';
 import { reasonFor } from '../explain-failure';
 import { backupBytes, shareDisk, writeBackup } from './write-backup';
 
-export const BACKUP_INTERVAL_MS = 86_400_000;
+export const BACKUP_INTERVAL_MS = DAY_MS;
 const POLL_MS = 30_000;
-const RETRY_MS = 3_600_000;
+const RETRY_MS = HOUR_MS;
 
 /** Does nothing while another process is at it. */
 function inOneProcess(db: Database, work: () => Promise<void>): Promise<void> {

@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
-import { open, readFile, type FileHandle } from 'node:fs/promises';
+import { open, type FileHandle } from 'node:fs/promises';
 
 import { sql } from 'drizzle-orm';
 
-import { createCipher, type Cipher } from '../../platform/cipher';
+import { createCipher } from '../../platform/cipher';
 import { publishedFolderIn } from '../../areas/content/media';
 import { profiles } from '../../areas/profiles/schema';
 import {
@@ -15,12 +15,15 @@ import {
 import { encryptWaitingText } from '../../platform/database/waiting-text';
 import { createLog } from '../../platform/log';
 import { OperatorError } from '../../platform/operator-error';
-import type { CommandContext, StandaloneCommand } from '../../platform/commands/command';
-import { resolveTypedPath } from '../../platform/commands/typed-path';
+import {
+  resolveTypedPath,
+  type CommandContext,
+  type StandaloneCommand,
+} from '../../platform/commands/command';
 import type { Settings } from '../../platform/settings';
 import { serverState } from '../../platform/store/schema';
 import { prepareDataDir } from '../../platform/store/data-dir';
-import { keyFileIn } from '../../platform/store/data-key';
+import { keyFileIn, readKey } from '../../platform/store/data-key';
 import type { Store } from '../../platform/store/store';
 import { readArchive, type Manifest } from './archive';
 import { createBackupFolder } from './backup-folder';
@@ -37,21 +40,16 @@ const ALL_UNDONE =
   'Nothing here knew of later changes. So any later deletion, suspension, rejection, block, report or ended connection is undone.';
 
 async function findKey({ dataKey, dataDir }: Settings): Promise<string> {
-  if (dataKey) return dataKey;
   const file = keyFileIn(dataDir);
-  const key = existsSync(file) && (await readFile(file, 'utf8')).trim();
+  const key = dataKey ?? (existsSync(file) && (await readKey(file)));
   if (key) return key;
   throw new OperatorError(`The backup’s key is missing. Put it in ${file}, or set DATA_KEY.`);
 }
 
+/** What the operator asked for, with the backup open. */
 interface Request extends Omit<CommandContext, keyof Store> {
-  mayReplace: boolean;
-}
-
-interface Backup {
   file: FileHandle;
-  cipher: Cipher;
-  manifest: Manifest;
+  mayReplace: boolean;
 }
 
 async function requireNoServer(db: Database, tx: Queryable): Promise<void> {
@@ -95,14 +93,15 @@ async function saveExistingData({ db, cipher }: Store, { settings, mayReplace, p
   return true;
 }
 
-/** One transaction: if anything fails, the data stays as it was. Returns what to tell the operator. */
-async function replaceData(db: Database, backup: Backup, dataDir: string, isReplacing: boolean) {
+/** Loads in one transaction, so a failure leaves the data as it was. Returns what to tell the operator. */
+async function replaceData({ db, cipher }: Store, request: Request, manifest: Manifest) {
+  const isReplacing = await saveExistingData({ db, cipher }, request);
   const notes = new Set<string>();
-  const media = stageMedia(publishedFolderIn(dataDir));
+  const media = stageMedia(publishedFolderIn(request.settings.dataDir));
 
   async function load(tx: Queryable) {
     const tables = await listTables(tx);
-    for await (const { label, bytes } of readArchive(backup.file, backup.cipher)) {
+    for await (const { label, bytes } of readArchive(request.file, cipher)) {
       if (label.kind === 'file') await media.append(label.path, label.offset, bytes);
       if (label.kind === 'sequence') await loadSequence(tx, label.name, label.value);
       if (label.kind === 'rows') {
@@ -117,11 +116,11 @@ async function replaceData(db: Database, backup: Backup, dataDir: string, isRepl
     await requireNoServer(db, tx);
     const decisions = isReplacing ? await readDecisions(tx) : null;
     try {
-      await rebuildDatabase(tx, db.roles, backup.manifest, () => load(tx));
-      await encryptWaitingText(tx, backup.cipher);
+      await rebuildDatabase(tx, db.roles, manifest, () => load(tx));
+      await encryptWaitingText(tx, cipher);
       // A server that nobody ever joined knows no more than an empty database.
       const wasInUse = decisions && decisions.accounts.length + decisions.deletions.length > 0;
-      const kept = wasInUse ? await reapplyDecisions(tx, backup.cipher, decisions) : [ALL_UNDONE];
+      const kept = wasInUse ? await reapplyDecisions(tx, cipher, decisions) : [ALL_UNDONE];
       for (const note of kept) notes.add(note);
       await signEveryoneOut(tx);
       await tx.update(serverState).set({ epoch: sql`default` });
@@ -133,24 +132,19 @@ async function replaceData(db: Database, backup: Backup, dataDir: string, isRepl
   return { notes, tidy: media.removeOthers };
 }
 
-async function restore(file: FileHandle, request: Request) {
-  const { settings } = request;
+async function restore(request: Request) {
+  const { settings, file } = request;
   const cipher = createCipher(await findKey(settings));
-  const backup = { file, cipher, ...(await inspectBackup(file, cipher)) };
+  const { manifest, contents } = await inspectBackup(file, cipher);
   await prepareDataDir(settings.dataDir);
   const db = await openDatabase(settings, 'command', createLog());
-  try {
-    const isReplacing = await saveExistingData({ db, cipher }, request);
-    return { ...backup, ...(await replaceData(db, backup, settings.dataDir, isReplacing)) };
-  } finally {
-    await db.close();
-  }
+  const outcome = await replaceData({ db, cipher }, request, manifest).finally(db.close);
+  return { manifest, contents, ...outcome };
 }
 
 export const restoreCommand: StandaloneCommand = {
   usage: `FILE [${REPLACE}]`,
   summary: 'Load a backup, with the server stopped',
-  takes: [1, 2],
   standalone: true,
 
   async run({ settings, print }, ...args) {
@@ -160,8 +154,8 @@ export const restoreCommand: StandaloneCommand = {
     }
     const path = resolveTypedPath(name);
     const file = await open(path).catch(explainFailure(`Cannot read ${path}`));
-    const request = { settings, print, mayReplace: args.includes(REPLACE) };
-    const { manifest, contents, notes, tidy } = await restore(file, request)
+    const request = { settings, print, file, mayReplace: args.includes(REPLACE) };
+    const { manifest, contents, notes, tidy } = await restore(request)
       .catch(explainFailure('Nothing was restored'))
       .finally(() => file.close());
     await tidy();

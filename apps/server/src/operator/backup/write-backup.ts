@@ -1,24 +1,16 @@
-import { randomBytes } from 'node:crypto';
-import { existsSync, rmSync } from 'node:fs';
-import { open, rename, stat, type FileHandle } from 'node:fs/promises';
+import { stat, type FileHandle } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
 import { publishedFolderIn } from '../../areas/content/media';
 import { databaseBytes, type Queryable } from '../../platform/database/database';
 import { withCopy } from '../../platform/database/embedded/copy';
 import { requireRoom } from '../../platform/disk-room';
-import { OperatorError } from '../../platform/operator-error';
 import type { Store } from '../../platform/store/store';
+import { writeNewFile } from '../new-file';
 import { startArchive, type ArchiveRecord } from './archive';
 import { inspectBackup } from './inspect';
 import { dumpMedia, mediaBytes } from './media';
 import { dumpDatabase } from './tables';
-
-export const DRAFT_SUFFIX = '.partial';
-
-export function refuseToOverwrite(path: string): void {
-  if (existsSync(path)) throw new OperatorError(`${path} already exists. Choose a new file name.`);
-}
 
 export async function shareDisk(one: string, other: string): Promise<boolean> {
   return (await stat(one)).dev === (await stat(other)).dev;
@@ -59,23 +51,9 @@ async function fill(file: FileHandle, store: Store, { dataDir, path, stopped }: 
   // A file is in place before any row names it, so these cover every row above.
   await addAll(dumpMedia(publishedFolderIn(dataDir)));
   await archive.finish();
+  return (await inspectBackup(file, cipher)).contents;
 }
 
 /** Writes a new file, which gets its name only once it has been read back. Returns what it holds. */
-export async function writeBackup(store: Store, order: Order): Promise<string> {
-  const draft = `${order.path}.${randomBytes(4).toString('hex')}${DRAFT_SUFFIX}`;
-  const removeDraft = () => rmSync(draft, { force: true });
-  const file = await open(draft, 'wx+', 0o600);
-  process.once('exit', removeDraft);
-  try {
-    const { contents } = await fill(file, store, order)
-      .then(() => inspectBackup(file, store.cipher))
-      .finally(() => file.close());
-    refuseToOverwrite(order.path);
-    await rename(draft, order.path);
-    return contents;
-  } finally {
-    process.off('exit', removeDraft);
-    removeDraft();
-  }
-}
+export const writeBackup = (store: Store, order: Order) =>
+  writeNewFile(order.path, (file) => fill(file, store, order));

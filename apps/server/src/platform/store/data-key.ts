@@ -11,7 +11,7 @@ import { serverState } from './schema';
 
 export const keyFileIn = (dataDir: string) => join(dataDir, 'data.key');
 
-const readKey = async (file: string) => (await readFile(file, 'utf8')).trim();
+export const readKey = async (file: string) => (await readFile(file, 'utf8')).trim();
 
 async function readOrMakeKey(file: string, isFirstUse: boolean): Promise<string> {
   if (existsSync(file)) return readKey(file);
