@@ -44,6 +44,11 @@ export interface Route {
   summary: string;
   /** Needs no token. */
   public?: true;
+  /**
+   * Outside the limits that someone else can use up: a network's, or those a person's devices share.
+   * Nobody on the same network, or holding a lost phone, may keep a person from signing in or out.
+   */
+  unmetered?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
@@ -79,6 +84,7 @@ export const routes = {
     path: '/auth/request-code',
     summary: 'Email a sign-in code',
     public: true,
+    unmetered: true,
     body: codeRequestSchema,
     reply: codeSentSchema,
   },
@@ -87,6 +93,7 @@ export const routes = {
     path: '/auth/verify',
     summary: 'Trade a code for a token, creating the account if it is new',
     public: true,
+    unmetered: true,
     body: signInSchema,
     reply: sessionSchema,
   },
@@ -105,18 +112,21 @@ export const routes = {
     method: 'GET',
     path: '/me/sessions',
     summary: 'The caller’s signed-in devices, the last used first',
+    unmetered: true,
     reply: pageOf(signedInDeviceSchema),
   },
   revokeSession: {
     method: 'DELETE',
     path: '/me/sessions/:id',
     summary: 'Sign out one device, which then erases its data',
+    unmetered: true,
     params: idParamsSchema,
   },
   revokeOtherSessions: {
     method: 'DELETE',
     path: '/me/sessions',
     summary: 'Sign out every device but this one',
+    unmetered: true,
   },
 
   getMe: { method: 'GET', path: '/me', summary: 'The caller’s profile', reply: profileSchema },

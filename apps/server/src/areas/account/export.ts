@@ -1,7 +1,7 @@
 import type { DataExport } from '@therapist-finder/contract';
-import { and, between, eq, isNotNull } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, isNotNull } from 'drizzle-orm';
 
-import type { Queryable } from '../../platform/database/database';
+import type { Work } from '../../platform/database/database';
 import { streamJson } from '../../platform/json-stream';
 import type { Store } from '../../platform/store/store';
 import { listSessions } from '../auth/sessions';
@@ -17,8 +17,7 @@ import { moodEntries } from '../mood/schema';
 import { readProfile } from '../profiles/queries';
 import { photos, reviews } from '../profiles/schema';
 import { readBlocks } from '../safety/queries';
-import { reasonContext } from '../safety/report-reason';
-import { reports } from '../safety/schema';
+import { reasonContext, reports } from '../safety/schema';
 
 /** A few megabytes at most. Each page is its own transaction, so other requests get a turn. */
 const PAGE_ROWS = { messages: 250, moods: 250, journal: 25 };
@@ -29,7 +28,7 @@ function* inPages<Item>(items: Item[], size: number) {
 
 /** Everything that is kept about a person, as pieces of JSON. Only the lists are read later. */
 export async function exportAccount({ db, cipher }: Store, person: Member) {
-  const read = <Result>(work: (tx: Queryable) => Promise<Result>) => db.asUser(person.id, work);
+  const read = <Result>(work: Work<Result>) => db.asUser(person.id, work);
 
   async function* connectionPages() {
     let cursor: string | undefined;
@@ -85,13 +84,8 @@ export async function exportAccount({ db, cipher }: Store, person: Member) {
   }
 
   const [photo] = await db.owner.select().from(photos).where(eq(photos.user_id, person.id));
-  const [review] = await db.owner
-    .select({
-      shown_credentials: reviews.shown_credentials,
-      last_rejection: reviews.last_rejection,
-    })
-    .from(reviews)
-    .where(eq(reviews.user_id, person.id));
+  const { user_id, ...reviewColumns } = getTableColumns(reviews);
+  const [review] = await db.owner.select(reviewColumns).from(reviews).where(eq(user_id, person.id));
   const made = await db.owner
     .select()
     .from(reports)

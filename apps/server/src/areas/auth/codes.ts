@@ -81,15 +81,11 @@ export async function redeemCode(
 
   const tried = usable.filter(({ kind }) => kind === 'short');
   if (tried.length === 0) return { problem: 'This code no longer works. Ask for a new one.' };
+  const ids = tried.map(({ id }) => id);
   await tx
     .update(signInCodes)
     .set({ wrong_guesses: sql`${signInCodes.wrong_guesses} + 1` })
-    .where(
-      inArray(
-        signInCodes.id,
-        tried.map(({ id }) => id),
-      ),
-    );
+    .where(inArray(signInCodes.id, ids));
   const problem = tried.some((it) => it.wrongGuesses + 1 < guessesPerCode)
     ? 'That code is not right. Check the newest email.'
     : 'That code is not right, and it was the last try. Ask for a new one.';

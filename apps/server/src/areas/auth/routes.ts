@@ -18,24 +18,14 @@ export function authRoutes(api: Api, services: Services): void {
   background.addUpkeep(() => deleteOldCodes(db.owner));
   expireSockets(services);
 
-  // Nobody on the same network, or holding a lost phone, may keep a person from signing in or out.
-  const unmetered = { unmetered: true };
   const sendCode = createCodeSender(services);
 
-  api.handle(
-    'requestCode',
-    ({ body, request }) => sendCode(body.email, normalizeIP(request.ip)),
-    unmetered,
-  );
+  api.handle('requestCode', ({ body, request }) => sendCode(body.email, normalizeIP(request.ip)));
 
-  api.handle(
-    'signIn',
-    ({ body, request }) => {
-      const device_label = body.device_label || labelFor(request.headers['user-agent']);
-      return signIn(services, { ...body, device_label }, normalizeIP(request.ip));
-    },
-    unmetered,
-  );
+  api.handle('signIn', ({ body, request }) => {
+    const device_label = body.device_label || labelFor(request.headers['user-agent']);
+    return signIn(services, { ...body, device_label }, normalizeIP(request.ip));
+  });
 
   api.handle('confirmCode', async ({ body, caller, request }) => {
     const { email } = await readProfile(db.owner, caller.id);
@@ -47,11 +37,10 @@ export function authRoutes(api: Api, services: Services): void {
     events.signOut(caller.id, caller.tokenHash);
   });
 
-  api.handle(
-    'listSessions',
-    async ({ caller }) => ({ items: await listSessions(db.owner, caller), next: null }),
-    unmetered,
-  );
+  api.handle('listSessions', async ({ caller }) => ({
+    items: await listSessions(db.owner, caller),
+    next: null,
+  }));
 
   async function revoke(caller: Caller, id?: string): Promise<number> {
     const tokenHashes = await revokeSessions(db.owner, caller, id);
@@ -59,13 +48,9 @@ export function authRoutes(api: Api, services: Services): void {
     return tokenHashes.length;
   }
 
-  api.handle(
-    'revokeSession',
-    async ({ caller, params }) => {
-      if ((await revoke(caller, params.id)) === 0) throw notFound('device');
-    },
-    unmetered,
-  );
+  api.handle('revokeSession', async ({ caller, params }) => {
+    if ((await revoke(caller, params.id)) === 0) throw notFound('device');
+  });
 
-  api.handle('revokeOtherSessions', async ({ caller }) => void (await revoke(caller)), unmetered);
+  api.handle('revokeOtherSessions', async ({ caller }) => void (await revoke(caller)));
 }

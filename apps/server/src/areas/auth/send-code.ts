@@ -7,7 +7,7 @@ import type { Services } from '../../platform/services';
 import { findAccount } from '../profiles/queries';
 import { isUsable, planNextCode } from './code-rules';
 import { addCode, DATABASE_NOW, lockCodes, removeCode, type NewCode } from './codes';
-import { codesPerNetwork, retriesPerNetwork } from './network-limits';
+import { createNetworkLimits } from './network-limits';
 
 function textFor({ code, isLong }: NewCode): string {
   const whyLong = `It is long because many codes were asked for or tried, perhaps by someone else. Paste it, or type it as ${code.match(/\d{3}/g)!.join(' ')}.`;
@@ -51,7 +51,7 @@ export function createCodeSender(services: Services) {
   const isFirstRefusal = createDuplicateFilter();
 
   return async function sendCode(email: string, network: string) {
-    const perNetwork = codesPerNetwork(services, network);
+    const limits = createNetworkLimits(services, network);
     const code = await db.transaction(async (tx) => {
       const codes = await lockCodes(tx, cipher, email);
       const plan = planNextCode(codes, scaled(SIGN_IN_LIMITS.unusedCodes, settings), DATABASE_NOW);
@@ -59,9 +59,9 @@ export function createCodeSender(services: Services) {
         const refusal = tooMany('codes were asked for', plan.waitMs);
         throw pointToLongCode(refusal, 'Use the long code that we have already emailed you.');
       }
-      let refusal = await perNetwork.spend(tx);
+      let refusal = await limits.spendCode(tx);
       if (refusal && !isFirstRefusal(cipher.keyedHash('refused', network, email))) {
-        refusal = await retriesPerNetwork(services, network).spend(tx);
+        refusal = await limits.spendRetry(tx);
       }
       return refusal ?? addCode(tx, cipher, email, plan.kind);
     });
@@ -79,7 +79,7 @@ export function createCodeSender(services: Services) {
       if (isRefusedAddress(error)) {
         throw Refusal.ofFields({ email: 'Mail to this address was refused. Check its spelling.' });
       }
-      await perNetwork.refund(db.owner);
+      await limits.refundCode(db.owner);
       throw new Refusal('unavailable', 'The email could not be sent. Try again in a moment.');
     }
     return { sent: true as const, ...(code.isLong && { long_code: true as const }) };

@@ -11,7 +11,7 @@ import type { Services } from '../../platform/services';
 import { createAccount, findAccount, readProfile } from '../profiles/queries';
 import { inheritBlocksAndReports } from '../safety/rejoining';
 import { redeemCode } from './codes';
-import { accountsPerNetwork, codesPerNetwork } from './network-limits';
+import { createNetworkLimits } from './network-limits';
 import { startSession, suspended } from './sessions';
 
 type Attempt = RouteRequest<'signIn'>['body'];
@@ -29,7 +29,7 @@ export async function withCode<Result>(
   const outcome = await services.db.transaction(async (tx) => {
     const { problem, kind } = await redeemCode(tx, services.cipher, email, code);
     if (problem) return Refusal.ofFields({ code: problem });
-    if (kind !== 'spare') await codesPerNetwork(services, network).refund(tx);
+    if (kind !== 'spare') await createNetworkLimits(services, network).refundCode(tx);
     return work(tx);
   });
   if (outcome instanceof Refusal) throw outcome;
@@ -37,7 +37,7 @@ export async function withCode<Result>(
 }
 
 async function signUp(services: Services, tx: Queryable, attempt: Attempt, network: string) {
-  const refusal = await accountsPerNetwork(services, network).spend(tx);
+  const refusal = await createNetworkLimits(services, network).spendAccount(tx);
   if (refusal) throw refusal;
   const id = await createAccount(tx, attempt.email, parseOrRefuse(newAccountSchema, attempt));
   await inheritBlocksAndReports(tx, services.cipher, { id, email: attempt.email });

@@ -13,7 +13,7 @@ import { waveOff } from './waiting';
 
 export function connectionRoutes(api: Api, services: Services): void {
   const { db, cipher } = services;
-  const requestLimit = createPersonalLimit(
+  const limitRequests = createPersonalLimit(
     services,
     { key: 'requests', wording: 'requests' },
     RATE_LIMITS.connectionRequests,
@@ -35,7 +35,7 @@ export function connectionRoutes(api: Api, services: Services): void {
     requireRole(caller, 'client');
     const connection = await db.asUser(caller.id, async (tx) => {
       const id = await requestConnection(tx, cipher, caller, body);
-      await requestLimit(caller.id).spend(tx);
+      await limitRequests(tx, caller.id);
       return viewConnection(tx, cipher, caller, id);
     });
     await pushConnection(services, connection.id, [caller.id, connection.peer.id]);

@@ -17,7 +17,7 @@ const UPLOADS_AT_ONCE = 8;
 
 export function profileRoutes(api: Api, services: Services): void {
   const { db } = services;
-  const photoLimit = createPersonalLimit(
+  const limitPhotos = createPersonalLimit(
     services,
     { key: 'photos', wording: 'photos' },
     RATE_LIMITS.photos,
@@ -50,13 +50,11 @@ export function profileRoutes(api: Api, services: Services): void {
       const jpeg = await reencodePhoto(request);
       return change((tx) => savePhoto(tx, caller.id, jpeg));
     },
-    {
-      async beforeBody(caller, reply) {
-        requireRole(caller, 'therapist');
-        finished(reply.raw, await ownUploads.acquire(caller.id));
-        await db.transaction(photoLimit(caller.id).spend);
-        finished(reply.raw, await allUploads.acquire('all'));
-      },
+    async function beforeBody(caller, reply) {
+      requireRole(caller, 'therapist');
+      finished(reply.raw, await ownUploads.acquire(caller.id));
+      await db.transaction((tx) => limitPhotos(tx, caller.id));
+      finished(reply.raw, await allUploads.acquire('all'));
     },
   );
 

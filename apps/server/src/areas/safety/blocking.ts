@@ -11,9 +11,9 @@ export function between(...pair: [string, string]) {
   return and(inArray(connections.client_id, pair), inArray(connections.therapist_id, pair));
 }
 
-/** Returns whether the block is new, and the id of the connection that it closed, if one was open. */
+/** Returns the id of the connection that it closed, if one was open. */
 export async function addBlock(tx: Queryable, blocker: Member, blocked_id: string) {
-  const { rowCount } = await tx
+  await tx
     .insert(blocks)
     .values({ blocker_id: blocker.id, peer_id: blocked_id, blocked_id })
     .onConflictDoNothing();
@@ -27,7 +27,7 @@ export async function addBlock(tx: Queryable, blocker: Member, blocked_id: strin
     const status = canTransition(open.status, 'ended', blocker.role) ? 'ended' : 'declined';
     await changeStatus(tx, blocker, open, status);
   }
-  return { isNew: rowCount === 1, closedId: open?.id };
+  return open?.id;
 }
 
 export async function removeBlock(tx: Queryable, blockerId: string, peerId: string) {

@@ -8,7 +8,7 @@ import { blocks, reports } from './schema';
 
 // Deleting an account and joining again must not shed a block or an open report. Both run as the owner.
 
-export const hashAddress = (cipher: Cipher, email: string) =>
+const hashAddress = (cipher: Cipher, email: string) =>
   cipher.keyedHash('blocked or reported address', email);
 
 /** Call it just before the profile is deleted. Nothing is kept of anyone who has neither. */

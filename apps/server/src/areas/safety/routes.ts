@@ -17,8 +17,7 @@ import type { Services } from '../../platform/services';
 import { createPersonalLimit } from '../../platform/limits/limits';
 import { addBlock, between, removeBlock } from './blocking';
 import { readBlocks } from './queries';
-import { reasonContext } from './report-reason';
-import { reports } from './schema';
+import { reasonContext, reports } from './schema';
 
 /** Returns the peer's id, once neither of the two can be deleted or send a request meanwhile. */
 async function lockPeer(tx: Queryable, caller: Caller, members: Members): Promise<string> {
@@ -43,7 +42,7 @@ async function isRepeat(tx: Queryable, cipher: Cipher, by: string, about: string
 
 export function safetyRoutes(api: Api, services: Services): void {
   const { db, cipher, background } = services;
-  const reportLimit = createPersonalLimit(
+  const limitReports = createPersonalLimit(
     services,
     { key: 'reports', wording: 'reports' },
     RATE_LIMITS.reports,
@@ -69,7 +68,7 @@ export function safetyRoutes(api: Api, services: Services): void {
   api.handle('blockPeer', async ({ caller, params }) => {
     const { closedId, view } = await db.asUser(caller.id, async (tx) => {
       const peerId = await lockPeer(tx, caller, await findConnection(tx, params.id));
-      const { closedId } = await addBlock(tx, caller, peerId);
+      const closedId = await addBlock(tx, caller, peerId);
       return { closedId, view: await viewConnection(tx, cipher, caller, params.id) };
     });
     await pushShared(caller, view.peer.id, closedId);
@@ -101,7 +100,7 @@ export function safetyRoutes(api: Api, services: Services): void {
       const id = randomUUID();
       const reported_id = await lockPeer(tx, caller, members);
       if (await isRepeat(tx, cipher, caller.id, reported_id, body.reason)) return;
-      await reportLimit(caller.id).spend(tx);
+      await limitReports(tx, caller.id);
       const reason = cipher.encrypt(body.reason, reasonContext(id));
       await tx.insert(reports).values({ id, reporter_id: caller.id, reported_id, reason });
       await enqueueJob(tx, 'mail_report', id);

@@ -27,13 +27,6 @@ export type Call<Name extends RouteName> = RouteRequest<Name> & {
   reply: FastifyReply;
 };
 
-interface RouteOptions {
-  /** Runs before the body is read, and may refuse or wait. */
-  beforeBody?(caller: Caller, reply: FastifyReply): Promise<void>;
-  /** Outside the limits that someone else can use up: a network's, or those a person's devices share. */
-  unmetered?: boolean;
-}
-
 /** What even the smallest write costs in rows, indexes and log. */
 const MIN_WRITE_BYTES = 4000;
 
@@ -102,7 +95,8 @@ export function createApi(
     handle<Name extends RouteName>(
       name: Name,
       handler: (call: Call<Name>) => Promise<RouteReply<Name> | Readable>,
-      { beforeBody, unmetered }: RouteOptions = {},
+      /** Runs before the body is read, and may refuse or wait. */
+      beforeBody?: (caller: Caller, reply: FastifyReply) => Promise<void>,
     ): void {
       const route: Route = routes[name];
       const isWrite = route.method !== 'GET';
@@ -110,7 +104,7 @@ export function createApi(
         method: route.method,
         url: route.path,
         bodyLimit: route.upload ? BYTE_LIMITS.photo : BYTE_LIMITS.requestBody,
-        onRequest: route.public ? (unmetered ? [] : limitNetwork) : identify,
+        onRequest: route.public ? (route.unmetered ? [] : limitNetwork) : identify,
         async preParsing(request, reply) {
           if (isWrite) writeGuard.requireWritable();
           await beforeBody?.(callers.get(request)!, reply);
@@ -119,14 +113,14 @@ export function createApi(
           reply.code(route.reply ? 200 : 204).header('cache-control', 'no-store');
           const parts = validatedParts(route, request);
           const caller = callers.get(request);
-          if (caller && isWrite && !unmetered) {
+          if (caller && isWrite && !route.unmetered) {
             const bytes = Buffer.byteLength(JSON.stringify(parts.body) ?? '');
             limitWrites(caller.id, Math.max(bytes, MIN_WRITE_BYTES));
           }
           const call: unknown = { ...parts, caller, request, reply };
           const run = () => handler(call as Call<Name>);
           if (!caller) return reply.send(await queueByNetwork(request, run));
-          return reply.send(await (unmetered ? run() : queues.byPerson.run(caller.id, run)));
+          return reply.send(await (route.unmetered ? run() : queues.byPerson.run(caller.id, run)));
         },
       });
     },

@@ -31,43 +31,33 @@ export function tooMany(wording: string, waitMs: number): Refusal {
   });
 }
 
-/** A limit that is counted in the database, and so holds across processes and restarts. */
-export function createStoredLimit(wording: string, key: string, { max, windowMs }: Limit) {
-  /** Refuses if the limit is reached. Others then wait on this limit until the transaction ends. */
-  async function check(tx: Queryable): Promise<void> {
-    await lockNames(tx, key);
-    const [blocking] = await tx
-      .select({ waitMs: sql`extract(epoch from ${limitHits.expires_at} - now()) * 1000` })
-      .from(limitHits)
-      .where(and(eq(limitHits.key, key), gt(limitHits.expires_at, NOW)))
-      .orderBy(desc(limitHits.expires_at))
-      .offset(max - 1)
-      .limit(1);
-    if (blocking) throw tooMany(wording, Number(blocking.waitMs));
-  }
+/**
+ * Uses a limit that is counted in the database, and so holds across processes and restarts. Resolves
+ * with the refusal if it is reached. Others wait on this limit until the transaction ends.
+ */
+export async function spendStoredLimit(tx: Queryable, wording: string, key: string, limit: Limit) {
+  await lockNames(tx, key);
+  const [blocking] = await tx
+    .select({ waitMs: sql`extract(epoch from ${limitHits.expires_at} - now()) * 1000` })
+    .from(limitHits)
+    .where(and(eq(limitHits.key, key), gt(limitHits.expires_at, NOW)))
+    .orderBy(desc(limitHits.expires_at))
+    .offset(limit.max - 1)
+    .limit(1);
+  if (blocking) return tooMany(wording, Number(blocking.waitMs));
+  await tx.insert(limitHits).values({ key, expires_at: fromNow(limit.windowMs) });
+  return undefined;
+}
 
-  async function count(tx: Queryable): Promise<void> {
-    await tx.insert(limitHits).values({ key, expires_at: fromNow(windowMs) });
-  }
-
-  return {
-    check,
-    count,
-    async spend(tx: Queryable): Promise<void> {
-      await check(tx);
-      await count(tx);
-    },
-    /** Gives the latest use back. */
-    async refund(tx: Queryable): Promise<void> {
-      const latest = tx
-        .select({ id: limitHits.id })
-        .from(limitHits)
-        .where(eq(limitHits.key, key))
-        .orderBy(desc(limitHits.expires_at))
-        .limit(1);
-      await tx.delete(limitHits).where(eq(limitHits.id, latest));
-    },
-  };
+/** Gives the latest use back. */
+export async function refundStoredLimit(tx: Queryable, key: string): Promise<void> {
+  const latest = tx
+    .select({ id: limitHits.id })
+    .from(limitHits)
+    .where(eq(limitHits.key, key))
+    .orderBy(desc(limitHits.expires_at))
+    .limit(1);
+  await tx.delete(limitHits).where(eq(limitHits.id, latest));
 }
 
 /** A stored limit on what one person does. Changing its `key` resets everyone's count. */
@@ -76,8 +66,11 @@ export function createPersonalLimit(
   { key, wording }: { key: string; wording: string },
   limit: Limit,
 ) {
-  return (userId: string) =>
-    createStoredLimit(wording, cipher.keyedHash(key, userId), scaled(limit, settings));
+  return async (tx: Queryable, userId: string): Promise<void> => {
+    const ownKey = cipher.keyedHash(key, userId);
+    const refusal = await spendStoredLimit(tx, wording, ownKey, scaled(limit, settings));
+    if (refusal) throw refusal;
+  };
 }
 
 export async function deleteExpiredHits(tx: Queryable): Promise<void> {

@@ -1,1 +1,0 @@
-export const reasonContext = (reportId: string) => `report reason:${reportId}`;
