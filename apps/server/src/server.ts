@@ -25,13 +25,6 @@ import { createWriteGuard } from './platform/write-guard';
 
 const DRAIN_MS = 5000;
 
-export interface RunningServer {
-  url: string;
-  services: Services;
-  /** Finishes the requests in flight, then closes everything. */
-  close(): Promise<void>;
-}
-
 async function listen(app: FastifyInstance, { host, port }: Settings): Promise<string> {
   await app.ready();
   await app.listen({ host, port }).catch((cause: NodeJS.ErrnoException) => {
@@ -54,7 +47,7 @@ async function drain(app: FastifyInstance): Promise<void> {
 export async function startServer(
   settings: Settings,
   { log = createLog(), sendMail = createMailer(settings) } = {},
-): Promise<RunningServer> {
+) {
   const store = await openStore(settings, 'server', log);
   const { db } = store;
   const writeGuard = createWriteGuard(db, settings);
@@ -81,6 +74,7 @@ export async function startServer(
     queues,
   };
 
+  /** Finishes the requests in flight, then closes everything. */
   const close = async () => {
     await Promise.all([drain(app), sockets.close()]);
     await background.stopAll();

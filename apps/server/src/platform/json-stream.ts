@@ -1,5 +1,5 @@
 /** A document in which any list may be given a page at a time. */
-export type Paged<Document> = {
+type Paged<Document> = {
   [Key in keyof Document]:
     Document[Key] | (Document[Key] extends unknown[] ? AsyncIterable<Document[Key]> : never);
 };

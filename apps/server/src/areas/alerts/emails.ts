@@ -11,7 +11,7 @@ import type { Services } from '../../platform/services';
 import { findMemberWithUnseen, IS_OVERDUE_REQUEST } from './queries';
 
 /** Writes an email from the rows as they are now, or nothing if it is no longer called for. */
-export type Compose = (services: Services, subjectId: string) => Promise<Mail | undefined>;
+type Compose = (services: Services, subjectId: string) => Promise<Mail | undefined>;
 
 type Person = typeof profiles.$inferSelect;
 
@@ -29,12 +29,9 @@ async function findTherapist({ db }: Services, id: string) {
   return found;
 }
 
-export const applicationEmail: Compose = async (services, therapistId) =>
+const applicationEmail: Compose = async (services, therapistId) =>
   (await findTherapist(services, therapistId)) &&
   toOperator(services, 'A therapist’s application is ready for review', 'pending');
-
-export const reportEmail: Compose = async (services) =>
-  toOperator(services, 'A report is waiting', 'reports');
 
 export function exportNoticeTo(to: string): Mail {
   const text =
@@ -43,12 +40,12 @@ export function exportNoticeTo(to: string): Mail {
   return { to, subject: 'A copy of your data was made', text };
 }
 
-export const exportEmail: Compose = async ({ db }, userId) => {
+const exportEmail: Compose = async ({ db }, userId) => {
   const [person] = await db.owner.select().from(profiles).where(eq(profiles.id, userId));
   return person && exportNoticeTo(person.email);
 };
 
-export const decisionEmail: Compose = async (services, therapistId) => {
+const decisionEmail: Compose = async (services, therapistId) => {
   const found = await findTherapist(services, therapistId);
   if (!found || found.therapist.verification === 'pending') return undefined;
   const { verification, listed, rejection_reason } = found.therapist;
@@ -79,7 +76,7 @@ function neutralEmail({ settings }: Services, person: Person, subject: string): 
   return { to: person.email, subject, text };
 }
 
-export function unseenEmail(role: Role): Compose {
+function unseenEmail(role: Role): Compose {
   return async (services, connectionId) => {
     const { owner } = services.db;
     const { person, connection } = (await findMemberWithUnseen(owner, role, connectionId)) ?? {};
@@ -89,7 +86,7 @@ export function unseenEmail(role: Role): Compose {
   };
 }
 
-export const reminderEmail: Compose = async (services, therapistId) => {
+const reminderEmail: Compose = async (services, therapistId) => {
   const [stillAsked] = await services.db.owner
     .select({ person: profiles })
     .from(connections)
@@ -98,4 +95,15 @@ export const reminderEmail: Compose = async (services, therapistId) => {
     .limit(1);
   const subject = 'A reminder: something still needs your answer';
   return stillAsked && neutralEmail(services, stillAsked.person, subject);
+};
+
+/** By the kind of job. Its subject is a person, a report or a connection. */
+export const EMAILS: Record<string, Compose> = {
+  mail_application: applicationEmail,
+  mail_decision: decisionEmail,
+  mail_export: exportEmail,
+  mail_reminder: reminderEmail,
+  mail_report: async (services) => toOperator(services, 'A report is waiting', 'reports'),
+  mail_unseen_client: unseenEmail('client'),
+  mail_unseen_therapist: unseenEmail('therapist'),
 };

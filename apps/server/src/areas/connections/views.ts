@@ -24,13 +24,8 @@ import { WAITING_SINCE } from './waiting';
 
 const cursors = createCursorCodec(z.tuple([stampSchema, idSchema]));
 
-/** Connections as one member sees them, newest first. */
-async function readViews(
-  tx: Queryable,
-  cipher: Cipher,
-  viewer: Member,
-  { where, limit }: { where?: SQL; limit: number },
-): Promise<Connection[]> {
+/** Connections as one member sees them, newest first: a page, and one to spare. */
+async function readViews(tx: Queryable, cipher: Cipher, viewer: Member, where?: SQL) {
   const peerId = viewer.role === 'client' ? connections.therapist_id : connections.client_id;
   const rows = await tx
     .select({
@@ -56,9 +51,9 @@ async function readViews(
     )
     .where(and(eq(connections[`${viewer.role}_id`], viewer.id), where))
     .orderBy(desc(connections.created_at), desc(connections.id))
-    .limit(limit);
+    .limit(PAGE_LIMITS.connections + 1);
 
-  return rows.map(({ row, last, waiting_since, name, blocker, ...therapist }) => ({
+  return rows.map(({ row, last, waiting_since, name, blocker, ...therapist }): Connection => ({
     id: row.id,
     client_id: row.client_id,
     therapist_id: row.therapist_id,
@@ -87,8 +82,7 @@ async function readViews(
 }
 
 export async function viewConnection(tx: Queryable, cipher: Cipher, viewer: Member, id: string) {
-  const where = eq(connections.id, id);
-  return requireConnection(await readViews(tx, cipher, viewer, { where, limit: 1 }));
+  return requireConnection(await readViews(tx, cipher, viewer, eq(connections.id, id)));
 }
 
 export async function viewConnections(
@@ -100,7 +94,7 @@ export async function viewConnections(
   const after = cursors.read(cursor);
   const where =
     after && sql`(${connections.created_at}, ${connections.id}) < (${after[0]}, ${after[1]})`;
-  const views = await readViews(tx, cipher, viewer, { where, limit: PAGE_LIMITS.connections + 1 });
+  const views = await readViews(tx, cipher, viewer, where);
   return pageFrom(views, PAGE_LIMITS.connections, (last) =>
     cursors.write([last.created_at, last.id]),
   );

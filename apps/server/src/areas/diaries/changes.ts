@@ -22,11 +22,7 @@ export function lockDiaries(tx: Queryable, userId: string): Promise<void> {
 /** The same for a write, which may have waited for the account's deletion. */
 export async function lockDiariesToWrite(tx: Queryable, userId: string): Promise<void> {
   await lockDiaries(tx, userId);
-  const [owner] = await tx
-    .select({ id: profiles.id })
-    .from(profiles)
-    .where(eq(profiles.id, userId));
-  if (!owner) throw deleted();
+  if ((await tx.$count(profiles, eq(profiles.id, userId))) === 0) throw deleted();
 }
 
 /** To write with it, call it under `lockDiaries`. */

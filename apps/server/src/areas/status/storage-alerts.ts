@@ -26,13 +26,8 @@ const alertsFor = (dataDir: string): Record<StorageProblem, [subject: string, te
 });
 
 /** Emails the operator of each problem once a day. It queues no job, since that would be a write. */
-export function registerStorageAlerts({
-  settings,
-  writeGuard,
-  background,
-  sendMail,
-  log,
-}: Services) {
+export function registerStorageAlerts(services: Services): void {
+  const { settings, writeGuard, background, sendMail, log } = services;
   const alerts = alertsFor(settings.dataDir);
   const sentAt = new Map<StorageProblem, number>();
 

@@ -5,7 +5,7 @@ import type { Log } from '../log';
 import { isRefusedAddress } from '../mail';
 import type { WriteGuard } from '../write-guard';
 import { claimJob, finishJob, postponeJob } from './queries';
-import { createRepeatingTask, type RepeatingTask } from './repeating-task';
+import { createRepeatingTask } from './repeating-task';
 
 type Handlers = Map<string, (subjectId: string) => Promise<void>>;
 
@@ -33,7 +33,7 @@ async function runJobs(db: Database, log: Log, handlers: Handlers, stopped: Abor
 
 /** Job queues and timed tasks. Every process runs all of them, and each job is taken by one. */
 export function createBackground(db: Database, log: Log, writeGuard: WriteGuard) {
-  const tasks = new Map<string, RepeatingTask>();
+  const tasks = new Map<string, ReturnType<typeof createRepeatingTask>>();
   const queues = new Map<string, Handlers>();
   const upkeep: (() => Promise<unknown>)[] = [() => deleteExpiredHits(db.owner)];
 

@@ -2,25 +2,19 @@ import { Mutex } from 'async-mutex';
 
 import type { Log } from '../log';
 
-export interface RepeatingTask {
-  /** Runs it once more, after any run under way. Never rejects. */
-  runNow(): Promise<void>;
-  start(): void;
-  stop(): Promise<void>;
-}
-
 /** Runs `task` with `intervalMs` between runs. A run of failures is logged once. */
 export function createRepeatingTask(
   name: string,
   intervalMs: number,
   log: Log,
   task: (stopped: AbortSignal) => Promise<unknown>,
-): RepeatingTask {
+) {
   const mutex = new Mutex();
   const stopping = new AbortController();
   let timer: NodeJS.Timeout | undefined;
   let isFailing = false;
 
+  /** Runs it once more, after any run under way. Never rejects. */
   const runNow = () =>
     mutex.runExclusive(async () => {
       if (stopping.signal.aborted) return;

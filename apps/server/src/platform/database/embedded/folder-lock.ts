@@ -23,7 +23,7 @@ export interface FolderClaim {
 }
 
 const LONGEST_FOLDER_BYTES = 75;
-const PATIENCE_MS = 120_000;
+const LONGEST_WAIT_MS = 120_000;
 
 async function isListening(path: string): Promise<boolean> {
   const probe = connect(path);
@@ -85,7 +85,7 @@ export async function claimFolder(folder: string, processKind: ProcessKind): Pro
   const pause = () => sleep(50 + Math.random() * 100);
 
   let serverSeenBefore: string | undefined;
-  for (const deadline = Date.now() + PATIENCE_MS; Date.now() < deadline; await pause()) {
+  for (const deadline = Date.now() + LONGEST_WAIT_MS; Date.now() < deadline; await pause()) {
     const holders = await findHolders(short.path);
     // One that is seen twice has the lock, and is not a competing start that will retry.
     const server = holders.find((name) => name.startsWith('server'));
