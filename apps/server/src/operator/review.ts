@@ -43,7 +43,7 @@ function describeChanges({ shown, current }: Application): string {
 const withoutBlanks = (record: object) =>
   Object.fromEntries(Object.entries(record).filter(([, value]) => value));
 
-function recordOf(application: Application, publicUrl = '') {
+function recordOf(application: Application, publicUrl?: string) {
   const { person, current, bio, photo_url, missing_for_review: missing, requests } = application;
   return withoutBlanks({
     email: person.email,
@@ -52,7 +52,7 @@ function recordOf(application: Application, publicUrl = '') {
     changed: describeChanges(application),
     rejected_before: application.lastRejection,
     bio,
-    photo: photo_url && publicUrl + photo_url,
+    photo: photo_url && publicUrl ? new URL(photo_url, publicUrl).href : photo_url,
     joined: person.created_at,
     waiting: requests > 0 && `${counted(requests, 'client')}, until you decide`,
   });
@@ -69,7 +69,6 @@ async function recordAsShown(tx: Queryable, applications: Application[]): Promis
 export const pendingCommand: Command = {
   usage: '[EMAIL]',
   summary: 'List the therapists who are waiting for review, or show any one therapist',
-  takes: [0, 1],
   async run({ db, settings, print }, address?: string) {
     const applications = await readApplications(
       db.owner,
@@ -91,7 +90,6 @@ export const pendingCommand: Command = {
 export const verifyCommand: Command = {
   usage: 'EMAIL',
   summary: 'Confirm the credentials that "pending" showed, which lists a therapist in Find',
-  takes: [1, 1],
   async run({ db, print }, address) {
     const { person, current, specialties, missing_for_review } = await db.transaction(
       async (tx) => {
