@@ -14,5 +14,16 @@ textarea::placeholder {
  */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+}
+
+/* Unlike `visibility`, this hides a screen without restyling all that it holds. */
+[aria-hidden='true'][style*='display: none'],
+[inert] {
+  content-visibility: hidden;
+}
+
+@supports not (content-visibility: hidden) {
+  [aria-hidden='true'][style*='display: none'] {
+    visibility: hidden;
+  }
 }

@@ -16,6 +16,8 @@ export default {
   blocklist: ['tabular-nums', 'visible'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- it ships no module types
   presets: [require('nativewind/preset')],
+  // Otherwise a browser sets 50 variables on every element, for classes that the app doesn't use.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     spacing,
     colors: {

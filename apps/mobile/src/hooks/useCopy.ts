@@ -4,6 +4,8 @@ import { useEffect, useState } from 'react';
 import { tapHaptic } from '@/lib/haptics';
 
 const SHOWN_FOR_MS = 2000;
+/** Keeps it off the person's other Apple devices, and out of Android's preview. */
+const PRIVATELY = { ios: { localOnly: true }, android: { isSensitive: true } };
 
 /** Copies `text` to the clipboard. `isCopied` is true for a moment afterwards. */
 export function useCopy(text: string) {
@@ -15,7 +17,7 @@ export function useCopy(text: string) {
   }, [copied]);
 
   async function copy() {
-    if (!(await setStringAsync(text))) return;
+    if (!(await setStringAsync(text, PRIVATELY))) return;
     tapHaptic();
     setCopied(text);
   }

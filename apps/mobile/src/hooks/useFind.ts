@@ -13,7 +13,7 @@ const OLD_RESULTS_MS = 300;
 
 /** Find's search, filters and results. The region is kept on the device, and the rest is not. */
 export function useFind() {
-  const { region, isLoaded, shouldAsk } = useRegionStore();
+  const { region, shouldAsk } = useRegionStore();
   const [chosen, setChosen] = useState<DirectoryFilters>({});
   const [search, setSearch] = useState('');
   const [typed, setTyped] = useState('');
@@ -23,7 +23,7 @@ export function useFind() {
   const parsed = searchTextSchema.safeParse(typed);
   const q = parsed.data || undefined;
   const filters = { ...chosen, region };
-  const { query, therapists } = useDirectory({ ...filters, q }, isLoaded && parsed.success);
+  const { query, therapists } = useDirectory({ ...filters, q }, parsed.success);
   const isSearching = query.isPlaceholderData && parsed.success;
   const [isSlow] = useDebounce(isSearching, OLD_RESULTS_MS);
   const isNarrowed = Boolean(typed.trim()) || Object.values(chosen).some(Boolean);

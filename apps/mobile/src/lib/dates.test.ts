@@ -21,6 +21,7 @@ it('never puts a request in the future', () => {
 
 it('follows a change of time zone that only Intl knows of, as on Hermes', () => {
   vi.useFakeTimers({ toFake: ['Date'] });
+  const own = new Intl.DateTimeFormat().resolvedOptions().timeZone;
   const zone = vi.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions');
   onTestFinished(() => void [vi.useRealTimers(), zone.mockRestore()]);
   const landIn = (timeZone) => {
@@ -35,4 +36,6 @@ it('follows a change of time zone that only Intl knows of, as on Hermes', () => 
   };
   expect(landIn('Asia/Tokyo')).toEqual(['2030-01-16', '8:30', 'Yesterday']);
   expect(landIn('America/Los_Angeles')).toEqual(['2030-01-15', '3:30', 'Today']);
+  // A zone that Intl refuses by name is still its default.
+  expect(landIn('Unlisted/Zone')).toEqual(landIn(own));
 });

@@ -25,6 +25,15 @@ const NUMBERS = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
 const formatters: Record<string, Intl.DateTimeFormat> = {};
 let zone = { name: '', checkedAt: -Infinity };
 
+function createFormatter(timeZone: string, options: Intl.DateTimeFormatOptions, locale?: string) {
+  try {
+    return new Intl.DateTimeFormat(locale, { ...options, timeZone });
+  } catch {
+    // Hermes on Android refuses some zones that the phone itself reports, such as "GMT+05:30".
+    return new Intl.DateTimeFormat(locale, options);
+  }
+}
+
 function deviceZone(): string {
   if (Math.abs(Date.now() - zone.checkedAt) > ZONE_FRESH_MS) {
     zone = { name: new Intl.DateTimeFormat().resolvedOptions().timeZone, checkedAt: Date.now() };
@@ -40,10 +49,7 @@ const isDay = (input: DateInput): input is string =>
 export function localDay(input: DateInput): string {
   if (isDay(input)) return input;
   const timeZone = deviceZone();
-  const formatter = (formatters[timeZone] ??= new Intl.DateTimeFormat('en-US', {
-    ...NUMBERS,
-    timeZone,
-  }));
+  const formatter = (formatters[timeZone] ??= createFormatter(timeZone, NUMBERS, 'en-US'));
   const [month, day, year] = formatter.format(new Date(input)).split('/');
   return `${year}-${month}-${day}`;
 }
@@ -57,10 +63,10 @@ export function formatDate(
   style: keyof typeof STYLES,
   timeZone = isDay(input) ? 'UTC' : deviceZone(),
 ): string {
-  const formatter = (formatters[`${style} ${timeZone}`] ??= new Intl.DateTimeFormat(undefined, {
-    ...STYLES[style],
+  const formatter = (formatters[`${style} ${timeZone}`] ??= createFormatter(
     timeZone,
-  }));
+    STYLES[style],
+  ));
   return formatter.format(new Date(input));
 }
 

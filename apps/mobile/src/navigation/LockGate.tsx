@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 
 import { LockStatusContext } from '@/hooks/useLockStatus';
+import { discardOfferedFiles } from '@/lib/export/export-file';
 import { hideInAppSwitcher } from '@/lib/lock/app-switcher';
 import { LockScreen } from '@/screens/lock/LockScreen';
 import { useAppLock } from '@/stores/app-lock';
@@ -23,7 +24,10 @@ export function LockGate({ children }: { children: ReactNode }) {
   useEffect(holdLinks, []);
   useEffect(() => (hasLock ? hideInAppSwitcher() : undefined), [hasLock]);
   useEffect(() => {
-    if (isLocked) Keyboard.dismiss();
+    if (!isLocked) return;
+    Keyboard.dismiss();
+    // The share sheet stays above the lock there, and could still hand over an export.
+    if (Platform.OS === 'ios') void discardOfferedFiles();
   }, [isLocked]);
 
   return (

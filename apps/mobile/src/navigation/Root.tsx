@@ -1,6 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import { loadIconFont } from '@/components/ui/Icon';
 import { useAboutRefresh } from '@/hooks/useAbout';
 import { SignedInContext } from '@/hooks/useAccount';
 import { useBrowserKeys } from '@/hooks/useBrowserKeys';
@@ -16,6 +17,7 @@ void SplashScreen.preventAutoHideAsync();
 export function Root() {
   useBrowserKeys();
   useAboutRefresh();
+  useEffect(() => void loadIconFont(), []);
   const session = useSession();
   const starting = session.status === 'starting';
   useEffect(() => {

@@ -14,4 +14,8 @@ export async function exportMyData({ api, db }: Account): Promise<{ isMissingSom
   return { isMissingSome: unsent.includes(true) };
 }
 
-export const dataExportService: AccountService = { erase: discardOfferedFiles };
+export const dataExportService: AccountService = {
+  // An export is not encrypted, so it doesn't outlast a restart.
+  start: () => void discardOfferedFiles(),
+  erase: discardOfferedFiles,
+};

@@ -10,11 +10,7 @@ export function lastTab<Tab extends string>(tabs: readonly Tab[]): Tab | undefin
 }
 
 export function rememberTab(tab: string): void {
-  try {
-    preferences.setItem(KEY, tab);
-  } catch {
-    // A full disk must not stop people changing tabs.
-  }
+  preferences.setItem(KEY, tab);
 }
 
 export const lastTabService: AccountService = {

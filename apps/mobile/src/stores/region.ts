@@ -10,10 +10,9 @@ interface RegionState {
   region?: string;
   /** True when they have neither chosen a region nor declined to. */
   shouldAsk: boolean;
-  isLoaded: boolean;
 }
 
-const INITIAL: RegionState = { region: undefined, shouldAsk: false, isLoaded: false };
+const INITIAL: RegionState = { region: undefined, shouldAsk: false };
 const savedRegion = storedValue<{ region?: string }>('region');
 
 export const useRegionStore = create<RegionState>(() => INITIAL);
@@ -26,15 +25,9 @@ export function chooseRegion(region?: string): void {
 }
 
 export const regionService: AccountService = {
-  start({ db, signal }) {
-    void savedRegion
-      .read(db)
-      .catch(() => undefined)
-      .then(
-        (saved) =>
-          signal.aborted ||
-          useRegionStore.setState({ ...saved, shouldAsk: !saved, isLoaded: true }),
-      );
-    return () => useRegionStore.setState(INITIAL);
+  async load(db) {
+    const saved = await savedRegion.read(db);
+    useRegionStore.setState({ ...saved, shouldAsk: !saved });
   },
+  start: () => () => useRegionStore.setState(INITIAL),
 };

@@ -11,7 +11,7 @@ import { openDeviceStorage, type DeviceStorage } from '@/lib/database/device-dat
 import { openSqlDriver } from '@/lib/database/sql-driver';
 
 import { accountServices } from './account-services';
-import { loadAppLock } from './app-lock';
+import { loadAppLock, type LockStatus } from './app-lock';
 import { deviceOwner } from './profile';
 import { currentAccount, setSession } from './session';
 import { clearSignInProgress, loadSignInProgress } from './sign-in-progress';
@@ -37,7 +37,9 @@ async function eraseDevice(): Promise<void> {
   await Promise.all(accountServices.map((service) => service.erase?.()));
 }
 
-function enter({ token, profile }: Session): void {
+async function enter({ token, profile }: Session, lockStatus: LockStatus): Promise<void> {
+  const db = storage.connect();
+  await Promise.all([loadAppLock(db, lockStatus), ...accountServices.map((it) => it.load?.(db))]);
   const life = new AbortController();
   const credentials = {
     token,
@@ -97,10 +99,7 @@ async function resume(): Promise<void> {
     deviceOwner.read(storage.connect()),
   ]);
   if (token && owner) {
-    return transitions.runExclusive(async () => {
-      await loadAppLock(storage.connect(), 'locked');
-      enter({ token, profile: owner });
-    });
+    return transitions.runExclusive(() => enter({ token, profile: owner }, 'locked'));
   }
   // With no owner, the token is either left from a removed install or has lost its cache.
   if (!token || tokenVault.outlivesTheApp) return leave({ erase: false });
@@ -151,8 +150,7 @@ export function signIn(session: Session): Promise<void> {
     await tokenVault.write(session.token);
     await clearSignInProgress(db);
     // An emailed code shows who this is as well as the PIN does.
-    await loadAppLock(db, 'open');
-    enter(session);
+    await enter(session, 'open');
   });
 }
 

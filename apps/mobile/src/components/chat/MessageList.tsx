@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Connection } from '@therapist-finder/contract';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { InvertedListCell } from '@/components/ui/ListCell';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SHADOWS } from '@/constants/theme';
@@ -83,7 +83,7 @@ function InvertedList({ connection, thread, rows, watched, children }: Props) {
 
   return (
     <View className="flex-1">
-      <FlashList
+      <ScreenList
         ref={listRef}
         testID="messages"
         role="region"

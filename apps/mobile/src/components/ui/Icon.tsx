@@ -5,6 +5,9 @@ import { usePalette } from '@/hooks/usePalette';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
+/** An icon that mounts before this has finished is drawn twice. */
+export const loadIconFont = () => Ionicons.loadFont().catch(() => undefined);
+
 interface Props {
   name: IconName;
   size?: number;

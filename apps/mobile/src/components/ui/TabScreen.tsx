@@ -1,7 +1,6 @@
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -14,8 +13,8 @@ import Animated, {
 import { PAGE_MARGIN } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
-import { ListCell } from './ListCell';
 import { Page, PageFooter, PageScroll } from './Page';
+import { ScreenList, type ScreenListProps } from './ScreenList';
 import { SkipToTabs } from './SkipToTabs';
 import { Text } from './Text';
 
@@ -129,10 +128,9 @@ export function TabScreen({
 const Gap = () => <View className="h-3" />;
 
 type ListProps<Item> = Heading &
-  Omit<FlashListProps<Item>, 'ListHeaderComponent'> & {
+  Omit<ScreenListProps<Item>, 'ListHeaderComponent'> & {
     /** Between the title and the items. */
     header?: ReactNode;
-    ref?: Ref<FlashListRef<Item>>;
   };
 
 /** The same, around a long list. */
@@ -141,14 +139,13 @@ export function TabList<Item>({ title, subtitle, action, header, ...list }: List
   const heading = { title, subtitle, action };
   return (
     <Frame {...heading} collapsed={collapsed}>
-      <FlashList
+      <ScreenList
         onScroll={onScroll}
         scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
         // These lists reorder and refilter, and should then show their top, not follow an item.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: PAGE_MARGIN }}
-        CellRendererComponent={ListCell}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={
           <View className="gap-3 pb-3">

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { useIsLater } from '@/components/ui/Later';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { COLLECTION_TITLES, type CollectionName } from '@/constants/collections';
@@ -13,6 +14,7 @@ import { ItemCard } from './ItemCard';
 
 // The rest are behind "See all", so a shelf costs the same however large the catalog is.
 const MOST_ON_A_SHELF = 8;
+const IN_VIEW_AT_FIRST = 3;
 
 export const useShelfCardWidth = () => (useLargeText() ? 'w-60' : 'w-[156px]');
 
@@ -52,6 +54,7 @@ export function Shelf({ collection }: { collection: CollectionName }) {
   const items = useCollection(collection);
   const title = COLLECTION_TITLES[collection];
   const cardWidth = useShelfCardWidth();
+  const count = useIsLater() ? MOST_ON_A_SHELF : IN_VIEW_AT_FIRST;
   if (items.length === 0) return null;
   return (
     <ShelfRow
@@ -69,7 +72,7 @@ export function Shelf({ collection }: { collection: CollectionName }) {
         </Touchable>
       }
     >
-      {items.slice(0, MOST_ON_A_SHELF).map((item) => (
+      {items.slice(0, count).map((item) => (
         <ItemCard key={item.id} item={item} className={cardWidth} />
       ))}
     </ShelfRow>

@@ -19,8 +19,10 @@ export interface Account {
 
 /** An area's part in signing in and out. */
 export interface AccountService {
+  /** Reads what the first screen can't be drawn without. */
+  load?(db: DeviceDatabase): Promise<void>;
   /** Returns how to stop, which also clears what the area holds in memory. */
-  start?(account: Account): () => void;
+  start?(account: Account): (() => void) | undefined;
   /** Saves to the device whatever is only in memory. */
   flush?(): Promise<void>;
   /** Whether erasing the device now would lose writing. Also asked while stopped. */

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ItemSummary } from '@/components/chat/ItemSummary';
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { ListCell } from '@/components/ui/ListCell';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { CatalogPlaceholder } from '@/components/wellbeing/CatalogPlaceholder';
 import { COLLECTION_TITLES, type CollectionName } from '@/constants/collections';
@@ -23,10 +22,9 @@ export function ChooseItemScreen({ route: { params } }: ScreenProps<'ChooseItem'
   const [collection, setCollection] = useState<CollectionName>('breathing');
   return (
     <StackScreen title="Share something to try" scroll={false}>
-      <FlashList
+      <ScreenList
         data={useCollection(collection)}
         keyExtractor={({ id }) => id}
-        CellRendererComponent={ListCell}
         contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: bottom }}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={

@@ -26,8 +26,6 @@ import { useSideBySide } from '@/hooks/useSideBySide';
 import { nextNeedingReply } from '@/lib/chat/client-list';
 import { hasThread } from '@/lib/chat/selectors';
 
-/** FlashList would otherwise draw and measure the first screenful two rows at a time. */
-const FIRST_SCREENFUL = { initialDrawBatchSize: 14 };
 const KEYS_HINT =
   'Up and Down move through the list, and Enter opens a client. Alt+Down opens the next who needs a reply, and Escape returns to the list.';
 
@@ -70,7 +68,6 @@ function ClientList({ currentId }: { currentId?: string }) {
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       ItemSeparatorComponent={null}
-      overrideProps={FIRST_SCREENFUL}
       renderItem={({ item }) =>
         item.kind === 'heading' ? (
           <Text role="heading" aria-level={2} variant="label" tone="quiet" className="pb-1 pt-3">

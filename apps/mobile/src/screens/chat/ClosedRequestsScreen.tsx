@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Connection } from '@therapist-finder/contract';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +7,7 @@ import { PeerLine } from '@/components/connections/PeerLine';
 import { ClosingNote, RequestMessage } from '@/components/connections/Quote';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListCell } from '@/components/ui/ListCell';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { PAGE_MARGIN } from '@/constants/theme';
 import { useClosedRequests } from '@/hooks/useConnections';
@@ -33,9 +32,8 @@ export function ClosedRequestsScreen() {
   const { bottom } = useSafeAreaInsets();
   return (
     <StackScreen title="Closed requests" scroll={false}>
-      <FlashList
+      <ScreenList
         data={useClosedRequests()}
-        CellRendererComponent={ListCell}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <View className="pb-3">

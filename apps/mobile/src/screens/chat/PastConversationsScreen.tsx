@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OnceKnown } from '@/components/connections/ConnectionsStatus';
 import { ConversationRow } from '@/components/connections/ConversationRow';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListCell } from '@/components/ui/ListCell';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { PAGE_MARGIN } from '@/constants/theme';
 import { useJoinedLabels, usePastConversations } from '@/hooks/useConnections';
@@ -17,9 +16,8 @@ export function PastConversationsScreen() {
   const { bottom } = useSafeAreaInsets();
   return (
     <StackScreen title="Past conversations" scroll={false}>
-      <FlashList
+      <ScreenList
         data={usePastConversations()}
-        CellRendererComponent={ListCell}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <ConversationRow connection={item} joined={joined[item.id]} onOpen={open} />

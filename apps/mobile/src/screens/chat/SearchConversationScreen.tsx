@@ -1,11 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SearchResult } from '@/components/chat/SearchResult';
-import { ListCell } from '@/components/ui/ListCell';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { Notice, RetryNotice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -57,10 +56,9 @@ function Search({ connectionId }: { connectionId: string }) {
           {describeResults(results?.length, isLoading)}
         </Text>
       </View>
-      <FlashList
+      <ScreenList
         data={results}
         extraData={search}
-        CellRendererComponent={ListCell}
         contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: bottom }}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

@@ -63,59 +63,61 @@ export function FindScreen() {
   );
 
   return (
-    <TabList
-      title="Find"
-      subtitle={describeResults(find)}
-      action={
-        <IconButton
-          icon="bookmark-outline"
-          label="Shortlist"
-          variant="tinted"
-          onPress={() => navigation.navigate('Shortlist')}
-        />
-      }
-      header={
-        <>
-          <SearchField
-            label="Search by name or topic"
-            value={find.search}
-            onChange={find.setSearch}
+    <>
+      <TabList
+        title="Find"
+        subtitle={describeResults(find)}
+        action={
+          <IconButton
+            icon="bookmark-outline"
+            label="Shortlist"
+            variant="tinted"
+            onPress={() => navigation.navigate('Shortlist')}
           />
-          {find.q && <Suggestions search={find.q} onPick={find.takeSuggestion} />}
-          <FilterBar filters={filters} onChange={find.setFilters} onChooseRegion={chooseRegion} />
-          {find.shouldAskRegion && <RegionQuestion onChoose={chooseRegion} />}
-          {therapists && !isFetchNextPageError && (
-            <ErrorNotice error={error} onRetry={find.refresh} />
-          )}
-          {choosingRegion && <RegionSheet onClose={() => setChoosingRegion(false)} />}
-        </>
-      }
-      data={therapists}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <TherapistCard therapist={item} wanted={filters.specialty} />}
-      refreshing={find.isRefreshing}
-      onRefresh={find.refresh}
-      onEndReachedThreshold={2}
-      onEndReached={() => hasNextPage && !isFetchingNextPage && fetchNextPage()}
-      ListEmptyComponent={inPlaceOfList}
-      ListFooterComponent={
-        <View className="pt-3">
-          {isFetchNextPageError && !isFetching && (
-            <ErrorNotice error={error} onRetry={fetchNextPage} />
-          )}
-          {isFetchingNextPage && <LoadingCards count={1} />}
-          {Boolean(therapists?.length) && !hasNextPage && (
-            <Button
-              label="Refresh"
-              icon="refresh"
-              variant="plain"
-              compact
-              busy={find.isRefreshing}
-              onPress={find.refresh}
+        }
+        header={
+          <>
+            <SearchField
+              label="Search by name or topic"
+              value={find.search}
+              onChange={find.setSearch}
             />
-          )}
-        </View>
-      }
-    />
+            {find.q && <Suggestions search={find.q} onPick={find.takeSuggestion} />}
+            <FilterBar filters={filters} onChange={find.setFilters} onChooseRegion={chooseRegion} />
+            {find.shouldAskRegion && <RegionQuestion onChoose={chooseRegion} />}
+            {therapists && !isFetchNextPageError && (
+              <ErrorNotice error={error} onRetry={find.refresh} />
+            )}
+          </>
+        }
+        data={therapists}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <TherapistCard therapist={item} wanted={filters.specialty} />}
+        refreshing={find.isRefreshing}
+        onRefresh={find.refresh}
+        onEndReachedThreshold={2}
+        onEndReached={() => hasNextPage && !isFetchingNextPage && fetchNextPage()}
+        ListEmptyComponent={inPlaceOfList}
+        ListFooterComponent={
+          <View className="pt-3">
+            {isFetchNextPageError && !isFetching && (
+              <ErrorNotice error={error} onRetry={fetchNextPage} />
+            )}
+            {isFetchingNextPage && <LoadingCards count={1} />}
+            {Boolean(therapists?.length) && !hasNextPage && (
+              <Button
+                label="Refresh"
+                icon="refresh"
+                variant="plain"
+                compact
+                busy={find.isRefreshing}
+                onPress={find.refresh}
+              />
+            )}
+          </View>
+        }
+      />
+      {choosingRegion && <RegionSheet onClose={() => setChoosingRegion(false)} />}
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SyncNotice } from '@/components/diary/SyncNotice';
@@ -20,12 +20,16 @@ import { listMoods } from '@/lib/mood/mood-log';
 import { missedDays } from '@/lib/mood/trend';
 import { moodDiary } from '@/stores/diaries';
 
+/** The list would draw a screenful of days at first, though the form and chart leave room for these. */
+const IN_VIEW_AT_FIRST = 2;
+
 export function MoodScreen() {
   const { today, day, hold, release } = useMoodDay();
   const { data: moods, error, isLoading, isWhole, retry } = useDiaryRead(moodDiary, listMoods);
   const [editedDay, setEditedDay] = useState<string>();
   const [isChoosingDay, setChoosingDay] = useState(false);
   const missed = missedDays(moods ?? [], today);
+  const showsAll = useDeferredValue(moods !== undefined);
   useSyncOnFocus(moodDiary);
 
   const inPlaceOfList = error ? (
@@ -75,7 +79,7 @@ export function MoodScreen() {
           </>
         }
         renderScrollComponent={KeyboardAwareScrollView}
-        data={moods}
+        data={showsAll ? moods : moods?.slice(0, IN_VIEW_AT_FIRST)}
         keyExtractor={(mood) => mood.day}
         renderItem={({ item }) => (
           <PastMood

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MiniPlayer } from '@/components/sleep/MiniPlayer';
-import { ListCell } from '@/components/ui/ListCell';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { CatalogPlaceholder } from '@/components/wellbeing/CatalogPlaceholder';
 import { useCardGrid } from '@/components/wellbeing/useCardGrid';
@@ -19,9 +18,8 @@ export function CollectionScreen({ route }: ScreenProps<'Collection'>) {
     collection === 'favourites' ? 'Tap the heart in the player to keep one here.' : undefined;
   return (
     <StackScreen title={COLLECTION_TITLES[collection]} scroll={false}>
-      <FlashList
+      <ScreenList
         {...useCardGrid()}
-        CellRendererComponent={ListCell}
         data={useCollection(collection)}
         ListEmptyComponent={<CatalogPlaceholder text={hint} />}
         contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: 12 }}

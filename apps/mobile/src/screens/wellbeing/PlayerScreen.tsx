@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ContentItem } from '@therapist-finder/contract';
 import { StatusBar } from 'expo-status-bar';
-import { useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
@@ -19,6 +18,7 @@ import { Transcript } from '@/components/sleep/Transcript';
 import { Transport } from '@/components/sleep/Transport';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { Later } from '@/components/ui/Later';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { Covers } from '@/components/wellbeing/Cover';
@@ -29,11 +29,6 @@ import { mainItemsOf, titleOf } from '@/lib/audio/selection';
 
 // What the header, title, controls, timer and mixer's heading take. The cover gets the rest.
 const CONTROLS_HEIGHT = 580;
-
-/** Drawn just after the screen's first frame, which the audio's start has to wait for. */
-function Later({ children }: { children: ReactNode }) {
-  return useDeferredValue(true, false) ? children : null;
-}
 
 function notesOn(item: ContentItem | undefined): string {
   if (!item) return 'Mix · loops until stopped';

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { Later } from '@/components/ui/Later';
 import { Notice } from '@/components/ui/Notice';
 import { TabList } from '@/components/ui/TabScreen';
 import { CatalogPlaceholder } from '@/components/wellbeing/CatalogPlaceholder';
@@ -31,8 +32,10 @@ function SleepShelves() {
       <Shelf collection="favourites" />
       <Shelf collection="stories" />
       <Shelf collection="sounds" />
-      <MixShelf />
-      <Shelf collection="music" />
+      <Later>
+        <MixShelf />
+        <Shelf collection="music" />
+      </Later>
     </View>
   );
 }
