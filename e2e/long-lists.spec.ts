@@ -31,3 +31,13 @@ test('a list that another screen covers draws no more rows, and keeps its place'
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(row(15)).toBeInViewport();
 });
+
+test('a covered list shows what changed once it is in front again', async ({ open, people }) => {
+  const { client, therapist, connection } = await people.pair();
+  const { page } = await open(therapist, { path: '/app/clients' });
+  await expect(page.getByText('Up to date · 1')).toBeVisible();
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await people.say(client, connection, 'Are you there?');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('Needs reply · 1')).toBeVisible();
+});

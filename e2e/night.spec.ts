@@ -195,3 +195,15 @@ test('with the server out of reach, what isn’t kept says so until it is back',
   await server.start();
   await expect(stories).not.toContainText('Available when online', { timeout: 60_000 });
 });
+
+test('a story suggests a sound, which one tap adds under it', async ({ people, open }) => {
+  const client = await people.client();
+  const { stories, sounds } = await sleepShelves(client);
+  const story = stories.find(({ suggested_sound_id }) => suggested_sound_id)!;
+  const sound = sounds.find(({ id }) => id === story.suggested_sound_id)!;
+  const page = await openWellbeing(await open(client, { path: null }));
+  await cardOf(page, story).click();
+  await button(page, `Try it with ${sound.title}`).click();
+  await expectSounding(page, 2);
+  await expect(page.getByRole('slider', { name: sound.title })).toBeVisible();
+});

@@ -60,8 +60,9 @@ begin
   return null;
 end $$;
 
-create or replace trigger relist after insert or update on therapist_profiles
-for each row execute function relist_changed();
+create or replace trigger relist after insert
+or update of verification, town, licensed_in, specialties, languages, format, accepting
+on therapist_profiles for each row execute function relist_changed();
 
 create or replace trigger relist after update of display_name, suspended_at on profiles
 for each row execute function relist_changed();

@@ -10,10 +10,11 @@ import { ROW_LIMIT, runInSandbox, TIME_LIMIT_MS, tookTooLong, type Outcome } fro
 /** Changing this many rows holds the embedded database for a fraction of a second. */
 const LIVE_CHANGE_LIMIT = 1000;
 
-/** In the table where the transaction has changed the most. */
+/** In the table where the transaction has changed the most. Listings only follow the profiles. */
 async function countChangedRows(tx: Queryable): Promise<number> {
   const { rows } = await tx.execute<{ most: string }>(
-    sql`select max(n_tup_ins + n_tup_upd + n_tup_del) as most from pg_stat_xact_user_tables`,
+    sql`select max(n_tup_ins + n_tup_upd + n_tup_del) as most from pg_stat_xact_user_tables
+      where relname <> 'listings'`,
   );
   return Number(rows[0]!.most);
 }

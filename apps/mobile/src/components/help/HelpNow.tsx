@@ -32,7 +32,7 @@ export function SafetyBanner() {
     <WithHelpSheet>
       {(open) => (
         <Touchable
-          className="min-h-11 flex-row flex-wrap items-center gap-x-3 rounded-md bg-caution-wash py-2 pl-3 pr-1.5 web:-outline-offset-2"
+          className="min-h-11 flex-row flex-wrap content-center items-center gap-x-3 rounded-md bg-caution-wash py-2 pl-3 pr-1.5 web:-outline-offset-2"
           onPress={open}
         >
           <Text variant="small" tone="caution" className="shrink grow basis-[11rem]">

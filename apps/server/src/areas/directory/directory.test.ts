@@ -42,6 +42,14 @@ test('a block takes the therapist out of that client’s Find only', async () =>
   expect(await find({})).toContain(therapist.id);
 });
 
+test('a block on a deleted account hides nobody else', async () => {
+  const { client: blocker, therapist, params } = await server.activePair();
+  const other = await server.listedTherapist({ name: 'Unblocked Sample' });
+  await blocker.call('blockPeer', { params });
+  await therapist.call('deleteMe');
+  expect(await find({ q: 'Unblocked' }, blocker)).toEqual([other.id]);
+});
+
 test('to the blocked a block reads as a full list, and the blocker is reminded of it', async () => {
   const { client: asker, therapist, params } = await server.activePair();
   const ask = () => asker.call('requestConnection', { body: { therapist_id: therapist.id } });

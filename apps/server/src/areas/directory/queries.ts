@@ -1,4 +1,4 @@
-import { and, eq, exists, notExists, or, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, exists, isNotNull, notInArray, or } from 'drizzle-orm';
 
 import type { Queryable } from '../../platform/database/database';
 import { notFound } from '../../platform/http/refusals';
@@ -18,14 +18,17 @@ export const THERAPIST = {
 
 /** A condition on `listings`: neither the therapist nor the viewer has blocked the other. */
 export function isShownTo(tx: Queryable, viewerId: string) {
-  const noBlock = (blocker: SQLWrapper | string, blocked: SQLWrapper | string) =>
-    notExists(
-      tx
-        .select()
-        .from(blocks)
-        .where(and(eq(blocks.blocker_id, blocker), eq(blocks.blocked_id, blocked))),
-    );
-  return and(noBlock(viewerId, listings.user_id), noBlock(listings.user_id, viewerId));
+  const blockedBy = tx
+    .select({ id: blocks.blocker_id })
+    .from(blocks)
+    .where(eq(blocks.blocked_id, viewerId));
+  const blocked = tx
+    .select({ id: blocks.blocked_id })
+    .from(blocks)
+    // One null, from a deleted account, would make "not in" match nobody.
+    .where(and(eq(blocks.blocker_id, viewerId), isNotNull(blocks.blocked_id)));
+  // Read once. With "not exists", PostgreSQL looks for a block for each listing.
+  return notInArray(listings.user_id, blocked.unionAll(blockedBy));
 }
 
 /** A listed therapist, or one who has left the directory but has a connection with the viewer. */

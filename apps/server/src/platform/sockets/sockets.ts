@@ -56,7 +56,7 @@ export function createSockets(
       // A sign-out during the check could have missed this device, so the check is repeated.
       for (let checkedAt = -1; checkedAt !== signOuts;) {
         checkedAt = signOuts;
-        device.data = await authenticate(device.handshake.auth.token, 'sockets');
+        device.data = await authenticate(device.handshake.auth.token, device.handshake.address);
       }
       if (devicesOf(device.data.id).length >= CONCURRENCY_LIMITS.sockets) {
         throw tooMany('devices are connected', 30_000);
