@@ -8,7 +8,7 @@ import { OperatorError } from '../platform/operator-error';
 import { ROW_LIMIT, runInSandbox, TIME_LIMIT_MS, tookTooLong, type Outcome } from './sql-sandbox';
 
 /** Changing this many rows holds the embedded database for a fraction of a second. */
-const LIVE_CHANGE_LIMIT = 1000;
+const LIVE_CHANGE_LIMIT = 500;
 
 /** In the table where the transaction has changed the most. Listings only follow the profiles. */
 async function countChangedRows(tx: Queryable): Promise<number> {

@@ -1,6 +1,7 @@
-import { constants } from 'node:fs';
-import { cp, mkdir, readdir, rm } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { copyFile, mkdir, readdir, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 
 import { OperatorError } from '../../operator-error';
 import type { Queryable } from '../database';
@@ -9,8 +10,23 @@ const ATTEMPTS = 3;
 const LOG_FOLDER = 'pg_wal';
 /** The log is copied last, and the engine makes the others again. */
 const LEFT_OUT = [LOG_FOLDER, 'pgsql_tmp', 'pg_internal.init'];
-/** Where the file system can share blocks between files, a copy takes no time and no space. */
-const mode = constants.COPYFILE_FICLONE;
+const STEP_BYTES = 4 * 2 ** 20;
+
+/** Writes a large file in flushed steps. Written whole, it would hold up the live database's flushes. */
+async function copy(from: string, to: string): Promise<void> {
+  const entry = await stat(from);
+  if (entry.isDirectory()) {
+    await mkdir(to, { mode: entry.mode });
+    for (const name of await readdir(from)) {
+      if (!LEFT_OUT.includes(name)) await copy(join(from, name), join(to, name));
+    }
+  } else if (entry.size > STEP_BYTES) {
+    const source = createReadStream(from, { highWaterMark: STEP_BYTES });
+    await pipeline(source, createWriteStream(to, { flags: 'as', mode: entry.mode }));
+  } else {
+    await copyFile(from, to);
+  }
+}
 
 async function readLogPosition({ $client: client }: Queryable) {
   const { rows } = await client.query<{ checkpoint: string; first: string; last: string }>(`
@@ -23,14 +39,13 @@ async function readLogPosition({ $client: client }: Queryable) {
 /** Returns false if a checkpoint came meanwhile, which may have removed part of the log. */
 async function tryCopy(live: Queryable, from: string, to: string): Promise<boolean> {
   const { checkpoint, first } = await readLogPosition(live);
-  const filter = (path: string) => !LEFT_OUT.includes(basename(path));
-  await cp(from, to, { recursive: true, mode, filter });
+  await copy(from, to);
 
   const { last } = await readLogPosition(live);
   await mkdir(join(to, LOG_FOLDER));
   for (const name of await readdir(join(from, LOG_FOLDER))) {
     if (name < first || name > last) continue;
-    await cp(join(from, LOG_FOLDER, name), join(to, LOG_FOLDER, name), { mode });
+    await copy(join(from, LOG_FOLDER, name), join(to, LOG_FOLDER, name));
   }
   return (await readLogPosition(live)).checkpoint === checkpoint;
 }
