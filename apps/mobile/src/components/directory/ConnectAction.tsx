@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { NOT_ACCEPTING } from '@/constants/wording';
 import { useHasBlocked, useOpenConnection } from '@/hooks/useConnections';
+import { useLargeText } from '@/hooks/useLargeText';
 
 import { RequestSheet } from './RequestSheet';
 
@@ -37,6 +38,7 @@ interface Props {
 export function ConnectAction({ therapist, stale }: Props) {
   const obstacle = obstacleTo(therapist, useOpenConnection());
   const [asking, setAsking] = useState(false);
+  const largeText = useLargeText();
   const bothObstacles = !therapist.accepting && obstacle?.label !== NOT_ACCEPTING;
 
   if (useHasBlocked(therapist.id)) {
@@ -48,7 +50,8 @@ export function ConnectAction({ therapist, stale }: Props) {
   }
   return (
     <>
-      {(obstacle?.note || bothObstacles) && (
+      {/* Large text would make the footer half of the screen, and the button gives the reason too. */}
+      {((obstacle?.note && !largeText) || bothObstacles) && (
         <Text aria-live="polite" variant="caption" tone="second" className="text-center">
           {bothObstacles ? NOT_ACCEPTING : obstacle?.note}
         </Text>

@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLargeText } from '@/hooks/useLargeText';
+
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Section } from './Section';
@@ -30,11 +32,13 @@ interface RowText {
 }
 
 function RowContent({ icon, label, detail, danger }: RowText) {
+  const largeText = useLargeText();
   return (
     <>
       <View
         className={clsx(
           'h-8 w-8 items-center justify-center rounded-sm',
+          largeText && 'hidden',
           danger ? 'bg-error-wash' : 'bg-sage-wash',
         )}
       >

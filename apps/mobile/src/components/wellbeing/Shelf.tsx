@@ -30,7 +30,8 @@ export function ShelfTitle({ title, children }: { title: string; children?: Reac
 }
 
 /** A titled row that scrolls sideways, out to the screen's edges. */
-export function ShelfRow(props: { title: string; action?: ReactNode; children: ReactNode }) {
+export function ShelfRow(props: { title: string; action?: ReactNode; children: ReactNode[] }) {
+  const isLater = useIsLater();
   return (
     <View>
       <ShelfTitle title={props.title}>{props.action}</ShelfTitle>
@@ -43,7 +44,7 @@ export function ShelfRow(props: { title: string; action?: ReactNode; children: R
         className="-mx-6 -mt-1"
         contentContainerClassName="gap-3 px-6 py-1"
       >
-        {props.children}
+        {isLater ? props.children : props.children.slice(0, IN_VIEW_AT_FIRST)}
       </ScrollView>
     </View>
   );
@@ -54,7 +55,6 @@ export function Shelf({ collection }: { collection: CollectionName }) {
   const items = useCollection(collection);
   const title = COLLECTION_TITLES[collection];
   const cardWidth = useShelfCardWidth();
-  const count = useIsLater() ? MOST_ON_A_SHELF : IN_VIEW_AT_FIRST;
   if (items.length === 0) return null;
   return (
     <ShelfRow
@@ -72,7 +72,7 @@ export function Shelf({ collection }: { collection: CollectionName }) {
         </Touchable>
       }
     >
-      {items.slice(0, count).map((item) => (
+      {items.slice(0, MOST_ON_A_SHELF).map((item) => (
         <ItemCard key={item.id} item={item} className={cardWidth} />
       ))}
     </ShelfRow>

@@ -32,8 +32,8 @@ function SleepShelves() {
       <Shelf collection="favourites" />
       <Shelf collection="stories" />
       <Shelf collection="sounds" />
+      <MixShelf />
       <Later>
-        <MixShelf />
         <Shelf collection="music" />
       </Later>
     </View>
