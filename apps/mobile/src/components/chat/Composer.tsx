@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { messageBodySchema, TEXT_LIMITS } from '@therapist-finder/contract';
 import { clsx } from 'clsx';
-import { useRef, type ComponentRef } from 'react';
+import { useRef, useState, type ComponentRef } from 'react';
 import { Platform, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -39,15 +38,20 @@ export function Composer({ connectionId, enabled, autoFocus }: Props) {
   const largeText = useLargeText();
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const draft = useChat((state) => state.drafts[connectionId] ?? '');
-  const saving = useMutation({ mutationFn: (saved: Promise<void>) => saved });
+  const [isUnsaved, setUnsaved] = useState(false);
 
   const text = draft.trim();
   const invalid = text ? messageBodySchema.safeParse(text).error?.issues[0]?.message : undefined;
-  const problem = invalid ?? (saving.isError ? NOT_SAVED : undefined);
+  const problem = invalid ?? (isUnsaved ? NOT_SAVED : undefined);
   const canSend = enabled && text !== '' && !invalid;
 
   function send() {
-    if (canSend) saving.mutate(chat().sendDraft(connectionId));
+    if (canSend) {
+      setUnsaved(false);
+      chat()
+        .sendDraft(connectionId)
+        .catch(() => setUnsaved(true));
+    }
     if (IN_BROWSER) input.current?.focus();
   }
 
