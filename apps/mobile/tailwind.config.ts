@@ -13,7 +13,7 @@ const spacing = Object.fromEntries(
 export default {
   content: { relative: true, files: ['./src/**/*.tsx'] },
   // Words in the source that Tailwind would take for classes, and that differ on a phone.
-  blocklist: ['tabular-nums', 'visible'],
+  blocklist: ['tabular-nums', 'transform', 'visible'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- it ships no module types
   presets: [require('nativewind/preset')],
   // Otherwise a browser sets 50 variables on every element, for classes that the app doesn't use.

@@ -72,7 +72,10 @@ it('follows each kind of link, opens its own in the app, and copies on a long pr
   jest.mocked(Linking.openURL).mockClear().mockResolvedValue(undefined);
   for (const text of body.split(', ')) await press(text, 'link');
   await act(async () => fireEvent(screen.getByText(body), 'longPress'));
-  expect(setStringAsync).toHaveBeenCalledWith(body);
+  expect(setStringAsync).toHaveBeenCalledWith(body, {
+    ios: { localOnly: true },
+    android: { isSensitive: true },
+  });
   await screen.findByText('Copied');
 
   await press('https://clinic.example/app/settings', 'link');
