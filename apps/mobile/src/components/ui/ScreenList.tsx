@@ -13,10 +13,13 @@ function List<Item>({ list }: { list: ScreenListProps<Item>; isFocused: boolean 
   return <FlashList CellRendererComponent={ListCell} overrideProps={FIRST_SCREENFUL} {...list} />;
 }
 
-const ListWhileFocused = memo(List, (_, next) => !next.isFocused) as typeof List;
+const ListWhileFocused = memo(
+  List,
+  (last, next) => !next.isFocused && next.list.data === last.list.data,
+) as typeof List;
 
 /**
- * A screen's long list. It takes no new props while another screen is in front, since it would
+ * A screen's long list. While another screen is in front only new `data` redraws it, since it would
  * measure every row again just as that one opens. So a sheet that its screen owns goes beside it.
  */
 export function ScreenList<Item>(list: ScreenListProps<Item>) {
