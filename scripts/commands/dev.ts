@@ -1,16 +1,24 @@
 import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
 import { createServer, type IncomingMessage } from 'node:http';
+import path from 'node:path';
 
 import { routes } from '@therapist-finder/contract';
+import { watch } from 'chokidar';
+import { context } from 'esbuild';
 import getPort from 'get-port';
 import { createProxyServer } from 'http-proxy-3';
 
-import { serverBundle } from '../build/server';
+import { bundleOptions, serverBundle } from '../build/server';
 import { buildIfChanged } from '../build/step';
 import { prepareDemo, printDemoAddresses } from '../demo/prepare';
 import { EXPO_ENVIRONMENT } from '../lib/expo';
-import { APP } from '../lib/paths';
+import { APP, CACHE, ROOT } from '../lib/paths';
 import { run } from '../lib/processes';
+
+const DEV_BUILD = path.join(CACHE, 'dev-server');
+const SERVER_SOURCES = ['apps/server/src', 'packages/contract/src'];
+const NODE_FLAGS = ['--watch', '--watch-preserve-output', '--enable-source-maps', '--no-warnings'];
 
 const firstSegment = (url = '') => url.split(/[/?]/)[1];
 
@@ -35,6 +43,17 @@ async function startProxy(port: string, ports: { server: number; metro: number }
   front.unref();
 }
 
+/** A bundle starts a second sooner than the source does. esbuild's own watch takes up to two. */
+async function bundleOnChange() {
+  await rm(DEV_BUILD, { recursive: true, force: true });
+  const bundler = await context({ ...bundleOptions(DEV_BUILD), sourcemap: true });
+  await bundler.rebuild();
+  const watcher = watch(SERVER_SOURCES, { cwd: ROOT, ignoreInitial: true });
+  // esbuild prints its errors, and the last good build goes on running.
+  watcher.on('all', () => void bundler.rebuild().catch(() => undefined));
+  return () => Promise.all([watcher.close(), bundler.dispose()]);
+}
+
 /** The demo from source: the server restarts on a change, and the browser app reloads in place. */
 export async function main() {
   // Not the demo's port, where a browser's service worker would answer with the last build.
@@ -42,23 +61,26 @@ export async function main() {
   const ports = { server: await getPort(), metro: await getPort() };
   await buildIfChanged(serverBundle);
   const env = await prepareDemo(String(ports.server));
+  const stopBundling = await bundleOnChange();
   await startProxy(port, ports);
   printDemoAddresses(port);
 
   const inBackground = run({ stdio: ['ignore', 'inherit', 'inherit'] });
   const processes = [
-    inBackground('tsx', ['watch', '--clear-screen=false', 'apps/server/src/main.ts'], {
+    inBackground(process.execPath, [...NODE_FLAGS, path.join(DEV_BUILD, 'main.js')], {
       env,
       extendEnv: false,
     }),
     inBackground('expo', ['start', '--localhost', '--port', String(ports.metro)], {
       cwd: APP,
-      env: EXPO_ENVIRONMENT,
+      // Otherwise it downloads a debugger for phones.
+      env: { ...EXPO_ENVIRONMENT, EXPO_UNSTABLE_HEADLESS: '1' },
     }),
   ];
   try {
     await Promise.race(processes);
   } finally {
     for (const child of processes) child.kill();
+    await stopBundling();
   }
 }

@@ -5,6 +5,7 @@ import { createLog } from './platform/log';
 import { OperatorError } from './platform/operator-error';
 import { forTerminal } from './platform/commands/terminal';
 import { readSettings, type Settings } from './platform/settings';
+import { openStore } from './platform/store/store';
 
 const USAGE = `Usage:
   therapist-finder               Start the server
@@ -14,8 +15,13 @@ const USAGE = `Usage:
 const SHUTDOWN_MS = 20_000;
 
 async function serve(settings: Settings): Promise<void> {
-  const { startServer } = await import('./server');
-  const server = await startServer(settings);
+  const log = createLog();
+  // The embedded database starts on its own thread while the rest of the server loads.
+  const [store, { startServer }] = await Promise.all([
+    openStore(settings, 'server', log),
+    import('./server'),
+  ]);
+  const server = await startServer(settings, store, log);
   // A terminal and a parent process may both pass on one Ctrl-C, so repeats are ignored.
   const stopped = new Promise((stop) => process.on('SIGTERM', stop).on('SIGINT', stop));
   console.log(`Therapist Finder is running at ${server.url}`);

@@ -15,12 +15,12 @@ import { createEvents } from './platform/sockets/events';
 import { NO_RELAY, openRelay } from './platform/sockets/relay';
 import { createSockets } from './platform/sockets/sockets';
 import { createRequestQueues } from './platform/limits/queues';
-import { createLog } from './platform/log';
+import type { Log } from './platform/log';
 import { createMailer } from './platform/mail';
 import { OperatorError } from './platform/operator-error';
 import type { Services } from './platform/services';
 import type { Settings } from './platform/settings';
-import { openStore } from './platform/store/store';
+import type { Store } from './platform/store/store';
 import { createWriteGuard } from './platform/write-guard';
 
 const DRAIN_MS = 5000;
@@ -46,9 +46,10 @@ async function drain(app: FastifyInstance): Promise<void> {
 
 export async function startServer(
   settings: Settings,
-  { log = createLog(), sendMail = createMailer(settings) } = {},
+  store: Store,
+  log: Log,
+  sendMail = createMailer(settings),
 ) {
-  const store = await openStore(settings, 'server', log);
   const { db } = store;
   const writeGuard = createWriteGuard(db, settings);
   const refusalFor = createRefusalFor(settings, log, writeGuard);

@@ -5,6 +5,7 @@ import type { Role, TherapistEdits } from '@therapist-finder/contract';
 import { createLog } from '../src/platform/log';
 import type { Mail } from '../src/platform/mail';
 import { runOperator } from '../src/operator/run';
+import { openStore } from '../src/platform/store/store';
 import { startServer } from '../src/server';
 import { readSettings, type Environment } from '../src/platform/settings';
 import { apiClient } from './client';
@@ -30,13 +31,13 @@ export async function startTestServer(env: Environment = {}, shared?: TestData) 
   const settings = readSettings({ PORT: '0', RATE_LIMIT_SCALE: '10000', ...data.env, ...env });
   const mail: Mail[] = [];
   const logLines: string[] = [];
-  const start = (port: number) =>
+  const log = createLog((line) => logLines.push(line));
+  const start = async (port: number) =>
     startServer(
       { ...settings, port },
-      {
-        log: createLog((line) => logLines.push(line)),
-        sendMail: settings.smtpUrl ? undefined : async (sent) => void mail.push(sent),
-      },
+      await openStore(settings, 'server', log),
+      log,
+      settings.smtpUrl ? undefined : async (sent) => void mail.push(sent),
     );
   let running = await start(settings.port);
   const { url } = running;
