@@ -1,5 +1,7 @@
 import { networkInterfaces } from 'node:os';
 
+import { prepareDemo } from '../demo/prepare';
+import { CLIENT, THERAPIST_EMAIL } from '../demo/samples';
 import { EXPO_ENVIRONMENT } from '../lib/expo';
 import { APP, SERVER_BUNDLE } from '../lib/paths';
 import { run } from '../lib/processes';
@@ -18,19 +20,22 @@ function localNetworkAddress(): string {
   return address;
 }
 
-/** The server and Expo's dev server, both open to the local network. Arguments go to Expo. */
+/** The demo and Expo's dev server, both open to the local network. Arguments go to Expo. */
 export async function main(args: string[]) {
   const port = process.env.PORT ?? '4000';
   const address = process.env.HOST ?? localNetworkAddress();
   const url = `http://${address}:${port}`;
   await build();
+  const env = await prepareDemo(port);
   console.log(`The phone will use ${url} (set HOST to choose another address).`);
-  console.log('That is plain http, so enter no real data.\n');
+  console.log('That is plain http, so it serves the demo’s sample people. Enter no real data.');
+  console.log(`Sign in as ${CLIENT.email} or ${THERAPIST_EMAIL}.\n`);
 
   // Only Expo reads the keyboard. Sign-in codes still appear here.
   const server = run(process.execPath, [SERVER_BUNDLE], {
     stdio: ['ignore', 'inherit', 'inherit'],
-    env: { HOST: address, PORT: port },
+    env: { ...env, HOST: address },
+    extendEnv: false,
   });
   const expo = run('expo', ['start', ...args], {
     cwd: APP,
