@@ -9,6 +9,7 @@ const CONNECTION_ADVICE = 'the port in SMTP_URL, smtp:// against smtps://, and t
 /** By nodemailer's error code. */
 const WHAT_TO_CHECK: Record<string, string> = {
   EDNS: 'the host’s name in SMTP_URL',
+  ETLS: 'that the mail server offers STARTTLS, or use smtps://. To send unencrypted on a network that you trust, add ?requireTLS=false to SMTP_URL',
   EAUTH: 'the user name and password in SMTP_URL',
   EENVELOPE: 'that the account may send as MAIL_FROM, and to this address',
 };

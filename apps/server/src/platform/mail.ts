@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
 
-import type { Settings } from './settings';
+import { isOnThisMachine, type Settings } from './settings';
 
 export interface Mail {
   to: string;
@@ -13,6 +13,9 @@ export type SendMail = (mail: Mail) => Promise<void>;
 const CONNECT_TIMEOUT_MS = 8000;
 /** A slow server delivers an email that was given up on, so it would go twice. Under a job's lease. */
 const REPLY_TIMEOUT_MS = 60_000;
+
+/** nodemailer lets no address loosen its options, so the operator's choice is read here. */
+const TLS_WAIVED = /[?&](requireTLS=false|(ignore|opportunistic)TLS=true)(&|$)/;
 
 // RFC 3463: no such mailbox or domain, bad syntax, moved away, takes no mail, and disabled.
 const BAD_RECIPIENT_STATUSES = ['5.1.1', '5.1.2', '5.1.3', '5.1.6', '5.1.10', '5.2.1'];
@@ -47,6 +50,8 @@ export function createMailer({ smtpUrl, mailFrom }: Settings): SendMail {
   }
   const transport = createTransport({
     url: smtpUrl,
+    // Otherwise smtp:// sends the password and the codes as they are if it is offered no TLS.
+    requireTLS: !isOnThisMachine(smtpUrl) && !TLS_WAIVED.test(smtpUrl),
     connectionTimeout: CONNECT_TIMEOUT_MS,
     greetingTimeout: CONNECT_TIMEOUT_MS,
     socketTimeout: REPLY_TIMEOUT_MS,

@@ -22,6 +22,12 @@ function serviceAddress(scheme: RegExp, example: string, isWhole = (_text: strin
     );
 }
 
+/** Loopback, or a socket file, which an address gives as a path or by naming no host. */
+export function isOnThisMachine(address: string): boolean {
+  const host = URL.canParse(address) ? new URL(address).hostname : '';
+  return /^(localhost|127(\.\d+){3}|\[::1\]|%2F.*|)$/i.test(host);
+}
+
 const proxySchema = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
   PROXY_HINT,
