@@ -74,6 +74,26 @@ test('a client renames themself, and signing out leaves no trace on the device',
   await expect(() => expect(client.api.getMe()).rejects.toThrow()).toPass();
 });
 
+test('an offline sign-out leaves no token, and is finished after a restart', async ({
+  open,
+  people,
+}) => {
+  const client = await people.client();
+  const { page, goOffline, goOnline } = await open(client, { path: '/app/settings' });
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  await goOffline();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('button', { name: 'Email me a code' })).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Email me a code' })).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(client.token);
+  await client.api.getMe();
+
+  await goOnline();
+  await expect(() => expect(client.api.getMe()).rejects.toThrow()).toPass();
+});
+
 test('a second tab says that the app is open elsewhere, and can take over', async ({
   open,
   people,

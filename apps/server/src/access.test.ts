@@ -48,7 +48,7 @@ const own = (input = {}, statuses = [200, 204]) => ({ input, statuses });
 /** The same, for one role only. */
 const ownByRole = (input = {}, otherwise = 200) => own(input, [otherwise, 204, 403]);
 
-const PUBLIC = ['health', 'about', 'requestCode', 'signIn'];
+const PUBLIC = ['health', 'about', 'requestCode', 'signIn', 'finishSignOut'];
 
 /** What an outsider gets when aiming each route at the pair's data. */
 const RULES = {

@@ -102,6 +102,15 @@ export const routes = {
     path: '/auth/sign-out',
     summary: 'Revoke this token and close its sockets',
   },
+  finishSignOut: {
+    method: 'POST',
+    path: '/auth/finish-sign-out',
+    summary: 'The same by the token’s hash, for a device that no longer holds the token',
+    public: true,
+    body: z.object({
+      token_sha256: z.string().regex(/^[\da-f]{64}$/i, 'Give the token’s SHA-256, in hex.'),
+    }),
+  },
   confirmCode: {
     method: 'POST',
     path: '/auth/confirm-code',

@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 
 import type { Account } from '@/lib/account/account';
 import { isSamePerson } from '@/lib/account/ownership';
+import { finishSignOuts, isBeingRevoked, revokeToken } from '@/lib/account/revoke-token';
 import { claimDevice } from '@/lib/account/sole-instance';
 import { tokenVault } from '@/lib/account/token-vault';
 import { connectApi } from '@/lib/backend';
@@ -93,16 +94,20 @@ function leave({ erase, notice }: SignOutOptions, ended?: AbortSignal): Promise<
   });
 }
 
+const leaveForGood = (token: string) => revokeToken(token, () => leave({ erase: true }));
+
 async function resume(): Promise<void> {
   const [token, owner] = await Promise.all([
     tokenVault.read(),
     deviceOwner.read(storage.connect()),
   ]);
+  if (token && (await isBeingRevoked(token))) return leaveForGood(token);
   if (token && owner) {
     return transitions.runExclusive(() => enter({ token, profile: owner }, 'locked'));
   }
+  if (!token) return leave({ erase: false });
   // With no owner, the token is either left from a removed install or has lost its cache.
-  if (!token || tokenVault.outlivesTheApp) return leave({ erase: false });
+  if (tokenVault.outlivesTheApp) return leaveForGood(token);
   try {
     const profile = await connectApi({ token, onRejected() {} }).getMe();
     await signIn({ token, profile });
@@ -123,6 +128,7 @@ export async function startApp({ takeOver = false } = {}): Promise<void> {
     }
     storage = await openDeviceStorage(await openSqlDriver());
     await resume();
+    finishSignOuts();
   } catch (error) {
     setSession({ status: 'failed', error });
   }
@@ -154,11 +160,9 @@ export function signIn(session: Session): Promise<void> {
   });
 }
 
-/** Works offline too: the token then leaves the device, and expires on the server. */
+/** Works offline too: the token leaves the device, and the server is told once it is in reach. */
 export async function signOut(): Promise<void> {
-  const { api } = currentAccount();
-  await leave({ erase: true });
-  await api.signOut().catch(() => undefined);
+  await leaveForGood(currentAccount().credentials.token);
 }
 
 /** For when the server has deleted the account. */

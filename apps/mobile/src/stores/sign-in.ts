@@ -1,6 +1,7 @@
 import { Refusal, type NewAccount } from '@therapist-finder/contract';
 
 import { deviceLabel } from '@/lib/account/device-label';
+import { revokeToken } from '@/lib/account/revoke-token';
 import { askForCode } from '@/lib/account/sent-code';
 import { connectApi } from '@/lib/backend';
 
@@ -36,7 +37,5 @@ export function abandonHeldSession(): void {
   const { heldSession } = useSignInProgress.getState();
   if (!heldSession) return;
   useSignInProgress.setState({ heldSession: undefined });
-  const api = connectApi({ token: heldSession.token, onRejected() {} });
-  // If this fails, nobody holds the token and it expires.
-  api.signOut().catch(() => undefined);
+  void revokeToken(heldSession.token);
 }

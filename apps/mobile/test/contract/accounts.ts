@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { SIGN_IN_LIMITS } from '@therapist-finder/contract';
 import { expect, it } from 'vitest';
 
@@ -39,6 +41,21 @@ export function accounts(backend, people, itOnRealServer) {
       await expectRefusal(signIn({ email, code: otherThan(code) }), 'invalid', ['code']);
     }
     await expectRefusal(signIn({ email, code, ...NEW_CLIENT }), 'invalid', ['code']);
+  });
+
+  it('ends one token by its hash, which opens nothing, and takes a repeat', async () => {
+    const phone = await people.client();
+    const tablet = await people.signIn(phone.email);
+    const socket = await phone.connect();
+    const token_sha256 = createHash('sha256').update(phone.credentials.token).digest('hex');
+    const stranger = backend.connectApi({ token: token_sha256, onRejected() {} });
+    await expectRefusal(stranger.getMe(), 'unauthorized');
+    await stranger.finishSignOut({ body: { token_sha256 } });
+    await stranger.finishSignOut({ body: { token_sha256 } });
+
+    await eventually(() => expect(socket.closings).toHaveLength(1));
+    await expectRefusal(phone.api.getMe(), 'unauthorized');
+    expect((await tablet.api.getMe()).id).toBe(phone.id);
   });
 
   it('signs out one device only, and closes its socket', async () => {

@@ -22,7 +22,14 @@ jest.mock('expo-sqlite/kv-store', () => require('./phone').keyValueStore);
 jest.mock('expo-secure-store', () => require('./phone').secureStore);
 jest.mock('expo-notifications', () => require('./fake-notifications'));
 jest.mock('expo-screen-capture', () => require('./fake-screen-capture'));
-jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = require('node:crypto');
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
+  };
+});
 jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'US' }] }));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { randomInt, randomUUID } from 'node:crypto';
 
 import {
@@ -83,6 +85,14 @@ export function accounts(state) {
           createAccount(state, { email, ...parseOrRefuse(newAccountSchema, body) });
         sent.used = true;
         return { token: issueToken(state, profile.id), profile };
+      },
+
+      finishSignOut({ body }) {
+        for (const token of state.tokens.keys()) {
+          const hash = createHash('sha256').update(token).digest('hex');
+          if (hash === body.token_sha256) state.tokens.delete(token);
+        }
+        closeRevokedSockets(state);
       },
 
       signOut({ token }) {

@@ -32,10 +32,16 @@ export function authRoutes(api: Api, services: Services): void {
     await withCode(services, { email, ...body }, normalizeIP(request.ip), async () => {});
   });
 
-  api.handle('signOut', async ({ caller }) => {
-    await endSession(db.owner, caller);
-    events.signOut(caller.id, caller.tokenHash);
-  });
+  async function signOut(tokenHash: string): Promise<void> {
+    const userId = await endSession(db.owner, tokenHash);
+    if (userId) events.signOut(userId, tokenHash);
+  }
+
+  api.handle('signOut', ({ caller }) => signOut(caller.tokenHash));
+
+  api.handle('finishSignOut', ({ body }) =>
+    signOut(Buffer.from(body.token_sha256, 'hex').toString('base64url')),
+  );
 
   api.handle('listSessions', async ({ caller }) => ({
     items: await listSessions(db.owner, caller),

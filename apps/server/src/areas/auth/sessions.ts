@@ -31,8 +31,10 @@ export async function startSession(tx: Queryable, userId: string, label?: string
   return token;
 }
 
-export async function endSession(tx: Queryable, { tokenHash }: Caller): Promise<void> {
-  await tx.delete(sessions).where(eq(sessions.token_hash, tokenHash));
+/** Returns whose it was, if anyone's. */
+export async function endSession(tx: Queryable, tokenHash: string) {
+  const [ended] = await tx.delete(sessions).where(eq(sessions.token_hash, tokenHash)).returning();
+  return ended?.user_id;
 }
 
 export function listSessions(
