@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { expect, expectAccessible, test } from './support';
 import { isOnDisk } from './support/disk';
 
@@ -92,6 +94,24 @@ test('an offline sign-out leaves no token, and is finished after a restart', asy
 
   await goOnline();
   await expect(() => expect(client.api.getMe()).rejects.toThrow()).toPass();
+});
+
+test('a therapist’s photo is not left in the browser’s cache', async ({ open, people }) => {
+  const { client, therapist } = await people.pair();
+  const create = { width: 64, height: 64, channels: 3, background: 'teal' } as const;
+  const body = new Uint8Array(await sharp({ create }).jpeg().toBuffer()).buffer;
+  await therapist.api.setPhoto({ body });
+  const { page } = await open(client);
+  const photo = page.locator('img[src*="/photos/"]').first();
+  await expect.poll(() => photo.evaluate((it: HTMLImageElement) => it.naturalWidth)).toBeTruthy();
+
+  const isCached = await photo.evaluate(({ src }: HTMLImageElement) =>
+    fetch(src, { cache: 'only-if-cached', mode: 'same-origin' }).then(
+      ({ ok }) => ok,
+      () => false,
+    ),
+  );
+  expect(isCached).toBe(false);
 });
 
 test('a second tab says that the app is open elsewhere, and can take over', async ({

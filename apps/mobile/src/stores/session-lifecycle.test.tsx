@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { revokeToken } from '@/lib/account/revoke-token';
 
 import { phone, removeApp } from '../../test/jest/phone';
 import { renderApp, server, setOnline } from '../../test/jest/render-app';
-import { signOut } from './session-lifecycle';
+import { forgetDeletedAccount, signOut } from './session-lifecycle';
 
 const isLive = (person) => server.state.tokens.has(person.session.token);
 const expectFinished = (person) =>
@@ -68,4 +69,18 @@ test('the token of a removed install is ended on the server', async () => {
   removeApp();
   await renderApp();
   await expectFinished(client);
+});
+
+test.each([
+  ['signing out', signOut],
+  ['deleting the account', forgetDeletedAccount],
+])('%s empties the image cache, as does the next start', async (_name, leave) => {
+  await signedIn();
+  const clear = jest.spyOn(Image, 'clearDiskCache').mockClear();
+  await renderApp();
+  expect(clear).not.toHaveBeenCalled();
+  await act(leave);
+  expect(clear).toHaveBeenCalledTimes(1);
+  await renderApp();
+  expect(clear).toHaveBeenCalledTimes(2);
 });

@@ -1,5 +1,6 @@
 import { Refusal, type Session } from '@therapist-finder/contract';
 import { Mutex } from 'async-mutex';
+import { Image } from 'expo-image';
 
 import type { Account } from '@/lib/account/account';
 import { isSamePerson } from '@/lib/account/ownership';
@@ -36,6 +37,8 @@ async function flushServices(): Promise<void> {
 async function eraseDevice(): Promise<void> {
   await storage.erase();
   await Promise.all(accountServices.map((service) => service.erase?.()));
+  // Cached photos show whose client this was. A browser is told to store none.
+  await Image.clearDiskCache();
 }
 
 async function enter({ token, profile }: Session, lockStatus: LockStatus): Promise<void> {
@@ -101,6 +104,8 @@ async function resume(): Promise<void> {
     tokenVault.read(),
     deviceOwner.read(storage.connect()),
   ]);
+  // Android clears nothing while the app has no activity, so an erasing may have left photos.
+  if (!owner) void Image.clearDiskCache();
   if (token && (await isBeingRevoked(token))) return leaveForGood(token);
   if (token && owner) {
     return transitions.runExclusive(() => enter({ token, profile: owner }, 'locked'));

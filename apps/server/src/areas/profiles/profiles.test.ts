@@ -99,6 +99,13 @@ describe('a photo', () => {
     expect((await fetch(server.url + first)).status).toBe(404);
   });
 
+  test('may not be stored by a browser', async () => {
+    const therapist = await server.signUp('therapist');
+    const profile = await therapist.call('setPhoto', { body: await picture().jpeg().toBuffer() });
+    const { status, headers } = await fetch(server.url + profile.therapist.photo_url);
+    expect([status, headers.get('cache-control')]).toEqual([200, 'no-store']);
+  });
+
   test('is refused with the reason if it is no photo, cut short or too big', async () => {
     const therapist = await server.signUp('therapist');
     const refusal = async (body) =>

@@ -67,7 +67,8 @@ export function profileRoutes(api: Api, services: Services): void {
   api.app.get<{ Params: { name: string } }>(`${PHOTO_PATH}/:name`, async (request, reply) => {
     const jpeg = await api.queueByNetwork(request, () => findPhoto(db.owner, request.params.name));
     if (!jpeg) throw notFound('photo');
-    reply.type('image/jpeg').header('cache-control', 'private, max-age=31536000, immutable');
+    // A browser's cache would outlast a sign-out, and show who someone's therapist is.
+    reply.type('image/jpeg').header('cache-control', 'no-store');
     return jpeg;
   });
 }
