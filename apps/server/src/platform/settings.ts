@@ -93,6 +93,9 @@ const REQUIRED_WITH: [given: Name, needs: Name[]][] = [
 const KEY_HINT =
   ' If DATA_DIR holds a data.key, use its text. For new data, use: openssl rand -base64 32';
 
+const TLS_HINT =
+  'For another machine, add ?sslmode=verify-full, or ?sslmode=disable on a network that you trust.';
+
 export type Environment = Record<string, string | undefined>;
 
 /** Reads the settings, or throws with every problem at once. A blank one counts as unset. */
@@ -109,6 +112,10 @@ export function readSettings(environment: Environment) {
         .map((need) => `${need}: Required with ${name}.${need === 'DATA_KEY' ? KEY_HINT : ''}`),
     ),
   ];
+  const database = data?.DATABASE_URL;
+  if (database && !isOnThisMachine(database) && !/[?&]ssl\w*=/.test(database) && !given.PGSSLMODE) {
+    problems.push(`DATABASE_URL: ${TLS_HINT}`);
+  }
   if (!data || problems.length > 0) {
     throw new OperatorError(['These settings need attention:', ...problems].join('\n  '));
   }

@@ -25,6 +25,7 @@ test.each([
   [{ SMTP_URL: 'smtps://me:12/ab=@mail.example.org' }, /SMTP_URL: .*Percent-encode/],
   [{ SMTP_URL: 'smtps://me:a?b@mail.example.org' }, /SMTP_URL: .*Percent-encode/],
   [{ DATABASE_URL: 'postgres://me:a#b@localhost/app' }, /DATABASE_URL: .*Percent-encode/],
+  [{ DATABASE_URL: 'postgres://me@db.example.org/app' }, /DATABASE_URL: .*sslmode=verify-full/],
 ])('the settings %j are refused by name', (environment, message) => {
   expect(() => readSettings(environment)).toThrow(message);
 });
@@ -34,6 +35,12 @@ test.each([
   { HOST: 'fe80::1%eth0' },
   { SMTP_URL: 'smtp://me@example.org:a%2Fb@mail.example.org:587?requireTLS=true' },
   { DATABASE_URL: 'postgresql://me@/app?host=/run/postgresql', DATA_KEY: 'x'.repeat(32) },
+  ...[
+    'postgres://me@127.0.0.1/app',
+    'postgres://me@%2Frun%2Fpostgresql/app',
+    'postgres://me@db.example.org/app?sslmode=verify-full',
+    'postgres://me@db.example.org/app?sslmode=disable',
+  ].map((DATABASE_URL) => ({ DATABASE_URL, DATA_KEY: 'x'.repeat(32) })),
 ])('the settings %j are taken', (environment) => {
   expect(() => readSettings(environment)).not.toThrow();
 });
