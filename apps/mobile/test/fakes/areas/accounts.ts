@@ -1,6 +1,4 @@
-import { createHash } from 'node:crypto';
-
-import { randomInt, randomUUID } from 'node:crypto';
+import { createHash, randomInt, randomUUID } from 'node:crypto';
 
 import {
   newAccountSchema,
