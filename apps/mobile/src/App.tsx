@@ -1,9 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { useScheme } from '@/hooks/useScheme';
 import { useSideBySide } from '@/hooks/useSideBySide';

@@ -1,13 +1,13 @@
 import type { Connection } from '@therapist-finder/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EndedWithUnseen } from '@/components/connections/EndedWithUnseen';
 import { explainClosing } from '@/components/connections/explain-closing';
 import { ClosingNote } from '@/components/connections/Quote';
 import { ReplyBar } from '@/components/connections/ReplyBar';
+import { KeyboardAvoidingView } from '@/components/ui/keyboard';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { useMarkSeen } from '@/hooks/useOnScreen';

@@ -1,11 +1,11 @@
 import type { Connection } from '@therapist-finder/contract';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AlertsOffer } from '@/components/connections/AlertsOffer';
 import { SafetyBanner } from '@/components/help/HelpNow';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { useIsKeyboardOpen } from '@/components/ui/keyboard';
 import { Sheet } from '@/components/ui/Sheet';
 import { Spoken } from '@/components/ui/Spoken';
 import { Text } from '@/components/ui/Text';
@@ -83,7 +83,7 @@ export function ThreadNotices({ connection }: { connection: Connection }) {
   const active = status === 'active';
   const offline = useChatOffline();
   // On a small phone, an open keyboard leaves room only for the last messages.
-  const typing = useKeyboardState(({ isVisible }) => isVisible);
+  const typing = useIsKeyboardOpen();
   const awaitsReply = active && last_message !== null && last_message.sender_id !== peer.id;
 
   const offlineNotice = active && offline && (

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Connection } from '@therapist-finder/contract';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/ui/Button';
+import { useIsKeyboardOpen } from '@/components/ui/keyboard';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useNeedingReply } from '@/hooks/useConnections';
@@ -21,7 +21,7 @@ export function ReplyBar({ connection }: { connection: Connection }) {
   const waveOff = useMutation({ mutationFn: (upTo: number) => chat().waveOff(id, upTo) });
   const [longest] = waiting;
   // On a small phone, an open keyboard leaves room only for the last messages.
-  const typing = useKeyboardState(({ isVisible }) => isVisible);
+  const typing = useIsKeyboardOpen();
   if (!longest || typing) return null;
 
   return (

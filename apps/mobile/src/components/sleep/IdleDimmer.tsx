@@ -6,7 +6,6 @@ import { useDebouncedCallback } from 'use-debounce';
 import { isSecondTap } from '@/lib/double-tap';
 
 const IDLE_MS = 10_000;
-const SLOWLY = FadeIn.duration(1500);
 
 /**
  * A phone's screen reader presses a control by touching it, which the shade would take. A browser's
@@ -43,7 +42,7 @@ export function IdleDimmer({ children }: { children: ReactNode }) {
         {children}
       </View>
       {isDim && (
-        <Animated.View entering={SLOWLY} style={StyleSheet.absoluteFill}>
+        <Animated.View entering={FadeIn.duration(1500)} style={StyleSheet.absoluteFill}>
           <Pressable
             testID="dimmed"
             aria-hidden

@@ -11,7 +11,7 @@ import { SKIP_SECONDS } from '@/lib/audio/media-player';
 import { playback } from '@/stores/playback';
 
 // Most waits are over before this, and a flash of spinner is no way to wind down.
-const AFTER_A_MOMENT = FadeIn.delay(400);
+const SPINNER_DELAY_MS = 400;
 
 const ROUND_ARROW = 'M38 22A16 16 0 1 1 22 6h5m-4-4.5L27.5 6 23 10.5';
 const LINE = {
@@ -67,7 +67,7 @@ export function Transport({ seekable }: { seekable: boolean }) {
         </Touchable>
         {buffering && (
           <Animated.View
-            entering={AFTER_A_MOMENT}
+            entering={FadeIn.delay(SPINNER_DELAY_MS)}
             style={{ position: 'absolute', inset: 0, pointerEvents: 'none' }}
           >
             <View className="flex-1 items-center justify-center rounded-full bg-action">

@@ -1,6 +1,5 @@
 import { use, type ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLockStatus } from '@/hooks/useLockStatus';
@@ -8,6 +7,7 @@ import { SchemeContext } from '@/hooks/usePalette';
 import { isSecondTap } from '@/lib/double-tap';
 
 import { IconButton } from './IconButton';
+import { KeyboardAvoidingView } from './keyboard';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
 

@@ -1,18 +1,13 @@
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { PAGE_MARGIN } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
+import { KeyboardStickyView } from './keyboard';
 import { Page, PageFooter, PageScroll } from './Page';
 import { ScreenList, type ScreenListProps } from './ScreenList';
 import { SkipToTabs } from './SkipToTabs';
@@ -20,6 +15,7 @@ import { Text } from './Text';
 
 /** The scroll distance at which the compact title takes over from the large one. */
 const HANDOVER = 24;
+const FADE_MS = 120;
 
 export function SettingsButton() {
   const navigation = useNavigation();
@@ -56,15 +52,29 @@ function LargeTitle({ title, subtitle, action }: Heading) {
   );
 }
 
+function CompactTitle({ title }: Heading) {
+  return (
+    <Animated.View
+      aria-hidden
+      entering={FadeIn.duration(FADE_MS)}
+      exiting={FadeOut.duration(FADE_MS)}
+      style={{ position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' }}
+    >
+      <View className="h-16 justify-center border-b border-divider bg-page px-6">
+        <Text variant="heading" numberOfLines={1}>
+          {title}
+        </Text>
+      </View>
+    </Animated.View>
+  );
+}
+
 function Frame({
   title,
   action,
   collapsed,
   children,
-}: Heading & { collapsed: SharedValue<boolean>; children: ReactNode }) {
-  const fadeIn = useAnimatedStyle(() => ({
-    opacity: withTiming(collapsed.get() ? 1 : 0, { duration: 120 }),
-  }));
+}: Heading & { collapsed: boolean; children: ReactNode }) {
   return (
     <Page>
       <View className="flex-1">
@@ -73,28 +83,16 @@ function Frame({
           <SettingsButton />
         </View>
         {children}
-        <Animated.View
-          aria-hidden
-          style={[
-            { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
-            fadeIn,
-          ]}
-        >
-          <View className="h-16 justify-center border-b border-divider bg-page px-6">
-            <Text variant="heading" numberOfLines={1}>
-              {title}
-            </Text>
-          </View>
-        </Animated.View>
+        {collapsed && <CompactTitle title={title} />}
       </View>
     </Page>
   );
 }
 
 function useCollapse() {
-  const collapsed = useSharedValue(false);
+  const [collapsed, setCollapsed] = useState(false);
   const onScroll = (event: NativeSyntheticEvent<NativeScrollEvent>) =>
-    collapsed.set(event.nativeEvent.contentOffset.y > HANDOVER);
+    setCollapsed(event.nativeEvent.contentOffset.y > HANDOVER);
   return { collapsed, onScroll };
 }
 

@@ -56,15 +56,6 @@ async function migrate(run: SqlDriver): Promise<void> {
 }
 
 export async function openDeviceStorage(run: SqlDriver): Promise<DeviceStorage> {
-  // First, since a browser can read a database with a write-ahead log only under this lock.
-  await run('pragma locking_mode = exclusive', []);
-  // A search reads the whole journal, and in a browser each page read is a call to another process.
-  await run('pragma page_size = 16384', []);
-  await run('pragma cache_size = -32768', []);
-  // One flush a commit. It fixes the page size, so it comes after that.
-  await run('pragma journal_mode = wal', []);
-  // An app is killed, not closed, so every start reads the whole log. This keeps it to a megabyte.
-  await run('pragma wal_autocheckpoint = 64', []);
   await run('pragma secure_delete = on', []);
   await migrate(run);
 

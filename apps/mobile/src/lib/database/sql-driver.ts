@@ -7,6 +7,17 @@ import {
 
 import type { SqlDriver } from './device-database';
 
+const FILE_SETTINGS = `
+  -- First, since a browser can read a database with a write-ahead log only under this lock.
+  pragma locking_mode = exclusive;
+  -- A search reads the whole journal, and in a browser each page read is a call to another process.
+  pragma page_size = 16384;
+  pragma cache_size = -32768;
+  -- One flush a commit. It fixes the page size, so it comes after that.
+  pragma journal_mode = wal;
+  -- An app is killed, not closed, so every start reads the whole log. This keeps it to a megabyte.
+  pragma wal_autocheckpoint = 64;`;
+
 /** Past this a statement lists rows or ids, and comes in too many lengths to keep. */
 const MOST_PARAMS_KEPT = 16;
 
@@ -28,5 +39,7 @@ function driverFor(sqlite: SQLiteDatabase): SqlDriver {
 }
 
 export async function openSqlDriver(): Promise<SqlDriver> {
-  return driverFor(await openDatabaseAsync('therapist-finder.db'));
+  const sqlite = await openDatabaseAsync('therapist-finder.db');
+  await sqlite.execAsync(FILE_SETTINGS);
+  return driverFor(sqlite);
 }

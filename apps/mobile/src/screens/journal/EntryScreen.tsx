@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EntryFields } from '@/components/journal/EntryFields';
@@ -9,6 +8,7 @@ import { LeaveGuard } from '@/components/journal/LeaveGuard';
 import { Confirmation, ConfirmSheet } from '@/components/ui/Confirmation';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { KeyboardAvoidingView } from '@/components/ui/keyboard';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { StackScreen } from '@/components/ui/StackScreen';

@@ -13,14 +13,6 @@ import { openTab, press, renderApp, server, type } from '../../../test/jest/rend
 import { phone } from '../../../test/support/fake-expo-audio';
 import { sampleContent } from '../../../test/support/sample-content';
 
-jest.mock('expo-crypto', () => {
-  const { createHash, randomUUID } = require('node:crypto');
-  return {
-    randomUUID,
-    CryptoDigestAlgorithm: { SHA256: 'sha256' },
-    digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
-  };
-});
 jest.mock('expo-local-authentication', () => ({
   AuthenticationType: { FINGERPRINT: 1, FACIAL_RECOGNITION: 2 },
   isEnrolledAsync: async () => true,

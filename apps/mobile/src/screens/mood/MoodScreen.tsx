@@ -1,5 +1,4 @@
 import { useDeferredValue, useState } from 'react';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SyncNotice } from '@/components/diary/SyncNotice';
 import { EditMoodSheet } from '@/components/mood/EditMoodSheet';
@@ -10,6 +9,7 @@ import { TrendCard } from '@/components/mood/TrendCard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
+import { KeyboardAwareScrollView } from '@/components/ui/keyboard';
 import { LoadingCards } from '@/components/ui/LoadingCards';
 import { TabList } from '@/components/ui/TabScreen';
 import { ONLY_FOR_YOU } from '@/constants/wording';
