@@ -17,18 +17,20 @@ export const BUBBLE_SHAPE = 'rounded-[18px] px-3.5 py-2';
 
 export const useBubbleWidth = () => (useLargeText() ? 'max-w-[95%]' : 'max-w-[78%]');
 
-type Props = Pick<BubbleRow, 'body' | 'createdAt' | 'own' | 'delivery' | 'endsGroup'> & {
+type Props = Omit<BubbleRow, 'key'> & {
   peerName: string;
   /** A search led to it. */
   isFound: boolean;
 };
 
 export const Bubble = memo(function Bubble(props: Props) {
-  const { body, createdAt, own, delivery, endsGroup, peerName, isFound } = props;
+  const { body, createdAt, own, delivery, isSaving, endsGroup, peerName, isFound } = props;
   const width = useBubbleWidth();
   const { isCopied, copy } = useCopy(body);
   const { itemId, note } = readSharedItem(body);
   const author = own ? 'You' : peerName;
+  // "Sending…" promises that the message survives a restart. Until then a space keeps its line.
+  const waiting = isSaving ? '\u00a0' : 'Sending…';
   return (
     <View
       testID="message"
@@ -78,7 +80,7 @@ export const Bubble = memo(function Bubble(props: Props) {
       {endsGroup && (
         <View className="flex-row items-center gap-1 pb-1.5 pt-1">
           <Text variant="small" tone="quiet">
-            {delivery === 'sending' ? 'Sending…' : formatClockTime(createdAt)}
+            {delivery === 'sending' ? waiting : formatClockTime(createdAt)}
             {delivery === 'lost' && ' · Only on this device'}
           </Text>
           {delivery === 'sent' && <Icon name="checkmark" size={14} color="quiet" label="Sent" />}

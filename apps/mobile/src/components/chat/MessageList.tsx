@@ -25,9 +25,8 @@ const kindOf = (row: ThreadRow) => row.kind;
 function renderRow(row: ThreadRow, connection: Connection, isFound: boolean, ending: ReactNode) {
   switch (row.kind) {
     case 'bubble': {
-      const { body, createdAt, own, delivery, endsGroup } = row;
-      const peerName = connection.peer.display_name;
-      return <Bubble {...{ body, createdAt, own, delivery, endsGroup, peerName, isFound }} />;
+      const { key: _key, ...bubble } = row;
+      return <Bubble {...bubble} peerName={connection.peer.display_name} isFound={isFound} />;
     }
     case 'failed':
       // A recycled row must not inherit another message's open question.

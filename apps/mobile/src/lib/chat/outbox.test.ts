@@ -30,10 +30,13 @@ describe('the outbox', () => {
     expect(phone.state.outbox).toEqual([]);
   });
 
-  it('neither shows nor sends a message that the device could not save, and keeps its text', async () => {
+  it('shows a message at once, but takes it back unsent if the device cannot save it', async () => {
     const { phone, id } = await writing();
     phone.setDiskFull(true);
-    await expect(phone.write(id, 'precious')).rejects.toThrow();
+    const saving = phone.write(id, 'precious');
+    expect(phone.state.outbox).toMatchObject([{ body: 'precious', isSaving: true }]);
+    void phone.engine.refresh();
+    await expect(saving).rejects.toThrow();
     expect(phone.state.outbox).toEqual([]);
     expect(phone.state.drafts[id]).toBe('precious');
     expect(phone.calls('message:send')).toEqual([]);

@@ -78,7 +78,7 @@ export function createOutbox(
     const isWaiting = (it: Unsent) => it.connection_id === id && !it.seq && !hasFailed(it);
     while (isConnected(getState()) && !signal.aborted) {
       const next = getState().outbox.find(isWaiting);
-      if (!next) return;
+      if (!next || next.isSaving) return;
       await deliver(next);
     }
   });
@@ -101,12 +101,19 @@ export function createOutbox(
         failures: 0,
         refusal: null,
       };
-      await db.transact(async (tx) => {
-        await queueUnsent(tx, unsent);
-        await saveDraft(tx, connectionId, '');
-      });
-      setState({ outbox: [...getState().outbox, unsent] });
-      void drain.request(connectionId);
+      setState({ outbox: [...getState().outbox, { ...unsent, isSaving: true }] });
+      try {
+        await db.transact(async (tx) => {
+          await queueUnsent(tx, unsent);
+          await saveDraft(tx, connectionId, '');
+        });
+        replace(unsent);
+      } catch (error) {
+        setState({ outbox: others(unsent.client_temp_id) });
+        throw error;
+      } finally {
+        void drain.request(connectionId);
+      }
     },
 
     /** It goes to the back of the queue under the same id, in case an earlier attempt got through. */

@@ -19,6 +19,8 @@ export interface Unsent {
   failures: number;
   /** Why the server will never take it. */
   refusal: string | null;
+  /** Shown already, but not yet on the device, and so not to be sent. */
+  isSaving?: true;
   /** Set once acknowledged, while earlier messages are still being fetched. */
   seq?: number;
 }

@@ -26,6 +26,7 @@ export interface BubbleRow {
   createdAt: string;
   own: boolean;
   delivery: Delivery;
+  isSaving?: boolean;
   /** The last of a run from one sender, which carries the time and the tick. */
   endsGroup: boolean;
 }
@@ -110,12 +111,12 @@ export function threadRows(sources: Sources): ThreadRow[] {
   if (hasNewer) return rows.reverse();
 
   for (const waiting of unsent) {
-    const { body, created_at } = waiting;
+    const { body, created_at: createdAt, isSaving } = waiting;
     const key = messageKey({ ...waiting, sender_id: me });
     // One that was written long ago still comes last, and does not bring its day back.
-    if (!day || Date.parse(created_at) > Date.parse(day)) markDay(created_at, key);
+    if (!day || Date.parse(createdAt) > Date.parse(day)) markDay(createdAt, key);
     if (hasFailed(waiting)) rows.push({ kind: 'failed', key, unsent: waiting });
-    else addBubble({ key, seq: 0, body, createdAt: created_at, own: true, delivery: 'sending' });
+    else addBubble({ key, seq: 0, body, createdAt, own: true, delivery: 'sending', isSaving });
   }
 
   rows.push({ kind: 'end', key: 'end' });
