@@ -23,8 +23,8 @@ const aboutQuery = queryOptions({
 });
 
 /** Keeps the clinic's name and contacts on the device, since a crisis line must work offline. */
-export function useAboutRefresh(): void {
-  useQuery(aboutQuery);
+export function useAboutRefresh(enabled: boolean): void {
+  useQuery({ ...aboutQuery, enabled });
 }
 
 /** Asks the server nothing, so it can't tell that Help now was opened. */

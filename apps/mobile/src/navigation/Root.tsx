@@ -16,10 +16,11 @@ void SplashScreen.preventAutoHideAsync();
 
 export function Root() {
   useBrowserKeys();
-  useAboutRefresh();
   useEffect(() => void loadIconFont(), []);
   const session = useSession();
   const starting = session.status === 'starting';
+  // Not sooner, since loading the API's client would hold up the device's database.
+  useAboutRefresh(!starting);
   useEffect(() => {
     if (!starting) SplashScreen.hide();
   }, [starting]);
