@@ -105,3 +105,21 @@ test('a new build replaces the old one, but not while it is in use', async ({ br
   await context.close();
   await host.close();
 });
+
+test('a tab’s title stays in view as it scrolls, and gives way again at the top', async ({
+  open,
+  people,
+}) => {
+  const { page } = await open(await people.client(), { path: '/app/wellbeing' });
+  const title = page.getByTestId('compact-title');
+  await page.getByRole('heading', { name: 'Sleep sounds' }).hover();
+  await expect(title).toHaveCount(0);
+  await page.mouse.wheel(0, 300);
+  await expect(title).toHaveText('Wellbeing');
+  await expect(title).toHaveCSS('opacity', '1');
+  await expect(title).toBeInViewport({ ratio: 1 });
+  await page.getByRole('button', { name: 'Settings' }).click({ trial: true });
+  await page.getByRole('heading', { name: 'Sleep sounds' }).hover();
+  await page.mouse.wheel(0, -900);
+  await expect(title).toHaveCount(0);
+});

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { expect, expectAccessible, test } from './support';
+import { expect, expectAccessible, signIn, test } from './support';
 import { isOnDisk } from './support/disk';
 
 test('signing up works by keyboard alone, and one address is one account however it is typed', async ({
@@ -94,6 +94,16 @@ test('an offline sign-out leaves no token, and is finished after a restart', asy
 
   await goOnline();
   await expect(() => expect(client.api.getMe()).rejects.toThrow()).toPass();
+});
+
+test('signing in asks the browser to keep the device’s data', async ({ open, people, server }) => {
+  const { email } = await people.client();
+  const { page } = await open();
+  await page.evaluate(() => {
+    navigator.storage.persist = async () => (window.wasAsked = true);
+  });
+  await signIn(page, server, email);
+  expect(await page.evaluate(() => window.wasAsked)).toBe(true);
 });
 
 test('a therapist’s photo is not left in the browser’s cache', async ({ open, people }) => {

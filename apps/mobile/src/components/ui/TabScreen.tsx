@@ -55,6 +55,7 @@ function LargeTitle({ title, subtitle, action }: Heading) {
 function CompactTitle({ title }: Heading) {
   return (
     <Animated.View
+      testID="compact-title"
       aria-hidden
       entering={FadeIn.duration(FADE_MS)}
       exiting={FadeOut.duration(FADE_MS)}
