@@ -4,8 +4,9 @@ import { createServer, type IncomingMessage } from 'node:http';
 import path from 'node:path';
 
 import { routes } from '@therapist-finder/contract';
+import { Mutex } from 'async-mutex';
 import { watch } from 'chokidar';
-import { context } from 'esbuild';
+import { build } from 'esbuild';
 import getPort from 'get-port';
 import { createProxyServer } from 'http-proxy-3';
 
@@ -46,12 +47,15 @@ async function startProxy(port: string, ports: { server: number; metro: number }
 /** A bundle starts a second sooner than the source does. esbuild's own watch takes up to two. */
 async function bundleOnChange() {
   await rm(DEV_BUILD, { recursive: true, force: true });
-  const bundler = await context({ ...bundleOptions(DEV_BUILD), sourcemap: true });
-  await bundler.rebuild();
-  const watcher = watch(SERVER_SOURCES, { cwd: ROOT, ignoreInitial: true });
-  // esbuild prints its errors, and the last good build goes on running.
-  watcher.on('all', () => void bundler.rebuild().catch(() => undefined));
-  return () => Promise.all([watcher.close(), bundler.dispose()]);
+  const bundle = () => build({ ...bundleOptions(DEV_BUILD), sourcemap: true });
+  await bundle();
+  const turns = new Mutex();
+  return watch(SERVER_SOURCES, { cwd: ROOT, ignoreInitial: true }).on('all', () => {
+    // One waiting build covers any number of changes.
+    turns.cancel();
+    // esbuild prints its errors, and the last good build goes on running.
+    turns.runExclusive(bundle).catch(() => undefined);
+  });
 }
 
 /** The demo from source: the server restarts on a change, and the browser app reloads in place. */
@@ -61,7 +65,7 @@ export async function main() {
   const ports = { server: await getPort(), metro: await getPort() };
   await buildIfChanged(serverBundle);
   const env = await prepareDemo(String(ports.server));
-  const stopBundling = await bundleOnChange();
+  const watcher = await bundleOnChange();
   await startProxy(port, ports);
   printDemoAddresses(port);
 
@@ -81,6 +85,6 @@ export async function main() {
     await Promise.race(processes);
   } finally {
     for (const child of processes) child.kill();
-    await stopBundling();
+    await watcher.close();
   }
 }
