@@ -1,12 +1,11 @@
 import type { DataExport } from '@therapist-finder/contract';
-import { and, between, eq, getTableColumns, isNotNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull } from 'drizzle-orm';
 
-import type { Work } from '../../platform/database/database';
+import type { Queryable, Work } from '../../platform/database/database';
 import { streamJson } from '../../platform/json-stream';
 import type { Store } from '../../platform/store/store';
 import { listSessions } from '../auth/sessions';
-import { messages } from '../chat/schema';
-import { decryptMessage } from '../chat/stored-message';
+import { readHistory } from '../chat/queries';
 import { involving, type Member } from '../connections/members';
 import { connections } from '../connections/schema';
 import { viewConnections } from '../connections/views';
@@ -22,6 +21,8 @@ import { reasonContext, reports } from '../safety/schema';
 /** A few megabytes at most. Each page is its own transaction, so other requests get a turn. */
 const PAGE_ROWS = { messages: 250, moods: 250, journal: 25 };
 
+type Page<Item> = { items: Item[]; next: string | null };
+
 function* inPages<Item>(items: Item[], size: number) {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
 }
@@ -30,10 +31,12 @@ function* inPages<Item>(items: Item[], size: number) {
 export async function exportAccount({ db, cipher }: Store, person: Member) {
   const read = <Result>(work: Work<Result>) => db.asUser(person.id, work);
 
-  async function* connectionPages() {
+  async function* everyPage<Item>(
+    readPage: (tx: Queryable, cursor?: string) => Promise<Page<Item>>,
+  ) {
     let cursor: string | undefined;
     do {
-      const page = await read((tx) => viewConnections(tx, cipher, person, cursor));
+      const page = await read((tx) => readPage(tx, cursor));
       yield page.items;
       cursor = page.next ?? undefined;
     } while (cursor);
@@ -42,23 +45,14 @@ export async function exportAccount({ db, cipher }: Store, person: Member) {
   async function* messagePages() {
     const threads = await read((tx) =>
       tx
-        .select({ id: connections.id, last: connections.last_seq })
+        .select({ id: connections.id })
         .from(connections)
         .where(involving(person.id))
         .orderBy(connections.id),
     );
-    for (const { id, last } of threads) {
-      for (let first = 1; first <= last; first += PAGE_ROWS.messages) {
-        const isOnPage = between(messages.seq, first, first + PAGE_ROWS.messages - 1);
-        const rows = await read((tx) =>
-          tx
-            .select()
-            .from(messages)
-            .where(and(eq(messages.connection_id, id), isOnPage))
-            .orderBy(messages.seq),
-        );
-        yield rows.map((row) => decryptMessage(cipher, row));
-      }
+    for (const { id } of threads) {
+      const fromStart = { connection_id: id, after: 0, limit: PAGE_ROWS.messages };
+      yield* everyPage((tx, cursor) => readHistory(tx, cipher, { ...fromStart, cursor }));
     }
   }
 
@@ -104,7 +98,7 @@ export async function exportAccount({ db, cipher }: Store, person: Member) {
     blocks: await read((tx) => readBlocks(tx, person.id)),
     shortlist: await read((tx) => exportShortlist(tx, person.id)),
     review: review ?? null,
-    connections: connectionPages(),
+    connections: everyPage((tx, cursor) => viewConnections(tx, cipher, person, cursor)),
     messages: messagePages(),
     mood: moodPages(),
     journal: journalPages(),
