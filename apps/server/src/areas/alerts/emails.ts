@@ -1,12 +1,11 @@
 import type { Role } from '@therapist-finder/contract';
 import { and, eq } from 'drizzle-orm';
 
-import { peerOf } from '../connections/members';
 import { connections } from '../connections/schema';
 import { operatorMail, type Mail } from '../../platform/mail';
-import { ownDetailColumns } from '../profiles/queries';
-import { profiles, therapistProfiles } from '../profiles/schema';
-import { blockBetween } from '../safety/queries';
+import { findProfile } from '../profiles/queries';
+import { profiles } from '../profiles/schema';
+import { hasBlocked } from '../safety/queries';
 import type { Services } from '../../platform/services';
 import { findMemberWithUnseen, IS_OVERDUE_REQUEST } from './queries';
 
@@ -20,17 +19,8 @@ function toOperator({ settings }: Services, subject: string, command: string): M
   return operatorMail(settings, subject, text);
 }
 
-async function findTherapist({ db }: Services, id: string) {
-  const [found] = await db.owner
-    .select({ email: profiles.email, therapist: ownDetailColumns })
-    .from(therapistProfiles)
-    .innerJoin(profiles, eq(profiles.id, therapistProfiles.user_id))
-    .where(eq(profiles.id, id));
-  return found;
-}
-
 const applicationEmail: Compose = async (services, therapistId) =>
-  (await findTherapist(services, therapistId)) &&
+  (await findProfile(services.db.owner, therapistId)) &&
   toOperator(services, 'A therapist’s application is ready for review', 'pending');
 
 export function exportNoticeTo(to: string): Mail {
@@ -41,13 +31,13 @@ export function exportNoticeTo(to: string): Mail {
 }
 
 const exportEmail: Compose = async ({ db }, userId) => {
-  const [person] = await db.owner.select().from(profiles).where(eq(profiles.id, userId));
+  const person = await findProfile(db.owner, userId);
   return person && exportNoticeTo(person.email);
 };
 
-const decisionEmail: Compose = async (services, therapistId) => {
-  const found = await findTherapist(services, therapistId);
-  if (!found || found.therapist.verification === 'pending') return undefined;
+const decisionEmail: Compose = async ({ db }, therapistId) => {
+  const found = await findProfile(db.owner, therapistId);
+  if (!found?.therapist || found.therapist.verification === 'pending') return undefined;
   const { verification, listed, rejection_reason } = found.therapist;
   if (verification === 'verified') {
     const listing = listed
@@ -81,7 +71,9 @@ function unseenEmail(role: Role): Compose {
     const { owner } = services.db;
     const { person, connection } = (await findMemberWithUnseen(owner, role, connectionId)) ?? {};
     if (!connection || !person) return undefined;
-    if (await blockBetween(owner, person.id, peerOf(connection, person.id))) return undefined;
+    const { client_id, therapist_id } = connection;
+    if (await hasBlocked(owner, client_id, therapist_id)) return undefined;
+    if (await hasBlocked(owner, therapist_id, client_id)) return undefined;
     return neutralEmail(services, person, 'Something new is waiting for you');
   };
 }

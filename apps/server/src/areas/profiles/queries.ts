@@ -44,15 +44,21 @@ export async function createAccount(tx: Queryable, email: string, chosen: NewAcc
 }
 
 /** A person's own profile. It holds their email, which only the owner's role can read. */
-export async function readProfile(tx: Queryable, id: string): Promise<Profile> {
+export async function findProfile(tx: Queryable, id: string): Promise<Profile | undefined> {
   const [profile] = await tx
     .select({ ...account, epoch: serverState.epoch, therapist: ownDetailColumns })
     .from(profiles)
     .crossJoin(serverState)
     .leftJoin(therapistProfiles, eq(user_id, profiles.id))
     .where(eq(profiles.id, id));
-  if (!profile) throw deleted();
+  if (!profile) return undefined;
   return { ...profile, reminder_time: profile.reminder_time?.slice(0, 'HH:MM'.length) ?? null };
+}
+
+export async function readProfile(tx: Queryable, id: string): Promise<Profile> {
+  const profile = await findProfile(tx, id);
+  if (!profile) throw deleted();
+  return profile;
 }
 
 /** Reads a profile and locks it, so that an edit and a review cannot overlap. */

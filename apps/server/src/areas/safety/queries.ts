@@ -1,19 +1,13 @@
 import { DELETED_USER_NAME, type Block } from '@therapist-finder/contract';
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../../platform/database/database';
 import { profiles } from '../profiles/schema';
 import { blocks } from './schema';
 
-const blockBy = (blockerId: string, blockedId: string) =>
-  and(eq(blocks.blocker_id, blockerId), eq(blocks.blocked_id, blockedId));
-
 export async function hasBlocked(tx: Queryable, blockerId: string, blockedId: string) {
-  return (await tx.$count(blocks, blockBy(blockerId, blockedId))) > 0;
-}
-
-export async function blockBetween(tx: Queryable, one: string, other: string): Promise<boolean> {
-  return (await tx.$count(blocks, or(blockBy(one, other), blockBy(other, one)))) > 0;
+  const isBlock = and(eq(blocks.blocker_id, blockerId), eq(blocks.blocked_id, blockedId));
+  return (await tx.$count(blocks, isBlock)) > 0;
 }
 
 /** Newest first. It says nothing of any account that a blocked person has made since. */
