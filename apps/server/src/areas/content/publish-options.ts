@@ -8,8 +8,8 @@ import {
   trimmedText,
   type ContentKind,
 } from '@therapist-finder/contract';
-import * as z from 'zod';
 
+import { parseArgument } from '../../platform/commands/command';
 import { OperatorError } from '../../platform/operator-error';
 
 export const PUBLISH_USAGE = `Usage: operator publish FILE... --kind KIND [OPTION...]
@@ -36,13 +36,6 @@ const KINDS = new Map<string, { kind: ContentKind; category?: string }>([
 ]);
 
 export const titleSchema = lineOfText(120).min(1, 'Enter some text.');
-
-const textSchema = z.object({
-  replace: idSchema.optional(),
-  title: titleSchema.optional(),
-  category: lineOfText(40).optional(),
-  description: trimmedText(500).optional(),
-});
 
 const usageError = (reason: string) => new OperatorError(`${reason}\n\n${PUBLISH_USAGE}`);
 
@@ -72,10 +65,14 @@ function split(args: string[]) {
 
 export function readPublishOptions(args: string[]) {
   const { positionals: files, values } = split(args);
-  const texts = textSchema.safeParse(values);
-  const issue = texts.error?.issues[0];
-  if (!texts.data) throw new OperatorError(`--${issue?.path.join()}: ${issue?.message}`);
-  const { replace, ...wording } = texts.data;
+  const replace = parseArgument('--replace', idSchema.optional(), values.replace);
+  const title = parseArgument('--title', titleSchema.optional(), values.title);
+  const category = parseArgument('--category', lineOfText(40).optional(), values.category);
+  const description = parseArgument(
+    '--description',
+    trimmedText(500).optional(),
+    values.description,
+  );
 
   if (files.length === 0) throw usageError('Name the audio file to publish.');
   if (files.length > 1 && (replace || values.title || values.transcript)) {
@@ -85,7 +82,7 @@ export function readPublishOptions(args: string[]) {
   if (!shelf && (values.kind || !replace)) {
     throw usageError('Say what it is with --kind: sound, music, story, meditation or exercise.');
   }
-  if (shelf?.category && wording.category) {
+  if (shelf?.category && category) {
     throw new OperatorError(
       `Music always has the category "${MUSIC_CATEGORY}". Leave out --category.`,
     );
@@ -97,7 +94,9 @@ export function readPublishOptions(args: string[]) {
     transcriptFile: values.transcript,
     /** Columns of the item. One that is undefined is left as it is. */
     fields: {
-      ...wording,
+      title,
+      category,
+      description,
       ...shelf,
       loop: values.loop,
       synthetic_voice: values['synthetic-voice'] ?? false,

@@ -25,7 +25,7 @@ export interface Command {
   run(context: CommandContext, ...args: string[]): Promise<void>;
 }
 
-export function parseArgument<Value>(name: string, schema: z.ZodType<Value>, typed: string): Value {
+export function parseArgument<Value>(name: string, schema: z.ZodType<Value>, typed?: string) {
   const result = schema.safeParse(typed);
   if (!result.success) throw new OperatorError(`${name}: ${result.error.issues[0]?.message}`);
   return result.data;
