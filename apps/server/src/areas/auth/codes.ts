@@ -1,10 +1,10 @@
 import { randomInt } from 'node:crypto';
 
 import { codeLifetimeMs, SIGN_IN_LIMITS } from '@therapist-finder/contract';
-import { eq, inArray, lt, sql, type Column } from 'drizzle-orm';
+import { eq, inArray, lt, sql } from 'drizzle-orm';
 
 import type { Cipher } from '../../platform/cipher';
-import { fromNow } from '../../platform/database/columns';
+import { fromNow, msUntil } from '../../platform/database/columns';
 import { lockNames, type Queryable } from '../../platform/database/database';
 import { isUsable, type MailedCode } from './code-rules';
 import { signInCodes } from './schema';
@@ -13,8 +13,6 @@ const { codeDigits, longCodeDigits, guessesPerCode, wrongGuesses } = SIGN_IN_LIM
 
 /** Times are read as distances from the database's clock, which every process shares. */
 export const DATABASE_NOW = 0;
-const msFromNow = (column: Column) =>
-  sql`extract(epoch from ${column} - now()) * 1000`.mapWith(Number);
 
 /** An address's codes. Others wait for this address until the transaction ends. */
 export async function lockCodes(tx: Queryable, cipher: Cipher, email: string) {
@@ -27,8 +25,8 @@ export async function lockCodes(tx: Queryable, cipher: Cipher, email: string) {
       kind: signInCodes.kind,
       wrongGuesses: signInCodes.wrong_guesses,
       used: signInCodes.used,
-      sentAt: msFromNow(signInCodes.sent_at),
-      expiresAt: msFromNow(signInCodes.expires_at),
+      sentAt: msUntil(signInCodes.sent_at),
+      expiresAt: msUntil(signInCodes.expires_at),
     })
     .from(signInCodes)
     .where(eq(signInCodes.address_hash, addressHash));

@@ -11,6 +11,8 @@ export const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 export const NOW = sql`now()`;
 
+export const msUntil = (column: AnyPgColumn) =>
+  sql`extract(epoch from ${column} - now()) * 1000`.mapWith(Number);
 export const fromNow = (ms: number): SQL => sql`now() + make_interval(secs => ${ms / 1000})`;
 
 /** Whom `db.asUser` acts for. Without one it is null, which matches no row. */

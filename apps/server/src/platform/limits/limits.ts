@@ -1,7 +1,7 @@
 import { Refusal } from '@therapist-finder/contract';
-import { and, desc, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, lt } from 'drizzle-orm';
 
-import { fromNow, NOW } from '../database/columns';
+import { fromNow, msUntil, NOW } from '../database/columns';
 import { lockNames, type Queryable } from '../database/database';
 import type { Settings } from '../settings';
 import type { Store } from '../store/store';
@@ -38,13 +38,13 @@ export function tooMany(wording: string, waitMs: number): Refusal {
 export async function spendStoredLimit(tx: Queryable, wording: string, key: string, limit: Limit) {
   await lockNames(tx, key);
   const [blocking] = await tx
-    .select({ waitMs: sql`extract(epoch from ${limitHits.expires_at} - now()) * 1000` })
+    .select({ waitMs: msUntil(limitHits.expires_at) })
     .from(limitHits)
     .where(and(eq(limitHits.key, key), gt(limitHits.expires_at, NOW)))
     .orderBy(desc(limitHits.expires_at))
     .offset(limit.max - 1)
     .limit(1);
-  if (blocking) return tooMany(wording, Number(blocking.waitMs));
+  if (blocking) return tooMany(wording, blocking.waitMs);
   await tx.insert(limitHits).values({ key, expires_at: fromNow(limit.windowMs) });
   return undefined;
 }
