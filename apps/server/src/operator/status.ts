@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@therapist-finder/contract';
-import { and, count, eq, isNull, sql } from 'drizzle-orm';
+import { and, count, eq, gt, isNull, sql } from 'drizzle-orm';
 
+import { version } from '../../../../package.json';
 import { connections } from '../areas/connections/schema';
 import { WAITING_SINCE } from '../areas/connections/waiting';
 import { profiles, therapistProfiles } from '../areas/profiles/schema';
@@ -11,20 +12,16 @@ import { databaseBytes, type Queryable } from '../platform/database/database';
 import { freeBytes } from '../platform/disk-room';
 import { IS_EMAIL } from '../platform/jobs/queries';
 import { jobs } from '../platform/jobs/schema';
-import { readVersion } from '../platform/version';
 import { createBackupFolder } from './backup/backup-folder';
 import { BACKUP_INTERVAL_MS } from './backup/daily';
 
 function ago(time: string | Date | null): string {
   if (!time) return 'none';
   const ms = Math.max(0, Date.now() - new Date(time).getTime());
-  const [size, unit] =
-    ms < 2 * HOUR_MS
-      ? [MINUTE_MS, 'minute']
-      : ms < 2 * DAY_MS
-        ? [HOUR_MS, 'hour']
-        : [DAY_MS, 'day'];
-  return `${counted(Math.floor(ms / size), unit)} ago`;
+  const inUnits = (size: number, unit: string) => `${counted(Math.floor(ms / size), unit)} ago`;
+  if (ms < 2 * HOUR_MS) return inUnits(MINUTE_MS, 'minute');
+  if (ms < 2 * DAY_MS) return inUnits(HOUR_MS, 'hour');
+  return inUnits(DAY_MS, 'day');
 }
 
 async function describeLastBackup({ settings, cipher }: CommandContext): Promise<string> {
@@ -37,12 +34,9 @@ async function describeLastBackup({ settings, cipher }: CommandContext): Promise
 }
 
 async function describeMailQueue(tx: Queryable): Promise<string> {
-  const [queue] = await tx
-    // A first attempt may only be under way.
-    .select({ waiting: count(), retried: count(sql`case when ${jobs.attempts} > 1 then 1 end`) })
-    .from(jobs)
-    .where(IS_EMAIL);
-  const { waiting, retried } = queue!;
+  const waiting = await tx.$count(jobs, IS_EMAIL);
+  // A first attempt may only be under way.
+  const retried = await tx.$count(jobs, and(IS_EMAIL, gt(jobs.attempts, 1)));
   return `${waiting} waiting${retried > 0 ? `, ${retried} FAILING: try test-mail` : ''}`;
 }
 
@@ -54,7 +48,7 @@ async function describeServer(context: CommandContext) {
     .innerJoin(profiles, eq(profiles.id, therapistProfiles.user_id))
     .where(and(sql`awaits_review(${therapistProfiles})`, isNull(profiles.suspended_at)));
   return {
-    version: readVersion(),
+    version,
     database: `${db.isEmbedded ? 'embedded' : 'PostgreSQL'}, ${formatBytes(await databaseBytes(db.owner))}`,
     disk: `${formatBytes(await freeBytes(settings.dataDir))} free in ${settings.dataDir}`,
     'last backup': await describeLastBackup(context),

@@ -1,8 +1,8 @@
+import { version } from '../../../../../package.json';
 import type { Api } from '../../platform/http/api';
-import { readVersion } from '../../platform/version';
 import { openApiDocument } from './document';
 
-const render = () => JSON.stringify(openApiDocument(readVersion()));
+const render = () => JSON.stringify(openApiDocument(version));
 
 export function openApiRoutes({ app }: Api): void {
   let document: string | undefined;
