@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
 
-import { isOnThisMachine, type Settings } from './settings';
+import { isLoopback, type Settings } from './settings';
 
 export interface Mail {
   to: string;
@@ -51,7 +51,7 @@ export function createMailer({ smtpUrl, mailFrom }: Settings): SendMail {
   const transport = createTransport({
     url: smtpUrl,
     // Otherwise smtp:// sends the password and the codes as they are if it is offered no TLS.
-    requireTLS: !isOnThisMachine(smtpUrl) && !TLS_WAIVED.test(smtpUrl),
+    requireTLS: !isLoopback(new URL(smtpUrl).hostname) && !TLS_WAIVED.test(smtpUrl),
     connectionTimeout: CONNECT_TIMEOUT_MS,
     greetingTimeout: CONNECT_TIMEOUT_MS,
     socketTimeout: REPLY_TIMEOUT_MS,

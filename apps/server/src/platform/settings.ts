@@ -22,11 +22,7 @@ function serviceAddress(scheme: RegExp, example: string, isWhole = (_text: strin
     );
 }
 
-/** Loopback, or a socket file, which an address gives as a path or by naming no host. */
-export function isOnThisMachine(address: string): boolean {
-  const host = URL.canParse(address) ? new URL(address).hostname : '';
-  return /^(localhost|127(\.\d+){3}|\[::1\]|%2F.*|)$/i.test(host);
-}
+export const isLoopback = (host: string) => /^(localhost|127(\.\d+){3}|\[?::1\]?)$/i.test(host);
 
 const proxySchema = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
@@ -98,6 +94,19 @@ const TLS_HINT =
 
 export type Environment = Record<string, string | undefined>;
 
+/** Whether pg would reach another machine unencrypted, without having been told to. */
+function lacksTlsChoice(address: string, { PGHOST, PGSSLMODE = '' }: Environment): boolean {
+  const hostname = URL.canParse(address) ? new URL(address).hostname : '';
+  const host = new URLSearchParams(address.split('?')[1]).get('host') || hostname || PGHOST;
+  const isSocketFile = /^(\/|%2F)/i.test(host ?? '');
+  if (!host || isSocketFile || isLoopback(host)) return false;
+  // pg ignores any other spelling.
+  return (
+    !/[?&]ssl(mode|cert|key|rootcert)?=[^&]/.test(address) &&
+    !/^(disable|prefer|require|verify-ca|verify-full|no-verify)$/.test(PGSSLMODE)
+  );
+}
+
 /** Reads the settings, or throws with every problem at once. A blank one counts as unset. */
 export function readSettings(environment: Environment) {
   const given = Object.fromEntries(
@@ -112,8 +121,7 @@ export function readSettings(environment: Environment) {
         .map((need) => `${need}: Required with ${name}.${need === 'DATA_KEY' ? KEY_HINT : ''}`),
     ),
   ];
-  const database = data?.DATABASE_URL;
-  if (database && !isOnThisMachine(database) && !/[?&]ssl\w*=/.test(database) && !given.PGSSLMODE) {
+  if (data?.DATABASE_URL && lacksTlsChoice(data.DATABASE_URL, given)) {
     problems.push(`DATABASE_URL: ${TLS_HINT}`);
   }
   if (!data || problems.length > 0) {

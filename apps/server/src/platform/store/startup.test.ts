@@ -26,6 +26,14 @@ test.each([
   [{ SMTP_URL: 'smtps://me:a?b@mail.example.org' }, /SMTP_URL: .*Percent-encode/],
   [{ DATABASE_URL: 'postgres://me:a#b@localhost/app' }, /DATABASE_URL: .*Percent-encode/],
   [{ DATABASE_URL: 'postgres://me@db.example.org/app' }, /DATABASE_URL: .*sslmode=verify-full/],
+  ...[
+    { DATABASE_URL: 'postgres://me@/app?host=db.example.org' },
+    { DATABASE_URL: 'postgres://me@localhost/app?host=db.example.org' },
+    { DATABASE_URL: 'postgres:///app', PGHOST: 'db.example.org' },
+    { DATABASE_URL: 'postgres://me@db.example.org/app?sslmode=' },
+    { DATABASE_URL: 'postgres://me@db.example.org/app?ssl_mode=require' },
+    { DATABASE_URL: 'postgres://me@db.example.org/app', PGSSLMODE: 'verify_full' },
+  ].map((environment) => [environment, /DATABASE_URL: .*sslmode=verify-full/]),
 ])('the settings %j are refused by name', (environment, message) => {
   expect(() => readSettings(environment)).toThrow(message);
 });
@@ -35,7 +43,11 @@ test.each([
   { HOST: 'fe80::1%eth0' },
   { SMTP_URL: 'smtp://me@example.org:a%2Fb@mail.example.org:587?requireTLS=true' },
   { DATABASE_URL: 'postgresql://me@/app?host=/run/postgresql', DATA_KEY: 'x'.repeat(32) },
+  { DATABASE_URL: 'postgres://db.example.org/app', PGSSLMODE: 'require', DATA_KEY: 'x'.repeat(32) },
   ...[
+    'postgres:///app',
+    'postgres://me@[::1]/app',
+    'postgres://therapist_finder:choose-one@127.0.0.1/therapist_finder',
     'postgres://me@127.0.0.1/app',
     'postgres://me@%2Frun%2Fpostgresql/app',
     'postgres://me@db.example.org/app?sslmode=verify-full',
