@@ -47,7 +47,7 @@ export const RATE_LIMITS = {
   photos: { max: 30, windowMs: HOUR_MS },
   /** Read positions and typing, each. */
   chatSignals: { max: 600, windowMs: MINUTE_MS },
-  /** Those without a valid token, sign-in aside. Each signed-in device has as many again. */
+  /** Those without a valid token, signing in and out aside. Each device has as many again. */
   requestsPerNetwork: { max: 6000, windowMs: MINUTE_MS },
 } as const;
 

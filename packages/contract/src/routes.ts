@@ -107,6 +107,7 @@ export const routes = {
     path: '/auth/finish-sign-out',
     summary: 'The same by the token’s hash, for a device that no longer holds the token',
     public: true,
+    unmetered: true,
     body: z.object({
       token_sha256: z.string().regex(/^[\da-f]{64}$/i, 'Give the token’s SHA-256, in hex.'),
     }),

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
@@ -132,6 +132,19 @@ test('a device that is signed in has those calls to itself, and signing in needs
     expect((await statusesOf(61, () => strict.stranger.attempt('getMe'))).at(-1)).toBe(429);
     expect((await neighbour.attempt('getMe')).status).toBe(200);
     expect((await strict.signUp('client', { email: neighbour.email })).id).toBe(neighbour.id);
+  } finally {
+    await strict.close();
+  }
+});
+
+test('a network that has used up its calls keeps nobody on it from signing out', async () => {
+  const strict = await startTestServer({ RATE_LIMIT_SCALE: '0.01' });
+  try {
+    const person = await strict.signUp('client');
+    expect((await statusesOf(61, () => strict.stranger.attempt('about'))).at(-1)).toBe(429);
+    const body = { token_sha256: createHash('sha256').update(person.token).digest('hex') };
+    expect((await strict.stranger.attempt('finishSignOut', { body })).status).toBe(204);
+    expect(await strict.query('select from sessions')).toHaveLength(0);
   } finally {
     await strict.close();
   }
