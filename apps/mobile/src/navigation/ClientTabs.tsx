@@ -6,7 +6,7 @@ import { JournalScreen } from '@/screens/journal/JournalScreen';
 import { MoodScreen } from '@/screens/mood/MoodScreen';
 import { WellbeingScreen } from '@/screens/wellbeing/WellbeingScreen';
 
-import { tabOptions, Tabs, useTabNavigator } from './tabs';
+import { tabProps, Tabs, useTabNavigator } from './tabs';
 
 export function ClientTabs() {
   useReminderTaps();
@@ -14,23 +14,11 @@ export function ClientTabs() {
   useAlertTaps();
   return (
     <Tabs.Navigator {...useTabNavigator(['Find', 'Chat', 'Wellbeing', 'Mood', 'Journal'])}>
-      <Tabs.Screen name="Find" component={FindScreen} options={tabOptions('Find', 'search')} />
-      <Tabs.Screen
-        name="Chat"
-        component={ChatScreen}
-        options={tabOptions('Chat', 'chatbubble', unread)}
-      />
-      <Tabs.Screen
-        name="Wellbeing"
-        component={WellbeingScreen}
-        options={tabOptions('Wellbeing', 'leaf')}
-      />
-      <Tabs.Screen name="Mood" component={MoodScreen} options={tabOptions('Mood', 'happy')} />
-      <Tabs.Screen
-        name="Journal"
-        component={JournalScreen}
-        options={tabOptions('Journal', 'book')}
-      />
+      <Tabs.Screen {...tabProps('Find', 'search')} component={FindScreen} />
+      <Tabs.Screen {...tabProps('Chat', 'chatbubble', unread)} component={ChatScreen} />
+      <Tabs.Screen {...tabProps('Wellbeing', 'leaf')} component={WellbeingScreen} />
+      <Tabs.Screen {...tabProps('Mood', 'happy')} component={MoodScreen} />
+      <Tabs.Screen {...tabProps('Journal', 'book')} component={JournalScreen} />
     </Tabs.Navigator>
   );
 }

@@ -4,7 +4,7 @@ import { ClientsScreen } from '@/screens/chat/ClientsScreen';
 import { RequestsScreen } from '@/screens/chat/RequestsScreen';
 import { ProfileEditorScreen } from '@/screens/therapist/ProfileEditorScreen';
 
-import { tabOptions, Tabs, useTabNavigator } from './tabs';
+import { tabProps, Tabs, useTabNavigator } from './tabs';
 
 export function TherapistTabs() {
   const verified = useProfile().therapist?.verification === 'verified';
@@ -16,21 +16,9 @@ export function TherapistTabs() {
       {...useTabNavigator(['Requests', 'Clients', 'Profile'])}
       {...(!verified && { initialRouteName: 'Profile' })}
     >
-      <Tabs.Screen
-        name="Requests"
-        component={RequestsScreen}
-        options={tabOptions('Requests', 'mail', requests)}
-      />
-      <Tabs.Screen
-        name="Clients"
-        component={ClientsScreen}
-        options={tabOptions('Clients', 'people', unread)}
-      />
-      <Tabs.Screen
-        name="Profile"
-        component={ProfileEditorScreen}
-        options={tabOptions('Profile', 'person')}
-      />
+      <Tabs.Screen {...tabProps('Requests', 'mail', requests)} component={RequestsScreen} />
+      <Tabs.Screen {...tabProps('Clients', 'people', unread)} component={ClientsScreen} />
+      <Tabs.Screen {...tabProps('Profile', 'person')} component={ProfileEditorScreen} />
     </Tabs.Navigator>
   );
 }

@@ -43,13 +43,13 @@ function Badge({ count }: { count: number }) {
   );
 }
 
-/** The icon fills when its tab is chosen. `waiting` shows as a badge. */
-export function tabOptions(
-  name: keyof TabParams,
+/** A tab's name and look. The icon fills when its tab is chosen, and `waiting` shows as a badge. */
+export function tabProps<Name extends keyof TabParams>(
+  name: Name,
   icon: Filled<IconName> & IconName,
   waiting = 0,
-): BottomTabNavigationOptions {
-  return {
+) {
+  const options: BottomTabNavigationOptions = {
     tabBarIcon: ({ focused }) => (
       <View>
         <Icon
@@ -62,6 +62,7 @@ export function tabOptions(
     ),
     tabBarAccessibilityLabel: waiting ? `${name}, ${waiting} new` : name,
   };
+  return { name, options };
 }
 
 const tabBar = (props: BottomTabBarProps) => (
