@@ -3,8 +3,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PAGE_MARGIN } from '@/constants/theme';
+
 import { IconButton } from './IconButton';
 import { Page, PageFooter, PageScroll } from './Page';
+import { ScreenList, type ScreenListProps } from './ScreenList';
 import { Text } from './Text';
 
 export function BackButton() {
@@ -41,5 +44,17 @@ export function StackScreen({ title, action, footer, scroll = true, children }: 
       {scroll ? <PageScroll bottomInset={footer ? 0 : bottom}>{children}</PageScroll> : children}
       {footer && <PageFooter bottomInset={bottom}>{footer}</PageFooter>}
     </Page>
+  );
+}
+
+/** A long list that fills a `StackScreen`, inside the page margin and clear of the home bar. */
+export function StackList<Item>(list: ScreenListProps<Item>) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScreenList
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: bottom }}
+      {...list}
+    />
   );
 }

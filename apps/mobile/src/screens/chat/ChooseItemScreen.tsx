@@ -1,32 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ItemSummary } from '@/components/chat/ItemSummary';
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { ScreenList } from '@/components/ui/ScreenList';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { StackList, StackScreen } from '@/components/ui/StackScreen';
 import { CatalogPlaceholder } from '@/components/wellbeing/CatalogPlaceholder';
 import { COLLECTION_TITLES, type CollectionName } from '@/constants/collections';
 import type { ScreenProps } from '@/constants/routes';
-import { PAGE_MARGIN } from '@/constants/theme';
 import { useCollection } from '@/hooks/useCatalog';
 
 const COLLECTIONS = ['breathing', 'meditation', 'exercises', 'sounds', 'stories', 'music'] as const;
 
 export function ChooseItemScreen({ route: { params } }: ScreenProps<'ChooseItem'>) {
   const navigation = useNavigation();
-  const { bottom } = useSafeAreaInsets();
   const [collection, setCollection] = useState<CollectionName>('breathing');
   return (
     <StackScreen title="Share something to try" scroll={false}>
-      <ScreenList
+      <StackList
         data={useCollection(collection)}
         keyExtractor={({ id }) => id}
-        contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: bottom }}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View className="pb-3">
             <ChipGroup<CollectionName>

@@ -1,15 +1,12 @@
 import type { Connection } from '@therapist-finder/contract';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OnceKnown } from '@/components/connections/ConnectionsStatus';
 import { PeerLine } from '@/components/connections/PeerLine';
 import { ClosingNote, RequestMessage } from '@/components/connections/Quote';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ScreenList } from '@/components/ui/ScreenList';
-import { StackScreen } from '@/components/ui/StackScreen';
-import { PAGE_MARGIN } from '@/constants/theme';
+import { StackList, StackScreen } from '@/components/ui/StackScreen';
 import { useClosedRequests } from '@/hooks/useConnections';
 import { useMinute } from '@/hooks/useMinute';
 import { formatTimeAgo } from '@/lib/dates';
@@ -29,10 +26,9 @@ function ClosedRequest({ request }: { request: Connection }) {
 
 /** Requests that never became a conversation. The other person can still be reported or blocked. */
 export function ClosedRequestsScreen() {
-  const { bottom } = useSafeAreaInsets();
   return (
     <StackScreen title="Closed requests" scroll={false}>
-      <ScreenList
+      <StackList
         data={useClosedRequests()}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
@@ -41,8 +37,6 @@ export function ClosedRequestsScreen() {
             <ClosedRequest key={item.id} request={item} />
           </View>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: bottom }}
         ListEmptyComponent={
           <OnceKnown>
             <EmptyState

@@ -1,16 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SearchResult } from '@/components/chat/SearchResult';
-import { ScreenList } from '@/components/ui/ScreenList';
 import { Notice, RetryNotice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { StackList, StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/constants/routes';
-import { PAGE_MARGIN } from '@/constants/theme';
 import { useConnection } from '@/hooks/useConnections';
 import { useConversationSearch } from '@/hooks/useConversationSearch';
 import { Unreachable } from '@/lib/api/api';
@@ -31,7 +28,6 @@ function describeResults(count: number | undefined, isLoading: boolean): string 
 
 function Search({ connectionId }: { connectionId: string }) {
   const navigation = useNavigation();
-  const { bottom } = useSafeAreaInsets();
   const peer = useConnection(connectionId)?.peer;
   const [search, setSearch] = useState('');
   const words = searchWords(search);
@@ -56,11 +52,9 @@ function Search({ connectionId }: { connectionId: string }) {
           {describeResults(results?.length, isLoading)}
         </Text>
       </View>
-      <ScreenList
+      <StackList
         data={results}
         extraData={search}
-        contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: bottom }}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
         renderItem={({ item }) => (
