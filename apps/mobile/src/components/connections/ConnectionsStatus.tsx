@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ErrorState } from '@/components/ui/EmptyState';
-import { LoadingCards } from '@/components/ui/LoadingCards';
+import { LoadingOrError } from '@/components/ui/EmptyState';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { useChatOffline, useConnectionsKnown } from '@/hooks/useConnections';
 import { chat, useChat } from '@/stores/chat';
@@ -12,8 +11,7 @@ const refresh = () => void chat().refresh();
 export function OnceKnown({ children }: { children: ReactNode }) {
   const known = useConnectionsKnown();
   const failure = useChat((state) => state.failure);
-  if (known) return children;
-  return failure ? <ErrorState error={failure} onRetry={refresh} /> : <LoadingCards count={2} />;
+  return known ? children : <LoadingOrError error={failure} onRetry={refresh} cards={2} />;
 }
 
 /** Says when the connections on screen may be out of date. */

@@ -5,6 +5,7 @@ import { describeError } from '@/lib/api/describe-error';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { LoadingCards } from './LoadingCards';
 import { Spoken } from './Spoken';
 import { Text } from './Text';
 
@@ -34,8 +35,13 @@ export function EmptyState({ icon, title, text, action }: Props) {
   );
 }
 
+interface Failure {
+  error: unknown;
+  onRetry(): void;
+}
+
 /** In place of content that could not be loaded. */
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }) {
+export function ErrorState({ error, onRetry }: Failure) {
   const offline = error instanceof Unreachable;
   const title = offline ? 'No connection' : 'That didn’t load';
   const text = describeError(error);
@@ -50,4 +56,9 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void
       />
     </View>
   );
+}
+
+/** In place of content that hasn't arrived: why it failed, or else the outline of its cards. */
+export function LoadingOrError({ cards, ...failure }: Failure & { cards?: number }) {
+  return failure.error ? <ErrorState {...failure} /> : <LoadingCards count={cards} />;
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
-import { LoadingCards } from '@/components/ui/LoadingCards';
+import { EmptyState, LoadingOrError } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useCatalog } from '@/hooks/useCatalog';
 import { refreshCatalog } from '@/stores/catalog';
@@ -18,10 +17,8 @@ export function MissingItem() {
           title="This is no longer available"
           action={{ label: 'Choose something else', onPress: () => navigation.goBack() }}
         />
-      ) : error ? (
-        <ErrorState error={error} onRetry={refreshCatalog} />
       ) : (
-        <LoadingCards />
+        <LoadingOrError error={error} onRetry={refreshCatalog} />
       )}
     </StackScreen>
   );

@@ -9,7 +9,7 @@ import { RegionSheet } from '@/components/directory/RegionSheet';
 import { Suggestions } from '@/components/directory/Suggestions';
 import { TherapistCard } from '@/components/directory/TherapistCard';
 import { Button } from '@/components/ui/Button';
-import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
+import { EmptyState, LoadingOrError } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { LoadingCards } from '@/components/ui/LoadingCards';
 import { ErrorNotice } from '@/components/ui/Notice';
@@ -56,10 +56,8 @@ export function FindScreen() {
       text={explainNoMatch(find)}
       action={{ label: 'Clear filters', onPress: find.clear }}
     />
-  ) : error ? (
-    <ErrorState error={error} onRetry={find.refresh} />
   ) : (
-    <LoadingCards />
+    <LoadingOrError error={error} onRetry={find.refresh} />
   );
 
   return (

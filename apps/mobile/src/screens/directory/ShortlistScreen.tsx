@@ -1,6 +1,5 @@
 import { TherapistCard } from '@/components/directory/TherapistCard';
-import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
-import { LoadingCards } from '@/components/ui/LoadingCards';
+import { EmptyState, LoadingOrError } from '@/components/ui/EmptyState';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
@@ -11,11 +10,7 @@ export function ShortlistScreen() {
   return (
     <StackScreen title="Shortlist">
       {!therapists ? (
-        error ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          <LoadingCards />
-        )
+        <LoadingOrError error={error} onRetry={refetch} />
       ) : therapists.length === 0 ? (
         <EmptyState
           icon="bookmark-outline"

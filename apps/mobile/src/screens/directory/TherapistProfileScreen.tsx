@@ -2,9 +2,8 @@ import { Refusal, type Therapist } from '@therapist-finder/contract';
 
 import { ConnectAction } from '@/components/directory/ConnectAction';
 import { TherapistDetails } from '@/components/directory/TherapistDetails';
-import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
+import { EmptyState, LoadingOrError } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { LoadingCards } from '@/components/ui/LoadingCards';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/StackScreen';
 import type { ScreenProps } from '@/constants/routes';
@@ -60,7 +59,7 @@ export function TherapistProfileScreen({ route }: ScreenProps<'TherapistProfile'
   if (!therapist) {
     return (
       <StackScreen>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingCards />}
+        <LoadingOrError error={error} onRetry={refetch} />
       </StackScreen>
     );
   }

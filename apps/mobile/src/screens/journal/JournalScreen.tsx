@@ -4,9 +4,8 @@ import { useRef, useState } from 'react';
 
 import { SyncNotice } from '@/components/diary/SyncNotice';
 import { EntryCard } from '@/components/journal/EntryCard';
-import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
+import { EmptyState, LoadingOrError } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { LoadingCards } from '@/components/ui/LoadingCards';
 import { SearchField } from '@/components/ui/SearchField';
 import { TabList } from '@/components/ui/TabScreen';
 import { NEW_ENTRY } from '@/constants/routes';
@@ -31,10 +30,8 @@ export function JournalScreen() {
     navigation.navigate('JournalEntry', { entryId: NEW_ENTRY });
   }
 
-  const inPlaceOfList = error ? (
-    <ErrorState error={error} onRetry={retry} />
-  ) : isLoading ? (
-    <LoadingCards />
+  const inPlaceOfList = isLoading ? (
+    <LoadingOrError error={error} onRetry={retry} />
   ) : !isWhole ? (
     <EmptyState
       icon="book-outline"

@@ -8,9 +8,8 @@ import { PastMood } from '@/components/mood/PastMood';
 import { TrendCard } from '@/components/mood/TrendCard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
+import { EmptyState, LoadingOrError } from '@/components/ui/EmptyState';
 import { KeyboardAwareScrollView } from '@/components/ui/keyboard';
-import { LoadingCards } from '@/components/ui/LoadingCards';
 import { TabList } from '@/components/ui/TabScreen';
 import { ONLY_FOR_YOU } from '@/constants/wording';
 import { useDiaryRead, useSyncOnFocus } from '@/hooks/useDiary';
@@ -32,10 +31,8 @@ export function MoodScreen() {
   const showsAll = useDeferredValue(moods !== undefined);
   useSyncOnFocus(moodDiary);
 
-  const inPlaceOfList = error ? (
-    <ErrorState error={error} onRetry={retry} />
-  ) : isLoading ? (
-    <LoadingCards count={2} />
+  const inPlaceOfList = isLoading ? (
+    <LoadingOrError error={error} onRetry={retry} cards={2} />
   ) : !isWhole ? (
     <EmptyState
       icon="analytics-outline"

@@ -5,8 +5,7 @@ import { useState } from 'react';
 import { unblockingQuestion } from '@/components/connections/questions';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/Confirmation';
-import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
-import { LoadingCards } from '@/components/ui/LoadingCards';
+import { EmptyState, LoadingOrError } from '@/components/ui/EmptyState';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -31,11 +30,7 @@ export function BlockedScreen() {
   return (
     <StackScreen title="Blocked people">
       {!data ? (
-        error ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          <LoadingCards count={1} />
-        )
+        <LoadingOrError error={error} onRetry={refetch} cards={1} />
       ) : data.items.length === 0 ? (
         <EmptyState
           icon="ban-outline"
