@@ -6,7 +6,7 @@ import { Platform, TextInput, View, type TextInputKeyPressEvent } from 'react-na
 
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { ErrorText } from '@/components/ui/Text';
 import { CharacterCounter } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
 import { SHADOWS } from '@/constants/theme';
@@ -64,11 +64,7 @@ export function Composer({ connectionId, enabled, autoFocus }: Props) {
 
   return (
     <View className="gap-1 px-4 pb-2">
-      {problem && (
-        <Text role="alert" variant="caption" tone="error">
-          {problem}
-        </Text>
-      )}
+      <ErrorText text={problem} />
       <CharacterCounter text={text} limit={TEXT_LIMITS.messageBody} />
       <View
         className={clsx(

@@ -4,7 +4,7 @@ import { Linking, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
+import { ErrorText, Text } from '@/components/ui/Text';
 import { HELP_LINES } from '@/constants/help-lines';
 import { useAbout } from '@/hooks/useAbout';
 
@@ -33,11 +33,7 @@ function Dial({ way = 'call', number, urgent }: DialProps) {
         compact={!urgent}
         onPress={mutate}
       />
-      {isError && (
-        <Text role="alert" variant="caption" tone="error">
-          {`This device can’t do that. ${verb} ${number} from a phone.`}
-        </Text>
-      )}
+      {isError && <ErrorText text={`This device can’t do that. ${verb} ${number} from a phone.`} />}
     </View>
   );
 }

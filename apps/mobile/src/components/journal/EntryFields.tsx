@@ -2,21 +2,12 @@ import { journalTextSchema, TEXT_LIMITS, type JournalText } from '@therapist-fin
 import { useId, useRef, useState, type ComponentRef } from 'react';
 import { TextInput } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { ErrorText } from '@/components/ui/Text';
 import { CharacterCounter } from '@/components/ui/TextField';
 import { describeHeld } from '@/constants/wording';
 import { usePalette } from '@/hooks/usePalette';
 
 const FIELD = 'border-divider px-0 text-main web:outline-none';
-
-function Problem({ id, message }: { id: string; message?: string }) {
-  if (!message) return null;
-  return (
-    <Text id={id} role="alert" variant="caption" tone="error">
-      {describeHeld(message)}
-    </Text>
-  );
-}
 
 interface Props {
   text: JournalText;
@@ -50,7 +41,7 @@ export function EntryFields({ text, onChange }: Props) {
         onChangeText={(title) => onChange({ title })}
         onSubmitEditing={() => bodyInput.current?.focus()}
       />
-      <Problem id={titleNote} message={titleProblem} />
+      <ErrorText id={titleNote} text={titleProblem && describeHeld(titleProblem)} />
       <CharacterCounter text={text.title ?? ''} limit={TEXT_LIMITS.journalTitle} />
       <TextInput
         ref={bodyInput}
@@ -66,7 +57,7 @@ export function EntryFields({ text, onChange }: Props) {
         className={`${FIELD} flex-1 py-2 text-body`}
         onChangeText={(body) => onChange({ body })}
       />
-      <Problem id={bodyNote} message={bodyProblem} />
+      <ErrorText id={bodyNote} text={bodyProblem && describeHeld(bodyProblem)} />
       <CharacterCounter text={text.body} limit={TEXT_LIMITS.journalBody} />
     </>
   );

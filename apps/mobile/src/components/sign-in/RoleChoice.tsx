@@ -3,7 +3,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { ErrorText, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
 const CHOICES: Record<Role, { icon: IconName; title: string; text: string }> = {
@@ -59,11 +59,7 @@ export function RoleChoice({ value, error, onChange }: Props) {
           );
         })}
       </View>
-      {error ? (
-        <Text role="alert" variant="caption" tone="error">
-          {error}
-        </Text>
-      ) : null}
+      <ErrorText text={error} />
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { DayField } from '@/components/ui/DayField';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { ErrorText, Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { addDays } from '@/lib/dates';
 import { describeAway } from '@/lib/directory/therapist-wording';
@@ -34,11 +34,7 @@ function AwaySheet({ saved, onClose }: { saved: string | null; onClose(): void }
         time. They can still write to you.
       </Text>
       <DayField label="First day back" value={day} min={min} max={max} onChange={setDay} />
-      {!isPossible && (
-        <Text role="alert" variant="caption" tone="error">
-          Choose a day after today, within two years.
-        </Text>
-      )}
+      {!isPossible && <ErrorText text="Choose a day after today, within two years." />}
       <ErrorNotice error={error} onRetry={mutate} />
     </Sheet>
   );

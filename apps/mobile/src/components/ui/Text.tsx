@@ -60,3 +60,13 @@ export function Text({
     </>
   );
 }
+
+/** A problem, beside the control that has it. Shows nothing while there is none. */
+export function ErrorText({ id, text }: { id?: string; text?: string }) {
+  if (!text) return null;
+  return (
+    <Text id={id} role="alert" variant="caption" tone="error">
+      {text}
+    </Text>
+  );
+}
