@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { LoadingOrError } from '@/components/ui/EmptyState';
-import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import { ErrorNotice, UnreachableNotice } from '@/components/ui/Notice';
 import { useChatOffline, useConnectionsKnown } from '@/hooks/useConnections';
 import { chat, useChat } from '@/stores/chat';
 
@@ -21,11 +21,7 @@ export function StaleNotice() {
   const failure = useChat((state) => state.failure);
   if (!known) return null;
   return offline ? (
-    <Notice
-      role="status"
-      icon="cloud-offline-outline"
-      text="Offline. This is how things stood when you were last online."
-    />
+    <UnreachableNotice text="Offline. This is how things stood when you were last online." />
   ) : (
     <ErrorNotice error={failure} onRetry={refresh} />
   );

@@ -31,14 +31,12 @@ export function WaitingCard({ request, onCancel }: { request: Connection; onCanc
       </View>
       {cannotAccept ? (
         <Notice
-          variant="caution"
-          icon="time-outline"
+          variant="waiting"
           text="Their credentials aren’t verified at the moment, so they can’t accept yet. You can wait, or cancel and ask someone else."
         />
       ) : overdue ? (
         <Notice
-          variant="caution"
-          icon="time-outline"
+          variant="waiting"
           title={away}
           text="It has been more than three days, which is no reflection on you. You can keep waiting, or cancel and choose someone else."
         />

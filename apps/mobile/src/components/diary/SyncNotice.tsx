@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { Notice, OfflineNotice } from '@/components/ui/Notice';
+import { OfflineNotice, UnreachableNotice } from '@/components/ui/Notice';
 import { useOnline } from '@/hooks/useConditions';
 import { describeError } from '@/lib/api/describe-error';
 import type { Diary } from '@/stores/diaries';
@@ -13,9 +13,7 @@ export function SyncNotice({ diary }: { diary: Diary }) {
     return <OfflineNotice text="You’re offline. Entries are saved here, and will sync later." />;
   }
   return (
-    <Notice
-      role="status"
-      icon="cloud-offline-outline"
+    <UnreachableNotice
       title="Saved on this device, not synced"
       text={describeError(failure)}
       action={{ label: 'Try again', onPress: diary.sync }}

@@ -44,11 +44,7 @@ export function TherapistDetails({ therapist }: { therapist: Therapist }) {
         )}
       </View>
       {therapist.verification !== 'verified' && (
-        <Notice
-          variant="caution"
-          icon="time-outline"
-          text="These credentials are not verified at the moment."
-        />
+        <Notice variant="waiting" text="These credentials are not verified at the moment." />
       )}
       <LicenceCaution therapist={therapist} />
       {away_note ? (

@@ -1,6 +1,6 @@
 import type { ContentItem } from '@therapist-finder/contract';
 
-import { Notice, RetryNotice } from '@/components/ui/Notice';
+import { RetryNotice, UnreachableNotice } from '@/components/ui/Notice';
 import { OFFLINE_AUDIO } from '@/constants/wording';
 import { useDownload, useNeedsNetwork } from '@/hooks/useDownloads';
 import { usePlayback } from '@/hooks/usePlayback';
@@ -24,7 +24,7 @@ export function PlaybackNotice({ items }: { items: ContentItem[] }) {
     return <RetryNotice text={text} onRetry={resume} />;
   }
   if (buffering && needsNetwork) {
-    return <Notice role="status" icon="cloud-offline-outline" text="Waiting for a connection." />;
+    return <UnreachableNotice text="Waiting for a connection." />;
   }
   if (failedTitle) {
     const text = `“${failedTitle}” wouldn’t play. Check your connection and try again.`;

@@ -59,9 +59,7 @@ export function VerificationStatus({ therapist, resubmitting }: Props) {
         describeMissing(therapist) ??
         'Your credentials are waiting for review. We’ll email you the decision.';
       const text = therapist.specialties.length > 0 ? nextStep : `${nextStep} ${ADD_SPECIALTY}`;
-      return (
-        <Notice variant="caution" icon="time-outline" title="Verification pending" text={text} />
-      );
+      return <Notice variant="waiting" title="Verification pending" text={text} />;
     }
   }
 }

@@ -18,6 +18,7 @@ const LOOKS = {
   },
   sage: { surface: 'bg-sage-wash', tone: 'sage', icon: 'checkmark-circle' },
   caution: { surface: 'bg-caution-wash', tone: 'caution', icon: 'heart' },
+  waiting: { surface: 'bg-caution-wash', tone: 'caution', icon: 'time-outline' },
   error: { surface: 'bg-error-wash', tone: 'error', icon: 'alert-circle' },
 } as const;
 
@@ -75,8 +76,13 @@ export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry(): voi
   return <RetryNotice text={describeError(error)} onRetry={retry} />;
 }
 
+/** For when the server is out of reach. */
+export function UnreachableNotice(props: Props) {
+  return <Notice role="status" icon="cloud-offline-outline" {...props} />;
+}
+
 /** Says what still works. Shows nothing while online. */
 export function OfflineNotice({ text, className }: { text: string; className?: string }) {
   if (useOnline()) return null;
-  return <Notice role="status" icon="cloud-offline-outline" text={text} className={className} />;
+  return <UnreachableNotice text={text} className={className} />;
 }

@@ -88,8 +88,7 @@ export function RequestsScreen() {
           {!obstacle && <AlertsOffer reason="Get an alert when someone writes?" />}
           {!verified && requests.length > 0 && (
             <Notice
-              variant="caution"
-              icon="time-outline"
+              variant="waiting"
               text="You can accept these once your profile is verified again."
               action={openProfile}
             />

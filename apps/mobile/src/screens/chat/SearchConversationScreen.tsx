@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { SearchResult } from '@/components/chat/SearchResult';
-import { Notice, RetryNotice } from '@/components/ui/Notice';
+import { RetryNotice, UnreachableNotice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { StackList, StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
@@ -44,7 +44,7 @@ function Search({ connectionId }: { connectionId: string }) {
       <View className="gap-2 px-6 pb-2">
         <SearchField label="Search messages" value={search} onChange={setSearch} autoFocus />
         {error instanceof Unreachable ? (
-          <Notice role="status" icon="cloud-offline-outline" text={NOT_ALL_HERE} />
+          <UnreachableNotice text={NOT_ALL_HERE} />
         ) : (
           error && <RetryNotice text="Some messages couldn’t be searched." onRetry={retry} />
         )}

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Later } from '@/components/ui/Later';
-import { Notice } from '@/components/ui/Notice';
+import { UnreachableNotice } from '@/components/ui/Notice';
 import { TabList } from '@/components/ui/TabScreen';
 import { CatalogPlaceholder } from '@/components/wellbeing/CatalogPlaceholder';
 import { ContinueListening } from '@/components/wellbeing/ContinueListening';
@@ -45,9 +45,7 @@ function ReachNotice() {
   const { items } = useCatalog();
   if (useCanReachServer() || !items) return null;
   return (
-    <Notice
-      role="status"
-      icon="cloud-offline-outline"
+    <UnreachableNotice
       className="mb-1"
       text={`${cause} What you have played or downloaded still works.`}
     />
