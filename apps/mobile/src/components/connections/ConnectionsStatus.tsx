@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
-import { LoadingOrError } from '@/components/ui/EmptyState';
+import { EmptyState, LoadingOrError } from '@/components/ui/EmptyState';
 import { ErrorNotice, UnreachableNotice } from '@/components/ui/Notice';
 import { useChatOffline, useConnectionsKnown } from '@/hooks/useConnections';
 import { chat, useChat } from '@/stores/chat';
@@ -12,6 +12,14 @@ export function OnceKnown({ children }: { children: ReactNode }) {
   const known = useConnectionsKnown();
   const failure = useChat((state) => state.failure);
   return known ? children : <LoadingOrError error={failure} onRetry={refresh} cards={2} />;
+}
+
+export function EmptyOnceKnown(props: ComponentProps<typeof EmptyState>) {
+  return (
+    <OnceKnown>
+      <EmptyState {...props} />
+    </OnceKnown>
+  );
 }
 
 /** Says when the connections on screen may be out of date. */

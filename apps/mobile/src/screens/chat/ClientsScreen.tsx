@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Platform, View } from 'react-native';
 
 import { Conversation } from '@/components/chat/Conversation';
-import { OnceKnown, StaleNotice } from '@/components/connections/ConnectionsStatus';
+import { EmptyOnceKnown, StaleNotice } from '@/components/connections/ConnectionsStatus';
 import { ConversationRow } from '@/components/connections/ConversationRow';
 import { PastLinkFooter } from '@/components/connections/PastLink';
 import { AwayNotice } from '@/components/therapist/AwayNotice';
@@ -32,14 +32,12 @@ const KEYS_HINT =
 function NoClients() {
   const openTab = useOpenTab();
   return (
-    <OnceKnown>
-      <EmptyState
-        icon="people-outline"
-        title="No active clients"
-        text="People appear here once you accept their request."
-        action={{ label: 'See requests', onPress: () => openTab('Requests') }}
-      />
-    </OnceKnown>
+    <EmptyOnceKnown
+      icon="people-outline"
+      title="No active clients"
+      text="People appear here once you accept their request."
+      action={{ label: 'See requests', onPress: () => openTab('Requests') }}
+    />
   );
 }
 

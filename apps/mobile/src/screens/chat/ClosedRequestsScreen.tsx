@@ -1,11 +1,10 @@
 import type { Connection } from '@therapist-finder/contract';
 import { View } from 'react-native';
 
-import { OnceKnown } from '@/components/connections/ConnectionsStatus';
+import { EmptyOnceKnown } from '@/components/connections/ConnectionsStatus';
 import { PeerLine } from '@/components/connections/PeerLine';
 import { ClosingNote, RequestMessage } from '@/components/connections/Quote';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { StackList, StackScreen } from '@/components/ui/StackScreen';
 import { useClosedRequests } from '@/hooks/useConnections';
 import { useMinute } from '@/hooks/useMinute';
@@ -38,13 +37,11 @@ export function ClosedRequestsScreen() {
           </View>
         )}
         ListEmptyComponent={
-          <OnceKnown>
-            <EmptyState
-              icon="archive-outline"
-              title="No closed requests"
-              text="A request that is declined or cancelled is kept here."
-            />
-          </OnceKnown>
+          <EmptyOnceKnown
+            icon="archive-outline"
+            title="No closed requests"
+            text="A request that is declined or cancelled is kept here."
+          />
         }
       />
     </StackScreen>

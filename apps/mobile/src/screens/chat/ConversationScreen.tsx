@@ -1,6 +1,5 @@
 import { Conversation } from '@/components/chat/Conversation';
-import { OnceKnown } from '@/components/connections/ConnectionsStatus';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyOnceKnown } from '@/components/connections/ConnectionsStatus';
 import { StackScreen } from '@/components/ui/StackScreen';
 import type { ScreenProps } from '@/constants/routes';
 import { useConnection } from '@/hooks/useConnections';
@@ -13,13 +12,11 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
   }
   return (
     <StackScreen>
-      <OnceKnown>
-        <EmptyState
-          icon="chatbubbles-outline"
-          title="This conversation isn’t here"
-          text="Go back to see the ones you have."
-        />
-      </OnceKnown>
+      <EmptyOnceKnown
+        icon="chatbubbles-outline"
+        title="This conversation isn’t here"
+        text="Go back to see the ones you have."
+      />
     </StackScreen>
   );
 }

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { OnceKnown } from '@/components/connections/ConnectionsStatus';
+import { EmptyOnceKnown } from '@/components/connections/ConnectionsStatus';
 import { ConversationRow } from '@/components/connections/ConversationRow';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { StackList, StackScreen } from '@/components/ui/StackScreen';
 import { useJoinedLabels, usePastConversations } from '@/hooks/useConnections';
 
@@ -19,13 +18,11 @@ export function PastConversationsScreen() {
           <ConversationRow connection={item} joined={joined[item.id]} onOpen={open} />
         )}
         ListEmptyComponent={
-          <OnceKnown>
-            <EmptyState
-              icon="time-outline"
-              title="No past conversations"
-              text="When a connection ends, you can still read it here."
-            />
-          </OnceKnown>
+          <EmptyOnceKnown
+            icon="time-outline"
+            title="No past conversations"
+            text="When a connection ends, you can still read it here."
+          />
         }
       />
     </StackScreen>

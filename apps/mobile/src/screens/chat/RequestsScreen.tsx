@@ -2,12 +2,11 @@ import { isOpen } from '@therapist-finder/contract';
 import { useState } from 'react';
 
 import { AlertsOffer } from '@/components/connections/AlertsOffer';
-import { OnceKnown, StaleNotice } from '@/components/connections/ConnectionsStatus';
+import { EmptyOnceKnown, StaleNotice } from '@/components/connections/ConnectionsStatus';
 import { PastLinkFooter } from '@/components/connections/PastLink';
 import { RequestCard } from '@/components/connections/RequestCard';
 import { AwayNotice } from '@/components/therapist/AwayNotice';
 import { RegionsPrompt } from '@/components/therapist/RegionsPrompt';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { TabList } from '@/components/ui/TabScreen';
 import { useProfile } from '@/hooks/useAccount';
@@ -41,24 +40,6 @@ function JustAccepted({ id }: { id: string }) {
   );
 }
 
-function useProfileAction() {
-  const openTab = useOpenTab();
-  return { label: 'Open your profile', onPress: () => openTab('Profile') };
-}
-
-/** Says why nobody can ask, when that is so. */
-function NoRequests({ obstacle }: { obstacle: string | null }) {
-  const openProfile = useProfileAction();
-  return (
-    <EmptyState
-      icon="mail-outline"
-      title="No requests waiting"
-      text={obstacle ?? 'When someone asks to connect, their request appears here.'}
-      action={obstacle ? openProfile : undefined}
-    />
-  );
-}
-
 export function RequestsScreen() {
   const { therapist } = useProfile();
   const requests = useWaitingRequests();
@@ -66,10 +47,12 @@ export function RequestsScreen() {
   const [accepted, setAccepted] = useState<string>();
   // The list reports places and not requests: it stays silent when one takes another's place.
   const [placesInView, setPlacesInView] = useState<(number | null)[]>([]);
-  const openProfile = useProfileAction();
+  const openTab = useOpenTab();
+  const openProfile = { label: 'Open your profile', onPress: () => openTab('Profile') };
   const verified = therapist?.verification === 'verified';
   useVerificationWatch(!verified);
 
+  // Why nobody can ask, when that is so.
   const obstacle = !therapist?.listed
     ? 'People can ask to connect once your profile is verified and listed in Find.'
     : therapist.accepting
@@ -113,9 +96,12 @@ export function RequestsScreen() {
       }
       ListFooterComponent={hasClosed ? <PastLinkFooter to="ClosedRequests" /> : null}
       ListEmptyComponent={
-        <OnceKnown>
-          <NoRequests obstacle={obstacle} />
-        </OnceKnown>
+        <EmptyOnceKnown
+          icon="mail-outline"
+          title="No requests waiting"
+          text={obstacle ?? 'When someone asks to connect, their request appears here.'}
+          action={obstacle ? openProfile : undefined}
+        />
       }
     />
   );
