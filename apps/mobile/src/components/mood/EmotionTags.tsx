@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EMOTIONS } from '@/constants/mood';
 
 const ALWAYS_SHOWN = EMOTIONS.slice(0, 3);
@@ -13,15 +13,9 @@ interface Props {
 
 export function EmotionTags({ tags, onChange }: Props) {
   const [isOpen, setOpen] = useState(false);
-  const shown = new Set([...(isOpen ? EMOTIONS : ALWAYS_SHOWN), ...tags]);
-  const toggle = (tag: string) =>
-    onChange(tags.includes(tag) ? tags.filter((other) => other !== tag) : [...tags, tag]);
-
+  const options = isOpen ? EMOTIONS : ALWAYS_SHOWN;
   return (
-    <View role="group" aria-label="Emotions" className="flex-row flex-wrap gap-x-2">
-      {[...shown].map((tag) => (
-        <Chip key={tag} label={tag} selected={tags.includes(tag)} onPress={() => toggle(tag)} />
-      ))}
+    <ChipGroup label="Emotions" options={options} chosen={tags} onChange={onChange}>
       <Chip
         role="button"
         label={isOpen ? 'Fewer' : 'More'}
@@ -29,6 +23,6 @@ export function EmotionTags({ tags, onChange }: Props) {
         selected={false}
         onPress={() => setOpen(!isOpen)}
       />
-    </View>
+    </ChipGroup>
   );
 }

@@ -6,7 +6,7 @@ import {
   SPECIALTIES,
   TEXT_LIMITS,
 } from '@therapist-finder/contract';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { Controller, useController, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -23,13 +23,13 @@ import { FORMAT_LABELS, REPLY_TIME_LABELS } from '@/constants/wording';
 import type { ProfileControl } from '@/hooks/useProfileEditor';
 import { listRegions } from '@/lib/directory/therapist-wording';
 
-function Labelled({ label, children }: { label: string; children: ReactNode }) {
+function LabelledChips<Option extends string>(chips: ComponentProps<typeof ChipGroup<Option>>) {
   return (
     <View className="gap-0.5">
       <Text aria-hidden variant="caption" tone="second">
-        {label}
+        {chips.label}
       </Text>
-      {children}
+      <ChipGroup {...chips} />
     </View>
   );
 }
@@ -165,21 +165,19 @@ export function ProfileFields({ control }: { control: ProfileControl }) {
               options={LANGUAGES}
             />
           </RowGroup>
-          <Labelled label="Session format">
-            <Controller
-              control={control}
-              name="therapist.format"
-              render={({ field: { value, onChange } }) => (
-                <ChipGroup
-                  label="Session format"
-                  options={SESSION_FORMATS}
-                  labelOf={(format) => FORMAT_LABELS[format]}
-                  chosen={value}
-                  onChange={onChange}
-                />
-              )}
-            />
-          </Labelled>
+          <Controller
+            control={control}
+            name="therapist.format"
+            render={({ field: { value, onChange } }) => (
+              <LabelledChips
+                label="Session format"
+                options={SESSION_FORMATS}
+                labelOf={(format) => FORMAT_LABELS[format]}
+                chosen={value}
+                onChange={onChange}
+              />
+            )}
+          />
           <TownField control={control} />
           <FormField
             {...line}
@@ -204,22 +202,20 @@ export function ProfileFields({ control }: { control: ProfileControl }) {
 
       <Section title="Between sessions">
         <View className="gap-4">
-          <Labelled label="I usually reply">
-            <Controller
-              control={control}
-              name="therapist.reply_time"
-              render={({ field: { value, onChange } }) => (
-                <ChipGroup
-                  single
-                  label="I usually reply"
-                  options={REPLY_TIMES}
-                  labelOf={(time) => REPLY_TIME_LABELS[time]}
-                  chosen={value ? [value] : []}
-                  onChange={([time]) => onChange(time ?? null)}
-                />
-              )}
-            />
-          </Labelled>
+          <Controller
+            control={control}
+            name="therapist.reply_time"
+            render={({ field: { value, onChange } }) => (
+              <LabelledChips
+                single
+                label="I usually reply"
+                options={REPLY_TIMES}
+                labelOf={(time) => REPLY_TIME_LABELS[time]}
+                chosen={value ? [value] : []}
+                onChange={([time]) => onChange(time ?? null)}
+              />
+            )}
+          />
           <FormField
             {...line}
             name="therapist.away_note"

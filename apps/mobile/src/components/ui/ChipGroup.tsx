@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from './Chip';
@@ -10,6 +11,8 @@ interface Props<Option> {
   labelOf?(option: Option): string;
   /** At most one. Pressing the chosen one again clears it. */
   single?: boolean;
+  /** Follows the last chip. */
+  children?: ReactNode;
 }
 
 export function ChipGroup<Option extends string>({
@@ -19,6 +22,7 @@ export function ChipGroup<Option extends string>({
   onChange,
   labelOf = String,
   single,
+  children,
 }: Props<Option>) {
   function toggle(option: Option) {
     if (chosen.includes(option)) onChange(chosen.filter((other) => other !== option));
@@ -41,6 +45,7 @@ export function ChipGroup<Option extends string>({
           onPress={() => toggle(option)}
         />
       ))}
+      {children}
     </View>
   );
 }
