@@ -1,15 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useForeground } from './useConditions';
+import { useOnScreen } from './useOnScreen';
 import { useToday } from './useToday';
 
 /** The day that the Mood form is for. At midnight it stays, until the screen or the app is left. */
 export function useMoodDay() {
   const today = useToday();
-  const [isFocused, isForeground] = [useIsFocused(), useForeground()];
+  const onScreen = useOnScreen();
   const [heldDay, setHeldDay] = useState<string>();
-  if (heldDay && !(isFocused && isForeground)) setHeldDay(undefined);
+  if (heldDay && !onScreen) setHeldDay(undefined);
   return {
     today,
     day: heldDay ?? today,

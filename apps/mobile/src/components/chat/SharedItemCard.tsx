@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ContentItem } from '@therapist-finder/contract';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -37,21 +36,14 @@ function UnknownItem({ itemId }: { itemId: string }) {
   );
 }
 
-function KnownItem({ item, onLongPress }: { item: ContentItem; onLongPress?(): void }) {
+/** Opening it tells the sender nothing. */
+export function SharedItemCard({ itemId, onLongPress }: { itemId: string; onLongPress?(): void }) {
+  const item = useCatalogItem(itemId);
   const openItem = useOpenItem();
+  if (!item) return <UnknownItem itemId={itemId} />;
   return (
     <Touchable className={CARD} onPress={() => openItem(item)} onLongPress={onLongPress}>
       <ItemSummary item={item} icon={opensInPlayer(item) ? 'play-circle' : 'chevron-forward'} />
     </Touchable>
-  );
-}
-
-/** Opening it tells the sender nothing. */
-export function SharedItemCard({ itemId, onLongPress }: { itemId: string; onLongPress?(): void }) {
-  const item = useCatalogItem(itemId);
-  return item ? (
-    <KnownItem item={item} onLongPress={onLongPress} />
-  ) : (
-    <UnknownItem itemId={itemId} />
   );
 }

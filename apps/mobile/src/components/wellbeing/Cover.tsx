@@ -15,12 +15,9 @@ const EMBLEMS: Record<ContentKind, IconName> = {
 };
 
 /** An item's picture, over an emblem that shows while it loads or if there is none. */
-export function Cover({ item, className, children, ...props }: ViewProps & { item: ContentItem }) {
+export function Cover({ item, className }: { item: ContentItem; className: string }) {
   return (
-    <View
-      className={clsx('items-center justify-center overflow-hidden bg-sage-wash', className)}
-      {...props}
-    >
+    <View className={clsx('items-center justify-center overflow-hidden bg-sage-wash', className)}>
       <Icon name={EMBLEMS[item.kind]} size={28} color="decoration" />
       {item.cover_url && (
         <Image
@@ -31,7 +28,6 @@ export function Cover({ item, className, children, ...props }: ViewProps & { ite
           style={StyleSheet.absoluteFill}
         />
       )}
-      {children}
     </View>
   );
 }

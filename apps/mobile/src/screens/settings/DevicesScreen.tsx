@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import type { SignedInDevice } from '@therapist-finder/contract';
 import { useState } from 'react';
 
@@ -8,7 +9,7 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
-import { useDevices } from '@/hooks/useDevices';
+import { useAccount } from '@/hooks/useAccount';
 import { useMinute } from '@/hooks/useMinute';
 import { formatDate, formatDay } from '@/lib/dates';
 
@@ -32,7 +33,12 @@ function DeviceRow({ device, onSignOut }: { device: SignedInDevice; onSignOut():
 }
 
 export function DevicesScreen() {
-  const { devices, error, reload, signOut } = useDevices();
+  const { api } = useAccount();
+  const { data, error, refetch } = useQuery({
+    queryKey: ['sessions'],
+    queryFn: () => api.listSessions(),
+  });
+  const devices = data?.items;
   const [leaving, setLeaving] = useState<SignedInDevice | 'all'>();
   const others = devices?.filter(({ current }) => !current) ?? [];
   const rowsOf = (shown: SignedInDevice[]) =>
@@ -40,9 +46,15 @@ export function DevicesScreen() {
       <DeviceRow key={device.id} device={device} onSignOut={() => setLeaving(device)} />
     ));
 
+  async function signOut(which: SignedInDevice | 'all') {
+    if (which === 'all') await api.revokeOtherSessions();
+    else await api.revokeSession({ params: { id: which.id } });
+    await refetch();
+  }
+
   return (
     <StackScreen title="Signed-in devices">
-      <ErrorNotice error={error} onRetry={reload} />
+      <ErrorNotice error={error} onRetry={refetch} />
       {!devices && !error && <LoadingCards />}
       {devices && (
         <RowGroup title="This device">{rowsOf(devices.filter(({ current }) => current))}</RowGroup>
@@ -60,7 +72,7 @@ export function DevicesScreen() {
           text={`${leaving === 'all' ? 'Each' : 'It'} loses access now, and erases its copy of your data when it next connects, along with any writing that it hasn’t sent. Your account keeps everything else.`}
           confirmLabel="Sign out and erase"
           danger
-          onConfirm={() => signOut(leaving === 'all' ? undefined : leaving.id)}
+          onConfirm={() => signOut(leaving)}
           onClose={() => setLeaving(undefined)}
         />
       )}
