@@ -94,6 +94,18 @@ describe('the outbox', () => {
     await eventually(stored).toEqual(['next', 'unlucky']);
   });
 
+  it('sends a retry before a message that was written while the retry was being saved', async () => {
+    const { phone, id, stored } = await writing();
+    phone.network.refuse('message:send', { times: 3 });
+    await phone.write(id, 'retried');
+    await eventually(() => failedBodies(phone)).toEqual(['retried']);
+
+    phone.engine.editDraft(id, 'later');
+    const { client_temp_id } = phone.state.outbox[0];
+    await Promise.all([phone.engine.retry(client_temp_id), phone.engine.sendDraft(id)]);
+    await eventually(stored).toEqual(['retried', 'later']);
+  });
+
   it('holds later messages back while an earlier one is still being tried', async () => {
     const { phone, id, stored } = await writing();
     phone.network.refuse('message:send', { times: 2 });

@@ -125,7 +125,12 @@ export function createOutbox(
         await removeUnsent(tx, tempId);
         await queueUnsent(tx, fresh);
       });
-      if (find(tempId) === failed) setState({ outbox: [...others(tempId), fresh] });
+      if (find(tempId) === failed) {
+        // Those still being saved were written after this retry, and follow it on the device too.
+        const saved = others(tempId).filter((it) => !it.isSaving);
+        const saving = others(tempId).filter((it) => it.isSaving);
+        setState({ outbox: [...saved, fresh, ...saving] });
+      }
       void drain.request(failed.connection_id);
     },
 
