@@ -2,8 +2,8 @@ import type { Connection } from '@therapist-finder/contract';
 import { and, count, desc, eq, gt, lt, lte, max, min, sql } from 'drizzle-orm';
 
 import type { Queries } from '../database/device-database';
+import { putRows } from '../database/put-rows';
 import { storedValue } from '../database/stored-value';
-import { replacing } from '../sync/replacing';
 import { readLostMessages } from './lost-messages';
 import type { ThreadMessage, Unsent } from './state';
 import {
@@ -59,11 +59,8 @@ export async function readAtStart(db: Queries, accountId: string) {
 export type SavedChat = Awaited<ReturnType<typeof readAtStart>>;
 
 export async function saveConnections(db: Queries, connections: Connection[]): Promise<void> {
-  if (connections.length === 0) return;
-  await db
-    .insert(cachedConnections)
-    .values(connections.map((connection) => ({ id: connection.id, connection })))
-    .onConflictDoUpdate(replacing(cachedConnections, cachedConnections.id));
+  const rows = connections.map((connection) => ({ id: connection.id, connection }));
+  await putRows(db, cachedConnections, cachedConnections.id, rows);
 }
 
 /** Drops what mirrors the server, and keeps what the person wrote. */
@@ -131,12 +128,9 @@ export async function removeUnsent(db: Queries, tempId: string): Promise<void> {
 }
 
 export async function saveDraft(db: Queries, id: string, body: string): Promise<void> {
-  await (body.trim()
-    ? db
-        .insert(messageDrafts)
-        .values({ connection_id: id, body })
-        .onConflictDoUpdate({ target: messageDrafts.connection_id, set: { body } })
-    : db.delete(messageDrafts).where(eq(messageDrafts.connection_id, id)));
+  const key = messageDrafts.connection_id;
+  if (body.trim()) await putRows(db, messageDrafts, key, [{ connection_id: id, body }]);
+  else await db.delete(messageDrafts).where(eq(key, id));
 }
 
 /** Whether the device has the only copy of some text. */

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Queries } from './device-database';
+import { putRows } from './put-rows';
 
 export const storedValues = sqliteTable('stored_values', {
   key: text().primaryKey(),
@@ -17,10 +18,7 @@ export function storedValue<Value>(key: string) {
       return row?.value as Value | undefined;
     },
     async write(db: Queries, value: NonNullable<Value>): Promise<void> {
-      await db
-        .insert(storedValues)
-        .values({ key, value })
-        .onConflictDoUpdate({ target: storedValues.key, set: { value } });
+      await putRows(db, storedValues, storedValues.key, [{ key, value }]);
     },
     async remove(db: Queries): Promise<void> {
       await db.delete(storedValues).where(thisKey);

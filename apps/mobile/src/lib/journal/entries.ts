@@ -9,7 +9,7 @@ import {
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 
 import type { DeviceDatabase, Queries } from '../database/device-database';
-import { replacing } from '../sync/replacing';
+import { putRows } from '../database/put-rows';
 import { journalEntries, type JournalRow } from './table';
 
 /** The first line with anything on it, as much of it as a card can show. */
@@ -22,9 +22,8 @@ export function textColumns({ title, body }: JournalText) {
   return { title, body, firstLine, searchText: foldForSearch(`${title ?? ''} ${body}`) };
 }
 
-export async function findEntryRow(db: Queries, id: string): Promise<JournalRow | undefined> {
-  const [row] = await db.select().from(journalEntries).where(eq(journalEntries.id, id));
-  return row;
+export function findEntryRow(db: Queries, id: string): Promise<JournalRow | undefined> {
+  return db.select().from(journalEntries).where(eq(journalEntries.id, id)).get();
 }
 
 export async function patchEntryRow(db: Queries, id: string, columns: Partial<JournalRow>) {
@@ -32,11 +31,7 @@ export async function patchEntryRow(db: Queries, id: string, columns: Partial<Jo
 }
 
 export async function putEntryRows(db: Queries, rows: JournalRow[]) {
-  if (rows.length === 0) return;
-  await db
-    .insert(journalEntries)
-    .values(rows)
-    .onConflictDoUpdate(replacing(journalEntries, journalEntries.id));
+  await putRows(db, journalEntries, journalEntries.id, rows);
 }
 
 /** The newest entries that hold every word of `search`, whatever its case and accents. */

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { desc, eq, isNotNull } from 'drizzle-orm';
 
 import type { DeviceDatabase, Queries } from '../database/device-database';
-import { replacing } from '../sync/replacing';
+import { putRows } from '../database/put-rows';
 import { mergeMoods, unsentState } from './merge';
 import { moodDays, type MoodFields, type MoodRow } from './table';
 
@@ -15,9 +15,8 @@ export type LoggedMood = Mood & Pick<MoodRow, 'day' | 'updatedAt' | 'syncState'>
 
 export const NO_MOOD = { score: null, tags: [], note: '' };
 
-export async function findMoodRow(db: Queries, day: string): Promise<MoodRow | undefined> {
-  const [row] = await db.select().from(moodDays).where(eq(moodDays.day, day));
-  return row;
+export function findMoodRow(db: Queries, day: string): Promise<MoodRow | undefined> {
+  return db.select().from(moodDays).where(eq(moodDays.day, day)).get();
 }
 
 /** Newest first. */
@@ -32,7 +31,7 @@ export async function listMoods(db: Queries): Promise<LoggedMood[]> {
 }
 
 export async function putMoodRows(db: Queries, rows: MoodRow[]): Promise<void> {
-  await db.insert(moodDays).values(rows).onConflictDoUpdate(replacing(moodDays, moodDays.day));
+  await putRows(db, moodDays, moodDays.day, rows);
 }
 
 /**

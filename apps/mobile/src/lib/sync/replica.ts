@@ -33,9 +33,8 @@ export async function hasCaughtUp(db: Queries, replica: { name: string }): Promi
   return (await positionOf(replica).read(db))?.isCaughtUp ?? false;
 }
 
-export async function hasUnsentRows<Change>(db: Queries, { table, key }: Replica<Change>) {
-  const rows = await db.select({ key }).from(table).where(ne(table.syncState, 'synced')).limit(1);
-  return rows.length > 0;
+export async function hasUnsentRows<Change>(db: Queries, { table }: Replica<Change>) {
+  return (await db.$count(table, ne(table.syncState, 'synced'))) > 0;
 }
 
 /** Returns whether the server turned out to have been restored from a backup. */
