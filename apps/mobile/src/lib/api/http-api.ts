@@ -1,4 +1,4 @@
-import { Refusal, routes, type Route, type RouteName } from '@therapist-finder/contract';
+import { Refusal, routes, type Route } from '@therapist-finder/contract';
 import { create as createAxios, type AxiosError } from 'axios';
 
 import { Unreachable, type Api } from './api';
@@ -31,10 +31,6 @@ function toFailure({ response }: AxiosError<{ error?: unknown }>): Refusal | Unr
 export function createHttpApi(baseURL: string, credentials?: Credentials): Api {
   const http = createAxios({ baseURL, paramsSerializer: { indexes: null } });
 
-  http.interceptors.request.use((request) => {
-    if (credentials) request.headers.Authorization = `Bearer ${credentials.token}`;
-    return request;
-  });
   http.interceptors.response.use(undefined, (error: AxiosError<{ error?: unknown }>) => {
     const failure = toFailure(error);
     if (failure instanceof Refusal && failure.endsSession) credentials?.onRejected(failure);
@@ -49,6 +45,7 @@ export function createHttpApi(baseURL: string, credentials?: Credentials): Api {
       data: body,
       timeout: route.upload || route === routes.exportMe ? TRANSFER_TIMEOUT_MS : TIMEOUT_MS,
       headers: {
+        Authorization: credentials && `Bearer ${credentials.token}`,
         'Content-Type':
           body !== undefined && (route.upload ? 'application/octet-stream' : 'application/json'),
       },
@@ -58,9 +55,6 @@ export function createHttpApi(baseURL: string, credentials?: Credentials): Api {
     return route.reply && data;
   }
 
-  const api: Partial<Record<RouteName, unknown>> = {};
-  for (const name of Object.keys(routes) as RouteName[]) {
-    api[name] = (input?: CallInput) => call(routes[name], input);
-  }
-  return api as Api;
+  const methods = Object.entries(routes).map(([name, route]) => [name, call.bind(null, route)]);
+  return Object.fromEntries(methods) as Api;
 }

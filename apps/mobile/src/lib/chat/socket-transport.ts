@@ -11,15 +11,10 @@ import { readRefusal } from '../api/read-refusal';
 import { startTimer } from '../timers';
 import { SocketClosed, NoAnswer, type ChatTransport } from './transport';
 
-interface SocketOptions extends SocketAuth {
-  url: string;
-  /** How long to wait for the handshake, and for each acknowledgement. */
-  timeoutMs?: number;
-}
+/** How long to wait for the handshake, and for each acknowledgement. */
+const TIMEOUT_MS = 10_000;
 
-export function createSocketTransport(options: SocketOptions): ChatTransport {
-  const { url, token, timeoutMs = 10_000 } = options;
-
+export function createSocketTransport({ url, token }: SocketAuth & { url: string }): ChatTransport {
   return {
     open({ events, opened, closed }) {
       const socket: Socket<ServerEvents, ClientEvents> = io(url, {
@@ -30,7 +25,7 @@ export function createSocketTransport(options: SocketOptions): ChatTransport {
       });
 
       // Socket.IO's own timeout covers the WebSocket's opening, but not the answer to the token.
-      const cancelTimeout = startTimer(handleClosed, timeoutMs);
+      const cancelTimeout = startTimer(handleClosed, TIMEOUT_MS);
 
       function close() {
         cancelTimeout();
@@ -68,9 +63,9 @@ export function createSocketTransport(options: SocketOptions): ChatTransport {
 
       return {
         send: (message) =>
-          ask(() => socket.timeout(timeoutMs).emitWithAck('message:send', message)),
+          ask(() => socket.timeout(TIMEOUT_MS).emitWithAck('message:send', message)),
         markRead: (position) =>
-          ask(() => socket.timeout(timeoutMs).emitWithAck('message:read', position)),
+          ask(() => socket.timeout(TIMEOUT_MS).emitWithAck('message:read', position)),
         signalTyping(typing) {
           if (socket.connected) socket.emit('message:typing', typing);
         },
