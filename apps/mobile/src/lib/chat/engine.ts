@@ -34,8 +34,8 @@ export type ChatEngine = ReturnType<typeof startChatEngine>;
 export function startChatEngine(options: ChatOptions) {
   const { account, transport, newId, onAlert, backoffMs = jitteredBackoff } = options;
   const { conditions, signal } = account;
-  const { store, getState, setState, batch } = createChatStore();
-  const context = { ...account, backoffMs, getState, setState, batch };
+  const { store, getState, isConnected, setState, batch } = createChatStore();
+  const context = { ...account, backoffMs, getState, isConnected, setState, batch };
 
   const socket = createSocketManager(context, transport);
   const connections = createConnections(

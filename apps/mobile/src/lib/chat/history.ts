@@ -5,7 +5,7 @@ import { createJob } from '../jobs';
 import { readMessagesBefore, readOldestSeq, saveMessages } from './cache';
 import { withMessage } from './connection-rules';
 import type { Connections } from './connections';
-import { isConnected, type ChatContext, type ThreadMessage } from './state';
+import type { ChatContext, ThreadMessage } from './state';
 import { windowSize } from './thread-rules';
 
 const PARALLEL_CATCH_UPS = 4;
@@ -124,7 +124,7 @@ export function createHistory(
           throw error;
         }
       },
-      () => isConnected(getState()),
+      context.isConnected,
     );
   // A thread that is opened skips the queue, which may hold hundreds of others.
   const immediate = createCatchUp(fetchNextPage);

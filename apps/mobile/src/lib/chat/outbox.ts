@@ -10,7 +10,7 @@ import { reportIfBug } from '../bugs';
 import { createJob, pause } from '../jobs';
 import { queueUnsent, removeUnsent, saveDraft, saveOutcome } from './cache';
 import type { SocketManager } from './socket';
-import { hasFailed, isConnected, type OwnerContext, type Unsent } from './state';
+import { hasFailed, type OwnerContext, type Unsent } from './state';
 import { SocketClosed } from './transport';
 
 /** Asked to wait any longer, as at the daily quota, the outbox says so and not "Sending…". */
@@ -26,9 +26,10 @@ export function createOutbox(
   newId: () => string,
   onAcknowledged: (message: Message) => void,
 ) {
-  const { getState, setState, db, signal, backoffMs } = context;
+  const { getState, isConnected, setState, db, signal, backoffMs } = context;
 
-  const find = (tempId: string) => getState().outbox.find((it) => it.client_temp_id === tempId);
+  const findFailed = (tempId: string) =>
+    getState().outbox.find((it) => it.client_temp_id === tempId && hasFailed(it));
   const others = (tempId: string) => getState().outbox.filter((it) => it.client_temp_id !== tempId);
   const deleteRow = createJob(context, (tempId) => removeUnsent(db, tempId));
 
@@ -76,7 +77,7 @@ export function createOutbox(
 
   const drain = createJob(context, async (id) => {
     const isWaiting = (it: Unsent) => it.connection_id === id && !it.seq && !hasFailed(it);
-    while (isConnected(getState()) && !signal.aborted) {
+    while (isConnected() && !signal.aborted) {
       const next = getState().outbox.find(isWaiting);
       if (!next || next.isSaving) return;
       await deliver(next);
@@ -118,14 +119,14 @@ export function createOutbox(
 
     /** It goes to the back of the queue under the same id, in case an earlier attempt got through. */
     async retry(tempId: string): Promise<void> {
-      const failed = find(tempId);
-      if (!failed || !hasFailed(failed)) return;
+      const failed = findFailed(tempId);
+      if (!failed) return;
       const fresh = { ...failed, failures: 0, refusal: null };
       await db.transact(async (tx) => {
         await removeUnsent(tx, tempId);
         await queueUnsent(tx, fresh);
       });
-      if (find(tempId) === failed) {
+      if (findFailed(tempId) === failed) {
         // Those still being saved were written after this retry, and follow it on the device too.
         const saved = others(tempId).filter((it) => !it.isSaving);
         const saving = others(tempId).filter((it) => it.isSaving);
@@ -136,8 +137,7 @@ export function createOutbox(
 
     /** Only a failed message can be discarded: any other may be on its way already. */
     async discard(tempId: string): Promise<void> {
-      const failed = find(tempId);
-      if (!failed || !hasFailed(failed)) return;
+      if (!findFailed(tempId)) return;
       await removeUnsent(db, tempId);
       setState({ outbox: others(tempId) });
     },

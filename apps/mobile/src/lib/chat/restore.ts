@@ -5,7 +5,7 @@ import { forgetServerCopy, saveConnections, storedEpoch } from './cache';
 import type { Connections } from './connections';
 import type { History } from './history';
 import { confirmLost, listUnchecked, readLostMessages, setAsideMessages } from './lost-messages';
-import { isConnected, type ChatState, type OwnerContext } from './state';
+import type { ChatState, OwnerContext } from './state';
 
 /** What stands for a thread that the restored server doesn't have, so that it can still be opened. */
 function withoutServerThread(old: Connection, listed: Connection | undefined): Connection {
@@ -37,7 +37,7 @@ export function createRestore(
         }, epoch);
       }
     },
-    () => isConnected(getState()),
+    context.isConnected,
   );
 
   return {

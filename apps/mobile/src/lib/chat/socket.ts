@@ -3,7 +3,7 @@ import { Refusal, type ServerEvents } from '@therapist-finder/contract';
 import { retryDelayMs } from '../api/retry-delay';
 import { hasReturned } from '../conditions/conditions';
 import { startTimer } from '../timers';
-import { isConnected, type OwnerContext } from './state';
+import type { OwnerContext } from './state';
 import { SocketClosed, NoAnswer, type ChatSocket, type ChatTransport } from './transport';
 
 // "No network" is only a hint: a server on this machine, or behind some VPNs, answers regardless.
@@ -18,7 +18,7 @@ export type SocketManager = ReturnType<typeof createSocketManager>;
 
 /** Keeps one socket to the server open, from `start` until the engine stops. */
 export function createSocketManager(context: OwnerContext<'socket'>, transport: ChatTransport) {
-  const { getState, setState, conditions, credentials, signal, backoffMs } = context;
+  const { isConnected, setState, conditions, credentials, signal, backoffMs } = context;
   let handlers: SocketHandlers;
   let current: ChatSocket | undefined;
   let endAttempt: ((opened: boolean) => void) | undefined;
@@ -47,7 +47,7 @@ export function createSocketManager(context: OwnerContext<'socket'>, transport: 
   function connect(): Promise<boolean> {
     close();
     if (signal.aborted) return Promise.resolve(false);
-    if (isConnected(getState())) setState({ socket: 'connecting' });
+    if (isConnected()) setState({ socket: 'connecting' });
     return new Promise((resolve) => {
       endAttempt = resolve;
       current = transport.open({
@@ -69,7 +69,7 @@ export function createSocketManager(context: OwnerContext<'socket'>, transport: 
       if (!now.online && before.online) return reconnectLater();
       // A move between Wi-Fi and cellular leaves the socket dead, and no event says so.
       const hasMoved = before.networkType !== undefined && now.networkType !== before.networkType;
-      const isDue = hasMoved || (hasReturned(now, before) && !isConnected(getState()));
+      const isDue = hasMoved || (hasReturned(now, before) && !isConnected());
       if (now.online && isDue) void connect();
     });
     signal.addEventListener('abort', () => {
@@ -83,7 +83,7 @@ export function createSocketManager(context: OwnerContext<'socket'>, transport: 
   /** Rejects with `NoAnswer` only if the server is reachable, and otherwise with `SocketClosed`. */
   async function call<Result>(ask: (socket: ChatSocket) => Promise<Result>): Promise<Result> {
     const socket = current;
-    if (!socket || !isConnected(getState())) throw new SocketClosed();
+    if (!socket || !isConnected()) throw new SocketClosed();
     try {
       return await ask(socket);
     } catch (error) {

@@ -98,6 +98,7 @@ export const EMPTY_CHAT: ChatState = {
 /** What every part of the engine shares. */
 export interface ChatContext extends Account, Required<JobContext> {
   getState(): ChatState;
+  isConnected(): boolean;
   batch(work: () => void): void;
 }
 
@@ -108,8 +109,4 @@ export interface OwnerContext<Fields extends keyof ChatState> extends ChatContex
 
 export function hasFailed({ failures, refusal }: Unsent): boolean {
   return refusal !== null || failures >= SEND_ATTEMPTS;
-}
-
-export function isConnected({ socket }: ChatState): boolean {
-  return socket === 'catching-up' || socket === 'live';
 }

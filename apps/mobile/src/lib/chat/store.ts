@@ -6,10 +6,12 @@ import { EMPTY_CHAT, type ChatState } from './state';
 export function createChatStore() {
   const store = createStore(() => EMPTY_CHAT);
   let batched: ChatState | undefined;
+  const getState = () => batched ?? store.getState();
 
   return {
     store,
-    getState: () => batched ?? store.getState(),
+    getState,
+    isConnected: () => ['catching-up', 'live'].includes(getState().socket),
     setState(change: Partial<ChatState>) {
       if (batched) batched = { ...batched, ...change };
       else store.setState(change);

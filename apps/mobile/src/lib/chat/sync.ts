@@ -7,7 +7,7 @@ import type { History } from './history';
 import type { Reading } from './reading';
 import type { Restore } from './restore';
 import type { SocketManager } from './socket';
-import { isConnected, type OwnerContext } from './state';
+import type { OwnerContext } from './state';
 
 interface SyncParts {
   socket: SocketManager;
@@ -23,8 +23,7 @@ export function createSync(
   context: OwnerContext<'loaded' | 'epoch' | 'failure'>,
   { socket, connections, history, reading, restore, onRestored }: SyncParts,
 ) {
-  const { getState, setState, batch, db, api, signal } = context;
-  const whileConnected = () => isConnected(getState());
+  const { getState, isConnected, setState, batch, db, api, signal } = context;
 
   function showFailure(failure: unknown): never {
     setState({ failure });
@@ -62,7 +61,7 @@ export function createSync(
   }
 
   async function refreshAll() {
-    const connectedThroughout = whileConnected();
+    const connectedThroughout = isConnected();
     const receive = connections.beginFetch();
     const { items, epoch } = await listAll();
     const known = getState().epoch;
@@ -81,12 +80,12 @@ export function createSync(
     receive(items);
     if (known === null) void saveEpoch.request(epoch);
     setState({ epoch, failure: null });
-    if (connectedThroughout && whileConnected()) socket.markCaughtUp();
+    if (connectedThroughout && isConnected()) socket.markCaughtUp();
     items.forEach(follow);
     void restore.findLost();
   }
 
-  const all = createJob(context, () => refreshAll().catch(showFailure), whileConnected);
+  const all = createJob(context, () => refreshAll().catch(showFailure), isConnected);
 
   const one = createJob(
     context,
@@ -96,7 +95,7 @@ export function createSync(
       receive([connection]);
       follow(connection);
     },
-    whileConnected,
+    isConnected,
   );
 
   return { load, all: () => all.request(), one: one.request };

@@ -6,13 +6,7 @@ import { without } from '../without';
 import { readMessagesBefore, readSeqAt } from './cache';
 import { ownReadSeq } from './connection-rules';
 import type { History } from './history';
-import {
-  isConnected,
-  type OwnerContext,
-  type Thread,
-  type ThreadMessage,
-  type ThreadTarget,
-} from './state';
+import type { OwnerContext, Thread, ThreadMessage, ThreadTarget } from './state';
 import { hasOlder, isMissingFirstUnread, windowSize } from './thread-rules';
 
 const PAGE = PAGE_LIMITS.messages;
@@ -74,7 +68,7 @@ export function createThreads(context: OwnerContext<'threads'>, history: History
       const isOnDevice = await history.fetchBackTo(id, ownReadSeq(getState().connections[id]!));
       if (isOnDevice && isMissingFirstUnread(getState(), id)) moveTo(id, 'unread');
     },
-    () => isConnected(getState()),
+    context.isConnected,
   );
 
   async function pageBefore(id: string, seq: number): Promise<ThreadMessage[]> {
