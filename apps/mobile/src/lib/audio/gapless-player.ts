@@ -1,3 +1,4 @@
+import type { OpenCopy } from './layer';
 import type {
   MediaPlayer,
   PlayerStatus,
@@ -5,7 +6,6 @@ import type {
   CreatePlayer,
   Recording,
 } from './media-player';
-import type { UnrolledLoop } from './unroll-loop';
 
 // A longer loop would take hundreds of megabytes to decode, and seldom repeats anyway.
 const LONGEST_UNROLLED = 300;
@@ -19,12 +19,12 @@ const HANDOVER_SECONDS = 0.05;
  */
 export function withGaplessLoops(
   createPlayer: CreatePlayer,
-  unroll: (uri: string) => Promise<UnrolledLoop>,
+  unroll: (uri: string) => Promise<OpenCopy>,
 ): CreatePlayer {
   return ({ onStatus, shouldPlay }) => {
     let volume = 1;
     let lockScreen: LockScreenInfo | null = null;
-    let job: { recording: Recording; started: boolean; copy?: UnrolledLoop } | null = null;
+    let job: { recording: Recording; started: boolean; copy?: OpenCopy } | null = null;
     let incoming: { player: MediaPlayer; from: number; isHeard?: true } | null = null;
     let handedOver = false;
     let active = open();

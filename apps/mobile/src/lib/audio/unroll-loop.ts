@@ -1,15 +1,12 @@
 import { Mutex } from 'async-mutex';
 
+import type { OpenCopy } from './layer';
+
 const SAMPLE_RATE = 44_100;
 const SLICE_FRAMES = 10 * SAMPLE_RATE;
 const HEADER_BYTES = 44;
 // Some readers take a WAV file's sizes as signed 32-bit numbers.
 const MOST_BYTES = 2 ** 31 - 1 - HEADER_BYTES;
-
-export interface UnrolledLoop {
-  uri: string;
-  close(): void;
-}
 
 function waveHeader(channels: number, dataBytes: number): ArrayBuffer {
   const view = new DataView(new ArrayBuffer(HEADER_BYTES));
@@ -67,7 +64,7 @@ async function decode(uri: string) {
  * Lays a loop end to end into hours of WAV, in a browser. Every repeat is a reference to the same
  * blob, so the whole takes the memory of one pass.
  */
-export async function unrollLoop(uri: string): Promise<UnrolledLoop> {
+export async function unrollLoop(uri: string): Promise<OpenCopy> {
   const { pass, channels } = await decoding.runExclusive(() => decode(uri));
   const passes = Array<Blob>(Math.floor(MOST_BYTES / pass.size)).fill(pass);
   const header = waveHeader(channels, passes.length * pass.size);
