@@ -64,6 +64,20 @@ test('a sign-out that was cut short before the erasing does not reopen the accou
   await expectFinished(client);
 });
 
+test('an erasing that failed is done at the next start, though the server has been told', async () => {
+  const client = await signedIn();
+  const sql = await phone.sql;
+  await sql('pragma query_only = on', []);
+  await act(signOut);
+  await waitFor(() => expect(isLive(client)).toBe(false));
+  await sql('pragma query_only = off', []);
+
+  await renderApp();
+  await screen.findByText('Email me a code');
+  expect(await sql('select * from stored_values', [])).toEqual([]);
+  await expectFinished(client);
+});
+
 test('the token of a removed install is ended on the server', async () => {
   const client = await signedIn();
   removeApp();

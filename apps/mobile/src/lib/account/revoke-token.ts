@@ -6,6 +6,7 @@ import { onReturn } from '../conditions/conditions';
 import { deviceConditions } from '../conditions/device-conditions';
 import { createJob } from '../jobs';
 import { preferences } from '../preferences/storage';
+import { tokenVault } from './token-vault';
 
 const KEY = 'unfinished-sign-outs';
 
@@ -16,6 +17,9 @@ const finishing = createJob(
   { signal: new AbortController().signal },
   async (hash) => {
     await connectApi().finishSignOut({ body: { token_sha256: hash } });
+    // While the token is still here, its hash is what tells a start to finish the erasing.
+    const held = await tokenVault.read();
+    if (held && (await hashOf(held)) === hash) return;
     const rest = unfinished().filter((other) => other !== hash);
     if (rest.length > 0) preferences.setItem(KEY, rest.join());
     else preferences.removeItem(KEY);
