@@ -51,9 +51,9 @@ function LongList({ control, name, icon, label, hint, options }: LongListProps) 
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control, name });
-  const chosen = value.filter((choice) => options.includes(choice));
+  const chosen: string[] = value;
   const isRegions = name === 'therapist.licensed_in';
-  const summary = isRegions ? listRegions(value) : value.join(', ');
+  const summary = isRegions ? listRegions(chosen) : chosen.join(', ');
   const toggleRegion = (code: string) =>
     onChange(
       chosen.includes(code) ? chosen.filter((other) => other !== code) : [...chosen, code].sort(),

@@ -31,6 +31,15 @@ test('a new therapist lands in the editor, and a refused or failed save loses no
   expect(therapist.profile.therapist.title).toBe('Counsellor');
 });
 
+test('choosing a language keeps one that only a newer server knows', async () => {
+  const therapist = server.addTherapist({ verification: 'pending', languages: ['Newspeak'] });
+  await renderApp(therapist);
+  await press(/^Languages/);
+  await act(async () => fireEvent.press(screen.getByRole('checkbox', { name: 'Spanish' })));
+  await press('Done');
+  expect(screen.getByText('Newspeak, Spanish')).toBeOnTheScreen();
+});
+
 test('a therapist picks their first day back with the phone’s calendar, and returns early', async () => {
   const therapist = server.addTherapist({ verification: 'pending' });
   const dialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
