@@ -11,10 +11,16 @@ import { downloads } from '@/stores/downloads';
 
 import { RemoveDownloadSheet } from './RemoveDownloadSheet';
 
+interface Props {
+  title: string;
+  ids: string[];
+  /** Those of `ids` that the catalog has. */
+  items: ContentItem[];
+}
+
 /** An item, or a mix's sounds together, in the list of what is on the device. */
-export function DownloadRow({ title, items }: { title: string; items: ContentItem[] }) {
+export function DownloadRow({ title, ids, items }: Props) {
   const [isConfirming, setConfirming] = useState(false);
-  const ids = items.map(({ id }) => id);
   const status = useDownload(ids);
   const kept = useKeptFiles();
   const bytes = ids.reduce((sum, id) => sum + (kept[id]?.bytes ?? 0), 0);

@@ -37,7 +37,14 @@ function DownloadList({ title, rows, note }: { title: string; rows: string[][]; 
       <Card flush className="py-1">
         {rows.map((ids) => {
           const items = ids.flatMap((id) => catalog.find((item) => item.id === id) ?? []);
-          return <DownloadRow key={ids.join()} title={nameOf(ids, items)} items={items} />;
+          return (
+            <DownloadRow
+              key={ids.join()}
+              title={nameOf(ids, items) || 'Audio'}
+              ids={ids}
+              items={items}
+            />
+          );
         })}
       </Card>
       <Text variant="caption" tone="quiet">

@@ -128,6 +128,26 @@ test('what the first release stored opens whole: its background sound, place and
   });
 });
 
+test('a download can be removed while the catalog that names it is out of reach', async () => {
+  server.network.drop('listContent');
+  await openWellbeing();
+  const file = { name: '1.m4a', bytes: 1, usedAt: 1, path: story.audio_url };
+  const saved = { version: 2, kept: { [story.id]: file }, requests: [[story.id]] };
+  const run = await device.sql;
+  await run("insert or replace into stored_values values ('downloads', ?)", [
+    JSON.stringify(saved),
+  ]);
+  mediaFiles.files.set(file.name, story.audio_url);
+  await renderApp();
+
+  await press('Settings');
+  await press(/^Downloads/);
+  await press('Remove Audio');
+  await press('Remove');
+  await screen.findByText('No audio on this device');
+  expect(mediaFiles.files.size).toBe(0);
+});
+
 test('with a timer set, the mini player still tells of a story that fails over its sound', async () => {
   phone.unplayable = (uri) => uri.endsWith(story.audio_url);
   await openWellbeing();
