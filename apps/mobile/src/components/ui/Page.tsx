@@ -4,10 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_MARGIN } from '@/constants/theme';
 
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewProps,
-} from './keyboard';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewProps } from './keyboard';
 
 /** The ground of every screen: a column, clear of the status bar. */
 export function Page({ children }: { children: ReactNode }) {
