@@ -20,7 +20,7 @@ export interface RelayedEvent {
   data: string;
 }
 
-/** As one line, more events fit a notification. With objects, chat is a tenth slower. */
+/** As one line, more events fit a notification. */
 const pack = ({ kind, to, data }: RelayedEvent) => `${kind}|${to.join()}|${data}`;
 
 export function unpack(packed: string): RelayedEvent {
