@@ -40,9 +40,15 @@ test('a suspended person’s export is what they would have got, and they are to
 
 test('Ctrl-C leaves no part of an export behind', async () => {
   const { client, id } = await server.activePair();
+  await (await client.connect()).send(id, 'A message');
   await server.operator('suspend', client.email);
-  // Millions of pages to look through, so that the export is still under way.
-  await server.query('update connections set last_seq = 1e9 where id = $1', id);
+  // Hundreds of pages to read, so that the export is still under way.
+  await server.query(
+    `insert into messages (id, connection_id, sender_id, seq, body, client_temp_id)
+     select id, connection_id, sender_id, n, body, n from messages, generate_series(2, 100000) n
+     where connection_id = $1`,
+    id,
+  );
   const command = spawnOperator(server.data.env, 'export', client.email, fileFor(client));
   onTestFinished(() => command.stop('SIGKILL'));
   const written = async () =>
