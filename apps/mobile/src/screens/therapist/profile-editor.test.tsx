@@ -1,10 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { Platform } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { localDay } from '@/lib/dates';
+import { profileDraft } from '@/stores/form-drafts';
 
 import { press, renderApp, server, type } from '../../../test/jest/render-app';
 
@@ -29,6 +30,21 @@ test('a new therapist lands in the editor, and a refused or failed save loses no
   await press('Try again');
   await screen.findByText(/waiting for review/);
   expect(therapist.profile.therapist.title).toBe('Counsellor');
+});
+
+test('unsaved edits stay on the device throughout a change to the saved profile', async () => {
+  const therapist = server.addTherapist({ verification: 'pending', accepting: true });
+  await renderApp(therapist);
+  await type('Bio', 'Not saved yet');
+
+  // The app is closed before its next write reaches the device.
+  const write = jest.spyOn(profileDraft, 'write').mockResolvedValue();
+  await press(/Accepting new clients/, 'switch');
+  await waitFor(() => expect(write).toHaveBeenCalled());
+  write.mockRestore();
+
+  await renderApp();
+  await screen.findByDisplayValue('Not saved yet');
 });
 
 test('choosing a language keeps one that only a newer server knows', async () => {
